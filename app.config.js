@@ -1,0 +1,76 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+const { name: slug, version } = require('./package.json');
+
+const APP_ID = 'app.cosmeticsexpirytracker';
+const LIGHT_BACKGROUND = '#FBF6F1';
+const DARK_BACKGROUND = '#1C1219';
+const PLUM = '#3A1730';
+const ROSE = '#B0365F';
+
+/** AsyncStorage's default of 6 MB is tight for 5,000 products. Android backs up at most 25. */
+const withRoomForProducts = (config) =>
+  withGradleProperties(config, (gradle) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '20',
+    );
+    return gradle;
+  });
+
+module.exports = ({ config }) => ({
+  // `eas init` keeps its project id in app.json.
+  ...config,
+  name: 'Cosmetics Expiry Tracker',
+  slug,
+  version,
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: LIGHT_BACKGROUND,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: true,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: PLUM,
+    },
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera reads a product’s barcode. No picture is kept.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ROSE }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: './assets/splash-icon.png', backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+    withRoomForProducts,
+  ],
+});

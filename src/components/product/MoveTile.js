@@ -1,0 +1,54 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import Pause from 'lucide-react-native/icons/pause';
+import Trash from 'lucide-react-native/icons/trash';
+import { View } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+
+import { TONES } from '../../styles/themes';
+import { radius, space } from '../../styles/tokens';
+import { strings } from '../../utils/strings';
+import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
+import { Text } from '../ui/Text';
+
+const LOOKS = /** @type {const} */ ({
+  inUse: { glyph: PackageOpen, tone: 'accent' },
+  idle: { glyph: Pause, tone: 'notice' },
+  usedUp: { glyph: CircleCheck, tone: 'good' },
+  discarded: { glyph: Trash, tone: 'danger' },
+});
+
+const Tile = styled(Tappable)`
+  flex: 1 1 auto;
+  align-items: center;
+  justify-content: center;
+  gap: ${space.xs}px;
+  min-width: 64px;
+  padding: ${space.md}px ${space.xs}px;
+  border-radius: ${radius.lg}px;
+`;
+
+/**
+ * The button for one move. Without `onPress` it names the state that the product is in already.
+ * @param {{ move: import('../../utils/states').Move, onPress?: () => void }} props
+ */
+export function MoveTile({ move, onPress }) {
+  const { colors } = useTheme();
+  const { glyph, tone } = LOOKS[move];
+  const { ink, fill } = onPress
+    ? TONES[tone]
+    : /** @type {const} */ ({ ink: 'muted', fill: 'background' });
+  return (
+    <Tile
+      as={onPress ? undefined : View}
+      onPress={onPress}
+      style={{ backgroundColor: colors[fill] }}
+    >
+      <Icon glyph={glyph} color={ink} size={22} />
+      <Text preset="label" color={ink} align="center">
+        {onPress ? strings.moves[move] : strings.states[move]}
+      </Text>
+    </Tile>
+  );
+}

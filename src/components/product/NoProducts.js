@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+
+import { Shelf } from './Shelf';
+import { strings } from '../../utils/strings';
+import { Button } from '../ui/Button';
+import { Message } from '../ui/Message';
+
+/** @param {{ title?: string, message?: string }} props */
+export function NoProducts({ title = strings.home.emptyTitle, message = strings.home.empty }) {
+  const { navigate } = useNavigation();
+  return (
+    <Message picture={<Shelf />} title={title} message={message}>
+      <Button glyph={ScanBarcode} label={strings.actions.scan} onPress={() => navigate('Scan')} />
+      <Button
+        preset="secondary"
+        glyph={PenLine}
+        label={strings.actions.addManually}
+        onPress={() => navigate('Form')}
+      />
+    </Message>
+  );
+}

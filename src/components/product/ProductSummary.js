@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import { CategoryIcon } from './CategoryIcon';
+import { TierBadge } from './TierBadge';
+import { useStore } from '../../services/store';
+import { space } from '../../styles/tokens';
+import { expiryOf, tiersOn } from '../../utils/expiry';
+import { dotted, formatTimeLeft } from '../../utils/formats';
+import { strings } from '../../utils/strings';
+import { Text } from '../ui/Text';
+
+// Plain styles: a list renders a screenful of these for every key typed into Search.
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    marginTop: space.xs,
+  },
+});
+
+/** @param {{ product: import('../../utils/schema').Product }} props */
+export function ProductSummary({ product }) {
+  const today = useStore((state) => state.today);
+  const tier = tiersOn(today)(product);
+  return (
+    <View style={styles.summary}>
+      <CategoryIcon category={product.category} />
+      <View style={styles.words}>
+        <Text preset="strong" color={tier ? 'text' : 'muted'} numberOfLines={2}>
+          {product.name}
+        </Text>
+        <Text preset="small" color="muted" numberOfLines={2}>
+          {dotted(product.brand, product.shade, strings.states[product.state])}
+        </Text>
+        {tier && (
+          <View style={styles.status}>
+            <TierBadge tier={tier} />
+            {tier !== 'undated' && (
+              <Text preset="small" color={tier === 'expired' ? 'red' : 'text'}>
+                {formatTimeLeft(expiryOf(product), today)}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

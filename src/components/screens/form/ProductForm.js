@@ -1,0 +1,107 @@
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { DetailFields } from './DetailFields';
+import { DuplicateDialog } from './DuplicateDialog';
+import { LookupBanner } from './LookupBanner';
+import { QuickFields } from './QuickFields';
+import { useBarcodeLookup } from './useBarcodeLookup';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useProductForm } from './useProductForm';
+import { useSave } from './useSave';
+import { newProductId } from '../../../services/products';
+import { DETAIL_FIELDS } from '../../../utils/productDraft';
+import { strings } from '../../../utils/strings';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { FormPage } from '../../ui/FormPage';
+import { Text } from '../../ui/Text';
+
+/** In the order of the form. */
+const FIELDS = /** @type {(keyof typeof strings.fields)[]} */ (Object.keys(strings.fields));
+
+/**
+ * @param {{
+ *   original: import('../../../utils/schema').Product | undefined, scanned: string | undefined,
+ *   onSaved: (id: string) => void,
+ * }} props
+ */
+export function ProductForm({ original, scanned, onSaved }) {
+  const [id] = useState(() => original?.id ?? newProductId());
+  const form = useProductForm(original, scanned);
+  const lookup = useBarcodeLookup(form, { id, savedBarcode: original?.barcode });
+  const guard = useLeaveGuard(form.hasUnsavedText);
+  const saving = useSave(() => {
+    guard.release();
+    onSaved(id);
+  });
+  const [showsDetails, setShowsDetails] = useState(() =>
+    DETAIL_FIELDS.some((field) => form.draft[field]),
+  );
+  const scroll = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
+
+  const { fields, errors } = form.reading;
+  const invalid = FIELDS.filter((field) => errors[field]);
+
+  function save() {
+    form.showErrors();
+    if (fields) {
+      Keyboard.dismiss();
+      return saving.submit({ id, original, fields, newLocation: form.draft.newLocation });
+    }
+    if (DETAIL_FIELDS.some((field) => errors[field])) setShowsDetails(true);
+    // Focusing a field brings it into view. The category has no input, and is at the top.
+    if (invalid[0] === 'category') scroll.current?.scrollTo({ y: 0 });
+    else if (invalid[0]) form.focus(invalid[0]);
+  }
+
+  const problem =
+    form.wasSubmitted && invalid.length > 0
+      ? strings.form.check(invalid.map((field) => strings.fields[field]).join(', '))
+      : saving.failure;
+  const footer = (
+    <>
+      {problem ? (
+        <Text role="alert" preset="small" color="red" align="center">
+          {problem}
+        </Text>
+      ) : null}
+      <Button label={strings.actions.save} onPress={save} />
+    </>
+  );
+
+  // The answer shows where she is looking: at the top after a scan, by the field after typing.
+  const banner = lookup && <LookupBanner status={lookup} />;
+  const isScanned = form.draft.barcode === scanned;
+
+  return (
+    <>
+      <FormPage footer={footer} scrollRef={scroll}>
+        {isScanned && banner}
+        <QuickFields form={form} isEditing={Boolean(original)} />
+        <DetailFields
+          form={form}
+          isOpen={showsDetails}
+          onToggle={() => setShowsDetails(!showsDetails)}
+          belowBarcode={!isScanned && banner}
+        />
+      </FormPage>
+      {saving.duplicate && (
+        <DuplicateDialog
+          product={saving.duplicate}
+          onSave={saving.saveAnyway}
+          onCancel={saving.cancel}
+        />
+      )}
+      {guard.isAsking && (
+        <Dialog
+          title={strings.form.leaveTitle}
+          message={strings.form.leave}
+          confirm={{ label: strings.form.leaveAction, isDestructive: true, onPress: guard.leave }}
+          cancelLabel={strings.form.keepEditing}
+          onCancel={guard.stay}
+        />
+      )}
+    </>
+  );
+}

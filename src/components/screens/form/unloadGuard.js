@@ -1,0 +1,5 @@
+/**
+ * A phone app has no page to close or reload.
+ * @type {() => () => void}
+ */
+export const guardUnload = () => () => {};

@@ -1,0 +1,44 @@
+import { useRef, useState } from 'react';
+
+import { duplicateOf, saveForm } from '../../../services/productForm';
+
+/** @import { Submission } from '../../../services/productForm' */
+/** @import { Product } from '../../../utils/schema' */
+
+/**
+ * Saving, with the duplicate warning before it and the reason after a failure.
+ * @param {() => void} onSaved
+ */
+export function useSave(onSaved) {
+  const [warning, setWarning] = useState(
+    /** @type {{ duplicate: Product, submission: Submission } | null} */ (null),
+  );
+  const [failure, setFailure] = useState(/** @type {string | null} */ (null));
+  // A ref, because the second half of a double tap can come before the next render.
+  const isBusy = useRef(false);
+
+  /** @param {Submission} submission */
+  async function write(submission) {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    setWarning(null);
+    setFailure(null);
+    const result = await saveForm(submission);
+    if (result.ok) return onSaved();
+    isBusy.current = false;
+    setFailure(result.message);
+  }
+
+  return {
+    failure,
+    duplicate: warning?.duplicate,
+    /** @param {Submission} submission */
+    submit(submission) {
+      const duplicate = duplicateOf(submission);
+      if (duplicate && !isBusy.current) setWarning({ duplicate, submission });
+      else write(submission);
+    },
+    saveAnyway: () => warning && write(warning.submission),
+    cancel: () => setWarning(null),
+  };
+}

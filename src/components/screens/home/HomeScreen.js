@@ -1,0 +1,112 @@
+import Plus from 'lucide-react-native/icons/plus';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useCallback, useMemo } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { styled } from 'styled-components/native';
+
+import { Notices } from './Notices';
+import { TierCounts } from './TierCounts';
+import { showOnly } from '../../../services/inventoryQuery';
+import { useStore } from '../../../services/store';
+import { space } from '../../../styles/tokens';
+import { strings } from '../../../utils/strings';
+import { groupForHome } from '../../../utils/useFirstOrder';
+import { NoProducts } from '../../product/NoProducts';
+import { ProductRow, rowStyles } from '../../product/ProductRow';
+import { IconButton } from '../../ui/Button';
+import { Inset, Row } from '../../ui/layout';
+import { PageTitle, TOAST_CLEARANCE } from '../../ui/Page';
+import { Text } from '../../ui/Text';
+
+/** @import { Product } from '../../../utils/schema' */
+
+const GroupTitle = styled(Row)`
+  justify-content: space-between;
+  padding: ${space.lg}px ${space.lg}px ${space.sm}px;
+`;
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, paddingTop: space.lg },
+  filled: { paddingTop: space.lg, paddingBottom: TOAST_CLEARANCE },
+});
+
+/** @param {{ section: { key: import('../../../utils/useFirstOrder').Group, data: readonly Product[] } }} info */
+const renderGroupTitle = ({ section: { key, data } }) => (
+  <GroupTitle gap="sm">
+    <Text role="heading" aria-level={2} preset="heading" color={key === 'expired' ? 'red' : 'text'}>
+      {strings.home.groups[key]}
+    </Text>
+    <Text preset="small" color="muted">
+      {strings.products(data.length)}
+    </Text>
+  </GroupTitle>
+);
+
+/** @param {import('../../navigation/routes').TabProps<'Home'>} props */
+export function HomeScreen({ navigation: { navigate } }) {
+  const products = useStore((state) => state.products);
+  const today = useStore((state) => state.today);
+  const { byTier, groups } = useMemo(() => groupForHome(products, today), [products, today]);
+  const isEmpty = groups.length === 0;
+
+  const openProduct = useCallback(
+    (/** @type {string} */ id) => navigate('Product', { id }),
+    [navigate],
+  );
+
+  const header = (
+    <Inset gap="md">
+      <PageTitle title={strings.home.title}>
+        {!isEmpty && (
+          <>
+            <IconButton
+              glyph={ScanBarcode}
+              fill="accentSoft"
+              label={strings.actions.scan}
+              onPress={() => navigate('Scan')}
+            />
+            <IconButton
+              glyph={Plus}
+              color="onAccent"
+              fill="accent"
+              label={strings.actions.addManually}
+              onPress={() => navigate('Form')}
+            />
+          </>
+        )}
+      </PageTitle>
+      <TierCounts
+        byTier={byTier}
+        onOpen={(tier) => {
+          showOnly({ tier });
+          navigate('Inventory');
+        }}
+      />
+      <Notices />
+    </Inset>
+  );
+
+  return (
+    <SectionList
+      sections={groups}
+      renderItem={({ item }) => (
+        <View style={rowStyles.slot}>
+          <ProductRow product={item} onOpen={openProduct} />
+        </View>
+      )}
+      renderSectionHeader={renderGroupTitle}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        products.length === 0 ? (
+          <NoProducts />
+        ) : (
+          <NoProducts title={strings.home.finishedTitle} message={strings.home.finished} />
+        )
+      }
+      contentContainerStyle={isEmpty ? styles.empty : styles.filled}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={8}
+      windowSize={5}
+    />
+  );
+}

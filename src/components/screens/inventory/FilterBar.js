@@ -1,0 +1,110 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import X from 'lucide-react-native/icons/x';
+import { memo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { changeQuery, NO_FILTERS, useInventoryQuery } from '../../../services/inventoryQuery';
+import { useStore } from '../../../services/store';
+import { space } from '../../../styles/tokens';
+import { TIERS } from '../../../utils/expiry';
+import { CATEGORIES, STATES } from '../../../utils/schema';
+import { strings } from '../../../utils/strings';
+import { IconButton } from '../../ui/Button';
+import { Chip, Chips, optionsOf } from '../../ui/Chips';
+import { Row } from '../../ui/layout';
+
+/** @typedef {keyof import('../../../utils/inventoryQuery').Filters} Filter */
+
+const words = strings.inventory;
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.lg, gap: space.sm },
+  clear: { paddingRight: space.lg },
+  // A hundred locations must not push the list off the screen.
+  options: { maxHeight: 160, paddingHorizontal: space.lg },
+});
+
+/** @returns {{ filter: Filter, options: import('../../ui/Chips').Option<string>[] }[]} */
+function useFilterOptions() {
+  const locations = useStore((state) => state.locations);
+  return [
+    { filter: 'category', options: optionsOf(CATEGORIES, strings.categories) },
+    { filter: 'state', options: optionsOf(STATES, strings.states) },
+    { filter: 'tier', options: optionsOf([...TIERS, 'undated'], strings.tiers) },
+    {
+      filter: 'locationId',
+      options: locations.map(({ id, name }) => ({ value: id, label: name })),
+    },
+  ];
+}
+
+export const FilterBar = memo(function FilterBar() {
+  const query = useInventoryQuery(useShallow(({ search, ...rest }) => rest));
+  const [open, setOpen] = useState(/** @type {Filter | null} */ (null));
+  const filters = useFilterOptions().filter(({ options }) => options.length > 0);
+  const opened = filters.find(({ filter }) => filter === open);
+
+  /** @param {Partial<Record<Filter, string | null>>} change */
+  function apply(change) {
+    setOpen(null);
+    changeQuery(/** @type {Partial<typeof query>} */ (change));
+  }
+
+  return (
+    <>
+      <Row gap="xs">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.bar}
+        >
+          {filters.map(({ filter, options }) => {
+            const name = words.filters[filter];
+            const chosen = options.find(({ value }) => value === query[filter])?.label;
+            return (
+              <Chip
+                key={filter}
+                label={chosen ?? name}
+                aria-label={chosen ? `${name}: ${chosen}` : name}
+                aria-expanded={open === filter}
+                isOn={Boolean(chosen)}
+                glyph={open === filter ? ChevronUp : ChevronDown}
+                onPress={() => setOpen(open === filter ? null : filter)}
+              />
+            );
+          })}
+          <Chip
+            label={words.sort[query.sort]}
+            glyph={ArrowUpDown}
+            onPress={() => changeQuery({ sort: query.sort === 'name' ? 'expiry' : 'name' })}
+          />
+        </ScrollView>
+        {filters.some(({ filter }) => query[filter]) && (
+          <Row style={styles.clear}>
+            <IconButton
+              glyph={X}
+              fill="accentSoft"
+              label={words.clear}
+              onPress={() => apply(NO_FILTERS)}
+            />
+          </Row>
+        )}
+      </Row>
+      {opened && (
+        <ScrollView style={styles.options} keyboardShouldPersistTaps="handled">
+          <Chips
+            label={words.filters[opened.filter]}
+            options={opened.options}
+            value={query[opened.filter]}
+            onChange={(value) => apply({ [opened.filter]: value })}
+            onClear={() => apply({ [opened.filter]: null })}
+          />
+        </ScrollView>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,50 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
+import { styled } from 'styled-components/native';
+
+import { changeQuery, useInventoryQuery } from '../../../services/inventoryQuery';
+import { space } from '../../../styles/tokens';
+import { strings } from '../../../utils/strings';
+import { IconButton } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Input } from '../../ui/Input';
+import { Stack } from '../../ui/layout';
+
+const Leading = styled(Stack)`
+  padding-left: ${space.md}px;
+`;
+
+/** @param {string} search */
+const setSearch = (search) => changeQuery({ search });
+
+// Made once, so that a key does not draw them again.
+const lens = (
+  <Leading>
+    <Icon glyph={Search} color="muted" />
+  </Leading>
+);
+const clear = (
+  <IconButton
+    glyph={X}
+    color="muted"
+    label={strings.inventory.clearSearch}
+    onPress={() => setSearch('')}
+  />
+);
+
+export const SearchField = memo(function SearchField() {
+  const search = useInventoryQuery((query) => query.search);
+  return (
+    <Input
+      aria-label={strings.inventory.search}
+      placeholder={strings.inventory.searchHint}
+      value={search}
+      onChangeText={setSearch}
+      autoCapitalize="none"
+      returnKeyType="search"
+      before={lens}
+      after={search ? clear : null}
+    />
+  );
+});

@@ -1,0 +1,95 @@
+import { createContext, memo, use, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { markProduct } from '../../../services/products';
+import { space } from '../../../styles/tokens';
+import { canMove } from '../../../utils/states';
+import { strings } from '../../../utils/strings';
+import { MoveTile } from '../../product/MoveTile';
+import { ProductRow, rowStyles } from '../../product/ProductRow';
+
+/** @import { ReactNode, Ref } from 'react' */
+/** @import { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable' */
+/** @import { Product } from '../../../utils/schema' */
+
+const SWIPE_MOVES = /** @type {const} */ (['inUse', 'usedUp', 'discarded']);
+const ACTION_WIDTH = 80;
+
+// A swipeable is costly to render. What it shows reaches it through this context, so that a
+// recycled row draws its new product and leaves the swipeable alone.
+const Parts = createContext(/** @type {{ row?: ReactNode, actions?: ReactNode }} */ ({}));
+const RowPart = () => use(Parts).row;
+const ActionsPart = () => use(Parts).actions;
+const renderActions = () => <ActionsPart />;
+
+const Swipeable = memo(
+  /** @param {{ ref: Ref<SwipeableMethods | null>, isEnabled: boolean, onReveal: () => void, onHide: () => void }} props */
+  function Swipeable({ ref, isEnabled, onReveal, onHide }) {
+    return (
+      <ReanimatedSwipeable
+        ref={ref}
+        enabled={isEnabled}
+        overshootRight={false}
+        renderRightActions={renderActions}
+        onSwipeableOpenStartDrag={onReveal}
+        onSwipeableClose={onHide}
+      >
+        <RowPart />
+      </ReanimatedSwipeable>
+    );
+  },
+);
+
+/** @param {{ product: Product, onOpen: (id: string) => void }} props */
+export function SwipeRow({ product, onOpen }) {
+  const swipeable = useRef(/** @type {SwipeableMethods | null} */ (null));
+  const [swipe, setSwipe] = useState(/** @type {{ product?: Product } | null} */ (null));
+  const reveal = useCallback(() => setSwipe({}), []);
+  const hide = useCallback(() => setSwipe(null), []);
+
+  // A swipe belongs to the product that it began on. When the row shows another, it snaps shut.
+  if (swipe && swipe.product !== product) setSwipe(swipe.product ? null : { product });
+  const isRevealed = swipe !== null;
+  useLayoutEffect(() => {
+    const methods = swipeable.current;
+    return isRevealed ? () => methods?.reset() : undefined;
+  }, [isRevealed]);
+
+  const moves = SWIPE_MOVES.filter((move) => canMove(product, move));
+  const row = (
+    <ProductRow
+      product={product}
+      // With a mouse, the end of a swipe is also a click.
+      onOpen={isRevealed ? () => {} : onOpen}
+      accessibilityActions={moves.map((move) => ({ name: move, label: strings.moves[move] }))}
+      onAccessibilityAction={({ nativeEvent }) => {
+        const move = moves.find((name) => name === nativeEvent.actionName);
+        if (move) markProduct(product.id, move);
+      }}
+    />
+  );
+  const actions = (
+    <View
+      style={{
+        width: moves.length * ACTION_WIDTH,
+        flexDirection: 'row',
+        gap: space.xs,
+        paddingLeft: space.xs,
+      }}
+    >
+      {isRevealed &&
+        moves.map((move) => (
+          <MoveTile key={move} move={move} onPress={() => markProduct(product.id, move)} />
+        ))}
+    </View>
+  );
+
+  return (
+    <View style={rowStyles.slot}>
+      <Parts value={{ row, actions }}>
+        <Swipeable ref={swipeable} isEnabled={moves.length > 0} onReveal={reveal} onHide={hide} />
+      </Parts>
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { useStore } from '../../../services/store';
+import { TONES } from '../../../styles/themes';
+import { expiryOf, tiersOn } from '../../../utils/expiry';
+import { dotted, formatDay, formatTimeLeft } from '../../../utils/formats';
+import { strings } from '../../../utils/strings';
+import { CategoryIcon } from '../../product/CategoryIcon';
+import { TIER_TONES, TierBadge } from '../../product/TierBadge';
+import { Card, Divider, Fill, Row, Stack, Wrap } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+
+/** @param {{ product: import('../../../utils/schema').Product }} props */
+export function ProductHero({ product }) {
+  const today = useStore((state) => state.today);
+  const tier = tiersOn(today)(product);
+  const expiry = expiryOf(product);
+  const byline = dotted(product.brand, product.shade);
+  return (
+    <Card gap="lg">
+      <Row gap="lg">
+        <CategoryIcon category={product.category} size={64} />
+        <Fill>
+          <Text role="heading" preset="title" selectable>
+            {product.name}
+          </Text>
+          {byline ? <Text color="muted">{byline}</Text> : null}
+        </Fill>
+      </Row>
+      <Divider />
+      <Stack gap="xs">
+        <Wrap gap="sm" style={SPREAD}>
+          <Text preset="title" color={TONES[TIER_TONES[tier ?? 'undated']].ink}>
+            {tier ? formatTimeLeft(expiry, today) : strings.states[product.state]}
+          </Text>
+          {tier && tier !== 'undated' && <TierBadge tier={tier} />}
+        </Wrap>
+        {tier && (
+          <Text preset="small" color="muted">
+            {expiry
+              ? strings.detail.expiry(formatDay(expiry), expiry < today)
+              : strings.form.startsWhenOpened}
+          </Text>
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+const SPREAD = /** @type {const} */ ({ justifyContent: 'space-between' });

@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCameraPermissions } from 'expo-camera';
+import { useEffect, useRef, useState } from 'react';
+
+import { Viewfinder } from './Viewfinder';
+import { onForeground } from '../../../services/lifecycle';
+import { openSystemSettings } from '../../../services/system';
+import { readBarcode } from '../../../utils/barcodes';
+import { strings } from '../../../utils/strings';
+import { Shelf } from '../../product/Shelf';
+import { Button } from '../../ui/Button';
+import { Message } from '../../ui/Message';
+import { Page } from '../../ui/Page';
+import { Spinner } from '../../ui/Spinner';
+
+/** @param {import('../../navigation/routes').ScreenProps<'Scan'>} props */
+export function ScanScreen({ navigation }) {
+  const [permission, , refreshPermission] = useCameraPermissions({ request: true });
+  const [isMissing, setMissing] = useState(false);
+  const isFocused = useIsFocused();
+  const hasLeft = useRef(false);
+
+  // She may come back from the system's settings with the camera allowed.
+  useEffect(() => onForeground(refreshPermission), [refreshPermission]);
+
+  /**
+   * The camera reports a code again and again while it is in view.
+   * @param {string} [barcode]
+   */
+  function openForm(barcode) {
+    if (hasLeft.current) return;
+    hasLeft.current = true;
+    navigation.replace('Form', barcode ? { barcode } : undefined);
+  }
+
+  /** @param {string} digits */
+  function onScanned(digits) {
+    const barcode = readBarcode(digits);
+    if (barcode.ok && barcode.value) openForm(barcode.value);
+  }
+
+  const enterManually = <Button label={strings.actions.enterManually} onPress={() => openForm()} />;
+
+  if (!permission || !isFocused) return <Spinner />;
+  if (permission.granted && !isMissing) {
+    return (
+      <Viewfinder onScanned={onScanned} onFailed={() => setMissing(true)}>
+        {enterManually}
+      </Viewfinder>
+    );
+  }
+  const words = strings.scan;
+  return (
+    <Page>
+      <Message
+        picture={<Shelf />}
+        title={isMissing ? words.missingTitle : words.deniedTitle}
+        message={isMissing ? words.missing : words.denied}
+      >
+        {enterManually}
+        {openSystemSettings && (
+          <Button
+            preset="secondary"
+            label={strings.actions.openSettings}
+            onPress={openSystemSettings}
+          />
+        )}
+      </Message>
+    </Page>
+  );
+}

@@ -1,0 +1,71 @@
+import { CameraView } from 'expo-camera';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled } from 'styled-components/native';
+
+import { prepareScanner } from '../../../services/system';
+import { color } from '../../../styles/themes';
+import { radius, space } from '../../../styles/tokens';
+import { strings } from '../../../utils/strings';
+import { Fill } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+
+/** @type {import('expo-camera').BarcodeSettings} */
+const SETTINGS = { barcodeTypes: ['ean13', 'upc_a', 'ean8'] };
+
+const Lens = styled(Fill)`
+  align-items: center;
+  justify-content: center;
+  padding: ${space.xl}px;
+  overflow: hidden;
+  border-radius: ${radius.lg}px;
+  background-color: ${color('scrim')};
+`;
+
+const Frame = styled(View)`
+  width: 100%;
+  max-width: 300px;
+  height: 170px;
+  border-width: 3px;
+  border-color: ${color('onCamera')};
+  border-radius: ${radius.lg}px;
+`;
+
+/**
+ * The camera with its framing guide. The camera runs for as long as this is rendered.
+ * @param {{
+ *   onScanned: (digits: string) => void, onFailed: () => void, children: import('react').ReactNode,
+ * }} props
+ */
+export function Viewfinder({ onScanned, onFailed, children }) {
+  const { bottom } = useSafeAreaInsets();
+  const [canDecode, setCanDecode] = useState(false);
+  const reportFailure = useEffectEvent(onFailed);
+
+  useEffect(() => {
+    prepareScanner().then(
+      () => setCanDecode(true),
+      () => reportFailure(),
+    );
+  }, []);
+
+  return (
+    <Fill gap="lg" style={{ padding: space.lg, paddingBottom: bottom + space.lg }}>
+      <Lens>
+        <CameraView
+          style={StyleSheet.absoluteFill}
+          facing="back"
+          barcodeScannerSettings={SETTINGS}
+          onBarcodeScanned={canDecode ? ({ data }) => onScanned(data) : undefined}
+          onMountError={onFailed}
+        />
+        <Frame />
+      </Lens>
+      <Text color="muted" align="center">
+        {strings.scan.guide}
+      </Text>
+      {children}
+    </Fill>
+  );
+}

@@ -1,0 +1,95 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+
+import { NameEditor } from './NameEditor';
+import { addLocation, deleteLocation, renameLocation } from '../../../services/locations';
+import { useStore } from '../../../services/store';
+import { countStoredIn } from '../../../utils/locations';
+import { strings } from '../../../utils/strings';
+import { Shelf } from '../../product/Shelf';
+import { IconButton } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { FormPage } from '../../ui/FormPage';
+import { Card, Fill, Row, Stack } from '../../ui/layout';
+import { Message } from '../../ui/Message';
+import { Text } from '../../ui/Text';
+
+/** @import { Location } from '../../../utils/schema' */
+
+const words = strings.locations;
+
+/** @param {{ location: Location, onRename: () => void }} props */
+function LocationCard({ location, onRename }) {
+  const count = useStore((state) => countStoredIn(state.products, location));
+  const [isConfirming, setConfirming] = useState(false);
+
+  function confirmDelete() {
+    setConfirming(false);
+    deleteLocation(location.id);
+  }
+
+  return (
+    <Card>
+      <Row>
+        <Fill>
+          <Text preset="strong">{location.name}</Text>
+          <Text preset="small" color="muted">
+            {strings.products(count)}
+          </Text>
+        </Fill>
+        <IconButton glyph={Pencil} label={words.rename(location.name)} onPress={onRename} />
+        <IconButton
+          glyph={Trash}
+          color="red"
+          label={words.delete(location.name)}
+          onPress={() => setConfirming(true)}
+        />
+      </Row>
+      {isConfirming && (
+        <Dialog
+          title={words.deleteTitle(location.name)}
+          message={words.deleteMessage(count)}
+          confirm={{ label: strings.actions.delete, isDestructive: true, onPress: confirmDelete }}
+          onCancel={() => setConfirming(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function LocationsScreen() {
+  const locations = useStore((state) => state.locations);
+  const [renamingId, setRenamingId] = useState(/** @type {string | null} */ (null));
+  const renaming = locations.find(({ id }) => id === renamingId);
+
+  const footer = renaming ? (
+    <NameEditor
+      key={renaming.id}
+      label={words.name}
+      action={strings.actions.save}
+      initial={renaming.name}
+      onSubmit={(name) => renameLocation(renaming.id, name)}
+      onClose={() => setRenamingId(null)}
+    />
+  ) : (
+    <NameEditor label={strings.fields.newLocation} action={words.add} onSubmit={addLocation} />
+  );
+
+  return (
+    <FormPage footer={footer}>
+      {locations.length === 0 && (
+        <Message picture={<Shelf />} title={words.emptyTitle} message={words.empty} />
+      )}
+      <Stack gap="sm">
+        {locations.map((location) => (
+          <LocationCard
+            key={location.id}
+            location={location}
+            onRename={() => setRenamingId(location.id)}
+          />
+        ))}
+      </Stack>
+    </FormPage>
+  );
+}

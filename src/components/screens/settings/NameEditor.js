@@ -1,0 +1,47 @@
+import { useRef, useState } from 'react';
+
+import { strings } from '../../../utils/strings';
+import { Button } from '../../ui/Button';
+import { TextField } from '../../ui/TextField';
+
+/**
+ * One name to add or change. A refused name stays in the field, with the reason beside it.
+ * @param {{
+ *   label: string, action: string, initial?: string, onClose?: () => void,
+ *   onSubmit: (name: string) => Promise<import('../../../utils/result').Result<unknown>>,
+ * }} props
+ */
+export function NameEditor({ label, action, initial = '', onSubmit, onClose }) {
+  const [name, setName] = useState(initial);
+  const [error, setError] = useState(/** @type {string | undefined} */ (undefined));
+  const isBusy = useRef(false);
+
+  async function submit() {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    const result = await onSubmit(name);
+    isBusy.current = false;
+    if (!result.ok) return setError(result.message);
+    setName('');
+    onClose?.();
+  }
+
+  return (
+    <>
+      <TextField
+        label={label}
+        value={name}
+        error={error}
+        autoFocus={Boolean(initial)}
+        returnKeyType="done"
+        onChangeText={(text) => {
+          setName(text);
+          setError(undefined);
+        }}
+        onSubmitEditing={submit}
+      />
+      <Button label={action} onPress={submit} />
+      {onClose && <Button preset="plain" label={strings.actions.cancel} onPress={onClose} />}
+    </>
+  );
+}

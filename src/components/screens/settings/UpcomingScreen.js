@@ -1,0 +1,38 @@
+import { FlatList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStore } from '../../../services/store';
+import { space } from '../../../styles/tokens';
+import { formatMoment } from '../../../utils/formats';
+import { planReminders } from '../../../utils/reminderPlan';
+import { ReminderNotice } from '../../product/ReminderNotice';
+import { Card } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+
+/** @param {{ item: import('../../../utils/reminderPlan').Reminder }} info */
+const renderReminder = ({ item }) => (
+  <Card testID="reminder" gap="xs">
+    <Text preset="label" color="accent">
+      {formatMoment(new Date(item.fireAt))}
+    </Text>
+    <Text preset="strong">{item.title}</Text>
+    <Text preset="small" color="muted">
+      {item.body}
+    </Text>
+  </Card>
+);
+
+export function UpcomingScreen() {
+  const { bottom } = useSafeAreaInsets();
+  const plan = planReminders(useStore(), new Date());
+  return (
+    <FlatList
+      // Nothing in it takes focus, so the list must, for a keyboard to scroll it.
+      tabIndex={0}
+      data={plan}
+      renderItem={renderReminder}
+      ListHeaderComponent={ReminderNotice}
+      contentContainerStyle={{ gap: space.sm, padding: space.lg, paddingBottom: bottom + space.lg }}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { styled, useTheme } from 'styled-components/native';
+
+import { Icon } from './Icon';
+import { Fill, Row, Wrap } from './layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { TONES } from '../../styles/themes';
+import { radius, space } from '../../styles/tokens';
+
+const Box = styled(Row)`
+  align-items: flex-start;
+  padding: ${space.md}px ${space.lg}px;
+  border-radius: ${radius.md}px;
+`;
+
+const Link = styled(Tappable)`
+  justify-content: center;
+`;
+
+const Links = styled(Wrap)`
+  column-gap: ${space.xl}px;
+  margin-bottom: -${space.sm}px;
+`;
+
+const Underlined = styled(Text)`
+  text-decoration-line: underline;
+`;
+
+/** @typedef {{ label: string, onPress: () => void }} BannerAction */
+
+/**
+ * @param {{
+ *   glyph: import('./Icon').Glyph, tone: import('../../styles/themes').Tone,
+ *   title?: string, message?: string, actions?: (BannerAction | false | null)[],
+ * }} props
+ */
+export function Banner({ glyph, tone, title, message, actions = [] }) {
+  const { colors } = useTheme();
+  const { ink, fill } = TONES[tone];
+  const links = actions.filter((action) => !!action);
+  return (
+    <Box aria-live="polite" gap="md" style={{ backgroundColor: colors[fill] }}>
+      <Icon glyph={glyph} color={ink} />
+      <Fill>
+        {title ? <Text preset="label">{title}</Text> : null}
+        {message ? <Text preset="small">{message}</Text> : null}
+        {links.length > 0 && (
+          <Links>
+            {links.map(({ label, onPress }) => (
+              <Link key={label} onPress={() => onPress()}>
+                <Underlined preset="label" color={ink}>
+                  {label}
+                </Underlined>
+              </Link>
+            ))}
+          </Links>
+        )}
+      </Fill>
+    </Box>
+  );
+}

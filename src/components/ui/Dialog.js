@@ -1,0 +1,70 @@
+import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled } from 'styled-components/native';
+
+import { Button } from './Button';
+import { Fill, Stack } from './layout';
+import { Text } from './Text';
+import { color } from '../../styles/themes';
+import { radius, space } from '../../styles/tokens';
+import { strings } from '../../utils/strings';
+
+const Scrim = styled(Fill)`
+  align-items: center;
+  justify-content: center;
+  padding: 0 ${space.sm}px;
+  background-color: ${color('scrim')};
+`;
+
+const Sheet = styled(ScrollView)`
+  flex-grow: 0;
+  width: 100%;
+  max-width: 360px;
+  border-radius: ${radius.lg}px;
+  background-color: ${color('background')};
+`;
+
+const { content } = StyleSheet.create({ content: { padding: space.xl, gap: space.lg } });
+
+/**
+ * Shows for as long as it is rendered.
+ * @param {{
+ *   title: string, message?: string, children?: import('react').ReactNode,
+ *   confirm: { label: string, onPress: () => void, isDestructive?: boolean },
+ *   cancelLabel?: string, onCancel: () => void,
+ * }} props
+ */
+export function Dialog({ title, message, children, confirm, cancelLabel, onCancel }) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <Scrim style={{ paddingTop: top + space.lg, paddingBottom: bottom + space.lg }}>
+        <Sheet contentContainerStyle={content}>
+          <Text role="heading" preset="title">
+            {title}
+          </Text>
+          {message ? <Text color="muted">{message}</Text> : null}
+          {children}
+          <Stack gap="xs">
+            <Button
+              label={confirm.label}
+              preset={confirm.isDestructive ? 'danger' : 'primary'}
+              onPress={confirm.onPress}
+            />
+            <Button
+              label={cancelLabel ?? strings.actions.cancel}
+              preset="plain"
+              onPress={onCancel}
+            />
+          </Stack>
+        </Sheet>
+      </Scrim>
+    </Modal>
+  );
+}

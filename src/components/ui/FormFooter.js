@@ -1,0 +1,13 @@
+import { styled } from 'styled-components/native';
+
+import { Stack } from './layout';
+import { color } from '../../styles/themes';
+import { space } from '../../styles/tokens';
+
+export const FormFooter = styled(Stack)`
+  gap: ${space.sm}px;
+  padding: ${space.md}px ${space.lg}px;
+  border-top-width: 1px;
+  border-color: ${color('hairline')};
+  background-color: ${color('background')};
+`;

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import {
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FormFooter } from './FormFooter';
+import { Fill } from './layout';
+import { pageStyles } from './Page';
+import { space } from '../../styles/tokens';
+
+// Leaves the message under the focused field in view too.
+const BELOW_FIELD = 2 * space.xxl;
+
+/**
+ * Goes around the app, once.
+ * @type {import('react').ComponentType<{ children: import('react').ReactNode }>}
+ */
+export const KeyboardRoot = KeyboardProvider;
+
+/**
+ * A scrolling form whose footer and focused field both stay above the keyboard.
+ * @param {{
+ *   footer: import('react').ReactNode, children: import('react').ReactNode,
+ *   scrollRef?: import('react').Ref<any>,
+ * }} props
+ */
+export function FormPage({ footer, scrollRef, children }) {
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <Fill>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={footerHeight - bottom + BELOW_FIELD}
+        contentContainerStyle={pageStyles.content}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <FormFooter
+          style={{ paddingBottom: bottom + space.md }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {footer}
+        </FormFooter>
+      </KeyboardStickyView>
+    </Fill>
+  );
+}

@@ -1,0 +1,23 @@
+import { Fragment } from 'react';
+import { ScrollView } from 'react-native';
+
+import { FormFooter } from './FormFooter';
+import { Fill } from './layout';
+import { pageStyles } from './Page';
+
+// A browser makes room for its keyboard by itself.
+
+/** @type {typeof import('./FormPage').KeyboardRoot} */
+export const KeyboardRoot = Fragment;
+
+/** @type {typeof import('./FormPage').FormPage} */
+export function FormPage({ footer, scrollRef, children }) {
+  return (
+    <Fill>
+      <ScrollView ref={scrollRef} contentContainerStyle={pageStyles.content}>
+        {children}
+      </ScrollView>
+      <FormFooter>{footer}</FormFooter>
+    </Fill>
+  );
+}

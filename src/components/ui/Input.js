@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+
+import { Row } from './layout';
+import { color } from '../../styles/themes';
+import { radius, size, space, type } from '../../styles/tokens';
+
+const Box = styled(Row)`
+  border-width: 1px;
+  border-radius: ${radius.md}px;
+  background-color: ${color('surface')};
+`;
+
+const styles = StyleSheet.create({
+  text: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control - 2,
+    padding: space.md,
+    fontSize: type.body.fontSize,
+    // The box shows the focus instead.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 2 * size.control, textAlignVertical: 'top' },
+});
+
+/**
+ * @typedef {import('react-native').TextInputProps & {
+ *   ref?: import('react').Ref<TextInput>,
+ *   before?: import('react').ReactNode,
+ *   after?: import('react').ReactNode,
+ * }} InputProps
+ */
+
+/** @param {InputProps & { isInvalid?: boolean }} props */
+export function Input({ before, after, isInvalid = false, onFocus, onBlur, ...props }) {
+  const { colors } = useTheme();
+  const [isFocused, setFocused] = useState(false);
+  const borderColor = colors[isInvalid ? 'red' : isFocused ? 'accent' : 'outline'];
+  return (
+    <Box style={{ borderColor, boxShadow: isFocused ? `0 0 0 1px ${borderColor}` : undefined }}>
+      {before}
+      <TextInput
+        autoComplete="off"
+        // Brand and shade names are in no dictionary.
+        autoCorrect={false}
+        placeholderTextColor={colors.muted}
+        selectionColor={colors.accent}
+        aria-invalid={isInvalid}
+        {...props}
+        style={[styles.text, props.multiline && styles.multiline, { color: colors.text }]}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+      />
+      {after}
+    </Box>
+  );
+}

@@ -1,0 +1,66 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled } from 'styled-components/native';
+
+import { Fill, Row, Stack } from './layout';
+import { Text } from './Text';
+import { size, space } from '../../styles/tokens';
+
+/** Space after a screen's last item, so that it can be scrolled clear of the Undo toast. */
+export const TOAST_CLEARANCE = size.control + space.xxl;
+
+export const pageStyles = StyleSheet.create({
+  content: { flexGrow: 1, padding: space.lg, gap: space.xl },
+});
+
+/**
+ * A scrolling screen whose end stays clear of the home bar.
+ * @param {{ clearance?: number, children: import('react').ReactNode }} props
+ */
+export function Page({ clearance = space.lg, children }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView contentContainerStyle={[pageStyles.content, { paddingBottom: bottom + clearance }]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/**
+ * For a screen with no header: keeps it below the status bar.
+ * @param {{ children: import('react').ReactNode }} props
+ */
+export function BelowStatusBar({ children }) {
+  const { top } = useSafeAreaInsets();
+  return <Fill style={{ paddingTop: top }}>{children}</Fill>;
+}
+
+const TitleRow = styled(Row)`
+  min-height: ${size.touch}px;
+`;
+
+/** @param {{ title: string, children?: import('react').ReactNode }} props */
+export function PageTitle({ title, children }) {
+  return (
+    <TitleRow gap="sm">
+      <Fill>
+        <Text role="heading" preset="display" maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+      </Fill>
+      {children}
+    </TitleRow>
+  );
+}
+
+/** @param {{ title: string, children: import('react').ReactNode }} props */
+export function Section({ title, children }) {
+  return (
+    <Stack gap="sm">
+      <Text role="heading" aria-level={2} preset="heading">
+        {title}
+      </Text>
+      {children}
+    </Stack>
+  );
+}

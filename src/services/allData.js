@@ -1,0 +1,43 @@
+import { collect } from '../utils/collection';
+import { exportFileOf } from '../utils/exportFile';
+import { kindOf } from '../utils/records';
+import { fail } from '../utils/result';
+import { strings } from '../utils/strings';
+import * as files from './device/files';
+import * as notifications from './device/notifications';
+import * as storage from './device/storage';
+import { showOnly } from './inventoryQuery';
+import { loadCollection } from './loading';
+import { syncReminders } from './reminders';
+import { useStore } from './store';
+import { reportFailure, showToast } from './toasts';
+import { enqueue } from './writeQueue';
+
+const ownKeys = async () => (await storage.allKeys()).filter(kindOf);
+
+export async function exportData() {
+  const { exportFailed } = strings.refusals;
+  const file = await enqueue(
+    async () => exportFileOf(await storage.readMany(await ownKeys()), new Date()),
+    exportFailed,
+  );
+  if (!file.ok) return void reportFailure(file);
+  // Outside the queue: the share sheet stays open for as long as she likes.
+  await files.share(file.value).catch(() => reportFailure(fail(exportFailed)));
+}
+
+export async function deleteAllData() {
+  const result = await enqueue(async () => {
+    // The records go last, so that after a failure Settings is still there to try again from.
+    files.deleteShared();
+    await notifications.clearAll();
+    await storage.removeMany(await ownKeys());
+    useStore.setState(collect([]));
+    showOnly({});
+    await syncReminders();
+  }, strings.refusals.deleteAllFailed);
+
+  if (result.ok) showToast(strings.toasts.allDeleted);
+  else await loadCollection();
+  reportFailure(result);
+}

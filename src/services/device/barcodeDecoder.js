@@ -1,0 +1,2 @@
+/** A phone's decoder is built into the app. */
+export async function prepareDecoder() {}

@@ -1,0 +1,4 @@
+import { randomUUID } from 'expo-crypto';
+
+/** @type {() => string} */
+export const randomId = () => randomUUID();

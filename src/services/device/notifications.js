@@ -1,0 +1,100 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { strings } from '../../utils/strings';
+
+/** @import { Reminder } from '../../utils/reminderPlan' */
+
+/** @typedef {'granted' | 'askable' | 'blocked'} Permission `blocked`: only system settings help. */
+
+const CHANNEL_ID = 'reminders';
+
+export const isSupported = /** @type {boolean} */ (true);
+
+// Without a handler, a reminder that is due while the app is open does not show.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android needs the channel before it asks or delivers. */
+async function ensureChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: strings.notifications.channel,
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+/** @returns {Promise<Permission>} */
+export async function getPermission() {
+  // A phone restored from a backup skips onboarding, and has no channel yet.
+  await ensureChannel();
+  // On Android `granted` can stay true with notifications switched off. `status` does not.
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status === 'granted') return 'granted';
+  return canAskAgain ? 'askable' : 'blocked';
+}
+
+export async function requestPermission() {
+  await ensureChannel();
+  await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+}
+
+/** @param {Notifications.NotificationContent} content */
+const productIdOf = ({ data }) => (typeof data?.productId === 'string' ? data.productId : null);
+
+/** @returns {Promise<Reminder[]>} */
+export async function getPending() {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  return requests.map(({ identifier, content }) => ({
+    id: identifier,
+    fireAt: Number(content.data?.fireAt),
+    title: content.title ?? '',
+    body: content.body ?? '',
+    productId: productIdOf(content),
+  }));
+}
+
+/** @param {Reminder} reminder */
+export async function schedule({ id, fireAt, title, body, productId }) {
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    // iOS hands a trigger back as an interval, so the time rides along in the data.
+    content: { title, body, sound: true, data: { fireAt, ...(productId && { productId }) } },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: fireAt,
+      channelId: CHANNEL_ID,
+    },
+  });
+}
+
+/** @param {string} id */
+export const cancel = (id) => Notifications.cancelScheduledNotificationAsync(id);
+
+/** Removes the pending notifications, and the delivered ones, which name her products too. */
+export async function clearAll() {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+}
+
+/**
+ * Also reports the tap that started the app.
+ * @param {(productId: string | null) => void} listener
+ */
+export function onTapped(listener) {
+  /** @param {Notifications.NotificationResponse} response */
+  function report(response) {
+    Notifications.clearLastNotificationResponse();
+    listener(productIdOf(response.notification.request.content));
+  }
+  const launch = Notifications.getLastNotificationResponse();
+  if (launch) report(launch);
+  const subscription = Notifications.addNotificationResponseReceivedListener(report);
+  return () => subscription.remove();
+}

@@ -1,0 +1,2 @@
+/** @type {typeof import('./systemSettings').openSettings} */
+export const openSettings = null;

@@ -1,0 +1,56 @@
+import { AppState } from 'react-native';
+
+import { dayOf, instantOf, plusDays } from '../utils/days';
+import { onChangedElsewhere } from './device/storageEvents';
+import { loadCollection, reloadKey } from './loading';
+import { syncReminders } from './reminders';
+import { useStore } from './store';
+
+// One long timer would miss a clock that is set, a change of time zone and a laptop's sleep.
+const LONGEST_TICK_MS = 60_000;
+
+/** @param {() => void} listener */
+export function onForeground(listener) {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+  return () => subscription.remove();
+}
+
+/** Keeps `today`, and the reminders' instants, true to the local clock. */
+function followClock() {
+  let offset = new Date().getTimezoneOffset();
+  /** @type {ReturnType<typeof setTimeout> | undefined} */
+  let timer;
+
+  function tick() {
+    const now = new Date();
+    const today = dayOf(now);
+    if (today !== useStore.getState().today || offset !== now.getTimezoneOffset()) {
+      offset = now.getTimezoneOffset();
+      useStore.setState({ today });
+      syncReminders();
+    }
+    const untilMidnight = instantOf(plusDays(today, 1), '00:00').getTime() - now.getTime();
+    clearTimeout(timer);
+    timer = setTimeout(tick, Math.min(untilMidnight, LONGEST_TICK_MS));
+  }
+
+  tick();
+  return { tick, stop: () => clearTimeout(timer) };
+}
+
+/** Loads the collection and keeps it current. Returns the function that stops it again. */
+export function startApp() {
+  const clock = followClock();
+  const stops = [
+    clock.stop,
+    onChangedElsewhere(reloadKey),
+    onForeground(() => {
+      clock.tick();
+      syncReminders();
+    }),
+  ];
+  loadCollection();
+  return () => stops.forEach((stop) => stop());
+}

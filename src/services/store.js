@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+
+import { collect } from '../utils/collection';
+import { dayOf } from '../utils/days';
+
+/** @import { Collection } from '../utils/collection' */
+/** @import { Day } from '../utils/days' */
+/** @import { Permission } from './device/notifications' */
+
+/**
+ * @typedef {object} Session
+ * @property {'loading' | 'ready' | 'failed'} status
+ * @property {Day} today
+ * @property {Permission | null} reminderPermission Null until the device has answered.
+ * @property {boolean} remindersFailed
+ */
+
+/** @returns {Collection & Session} */
+const initialState = () => ({
+  ...collect([]),
+  status: 'loading',
+  today: dayOf(new Date()),
+  reminderPermission: null,
+  remindersFailed: false,
+});
+
+/** Screens read this. Only services set it, and records only once storage holds them. */
+export const useStore = create(initialState);

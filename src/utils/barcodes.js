@@ -1,0 +1,48 @@
+import { fail, ok } from './result';
+import { isActive } from './states';
+import { strings } from './strings';
+import { plainForm } from './typedText';
+
+/** @import { Result } from './result' */
+/** @import { Product } from './schema' */
+
+/**
+ * UPC-A and a GTIN-14 that starts with 0 are stored as the equal EAN-13, so that one pack has one
+ * code however it was read.
+ * @param {string} typed
+ * @returns {Result<string | null>}
+ */
+export function readBarcode(typed) {
+  const digits = plainForm(typed).replace(/[ \-‐-―−]/g, '');
+  if (!digits) return ok(null);
+  if (!/^\d{8,14}$/.test(digits)) return fail(strings.errors.barcode);
+  if (digits.length === 12) return ok(`0${digits}`);
+  return ok(digits.length === 14 && digits.startsWith('0') ? digits.slice(1) : digits);
+}
+
+/**
+ * GS1's rule: weighted 1, 3, 1, 3… from the right, the digits add up to a multiple of ten.
+ * @param {string} barcode
+ */
+export const hasValidCheckDigit = (barcode) =>
+  [...barcode]
+    .reverse()
+    .reduce((sum, digit, place) => sum + Number(digit) * (place % 2 ? 3 : 1), 0) %
+    10 ===
+  0;
+
+/**
+ * Her own product with this barcode: an active one first, then the newest.
+ * @param {Product[]} products
+ * @param {string} barcode
+ * @param {string} exceptId
+ * @returns {Product | undefined}
+ */
+export const findByBarcode = (products, barcode, exceptId) =>
+  products
+    .filter((product) => product.barcode === barcode && product.id !== exceptId)
+    .sort(
+      (a, b) =>
+        Number(isActive(b)) - Number(isActive(a)) ||
+        Date.parse(b.createdAt) - Date.parse(a.createdAt),
+    )[0];

@@ -1,0 +1,86 @@
+import { decode, idOf, kindOf, SETTINGS_KEY } from './records';
+import { DEFAULT_SETTINGS } from './schema';
+import { byUseFirst } from './useFirstOrder';
+
+/** @import { Entry } from './records' */
+/** @import { Location, Product, Settings } from './schema' */
+
+/**
+ * What the owner has stored, without the deleted records.
+ * @typedef {object} Collection
+ * @property {Product[]} products In use-first order, so that no screen has to sort them by expiry.
+ * @property {Location[]} locations
+ * @property {Settings} settings
+ * @property {string[]} unreadableKeys
+ */
+
+/** @type {(a: Location, b: Location) => number} */
+const bySortOrder = (a, b) => a.sortOrder - b.sortOrder;
+
+/**
+ * @param {readonly Entry[]} entries
+ * @returns {Collection}
+ */
+export function collect(entries) {
+  /** @type {Collection} */
+  const found = { products: [], locations: [], settings: DEFAULT_SETTINGS, unreadableKeys: [] };
+  for (const entry of entries) {
+    const record = decode(entry);
+    if (record.kind === 'product') found.products.push(record.value);
+    else if (record.kind === 'location') found.locations.push(record.value);
+    else if (record.kind === 'settings') found.settings = record.value;
+    else if (record.kind === 'unreadable') found.unreadableKeys.push(entry[0]);
+  }
+  // Onboarding ends by writing the settings, which it could not do over an unreadable record.
+  if (found.unreadableKeys.includes(SETTINGS_KEY)) {
+    found.settings = { ...DEFAULT_SETTINGS, onboarded: true };
+  }
+  found.products.sort(byUseFirst);
+  found.locations.sort(bySortOrder);
+  return found;
+}
+
+/**
+ * @template {{ id: string }} R
+ * @param {R[]} sorted
+ * @param {string} id
+ * @param {R | undefined} replacement
+ * @param {(a: R, b: R) => number} compare
+ */
+function replaceInOrder(sorted, id, replacement, compare) {
+  const records = sorted.filter((record) => record.id !== id);
+  if (replacement) {
+    const place = records.findIndex((record) => compare(replacement, record) < 0);
+    records.splice(place < 0 ? records.length : place, 0, replacement);
+  }
+  return records;
+}
+
+/**
+ * The collection after one key has changed. Other records keep their identity, so that their rows
+ * do not render again.
+ * @param {Collection} collection
+ * @param {Entry} entry
+ * @returns {Collection}
+ */
+export function withEntry({ products, locations, settings, unreadableKeys }, entry) {
+  const [key] = entry;
+  const kind = kindOf(key);
+  const found = collect([entry]);
+  return {
+    products:
+      kind === 'product'
+        ? replaceInOrder(products, idOf(key), found.products[0], byUseFirst)
+        : products,
+    locations:
+      kind === 'location'
+        ? replaceInOrder(locations, idOf(key), found.locations[0], bySortOrder)
+        : locations,
+    settings: kind === 'settings' ? found.settings : settings,
+    unreadableKeys: [...unreadableKeys.filter((other) => other !== key), ...found.unreadableKeys],
+  };
+}
+
+/** @type {<R extends { id: string }>(records: R[], id: string | null | undefined) => R | undefined} */
+export const findById = (records, id) =>
+  id ? records.find((record) => record.id === id) : undefined;

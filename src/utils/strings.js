@@ -1,0 +1,339 @@
+/** @param {number} number */
+const grouped = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',');
+
+/** @type {(count: number, noun: string) => string} */
+const counted = (count, noun) => `${grouped(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** @param {number} count */
+const products = (count) => counted(count, 'product');
+
+/** @param {number} days */
+function timeLeft(days) {
+  if (days === 0) return 'Expires today';
+  const span = `${Math.abs(days)} ${Math.abs(days) === 1 ? 'day' : 'days'}`;
+  return days > 0 ? `${span} left` : `Expired ${span} ago`;
+}
+
+/** @type {(text: string, shade: string | null) => string} */
+const withShade = (text, shade) => (shade ? `${text} (shade ${shade})` : text);
+
+/** Every word that the app shows or speaks. */
+export const strings = {
+  appName: 'Cosmetics Expiry Tracker',
+  months:
+    'January February March April May June July August September October November December'.split(
+      ' ',
+    ),
+  weekdays: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' '),
+  products,
+  timeLeft,
+
+  tabs: { Home: 'Home', Inventory: 'Inventory', Add: 'Add', Settings: 'Settings' },
+  categories: { skincare: 'Skincare', makeup: 'Makeup', fragrance: 'Fragrance', tool: 'Tool' },
+  states: {
+    unopened: 'Unopened',
+    inUse: 'In use',
+    idle: 'Idle',
+    usedUp: 'Used up',
+    discarded: 'Discarded',
+  },
+  moves: { inUse: 'Open', idle: 'Idle', usedUp: 'Used up', discarded: 'Discard' },
+  tiers: {
+    expired: 'Expired',
+    nearExpiry: 'Near expiry',
+    urgent: 'Urgent',
+    watch: 'Watch',
+    safe: 'Safe',
+    undated: 'Set when opened',
+  },
+  units: { ml: 'ml', g: 'g', pcs: 'pcs' },
+  fields: {
+    name: 'Name',
+    category: 'Category',
+    shelfLifeDate: 'Shelf-life date',
+    paoMonths: 'Period after opening',
+    openedDate: 'Opened date',
+    state: 'Status',
+    brand: 'Brand',
+    shade: 'Shade',
+    texture: 'Texture',
+    volume: 'Volume',
+    volumeUnit: 'Unit',
+    locationId: 'Location',
+    newLocation: 'New location',
+    barcode: 'Barcode',
+    notes: 'Notes',
+  },
+
+  actions: {
+    scan: 'Scan',
+    addManually: 'Add manually',
+    enterManually: 'Enter manually',
+    openSettings: 'Open settings',
+    save: 'Save',
+    saveAnyway: 'Save anyway',
+    undo: 'Undo',
+    edit: 'Edit',
+    delete: 'Delete',
+    cancel: 'Cancel',
+    done: 'Done',
+    retry: 'Retry',
+    dismiss: 'Dismiss',
+    back: 'Back',
+    backToHome: 'Back to Home',
+    exportData: 'Export data',
+    deleteAll: 'Delete all data',
+  },
+
+  app: {
+    loading: 'Loading',
+    loadFailedTitle: 'Your products could not be loaded',
+    loadFailed: 'Nothing has been changed or lost. Try again.',
+    crashTitle: 'This screen ran into a problem',
+    crash: 'Everything that you have saved is safe.',
+  },
+
+  onboarding: {
+    title: 'Use it while it’s good',
+    intro: 'Know when each product really expires, and which to reach for first.',
+    remindersTitle: 'Three reminders',
+    reminders: '30, 14 and 7 days before a product expires.',
+    summaryTitle: 'One weekly summary',
+    summary: 'What expires soon, and what already has.',
+    privateTitle: 'Yours alone',
+    private: 'No account. Your shelf stays on this device.',
+    permission: 'Next, your phone asks whether to allow the reminders.',
+    continue: 'Continue',
+  },
+
+  home: {
+    title: 'Use first',
+    groups: {
+      soon: 'Within 30 days',
+      expired: 'Expired',
+      later: 'Later',
+      undated: 'Set when opened',
+    },
+    /** @type {(tier: string, count: number) => string} */
+    tierCount: (tier, count) => `${tier}: ${count}`,
+    emptyTitle: 'No products yet',
+    empty: 'Start with the one nearest to hand. It takes about 15 seconds.',
+    finishedTitle: 'Nothing left to use up',
+    finished: 'Your finished products are in Inventory.',
+    /** @param {number} count */
+    unreadableTitle: (count) => `${counted(count, 'record')} could not be read`,
+    unreadable: 'Damaged, or saved by a newer version. Kept untouched, and included in an export.',
+  },
+
+  reminders: {
+    offTitle: 'Reminders off',
+    off: 'Allow notifications to hear before something expires.',
+    turnOn: 'Turn on',
+    failedTitle: 'Some reminders could not be set',
+    failed: 'Your products are saved.',
+    phoneOnly:
+      'Reminders are delivered by the phone app. A browser cannot notify you while closed.',
+    upcoming: 'Upcoming reminders',
+  },
+
+  notifications: {
+    /** @param {number} count */
+    title: (count) => (count === 1 ? 'Use it soon' : `${products(count)} to use soon`),
+    /** @type {(daysLeft: number, names: string[], more: number) => string} */
+    line: (daysLeft, names, more) =>
+      `${timeLeft(daysLeft)}: ${names.join(', ')}${more > 0 ? ` and ${more} more` : ''}`,
+    summaryTitle: 'Weekly summary',
+    /** @type {(expiring: number, expired: number) => string} */
+    summary: (expiring, expired) =>
+      expiring + expired === 0
+        ? 'All good'
+        : `${expiring} expiring within 30 days, ${expired} expired`,
+    notice: {
+      title: 'Keep your reminders coming',
+      body: 'Open the app so that it can plan the next ones.',
+    },
+    channel: 'Expiry reminders',
+  },
+
+  inventory: {
+    search: 'Search',
+    searchHint: 'Name, brand or shade',
+    clearSearch: 'Clear search',
+    filters: { category: 'Category', state: 'State', tier: 'Tier', locationId: 'Location' },
+    clear: 'Clear filters',
+    sort: { expiry: 'Sort: Expiry', name: 'Sort: Name' },
+    /** @type {(shown: number, all: number) => string} */
+    count: (shown, all) => (shown === all ? products(all) : `${grouped(shown)} of ${grouped(all)}`),
+    noMatchesTitle: 'No matches',
+    noMatches: 'Nothing that you own fits this search and these filters.',
+    showAll: 'Show all products',
+  },
+
+  add: {
+    title: 'Add a product',
+    scan: 'Check whether you own it, and save the typing.',
+    manual: 'A name, a category and one date are enough.',
+    paoTitle: 'Look for the open jar',
+    pao: 'The little jar on the pack tells how many months a product keeps once opened: 12M is 12 months.',
+  },
+
+  scan: {
+    guide: 'Hold the barcode inside the frame',
+    deniedTitle: 'Scanning needs the camera',
+    denied:
+      'The camera is switched off for this app, or there is none. It only reads the barcode, and no picture is kept.',
+    missingTitle: 'No camera available',
+    missing: 'Scanning needs a camera to read the barcode. You can type the product in instead.',
+    status: {
+      searching: 'Looking it up…',
+      found: 'Found in Open Beauty Facts',
+      notFound: 'Kept for your next scan',
+    },
+    notFound: 'Not found, enter details',
+    /** @param {string | null} shade */
+    owned: (shade) => withShade('You already own this', shade),
+    /** @param {string | null} shade */
+    ownedBefore: (shade) => withShade('You had this before', shade),
+  },
+
+  form: {
+    addTitle: 'New product',
+    editTitle: 'Edit product',
+    moreDetails: 'More details',
+    shelfLifeHint: 'As the pack prints it, such as 03/2028.',
+    openedHint: 'Leave empty if it is still sealed.',
+    paoHint: 'The months on the open-jar symbol.',
+    paoOther: 'Any other number of months',
+    /** @param {number} months */
+    paoChip: (months) => `${months}M`,
+    /** @param {number} months */
+    months: (months) => counted(months, 'month'),
+    today: 'Today',
+    locationExample: 'Such as Bathroom',
+    calendar: { shelfLifeDate: 'Shelf life calendar', openedDate: 'Opening calendar' },
+    startsWhenOpened: 'The countdown starts when you open it.',
+    /** @param {string} fields */
+    check: (fields) => `Not saved yet. Check: ${fields}.`,
+    duplicateTitle: 'Duplicate shade',
+    duplicate: 'You already have this product.',
+    /** @param {string} location */
+    keptIn: (location) => `Kept in: ${location}`,
+    leaveTitle: 'Leave without saving?',
+    leave: 'What you entered will be lost.',
+    leaveAction: 'Leave',
+    keepEditing: 'Keep editing',
+  },
+
+  detail: {
+    title: 'Product',
+    /** @type {(day: string, isPast: boolean) => string} */
+    expiry: (day, isPast) => `${isPast ? 'Expired on' : 'Expires on'} ${day}`,
+    dates: 'Dates',
+    decides: 'Decides the expiry',
+    /** @type {(months: string, day: string) => string} */
+    paoUntil: (months, day) => `${months}, until ${day}`,
+    details: 'Details',
+    history: 'History',
+    added: 'Added',
+    /** @type {(from: string, to: string) => string} */
+    event: (from, to) => `${from} → ${to}`,
+    finished: 'Marked by mistake? Correct its status under Edit.',
+    deleteTitle: 'Delete this product?',
+    /** @param {string} name */
+    deleteMessage: (name) =>
+      `${name} will go, with its history and reminders. This cannot be undone.`,
+    goneTitle: 'This product is gone',
+    gone: 'It has been deleted.',
+  },
+
+  toasts: {
+    moved: { inUse: 'Opened', idle: 'Marked idle', usedUp: 'Used up', discarded: 'Discarded' },
+    productDeleted: 'Product deleted',
+    allDeleted: 'All data deleted',
+  },
+
+  settings: {
+    reminders: 'Reminders',
+    reminderTime: 'Reminder time',
+    weeklyDay: 'Weekly summary day',
+    weeklyTime: 'Weekly summary time',
+    data: 'Your data',
+    deleteAllTitle: 'Delete all data?',
+    /** @param {number} count */
+    deleteAll: (count) =>
+      `This removes ${products(count)} and all history, locations, settings and reminders. It cannot be undone.`,
+    deleteAllAction: 'Delete everything',
+    about: 'About',
+    privacy:
+      'The only thing that the app sends anywhere is a barcode that you scan or type, to Open Beauty Facts. Your products stay on this device and in your phone’s own backup.',
+    credit: 'Product names come from Open Beauty Facts, under the Open Database License (ODbL).',
+    creditLink: 'Open Beauty Facts',
+    /** @param {string} version */
+    version: (version) => `Version ${version}`,
+  },
+
+  locations: {
+    title: 'Locations',
+    emptyTitle: 'No locations yet',
+    empty: 'Name the places where you keep things, such as Bathroom, Handbag or Fridge.',
+    add: 'Add location',
+    name: 'Location name',
+    /** @param {string} name */
+    rename: (name) => `Rename ${name}`,
+    /** @param {string} name */
+    delete: (name) => `Delete ${name}`,
+    /** @param {string} name */
+    deleteTitle: (name) => `Delete ${name}?`,
+    /** @param {number} count */
+    deleteMessage: (count) =>
+      count === 0
+        ? 'No product is kept there.'
+        : `${products(count)} will lose this location and stay in your inventory.`,
+  },
+
+  errors: {
+    nameMissing: 'Enter a name.',
+    categoryMissing: 'Choose a category.',
+    expiryMissing: 'Enter a shelf-life date, or choose a period after opening.',
+    /** @param {number} limit */
+    tooLong: (limit) => `Too long: the limit is ${grouped(limit)} characters.`,
+    notADate: 'That is not a date, perhaps a batch code. A date looks like 03/2028.',
+    noSuchDay: 'There is no such day. Check the day and the month.',
+    madeOnDate: 'That is a made-on date. Look for one marked EXP, or use the period after opening.',
+    monthMissing: 'Add the month, as in 03/2028.',
+    yearMissing: 'Add the year in full, as in 15 March 2028.',
+    dateAmbiguous: 'This can be read in more than one way. Which is it?',
+    openedInFuture: 'The opened date cannot be in the future.',
+    /** @param {number} most */
+    pao: (most) => `Enter 1 to ${most} whole months.`,
+    /** @param {number} most */
+    volume: (most) => `Enter a number above 0 and up to ${grouped(most)}, such as 50 or 3.5.`,
+    /** @param {string} typed */
+    volumeAmbiguous: (typed) =>
+      `${typed} could be thousands or a decimal. Leave out the separator, or use at most two decimals.`,
+    volumeUnit: 'Use ml, g or pcs.',
+    barcode: 'A barcode has 8 to 14 digits.',
+    locationNameMissing: 'Enter a name for the location.',
+    /** @param {string} name */
+    locationTaken: (name) => `You already have a location called ${name}.`,
+  },
+
+  warnings: {
+    openedAfterShelfLife: 'Opened after its shelf-life date. You can still save.',
+    checkDigit: 'The check digit does not match, so a digit may be wrong. You can still save.',
+  },
+
+  refusals: {
+    writeFailed: 'Could not save. Storage may be full: free some space and try again.',
+    exportFailed: 'Could not export. Free some space and try again.',
+    deleteAllFailed: 'Could not delete everything. Try again.',
+    unreadable: 'The stored record cannot be read, so it is left as it is.',
+    gone: 'Not saved: it has been deleted.',
+    finished: 'This product is finished. Correct its status under Edit.',
+    staleUndo: 'It has changed again since. Correct its status under Edit.',
+    /** @param {number} limit */
+    tooManyProducts: (limit) => `The limit is ${products(limit)}. Delete some to add more.`,
+    /** @param {number} limit */
+    tooManyLocations: (limit) => `The limit is ${limit} locations. Delete one to add another.`,
+  },
+};

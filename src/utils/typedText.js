@@ -1,0 +1,48 @@
+import { LIMITS } from './limits';
+import { fail, ok } from './result';
+import { strings } from './strings';
+
+/** @import { Result } from './result' */
+
+// Pasted text brings these along unseen. The joiners U+200C and U+200D stay: emoji and Persian
+// need them.
+const INVISIBLE = /[\0-\b\x0e-\x1f\x7f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
+/** @param {string} text */
+const visible = (text) => text.replace(INVISIBLE, '').normalize('NFC');
+
+/** @param {string} text */
+export const oneLine = (text) => visible(text).replace(/\s+/g, ' ').trim();
+
+/**
+ * For reading numbers and dates: full-width forms become plain ones, and letters lower case.
+ * @param {string} text
+ */
+export const plainForm = (text) => oneLine(text).normalize('NFKC').toLowerCase();
+
+/**
+ * Counts code points, so that an emoji is one character, not two.
+ * @type {(text: string, limit: number) => boolean}
+ */
+const exceeds = (text, limit) => text.length > 2 * limit || [...text].length > limit;
+
+/** @type {(text: string, limit: number) => Result<string | null>} */
+const within = (text, limit) =>
+  exceeds(text, limit) ? fail(strings.errors.tooLong(limit)) : ok(text || null);
+
+/**
+ * @param {string} text
+ * @param {number} [limit]
+ */
+export const readShortText = (text, limit = LIMITS.shortText) => within(oneLine(text), limit);
+
+/** @param {string} text */
+export const readNotes = (text) =>
+  within(visible(text).replace(/\r\n?/g, '\n').trim(), LIMITS.notes);
+
+/**
+ * Fits text that the owner did not type, and so cannot be asked to shorten, into a short field.
+ * @param {string} text
+ */
+export const cutToShortText = (text) =>
+  [...oneLine(text)].slice(0, LIMITS.shortText).join('').trim() || null;

@@ -1,0 +1,47 @@
+import { expiryOf, tiersOn } from './expiry';
+import { oncePerRecord } from './oncePerRecord';
+import { isActive } from './states';
+
+/** @import { Day } from './days' */
+/** @import { Tier } from './expiry' */
+/** @import { Product } from './schema' */
+
+/** @typedef {'soon' | 'expired' | 'later' | 'undated'} Group */
+
+/** @type {(key: (product: Product) => string) => (a: Product, b: Product) => number} */
+export const comparingBy = (key) => (a, b) => {
+  const first = key(a);
+  const second = key(b);
+  return first < second ? -1 : Number(first > second);
+};
+
+const rankOf = oncePerRecord((/** @type {Product} */ product) => {
+  const place = isActive(product) ? (expiryOf(product) ?? 'A') : 'B';
+  return place + product.name + product.id;
+});
+
+/** Soonest expiry first, then products with none yet, then finished ones. */
+export const byUseFirst = comparingBy(rankOf);
+
+/**
+ * Home's tier counts and its groups, in the order shown.
+ * @param {Product[]} products In use-first order.
+ * @param {Day} today
+ */
+export function groupForHome(products, today) {
+  const tierOf = tiersOn(today);
+  /** @type {Record<Tier, Product[]>} */
+  const byTier = { expired: [], nearExpiry: [], urgent: [], watch: [], safe: [], undated: [] };
+  for (const product of products) {
+    const tier = tierOf(product);
+    if (tier) byTier[tier].push(product);
+  }
+  /** @type {{ key: Group, data: Product[] }[]} */
+  const groups = [
+    { key: 'soon', data: byTier.nearExpiry.concat(byTier.urgent) },
+    { key: 'expired', data: byTier.expired },
+    { key: 'later', data: byTier.watch.concat(byTier.safe) },
+    { key: 'undated', data: byTier.undated },
+  ];
+  return { byTier, groups: groups.filter((group) => group.data.length > 0) };
+}

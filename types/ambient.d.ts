@@ -1,0 +1,13 @@
+// What JSDoc cannot say: the types that libraries take by declaration merging.
+import type { StackParams } from '../src/components/navigation/routes';
+import type { Theme } from '../src/styles/themes';
+
+declare module 'styled-components/native' {
+  export interface DefaultTheme extends Theme {}
+}
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}
