@@ -1,10 +1,10 @@
-import { ensureLocation } from './locations';
-import { addProduct, editProduct } from './products';
-import { useStore } from './store';
 import { findDuplicate, isSameShade } from '../utils/duplicates';
 import { changedFields } from '../utils/productChanges';
 import { isActive } from '../utils/states';
 import { oneLine } from '../utils/typedText';
+import { ensureLocation } from './locations';
+import { addProduct, editProduct } from './products';
+import { useStore } from './store';
 
 /** @import { Product, ProductFields } from '../utils/schema' */
 

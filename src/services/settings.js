@@ -1,8 +1,8 @@
+import { SETTINGS_KEY } from '../utils/records';
+import { DEFAULT_SETTINGS } from '../utils/schema';
 import { askForReminders } from './reminders';
 import { reportFailure } from './toasts';
 import { writeRecord } from './writeQueue';
-import { SETTINGS_KEY } from '../utils/records';
-import { DEFAULT_SETTINGS } from '../utils/schema';
 
 /** @import { Settings } from '../utils/schema' */
 

@@ -6,14 +6,14 @@ import { isActive } from './states';
 
 /** @typedef {Pick<Product, 'brand' | 'name' | 'shade'>} Identity */
 
-const NUMBER_WORDS = /\bn(o|r|°)[. ]*(?=#?\d)|[号號호]/g;
+const NUMBER_WORDS = /\bn(?:o|r|°)[. ]*(?=#?\d)|(\d) ?[号號호]/g;
 // Split by this, a shade alternates between words and numbers.
 const NUMBER = /(\d+(?:[.,]\d+)?)/;
 
 /** @param {string | null} shade */
 const shadeKey = (shade) =>
   foldLetters(shade ?? '')
-    .replace(NUMBER_WORDS, '')
+    .replace(NUMBER_WORDS, '$1')
     .split(NUMBER)
     .map((piece, index) =>
       index % 2 ? piece.replace(',', '.').replace(/^0+(?=\d)/, '') : fold(piece),

@@ -1,11 +1,11 @@
-import { fallback, literal, object, safeParse, string } from 'valibot';
+import * as v from 'valibot';
 
 import { cutToShortText } from './typedText';
 
-const text = fallback(string(), '');
-const HitSchema = object({
-  status: literal(1),
-  product: object({ brands: text, product_name: text }),
+const text = v.fallback(v.string(), '');
+const HitSchema = v.object({
+  status: v.literal(1),
+  product: v.object({ brands: text, product_name: text }),
 });
 
 /**
@@ -13,7 +13,7 @@ const HitSchema = object({
  * @returns {{ brand: string | null, name: string | null } | null} Null when it names nothing.
  */
 export function readLookupReply(body) {
-  const hit = safeParse(HitSchema, body);
+  const hit = v.safeParse(HitSchema, body);
   if (!hit.success) return null;
   const { brands, product_name: productName } = hit.output.product;
   const brand = brands.split(',').map(cutToShortText).find(Boolean) ?? null;

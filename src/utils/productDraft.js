@@ -1,6 +1,7 @@
 import { formatDay } from './formats';
 import { openingAfter } from './states';
 import { readVolume } from './typedNumbers';
+import { oneLine } from './typedText';
 
 /** @import { Day } from './days' */
 /** @import { Category, ProductFields, State, VolumeUnit } from './schema' */
@@ -72,9 +73,12 @@ export const draftOf = (product) => ({
  */
 export function changeDraft(draft, change, today) {
   const next = { ...draft, ...change };
-  if (change.state || change.openedDate !== undefined) {
-    const { state, openedDate } = openingAfter(draft, change, formatDay(today));
-    Object.assign(next, { state, openedDate: openedDate ?? '' });
+  if (change.state) {
+    const { openedDate } = openingAfter(draft, { state: change.state }, formatDay(today));
+    next.openedDate = openedDate ?? '';
+  } else if (change.openedDate !== undefined) {
+    const opening = { state: draft.state, openedDate: oneLine(draft.openedDate) };
+    next.state = openingAfter(opening, { openedDate: oneLine(change.openedDate) }, today).state;
   }
   const volume = readVolume(next.volume);
   if (volume.ok && volume.value?.unit) {

@@ -1,4 +1,4 @@
-import { parse } from 'valibot';
+import * as v from 'valibot';
 
 import {
   FORMAT_VERSION,
@@ -61,9 +61,9 @@ export function decode([key, json]) {
     const data = JSON.parse(json);
     if (kind === 'product' || kind === 'location') {
       if (data.id !== idOf(key)) return { kind: 'unreadable' };
-      if (data.deletedAt) return { kind: 'tombstone', value: parse(TombstoneSchema, data) };
+      if (data.deletedAt) return { kind: 'tombstone', value: v.parse(TombstoneSchema, data) };
     }
-    return /** @type {Decoded} */ ({ kind, value: parse(SCHEMAS[kind], data) });
+    return /** @type {Decoded} */ ({ kind, value: v.parse(SCHEMAS[kind], data) });
   } catch {
     return { kind: 'unreadable' };
   }

@@ -1,27 +1,7 @@
-// By name, since a namespace import keeps all of valibot in the web build.
-import {
-  array,
-  boolean,
-  check,
-  integer,
-  isoTime,
-  literal,
-  looseObject,
-  maxValue,
-  minValue,
-  nonEmpty,
-  nullish,
-  number,
-  parse,
-  picklist,
-  pipe,
-  string,
-} from 'valibot';
+import * as v from 'valibot';
 
 import { isDay } from './days';
 import { LIMITS } from './limits';
-
-/** @import * as v from 'valibot' */
 
 export const FORMAT_VERSION = 1;
 
@@ -29,78 +9,78 @@ export const CATEGORIES = /** @type {const} */ (['skincare', 'makeup', 'fragranc
 export const STATES = /** @type {const} */ (['unopened', 'inUse', 'idle', 'usedUp', 'discarded']);
 export const VOLUME_UNITS = /** @type {const} */ (['ml', 'g', 'pcs']);
 
-const version = literal(FORMAT_VERSION);
-const requiredText = pipe(string(), nonEmpty());
-const optionalText = nullish(string(), null);
+const version = v.literal(FORMAT_VERSION);
+const requiredText = v.pipe(v.string(), v.nonEmpty());
+const optionalText = v.nullish(v.string(), null);
 // valibot's own isoDate accepts 31 February.
-const optionalDay = nullish(pipe(string(), check(isDay)), null);
-const time = pipe(string(), isoTime());
-const instant = pipe(
-  string(),
-  check((text) => !Number.isNaN(Date.parse(text))),
+const optionalDay = v.nullish(v.pipe(v.string(), v.check(isDay)), null);
+const time = v.pipe(v.string(), v.isoTime());
+const instant = v.pipe(
+  v.string(),
+  v.check((text) => !Number.isNaN(Date.parse(text))),
 );
-const state = picklist(STATES);
+const state = v.picklist(STATES);
 
 /** @type {(min: number, max: number) => v.GenericSchema<number>} */
-const wholeNumber = (min, max) => pipe(number(), integer(), minValue(min), maxValue(max));
+const wholeNumber = (min, max) => v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 
 // Every object is loose, so that fields which a later release adds survive an edit in this one.
 
-const UsageEventSchema = looseObject({
+const UsageEventSchema = v.looseObject({
   id: requiredText,
   fromState: state,
   toState: state,
   at: instant,
-  deletedAt: nullish(instant),
+  deletedAt: v.nullish(instant),
 });
 
-export const ProductSchema = looseObject({
+export const ProductSchema = v.looseObject({
   v: version,
   id: requiredText,
   name: requiredText,
-  category: picklist(CATEGORIES),
+  category: v.picklist(CATEGORIES),
   state,
   shelfLifeDate: optionalDay,
-  paoMonths: nullish(wholeNumber(1, LIMITS.paoMonths), null),
+  paoMonths: v.nullish(wholeNumber(1, LIMITS.paoMonths), null),
   openedDate: optionalDay,
   brand: optionalText,
   shade: optionalText,
   texture: optionalText,
-  volume: nullish(number(), null),
-  volumeUnit: nullish(picklist(VOLUME_UNITS), null),
+  volume: v.nullish(v.number(), null),
+  volumeUnit: v.nullish(v.picklist(VOLUME_UNITS), null),
   locationId: optionalText,
   barcode: optionalText,
   notes: optionalText,
   createdAt: instant,
   updatedAt: instant,
-  history: nullish(array(UsageEventSchema), () => []),
+  history: v.nullish(v.array(UsageEventSchema), () => []),
 });
 
-export const LocationSchema = looseObject({
+export const LocationSchema = v.looseObject({
   v: version,
   id: requiredText,
   name: requiredText,
-  sortOrder: nullish(number(), 0),
-  updatedAt: nullish(instant, null),
-  deletedAt: nullish(instant, null),
+  sortOrder: v.nullish(v.number(), 0),
+  updatedAt: v.nullish(instant, null),
+  deletedAt: v.nullish(instant, null),
 });
 
-export const SettingsSchema = looseObject({
+export const SettingsSchema = v.looseObject({
   v: version,
-  onboarded: nullish(boolean(), false),
-  reminderTime: nullish(time, '09:00'),
-  weeklyDay: nullish(wholeNumber(0, 6), 0),
-  weeklyTime: nullish(time, '20:00'),
+  onboarded: v.nullish(v.boolean(), false),
+  reminderTime: v.nullish(time, '09:00'),
+  weeklyDay: v.nullish(wholeNumber(0, 6), 0),
+  weeklyTime: v.nullish(time, '20:00'),
 });
 
-export const LookupSchema = looseObject({
+export const LookupSchema = v.looseObject({
   barcode: requiredText,
   brand: optionalText,
   name: optionalText,
   fetchedAt: instant,
 });
 
-export const TombstoneSchema = looseObject({ v: version, id: requiredText, deletedAt: instant });
+export const TombstoneSchema = v.looseObject({ v: version, id: requiredText, deletedAt: instant });
 
 /**
  * A schema's output without the catch-all of a loose object, so that a mistyped field is an error.
@@ -119,4 +99,4 @@ export const TombstoneSchema = looseObject({ v: version, id: requiredText, delet
 /** @typedef {Known<typeof TombstoneSchema>} Tombstone */
 
 /** @type {Settings} */
-export const DEFAULT_SETTINGS = parse(SettingsSchema, { v: FORMAT_VERSION });
+export const DEFAULT_SETTINGS = v.parse(SettingsSchema, { v: FORMAT_VERSION });

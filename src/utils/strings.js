@@ -161,9 +161,12 @@ export const strings = {
     clearSearch: 'Clear search',
     filters: { category: 'Category', state: 'State', tier: 'Tier', locationId: 'Location' },
     clear: 'Clear filters',
-    sort: { expiry: 'Sort: Expiry', name: 'Sort: Name' },
+    sorts: { expiry: 'Expiry', name: 'Name' },
+    /** @param {string} sort */
+    sortedBy: (sort) => `Sort: ${sort}`,
     /** @type {(shown: number, all: number) => string} */
-    count: (shown, all) => (shown === all ? products(all) : `${grouped(shown)} of ${grouped(all)}`),
+    count: (shown, all) =>
+      shown === all ? products(all) : `${grouped(shown)} of ${products(all)}`,
     noMatchesTitle: 'No matches',
     noMatches: 'Nothing that you own fits this search and these filters.',
     showAll: 'Show all products',
@@ -228,6 +231,8 @@ export const strings = {
     title: 'Product',
     /** @type {(day: string, isPast: boolean) => string} */
     expiry: (day, isPast) => `${isPast ? 'Expired on' : 'Expires on'} ${day}`,
+    /** @param {string} state */
+    now: (state) => `${state} now`,
     dates: 'Dates',
     decides: 'Decides the expiry',
     /** @type {(months: string, day: string) => string} */

@@ -9,9 +9,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTheme } from 'styled-components/native';
 
-import { linking } from './browserHistory';
-import { preloadScreens, screens } from './deferredScreens';
-import { Tabs } from './Tabs';
 import { onReminderTapped } from '../../services/reminders';
 import { useStore } from '../../services/store';
 import { type } from '../../styles/tokens';
@@ -20,6 +17,9 @@ import { strings } from '../../utils/strings';
 import { CrashScreen } from '../screens/CrashScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { IconButton } from '../ui/Button';
+import { linking } from './browserHistory';
+import { preloadScreens, screens } from './deferredScreens';
+import { Tabs } from './Tabs';
 
 /** @type {ReturnType<typeof createNativeStackNavigator<import('./routes').StackParams>>} */
 const Stack = createNativeStackNavigator();

@@ -6,13 +6,14 @@ import Settings from 'lucide-react-native/icons/settings-2';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
-import { screens } from './deferredScreens';
 import { size, space, type } from '../../styles/tokens';
 import { strings } from '../../utils/strings';
 import { AddScreen } from '../screens/AddScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { Icon } from '../ui/Icon';
 import { BelowStatusBar } from '../ui/Page';
+import { screens } from './deferredScreens';
+import { PausedWhenHidden } from './PausedWhenHidden';
 
 /** @type {ReturnType<typeof createBottomTabNavigator<import('./routes').TabParams>>} */
 const Tab = createBottomTabNavigator();
@@ -24,7 +25,11 @@ export function Tabs() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      screenLayout={({ children }) => <BelowStatusBar>{children}</BelowStatusBar>}
+      screenLayout={({ children }) => (
+        <BelowStatusBar>
+          <PausedWhenHidden>{children}</PausedWhenHidden>
+        </BelowStatusBar>
+      )}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: strings.tabs[route.name],
@@ -33,7 +38,7 @@ export function Tabs() {
         ),
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: type.tag,
+        tabBarLabelStyle: { ...type.tag, fontFamily: 'System' },
         tabBarAllowFontScaling: false,
         tabBarStyle: {
           height: size.tabBar + bottom,

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 
-import { CATEGORY_ART } from './categoryArt';
 import { TONES } from '../../styles/themes';
+import { CATEGORY_ART } from './categoryArt';
 
 export const CategoryIcon = memo(
   /** @param {{ category: import('../../utils/schema').Category, size?: number }} props */

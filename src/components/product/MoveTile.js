@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import Pause from 'lucide-react-native/icons/pause';
 import Trash from 'lucide-react-native/icons/trash';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { TONES } from '../../styles/themes';
@@ -19,12 +19,13 @@ const LOOKS = /** @type {const} */ ({
   discarded: { glyph: Trash, tone: 'danger' },
 });
 
+const NARROWEST = 64;
+
 const Tile = styled(Tappable)`
-  flex: 1 1 auto;
+  flex: 1;
   align-items: center;
   justify-content: center;
   gap: ${space.xs}px;
-  min-width: 64px;
   padding: ${space.md}px ${space.xs}px;
   border-radius: ${radius.lg}px;
 `;
@@ -35,6 +36,7 @@ const Tile = styled(Tappable)`
  */
 export function MoveTile({ move, onPress }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { glyph, tone } = LOOKS[move];
   const { ink, fill } = onPress
     ? TONES[tone]
@@ -43,11 +45,11 @@ export function MoveTile({ move, onPress }) {
     <Tile
       as={onPress ? undefined : View}
       onPress={onPress}
-      style={{ backgroundColor: colors[fill] }}
+      style={{ backgroundColor: colors[fill], minWidth: NARROWEST * fontScale }}
     >
       <Icon glyph={glyph} color={ink} size={22} />
       <Text preset="label" color={ink} align="center">
-        {onPress ? strings.moves[move] : strings.states[move]}
+        {onPress ? strings.moves[move] : strings.detail.now(strings.states[move])}
       </Text>
     </Tile>
   );

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 
-import { Shelf } from './Shelf';
 import { strings } from '../../utils/strings';
 import { Button } from '../ui/Button';
 import { Message } from '../ui/Message';
+import { Shelf } from './Shelf';
 
 /** @param {{ title?: string, message?: string }} props */
 export function NoProducts({ title = strings.home.emptyTitle, message = strings.home.empty }) {

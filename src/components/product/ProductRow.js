@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { ProductSummary } from './ProductSummary';
 import { radius, space } from '../../styles/tokens';
 import { Tappable } from '../ui/Tappable';
+import { ProductSummary } from './ProductSummary';
 
 export const rowStyles = StyleSheet.create({
   card: { padding: space.md, borderRadius: radius.lg },

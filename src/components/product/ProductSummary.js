@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CategoryIcon } from './CategoryIcon';
-import { TierBadge } from './TierBadge';
 import { useStore } from '../../services/store';
 import { space } from '../../styles/tokens';
 import { expiryOf, tiersOn } from '../../utils/expiry';
 import { dotted, formatTimeLeft } from '../../utils/formats';
 import { strings } from '../../utils/strings';
 import { Text } from '../ui/Text';
+import { CategoryIcon } from './CategoryIcon';
+import { TierBadge } from './TierBadge';
 
 // Plain styles: a list renders a screenful of these for every key typed into Search.
 const styles = StyleSheet.create({

@@ -2,8 +2,8 @@ import { useWindowDimensions } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 
-import { CATEGORY_ART } from './categoryArt';
 import { TONES } from '../../styles/themes';
+import { CATEGORY_ART } from './categoryArt';
 
 const ARCH = 'M14 44V30a26 26 0 0 1 52 0v14z';
 const BOARD = 'M2 44h76';

@@ -1,11 +1,11 @@
 import { styled } from 'styled-components/native';
 
-import { MoveTile } from './MoveTile';
 import { markProduct } from '../../services/products';
 import { canMove, isActive, MOVES } from '../../utils/states';
 import { strings } from '../../utils/strings';
 import { Wrap } from '../ui/layout';
 import { Text } from '../ui/Text';
+import { MoveTile } from './MoveTile';
 
 const Tiles = styled(Wrap)`
   align-items: stretch;

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { Text } from './Text';
 import { TONES } from '../../styles/themes';
 import { radius, space } from '../../styles/tokens';
+import { Text } from './Text';
 
 const { badge } = StyleSheet.create({
   badge: {

@@ -1,11 +1,11 @@
 import { styled, useTheme } from 'styled-components/native';
 
+import { TONES } from '../../styles/themes';
+import { radius, space } from '../../styles/tokens';
 import { Icon } from './Icon';
 import { Fill, Row, Wrap } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { TONES } from '../../styles/themes';
-import { radius, space } from '../../styles/tokens';
 
 const Box = styled(Row)`
   align-items: flex-start;

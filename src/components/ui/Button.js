@@ -1,9 +1,9 @@
 import { styled, useTheme } from 'styled-components/native';
 
+import { radius, size, space } from '../../styles/tokens';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { radius, size, space } from '../../styles/tokens';
 
 /** @import { ColorName } from '../../styles/themes' */
 /** @import { Glyph } from './Icon' */

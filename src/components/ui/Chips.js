@@ -1,10 +1,10 @@
 import { styled, useTheme } from 'styled-components/native';
 
+import { radius, space } from '../../styles/tokens';
 import { Icon } from './Icon';
 import { Wrap } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { radius, space } from '../../styles/tokens';
 
 /** @import { Glyph } from './Icon' */
 

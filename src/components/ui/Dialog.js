@@ -2,12 +2,12 @@ import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { Button } from './Button';
-import { Fill, Stack } from './layout';
-import { Text } from './Text';
 import { color } from '../../styles/themes';
 import { radius, space } from '../../styles/tokens';
 import { strings } from '../../utils/strings';
+import { Button } from './Button';
+import { Fill, Stack } from './layout';
+import { Text } from './Text';
 
 const Scrim = styled(Fill)`
   align-items: center;

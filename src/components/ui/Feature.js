@@ -1,10 +1,10 @@
 import { styled } from 'styled-components/native';
 
+import { color } from '../../styles/themes';
+import { radius, size } from '../../styles/tokens';
 import { Icon } from './Icon';
 import { Fill, Row, Stack } from './layout';
 import { Text } from './Text';
-import { color } from '../../styles/themes';
-import { radius, size } from '../../styles/tokens';
 
 const Disc = styled(Stack)`
   align-items: center;

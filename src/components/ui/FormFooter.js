@@ -1,8 +1,8 @@
 import { styled } from 'styled-components/native';
 
-import { Stack } from './layout';
 import { color } from '../../styles/themes';
 import { space } from '../../styles/tokens';
+import { Stack } from './layout';
 
 export const FormFooter = styled(Stack)`
   gap: ${space.sm}px;

@@ -6,10 +6,10 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { space } from '../../styles/tokens';
 import { FormFooter } from './FormFooter';
 import { Fill } from './layout';
 import { pageStyles } from './Page';
-import { space } from '../../styles/tokens';
 
 // Leaves the message under the focused field in view too.
 const BELOW_FIELD = 2 * space.xxl;

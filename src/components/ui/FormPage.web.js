@@ -14,7 +14,8 @@ export const KeyboardRoot = Fragment;
 export function FormPage({ footer, scrollRef, children }) {
   return (
     <Fill>
-      <ScrollView ref={scrollRef} contentContainerStyle={pageStyles.content}>
+      {/* Focusable, so that a keyboard can scroll a page that has no field. */}
+      <ScrollView tabIndex={0} ref={scrollRef} contentContainerStyle={pageStyles.content}>
         {children}
       </ScrollView>
       <FormFooter>{footer}</FormFooter>

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
-import { Row } from './layout';
 import { color } from '../../styles/themes';
 import { radius, size, space, type } from '../../styles/tokens';
+import { Row } from './layout';
 
 const Box = styled(Row)`
   border-width: 1px;
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
 export function Input({ before, after, isInvalid = false, onFocus, onBlur, ...props }) {
   const { colors } = useTheme();
   const [isFocused, setFocused] = useState(false);
-  const borderColor = colors[isInvalid ? 'red' : isFocused ? 'accent' : 'outline'];
+  const borderColor = colors[isInvalid ? 'red' : isFocused ? 'text' : 'outline'];
   return (
     <Box style={{ borderColor, boxShadow: isFocused ? `0 0 0 1px ${borderColor}` : undefined }}>
       {before}

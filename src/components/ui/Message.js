@@ -1,8 +1,8 @@
 import { styled } from 'styled-components/native';
 
+import { space } from '../../styles/tokens';
 import { Stack } from './layout';
 import { Text } from './Text';
-import { space } from '../../styles/tokens';
 
 const Centred = styled(Stack)`
   flex-grow: 1;

@@ -2,9 +2,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
+import { size, space } from '../../styles/tokens';
 import { Fill, Row, Stack } from './layout';
 import { Text } from './Text';
-import { size, space } from '../../styles/tokens';
 
 /** Space after a screen's last item, so that it can be scrolled clear of the Undo toast. */
 export const TOAST_CLEARANCE = size.control + space.xxl;

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
+import { dayOf, instantOf, timeOf } from '../../utils/days';
+import { strings } from '../../utils/strings';
 import { Dialog } from './Dialog';
 import { Stack } from './layout';
 import { Tappable } from './Tappable';
-import { dayOf, instantOf, timeOf } from '../../utils/days';
-import { strings } from '../../utils/strings';
 
 // A time needs some day to stand on. No country changes its clocks on this one.
 const PLAIN_DAY = '2001-01-10';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { styled } from 'styled-components/native';
 
-import { Stack } from './layout';
 import { radius, size } from '../../styles/tokens';
+import { Stack } from './layout';
 
 const Target = styled(Stack)`
   justify-content: center;

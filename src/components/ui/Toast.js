@@ -5,12 +5,12 @@ import DropdownAlert from 'react-native-dropdownalert';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { Button, IconButton } from './Button';
-import { Row } from './layout';
-import { Text } from './Text';
 import { color } from '../../styles/themes';
 import { radius, size, space } from '../../styles/tokens';
 import { strings } from '../../utils/strings';
+import { Button, IconButton } from './Button';
+import { Row } from './layout';
+import { Text } from './Text';
 
 const Bubble = styled(Row)`
   min-height: ${size.touch}px;

@@ -21,6 +21,10 @@ export const Wrap = styled(Row)`
   flex-wrap: wrap;
 `;
 
+export const Spread = styled(Wrap)`
+  justify-content: space-between;
+`;
+
 /** Takes the room that is left in a row or a screen. */
 export const Fill = styled(Stack)`
   flex: 1;

@@ -24,6 +24,7 @@ const Centred = styled(Stack)`
 export function DateField({ form, field, hint }) {
   const { draft, reading, today } = form;
   const day = reading.dates[field];
+  const echo = day && formatDay(day);
   const choices = reading.choices[field];
   const isOpened = field === 'openedDate';
 
@@ -53,7 +54,7 @@ export function DateField({ form, field, hint }) {
     <Stack gap="sm">
       <TextField
         {...form.textProps(field)}
-        hint={day ? formatDay(day) : choices ? strings.errors.dateAmbiguous : hint}
+        hint={choices ? strings.errors.dateAmbiguous : echo && echo !== draft[field] ? echo : hint}
         autoCapitalize="none"
         keyboardType="numbers-and-punctuation"
         after={buttons}

@@ -1,6 +1,13 @@
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { newProductId } from '../../../services/products';
+import { DETAIL_FIELDS } from '../../../utils/productDraft';
+import { strings } from '../../../utils/strings';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { FormPage } from '../../ui/FormPage';
+import { Text } from '../../ui/Text';
 import { DetailFields } from './DetailFields';
 import { DuplicateDialog } from './DuplicateDialog';
 import { LookupBanner } from './LookupBanner';
@@ -9,13 +16,6 @@ import { useBarcodeLookup } from './useBarcodeLookup';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useProductForm } from './useProductForm';
 import { useSave } from './useSave';
-import { newProductId } from '../../../services/products';
-import { DETAIL_FIELDS } from '../../../utils/productDraft';
-import { strings } from '../../../utils/strings';
-import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
-import { FormPage } from '../../ui/FormPage';
-import { Text } from '../../ui/Text';
 
 /** In the order of the form. */
 const FIELDS = /** @type {(keyof typeof strings.fields)[]} */ (Object.keys(strings.fields));

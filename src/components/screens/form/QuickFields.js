@@ -1,6 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
 
-import { DateField } from './DateField';
 import { expiryOf } from '../../../utils/expiry';
 import { formatDay, formatTimeLeft } from '../../../utils/formats';
 import { CATEGORIES, STATES } from '../../../utils/schema';
@@ -10,6 +9,7 @@ import { Chips, optionsOf } from '../../ui/Chips';
 import { Field } from '../../ui/Field';
 import { Stack } from '../../ui/layout';
 import { TextField } from '../../ui/TextField';
+import { DateField } from './DateField';
 
 const CATEGORY_OPTIONS = optionsOf(CATEGORIES, strings.categories);
 const STATE_OPTIONS = optionsOf(STATES, strings.states);

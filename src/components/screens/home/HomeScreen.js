@@ -4,8 +4,6 @@ import { useCallback, useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import { Notices } from './Notices';
-import { TierCounts } from './TierCounts';
 import { showOnly } from '../../../services/inventoryQuery';
 import { useStore } from '../../../services/store';
 import { space } from '../../../styles/tokens';
@@ -14,14 +12,15 @@ import { groupForHome } from '../../../utils/useFirstOrder';
 import { NoProducts } from '../../product/NoProducts';
 import { ProductRow, rowStyles } from '../../product/ProductRow';
 import { IconButton } from '../../ui/Button';
-import { Inset, Row } from '../../ui/layout';
+import { Inset, Spread } from '../../ui/layout';
 import { PageTitle, TOAST_CLEARANCE } from '../../ui/Page';
 import { Text } from '../../ui/Text';
+import { Notices } from './Notices';
+import { TierCounts } from './TierCounts';
 
 /** @import { Product } from '../../../utils/schema' */
 
-const GroupTitle = styled(Row)`
-  justify-content: space-between;
+const GroupTitle = styled(Spread)`
   padding: ${space.lg}px ${space.lg}px ${space.sm}px;
 `;
 

@@ -1,8 +1,7 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -41,8 +40,8 @@ function useFilterOptions() {
   ];
 }
 
-export const FilterBar = memo(function FilterBar() {
-  const query = useInventoryQuery(useShallow(({ search, ...rest }) => rest));
+export function FilterBar() {
+  const query = useInventoryQuery(useShallow(({ search, sort, ...rest }) => rest));
   const [open, setOpen] = useState(/** @type {Filter | null} */ (null));
   const filters = useFilterOptions().filter(({ options }) => options.length > 0);
   const opened = filters.find(({ filter }) => filter === open);
@@ -77,11 +76,6 @@ export const FilterBar = memo(function FilterBar() {
               />
             );
           })}
-          <Chip
-            label={words.sort[query.sort]}
-            glyph={ArrowUpDown}
-            onPress={() => changeQuery({ sort: query.sort === 'name' ? 'expiry' : 'name' })}
-          />
         </ScrollView>
         {filters.some(({ filter }) => query[filter]) && (
           <Row style={styles.clear}>
@@ -107,4 +101,4 @@ export const FilterBar = memo(function FilterBar() {
       )}
     </>
   );
-});
+}

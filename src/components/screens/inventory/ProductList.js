@@ -1,27 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { styled } from 'styled-components/native';
 
-import { SwipeRow } from './SwipeRow';
+import { showOnly, useInventoryQuery } from '../../../services/inventoryQuery';
+import { useStore } from '../../../services/store';
+import { space } from '../../../styles/tokens';
+import { filterProducts, sortProducts } from '../../../utils/inventoryQuery';
+import { strings } from '../../../utils/strings';
+import { Button } from '../../ui/Button';
+import { Message } from '../../ui/Message';
 import { TOAST_CLEARANCE } from '../../ui/Page';
+import { Text } from '../../ui/Text';
+import { SwipeRow } from './SwipeRow';
 
+/** @import { FlashListRef } from '@shopify/flash-list' */
 /** @import { Product } from '../../../utils/schema' */
 
 const CONTENT = { paddingBottom: TOAST_CLEARANCE };
 // A row that moves after a swipe must not take the list with it.
 const STAY_PUT = { disabled: true };
 
-/**
- * Rows are recycled, so that scrolling and typing set up no new gestures.
- * @param {{ products: Product[], query: object, whenEmpty: import('react').ReactElement }} props
- */
-export function ProductList({ products, query, whenEmpty }) {
-  const { navigate } = useNavigation();
-  const list = useRef(
-    /** @type {import('@shopify/flash-list').FlashListRef<Product> | null} */ (null),
-  );
+const Count = styled(Text)`
+  padding: 0 ${space.lg}px ${space.sm}px;
+`;
 
-  useLayoutEffect(() => {
+const noMatches = (
+  <Message title={strings.inventory.noMatchesTitle} message={strings.inventory.noMatches}>
+    <Button preset="secondary" label={strings.inventory.showAll} onPress={() => showOnly({})} />
+  </Message>
+);
+
+/** The products that match. Rows are recycled, so that scrolling sets up no new gestures. */
+export function ProductList() {
+  const { navigate } = useNavigation();
+  const products = useStore((state) => state.products);
+  const today = useStore((state) => state.today);
+  const query = useInventoryQuery();
+  const sorted = useMemo(() => sortProducts(products, query.sort), [products, query.sort]);
+  const shown = useMemo(() => filterProducts(sorted, query, today), [sorted, query, today]);
+
+  const list = useRef(/** @type {FlashListRef<Product> | null} */ (null));
+  useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
@@ -37,9 +57,14 @@ export function ProductList({ products, query, whenEmpty }) {
   return (
     <FlashList
       ref={list}
-      data={products}
+      data={shown}
       renderItem={renderItem}
-      ListEmptyComponent={whenEmpty}
+      ListHeaderComponent={
+        <Count aria-live="polite" preset="small" color="muted">
+          {strings.inventory.count(shown.length, products.length)}
+        </Count>
+      }
+      ListEmptyComponent={noMatches}
       contentContainerStyle={CONTENT}
       maintainVisibleContentPosition={STAY_PUT}
       keyboardDismissMode="on-drag"

@@ -1,6 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { memo } from 'react';
 import { styled } from 'styled-components/native';
 
 import { changeQuery, useInventoryQuery } from '../../../services/inventoryQuery';
@@ -33,7 +32,7 @@ const clear = (
   />
 );
 
-export const SearchField = memo(function SearchField() {
+export function SearchField() {
   const search = useInventoryQuery((query) => query.search);
   return (
     <Input
@@ -47,4 +46,4 @@ export const SearchField = memo(function SearchField() {
       after={search ? clear : null}
     />
   );
-});
+}

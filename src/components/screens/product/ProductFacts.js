@@ -43,7 +43,7 @@ function describePao(product) {
 }
 
 /**
- * Every filled field but the name, brand and shade, which head the screen.
+ * Every filled field but the name, brand, shade and state, which head the screen.
  * @param {{ product: Product }} props
  */
 export function ProductFacts({ product }) {
@@ -62,7 +62,6 @@ export function ProductFacts({ product }) {
       <Facts
         title={strings.detail.details}
         facts={[
-          ['state', strings.states[product.state]],
           ['category', strings.categories[product.category]],
           ['texture', product.texture],
           ['volume', formatVolume(product)],

@@ -5,7 +5,8 @@ import { dotted, formatDay, formatTimeLeft } from '../../../utils/formats';
 import { strings } from '../../../utils/strings';
 import { CategoryIcon } from '../../product/CategoryIcon';
 import { TIER_TONES, TierBadge } from '../../product/TierBadge';
-import { Card, Divider, Fill, Row, Stack, Wrap } from '../../ui/layout';
+import { Badge } from '../../ui/Badge';
+import { Card, Divider, Fill, Row, Spread, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 
 /** @param {{ product: import('../../../utils/schema').Product }} props */
@@ -18,21 +19,26 @@ export function ProductHero({ product }) {
     <Card gap="lg">
       <Row gap="lg">
         <CategoryIcon category={product.category} size={64} />
-        <Fill>
+        <Fill gap="xs">
           <Text role="heading" preset="title" selectable>
             {product.name}
           </Text>
           {byline ? <Text color="muted">{byline}</Text> : null}
+          {tier && (
+            <Row>
+              <Badge label={strings.states[product.state]} tone="neutral" />
+            </Row>
+          )}
         </Fill>
       </Row>
       <Divider />
       <Stack gap="xs">
-        <Wrap gap="sm" style={SPREAD}>
+        <Spread gap="sm">
           <Text preset="title" color={TONES[TIER_TONES[tier ?? 'undated']].ink}>
             {tier ? formatTimeLeft(expiry, today) : strings.states[product.state]}
           </Text>
           {tier && tier !== 'undated' && <TierBadge tier={tier} />}
-        </Wrap>
+        </Spread>
         {tier && (
           <Text preset="small" color="muted">
             {expiry
@@ -44,5 +50,3 @@ export function ProductHero({ product }) {
     </Card>
   );
 }
-
-const SPREAD = /** @type {const} */ ({ justifyContent: 'space-between' });

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 
-import { Viewfinder } from './Viewfinder';
 import { onForeground } from '../../../services/lifecycle';
 import { openSystemSettings } from '../../../services/system';
 import { readBarcode } from '../../../utils/barcodes';
@@ -12,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Page } from '../../ui/Page';
 import { Spinner } from '../../ui/Spinner';
+import { Viewfinder } from './Viewfinder';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Scan'>} props */
 export function ScanScreen({ navigation }) {

@@ -2,7 +2,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { NameEditor } from './NameEditor';
 import { addLocation, deleteLocation, renameLocation } from '../../../services/locations';
 import { useStore } from '../../../services/store';
 import { countStoredIn } from '../../../utils/locations';
@@ -14,6 +13,7 @@ import { FormPage } from '../../ui/FormPage';
 import { Card, Fill, Row, Stack } from '../../ui/layout';
 import { Message } from '../../ui/Message';
 import { Text } from '../../ui/Text';
+import { NameEditor } from './NameEditor';
 
 /** @import { Location } from '../../../utils/schema' */
 

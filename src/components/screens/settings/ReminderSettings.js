@@ -3,7 +3,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 
-import { SettingRow, SettingsCard } from './SettingRow';
 import { canDeliverReminders } from '../../../services/reminders';
 import { changeSettings } from '../../../services/settings';
 import { useStore } from '../../../services/store';
@@ -15,6 +14,7 @@ import { Divider } from '../../ui/layout';
 import { Section } from '../../ui/Page';
 import { PickerButton } from '../../ui/PickerButton';
 import { Tappable } from '../../ui/Tappable';
+import { SettingRow, SettingsCard } from './SettingRow';
 
 const words = strings.settings;
 const DAY_OPTIONS = strings.weekdays.map((label, value) => ({ value, label }));

@@ -5,8 +5,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 
-import { ReminderSettings } from './ReminderSettings';
-import { SettingRow, SettingsCard } from './SettingRow';
 import { deleteAllData, exportData } from '../../../services/allData';
 import { useStore } from '../../../services/store';
 import { APP_VERSION, LOOKUP_HOME_PAGE } from '../../../services/system';
@@ -16,6 +14,8 @@ import { Card, Divider } from '../../ui/layout';
 import { Page, PageTitle, Section } from '../../ui/Page';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
+import { ReminderSettings } from './ReminderSettings';
+import { SettingRow, SettingsCard } from './SettingRow';
 
 const words = strings.settings;
 

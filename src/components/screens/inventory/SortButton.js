@@ -1,0 +1,18 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+
+import { changeQuery, useInventoryQuery } from '../../../services/inventoryQuery';
+import { strings } from '../../../utils/strings';
+import { Chip } from '../../ui/Chips';
+
+export function SortButton() {
+  const sort = useInventoryQuery((query) => query.sort);
+  const label = strings.inventory.sorts[sort];
+  return (
+    <Chip
+      label={label}
+      aria-label={strings.inventory.sortedBy(label)}
+      glyph={ArrowUpDown}
+      onPress={() => changeQuery({ sort: sort === 'name' ? 'expiry' : 'name' })}
+    />
+  );
+}
