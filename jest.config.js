@@ -1,0 +1,50 @@
+const ES_MODULES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify',
+  '@?expo',
+  'lucide-react-native',
+  'p-limit',
+  'react-error-boundary',
+  'standard-navigation',
+  'yocto-queue',
+];
+
+const shared = {
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ES_MODULES.join('|')}))`,
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+/** The whole app under one phone's preset, over the stand-ins in tests/support. */
+const phone = (platform) => ({
+  ...shared,
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/tests/acceptance/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/phoneModules.js'],
+  moduleNameMapper: {
+    // The source that Metro takes. In the compiled copy, Babel finds no worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/tests/unit/*.test.js'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,18 @@
+const { defineConfig } = require('@playwright/test');
+
+const { launchOptions } = require('./scripts/chromium');
+
+module.exports = defineConfig({
+  testDir: 'tests/browser',
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: launchOptions(),
+    actionTimeout: 15_000,
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'Europe/Berlin',
+  },
+});

@@ -1,0 +1,113 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import * as formats from '../../src/utils/formats';
+import {
+  choose,
+  launchWith,
+  openProduct,
+  openTab,
+  rowNames,
+  tap,
+  type,
+  wait,
+} from '../support/app';
+import { disk } from '../support/fakeStorage';
+import { dayAt } from '../support/property';
+import { locationRecord, productRecord } from '../support/records';
+
+const SHELF = {
+  locations: [locationRecord('bag', 'Handbag')],
+  products: [
+    {
+      name: 'Lipstick',
+      brand: 'M·A·C',
+      shade: 'Ruby Woo',
+      category: 'makeup',
+      shelfLifeDate: dayAt(20),
+      locationId: 'bag',
+    },
+    { name: 'Blush', category: 'makeup', openedDate: dayAt(0), paoMonths: 12 },
+    { name: 'Serum', shelfLifeDate: dayAt(10), locationId: 'bag' },
+    { name: 'Aloe', shelfLifeDate: dayAt(1), state: 'usedUp' },
+  ].map(productRecord),
+};
+const row = (name) => screen.getByRole('button', { name: new RegExp(name) });
+const shown = () => rowNames().sort();
+
+async function openInventory(stored = SHELF) {
+  await launchWith(stored);
+  await openTab('Inventory');
+}
+
+test('rows show brand, name, shade, state and time left, soonest first and finished last', async () => {
+  await openInventory();
+  expect(rowNames()).toEqual(['Serum', 'Lipstick', 'Blush', 'Aloe']);
+  expect(row('Lipstick')).toHaveTextContent(
+    'LipstickM·A·C · Ruby Woo · UnopenedUrgent20 days left',
+  );
+  await tap('Sort: Expiry');
+  expect(rowNames()).toEqual(['Aloe', 'Blush', 'Lipstick', 'Serum']);
+});
+
+test('filters combine, and clear in one tap', async () => {
+  await openInventory();
+  await tap('Category');
+  await choose('Makeup');
+  expect(shown()).toEqual(['Blush', 'Lipstick']);
+  await tap('Location');
+  await choose('Handbag');
+  expect(shown()).toEqual(['Lipstick']);
+  await tap('Clear filters');
+  expect(shown()).toHaveLength(4);
+});
+
+test('no matches is not no products', async () => {
+  await openInventory();
+  await type('Search', 'mac ruby');
+  expect(shown()).toEqual(['Lipstick']);
+  await type('Search', 'mac velvet');
+  expect(screen.getByText('No matches')).toBeVisible();
+  expect(screen.queryByText('No products yet')).toBeNull();
+  await tap('Show all products');
+  expect(shown()).toHaveLength(4);
+});
+
+test('a tier count on Home replaces an earlier search', async () => {
+  await openInventory();
+  await type('Search', 'blush');
+  await openTab('Home');
+  await tap('Urgent: 2');
+  expect(shown()).toEqual(['Lipstick', 'Serum']);
+});
+
+test('a screen reader gets the legal swipe actions, each with Undo', async () => {
+  await openInventory();
+  const actions = (name) => row(name).props.accessibilityActions.map(({ label }) => label);
+  expect(['Serum', 'Blush', 'Aloe'].map(actions)).toEqual([
+    ['Open', 'Used up', 'Discard'],
+    ['Used up', 'Discard'],
+    [],
+  ]);
+
+  fireEvent(row('Serum'), 'accessibilityAction', { nativeEvent: { actionName: 'discarded' } });
+  await wait();
+  expect(row('Serum')).toHaveTextContent(/Discarded/);
+  await tap('Undo');
+  expect(disk.all('product')[2].state).toBe('unopened');
+});
+
+test('with 2,000 products only a few screenfuls are drawn, and a change redraws no others', async () => {
+  const products = Array.from({ length: 2000 }, (_, index) =>
+    productRecord({ name: `Jar ${index}`, shelfLifeDate: dayAt(index) }),
+  );
+  await openInventory({ products });
+  await wait(1000);
+  expect(screen.getAllByTestId('product-row', { includeHiddenElements: true }).length).toBeLessThan(
+    60,
+  );
+
+  await openProduct('Jar 3');
+  const drawn = jest.spyOn(formats, 'formatTimeLeft');
+  await tap('Idle');
+  expect(new Set(drawn.mock.calls.map(([expiry]) => expiry))).toEqual(new Set([dayAt(3)]));
+});

@@ -1,0 +1,163 @@
+import { act, screen } from '@testing-library/react-native';
+import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
+
+import {
+  addProduct,
+  launch,
+  launchWith,
+  openProduct,
+  openTab,
+  restart,
+  tap,
+  type,
+  wait,
+} from '../support/app';
+import { productReminders, reminderTimes, returnToForeground } from '../support/device';
+import { phone } from '../support/fakeNotifications';
+import { disk } from '../support/fakeStorage';
+import { dayAt } from '../support/property';
+import { productRecord } from '../support/records';
+import { setTimeZone } from '../support/timeZone';
+
+const expiringIn = (...days) => ({
+  products: days.map((left, index) =>
+    productRecord({ name: `Jar ${index}`, shelfLifeDate: dayAt(left) }),
+  ),
+});
+const firstRequest = () => phone.pending.get(productReminders()[0].id);
+
+async function comeBack() {
+  returnToForeground();
+  await wait();
+}
+
+describe('permission', () => {
+  test('is asked for once, after the explanation, with the channel in place on Android', async () => {
+    phone.permission = { status: 'undetermined', canAskAgain: true };
+    await launch();
+    expect(phone.calls).not.toContain('ask');
+    await tap('Continue');
+    expect(phone.calls[phone.calls.indexOf('ask') - 1] === 'channel').toBe(
+      Platform.OS === 'android',
+    );
+    await restart();
+    expect(phone.calls.filter((name) => name === 'ask')).toHaveLength(1);
+    expect(screen.getByText('No products yet')).toBeVisible();
+    expect(screen.queryByText('Reminders off')).toBeNull();
+  });
+
+  test('declined, Home says so until she comes back with it given', async () => {
+    phone.answer = { status: 'denied', canAskAgain: false };
+    await launch();
+    await tap('Continue');
+    await addProduct({ Name: 'Toner', 'Shelf-life date': dayAt(40) });
+    await restart();
+    expect(screen.getByText('Reminders off')).toBeVisible();
+    expect(screen.queryByText('Turn on')).toBeNull();
+    await tap('Open settings');
+    expect(openSettings).toHaveBeenCalled();
+
+    phone.permission = { status: 'granted', canAskAgain: true };
+    await comeBack();
+    expect(screen.queryByText('Reminders off')).toBeNull();
+    expect(productReminders()).toHaveLength(3);
+  });
+
+  test('on a phone restored from a backup, Home offers to ask', async () => {
+    phone.permission = { status: 'undetermined', canAskAgain: true };
+    await launchWith(expiringIn(40));
+    await tap('Turn on');
+    expect(productReminders()).toHaveLength(3);
+    expect(phone.channels.has(firstRequest().trigger.channelId)).toBe(Platform.OS === 'android');
+  });
+});
+
+test('a reminder shows while the app is open', async () =>
+  expect(await phone.handler.handleNotification()).toMatchObject({ shouldShowBanner: true }));
+
+test('an edit of the opened date moves the reminders', async () => {
+  await launchWith({
+    products: [productRecord({ name: 'Mascara', openedDate: dayAt(0), paoMonths: 3 })],
+  });
+  await openProduct('Mascara');
+  await tap('Edit');
+  await type('Opened date', '2026-11-01');
+  await tap('Save');
+  expect(reminderTimes()).toEqual(['2027-01-18T09:00', '2027-01-25T09:00']);
+});
+
+test('five launches leave what one does, issue it all again and cancel nothing', async () => {
+  await launchWith(expiringIn(...Array.from({ length: 150 }, (_, index) => index * 5)));
+  const first = phone.list();
+  for (let count = 0; count < 4; count += 1) await restart();
+  expect(phone.list()).toEqual(first);
+  expect(phone.calls.filter((name) => /schedule|cancel/.test(name))).toEqual(
+    Array(5 * 60).fill('schedule'),
+  );
+});
+
+test('a new time zone keeps 09:00 local', async () => {
+  await launchWith(expiringIn(40));
+  setTimeZone('Asia/Seoul');
+  await comeBack();
+  expect(reminderTimes()[0]).toBe('2027-01-15T00:00');
+});
+
+test('a reminder that Android is delivering late is left alone while it is true', async () => {
+  await launchWith(expiringIn(8));
+  jest.setSystemTime(new Date('2027-01-06T09:40:00Z'));
+  await restart();
+  expect(reminderTimes()).toEqual(['2027-01-06T09:00']);
+  await openProduct('Jar 0');
+  await tap('Used up');
+  expect(reminderTimes()).toEqual([]);
+});
+
+test('a failed reminder does not fail the save, is reported and can be retried', async () => {
+  await launchWith();
+  phone.fails = (name) => name === 'schedule';
+  await addProduct({ Name: 'Toner', 'Shelf-life date': dayAt(40) });
+  expect(disk.all('product')).toHaveLength(1);
+  await restart();
+  expect(screen.getByText('Some reminders could not be set')).toBeVisible();
+  phone.fails = () => false;
+  await tap('Retry');
+  expect(productReminders()).toHaveLength(3);
+  expect(screen.queryByText('Some reminders could not be set')).toBeNull();
+});
+
+describe('tapping a reminder', () => {
+  async function tapReminder(request) {
+    await act(async () => phone.tap(request));
+    await wait();
+  }
+
+  test('opens its product from a cold start, and only that once', async () => {
+    await launchWith(expiringIn(40));
+    phone.lastResponse = { notification: { request: firstRequest() } };
+    await restart();
+    await wait();
+    expect(screen.getByRole('heading', { name: 'Jar 0' })).toBeVisible();
+    await restart();
+    expect(screen.getByText('Use first')).toBeVisible();
+  });
+
+  test('opens Home when it names several', async () => {
+    await launchWith(expiringIn(40, 40));
+    await openProduct('Jar 0');
+    await tapReminder(firstRequest());
+    expect(screen.getByText('Use first')).toBeVisible();
+  });
+
+  test('opens Home when its product is gone', async () => {
+    await launchWith(expiringIn(40));
+    const request = firstRequest();
+    await tapReminder(request);
+    await tap('Delete');
+    await tap('Delete');
+    await openTab('Settings');
+    await tapReminder(request);
+    expect(screen.getByText('Use first')).toBeVisible();
+  });
+});

@@ -1,0 +1,140 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { get } from 'axios';
+import { openSettings } from 'expo-linking';
+
+import {
+  addProduct,
+  field,
+  fillForm,
+  launchWith,
+  openProduct,
+  tap,
+  type,
+  wait,
+} from '../support/app';
+import { returnToForeground } from '../support/device';
+import { camera } from '../support/fakeCamera';
+import { disk } from '../support/fakeStorage';
+import { locationRecord, productRecord } from '../support/records';
+
+const HIT = { data: { status: 1, product: { brands: 'Garnier', product_name: 'Micellar Water' } } };
+const lipstick = (fields) => ({
+  locations: [locationRecord('bag', 'Handbag')],
+  products: [
+    productRecord({
+      brand: 'MAC',
+      name: 'Lipstick',
+      shade: '02',
+      paoMonths: 18,
+      openedDate: '2026-12-01',
+      barcode: '0711719814153',
+      locationId: 'bag',
+      ...fields,
+    }),
+  ],
+});
+
+async function scan(data) {
+  await tap('Scan');
+  const { onBarcodeScanned } = screen.getByTestId('camera').props;
+  await act(async () =>
+    [data, data, '96385074'].forEach((code) => onBarcodeScanned({ data: code })),
+  );
+  await wait();
+}
+
+test('one code opens one form, and the camera stops', async () => {
+  get.mockResolvedValue(HIT);
+  await launchWith();
+  await scan('3600523307586');
+  expect(screen.getAllByLabelText('Name', { includeHiddenElements: true })).toHaveLength(1);
+  expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
+  expect(field('Name')).toHaveDisplayValue('Micellar Water');
+  expect(field('Brand')).toHaveDisplayValue('Garnier');
+  expect(get.mock.calls).toMatchObject([['/api/v0/product/3600523307586.json', { timeout: 5000 }]]);
+});
+
+test.each([
+  ['inUse', 'You already own this (shade 02)'],
+  ['usedUp', 'You had this before (shade 02)'],
+])('a product of hers that is %s fills the form: %s', async (state, words) => {
+  await launchWith(lipstick({ state }));
+  await scan('711719814153');
+  expect(screen.getByText(words)).toBeVisible();
+  expect(field('Period after opening')).toHaveDisplayValue('18');
+  expect(field('Opened date')).toHaveDisplayValue('');
+  expect(get).not.toHaveBeenCalled();
+});
+
+test('a slow reply leaves what she has typed meanwhile', async () => {
+  let reply;
+  get.mockReturnValue(new Promise((resolve) => (reply = resolve)));
+  await launchWith();
+  await scan('3600523307586');
+  await type('Name', 'My water');
+  reply(HIT);
+  await wait();
+  expect(field('Name')).toHaveDisplayValue('My water');
+  expect(field('Brand')).toHaveDisplayValue('Garnier');
+});
+
+test('a typed barcode is looked up once it is whole, and correcting it drops what it filled in', async () => {
+  get.mockResolvedValueOnce(HIT);
+  await launchWith();
+  await fillForm({});
+  fireEvent(field('Barcode'), 'focus');
+  for (let length = 1; length <= 13; length += 1) {
+    fireEvent.changeText(field('Barcode'), '3600523307586'.slice(0, length));
+    await wait();
+  }
+  expect(get).toHaveBeenCalledTimes(1);
+  expect(field('Name')).toHaveDisplayValue('Micellar Water');
+
+  await type('Barcode', '96385074');
+  expect(screen.getByText('Not found, enter details')).toBeVisible();
+  expect(field('Name')).toHaveDisplayValue('');
+});
+
+test('editing a product neither looks up its barcode nor calls it its own duplicate', async () => {
+  await launchWith(lipstick());
+  await openProduct('Lipstick');
+  await tap('Edit');
+  await type('Shade', '#2');
+  await tap('Save');
+  expect(disk.all('product')[0].shade).toBe('#2');
+  expect(get).not.toHaveBeenCalled();
+});
+
+test('the duplicate warning shows where she keeps the first, and Cancel keeps the form', async () => {
+  await launchWith(lipstick());
+  await addProduct({
+    Brand: 'M·A·C',
+    Name: 'lipstick',
+    Shade: 'No. 2',
+    'Period after opening': '18',
+  });
+  expect(screen.getByText('MAC · 02 · In use')).toBeVisible();
+  expect(screen.getByText('Kept in: Handbag')).toBeVisible();
+  await tap('Cancel');
+  expect(field('Shade')).toHaveDisplayValue('No. 2');
+  expect(disk.writes).toBe(0);
+});
+
+test('allowing the camera in system settings starts it on her return', async () => {
+  camera.isAllowed = false;
+  await launchWith();
+  await tap('Scan');
+  await tap('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+  camera.isAllowed = true;
+  await act(async () => returnToForeground());
+  expect(screen.getByTestId('camera').props.barcodeScannerSettings.barcodeTypes).toEqual([
+    'ean13',
+    'upc_a',
+    'ean8',
+  ]);
+
+  fireEvent(screen.getByTestId('camera'), 'mountError', { message: 'No camera' });
+  expect(screen.getByText('No camera available')).toBeVisible();
+  expect(screen.getByText('Enter manually')).toBeVisible();
+});

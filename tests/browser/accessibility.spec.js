@@ -1,0 +1,87 @@
+const { AxeBuilder } = require('@axe-core/playwright');
+
+const { expect, test } = require('../support/browserApp');
+const { locationRecord, productRecord } = require('../support/records');
+
+const SHELF = {
+  locations: [locationRecord('bag', 'Handbag')],
+  products: ['2027-01-01', '2027-01-08', '2027-01-25', '2027-03-01', '2030-01-01', null].map(
+    (shelfLifeDate, index) =>
+      productRecord({ name: `Jar ${index}`, shelfLifeDate, paoMonths: 6, locationId: 'bag' }),
+  ),
+  raw: { 'product:cut': '{' },
+};
+
+async function expectAccessible(page, screen) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const grave = violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+  const small = await page
+    .locator('button, a, input, textarea, [role=radio], [role=link]')
+    .evaluateAll((controls) =>
+      controls
+        .filter(
+          ({ offsetWidth, offsetHeight }) =>
+            offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < 44,
+        )
+        .map((control) => `too small: ${control.outerHTML.slice(0, 200)}`),
+    );
+  expect.soft([...grave, ...small], screen).toEqual([]);
+}
+
+for (const [colorScheme, viewport] of [
+  ['light', { width: 390, height: 844 }],
+  ['dark', { width: 320, height: 568 }],
+]) {
+  test.describe(`${colorScheme}, ${viewport.width} wide`, () => {
+    test.use({ colorScheme, viewport });
+
+    test('no screen has a serious axe violation or a small target', async ({ app, page }) => {
+      test.slow();
+      const see = async (screen, landmark) => {
+        await expect(landmark).toBeVisible();
+        await expectAccessible(page, screen);
+      };
+      await page.goto(app.url);
+      await see('Onboarding', app.button('Continue'));
+      await app.tap('Continue');
+      await see('Empty Home', app.heading('No products yet'));
+
+      await app.openWith(SHELF);
+      await see('Home', app.heading('Expired'));
+      await app.openProduct('Jar 1');
+      await app.tap('Open');
+      await see('Product', app.button('Undo'));
+      await app.tap('Delete');
+      await see('Delete', app.button('Cancel'));
+      await app.tap('Cancel');
+      await app.tap('Edit');
+      await app.field('Shelf-life date').fill('03/04/2028');
+      await app.tap('Save');
+      await see('Form', app.button('4 March 2028'));
+      await app.tap('Back');
+      await app.tap('Leave');
+      await app.tap('Back');
+
+      await app.openTab('Inventory');
+      await app.tap('Tier');
+      await see('Inventory', app.radio('Safe'));
+      await app.field('Search').fill('zzz');
+      await see('No matches', app.heading('No matches'));
+      await app.openTab('Add');
+      await see('Add', app.heading('Add a product'));
+      await app.tap('Scan');
+      await see('Scan', app.button('Enter manually'));
+      await app.tap('Back');
+
+      await app.openTab('Settings');
+      await see('Settings', app.heading('About'));
+      await app.tap('Upcoming reminders');
+      await see('Upcoming reminders', page.getByTestId('reminder').first());
+      await app.tap('Back');
+      await app.tap('Locations');
+      await see('Locations', app.text('Handbag'));
+    });
+  });
+}

@@ -1,0 +1,74 @@
+// The product's numbered acceptance checks, as far as a browser can show them.
+const { expect, test } = require('../support/browserApp');
+const { productRecord } = require('../support/records');
+
+test('1. a fresh install shows "No products yet" and five zero counts', async ({ app, page }) => {
+  await page.goto(app.url);
+  await expect(page.getByText(/delivered by the phone app/)).toBeVisible();
+  await app.tap('Continue');
+  await expect(app.heading('No products yet')).toBeVisible();
+  await expect(page.getByRole('button', { name: /: 0$/ })).toHaveCount(5);
+  await expect(page.getByText('Reminders off')).toHaveCount(0);
+});
+
+test('2. a product that lasts until 2030 appears under safe', async ({ app, page }) => {
+  await app.openWith();
+  await app.addProduct({ Name: 'Test Serum', 'Shelf-life date': '2030-01-01' });
+  await expect(app.heading('Test Serum')).toBeVisible();
+  await page.reload();
+  await app.tap('Back');
+  await app.tap('Safe: 1');
+  await expect(app.button('Tier: Safe')).toBeVisible();
+  await expect(app.rows()).toHaveText([/Test Serum.*Safe/]);
+});
+
+test('3. opening starts the six months, and the product stays safe', async ({ app }) => {
+  await app.openWith();
+  await app.addProduct({
+    Name: 'Cream',
+    'Shelf-life date': '2027-07-24',
+    'Period after opening': '6',
+  });
+  await expect(app.text('200 days left')).toBeVisible();
+  await app.tap('Open');
+  for (const text of ['Expires on 5 July 2027', '181 days left', 'Safe'])
+    await expect(app.text(text)).toBeVisible();
+});
+
+test('4. a product with 20 days left is pinned on top, as urgent', async ({ app, page }) => {
+  const dates = { Far: '2030-01-01', Old: '2027-01-02', Soon: '2027-01-25' };
+  await app.openWith({
+    products: Object.entries(dates).map(([name, shelfLifeDate]) =>
+      productRecord({ name, shelfLifeDate }),
+    ),
+  });
+  await expect(page.locator('h2, [data-testid=product-row]')).toHaveText([
+    'Within 30 days',
+    /Soon.*Urgent20 days left/,
+    'Expired',
+    /Old/,
+    'Later',
+    /Far/,
+  ]);
+});
+
+test('7. with no camera to use, Scan explains and leads to the form', async ({ app }) => {
+  await app.openWith();
+  await app.tap('Scan');
+  await expect(app.heading('Scanning needs the camera')).toBeVisible();
+  await expect(app.button('Open settings')).toHaveCount(0);
+  await app.tap('Enter manually');
+  await expect(app.field('Name')).toBeFocused();
+});
+
+test('9. the same brand, name and shade warns before saving', async ({ app }) => {
+  await app.openWith({
+    products: [productRecord({ brand: 'A', name: 'B', shade: '02', paoMonths: 12 })],
+  });
+  await app.addProduct({ Brand: 'A', Name: 'B', Shade: '02', 'Period after opening': '12' });
+  await expect(app.heading('Duplicate shade')).toBeVisible();
+  expect(await app.stored('product')).toHaveLength(1);
+  await app.tap('Save anyway');
+  await expect(app.heading('B')).toBeVisible();
+  expect(await app.stored('product')).toHaveLength(2);
+});

@@ -1,0 +1,52 @@
+const { expect, test } = require('../support/browserApp');
+const { productRecord } = require('../support/records');
+
+test('a product takes one text and five taps, and Back skips the form', async ({ app, page }) => {
+  await app.openWith();
+  await app.openTab('Add');
+  await app.tap('Add manually');
+  await expect(app.field('Name')).toBeFocused();
+  await page.keyboard.type('Lash Lift');
+  await app.radio('Makeup').click();
+  await app.radio('6 months').click();
+  await app.tap('Save');
+  await expect(app.heading('Lash Lift')).toBeVisible();
+  await page.goBack();
+  await expect(app.heading('Add a product')).toBeVisible();
+  await page.goBack();
+  await expect(app.rows()).toHaveText([/Lash Lift.*Set when opened/]);
+});
+
+test('the browser’s Back asks before it drops typed text', async ({ app, page }) => {
+  await app.openWith();
+  await app.fillForm({ Name: 'Half a thought' });
+  await page.evaluate(() => history.back());
+  await app.tap('Keep editing');
+  await expect(app.field('Name')).toHaveValue('Half a thought');
+  await expect(page).toHaveURL(/form/);
+  await page.evaluate(() => history.back());
+  await app.tap('Leave');
+  await expect(app.heading('No products yet')).toBeVisible();
+});
+
+test('Home moves on by itself at midnight', async ({ app, page }) => {
+  await app.openWith({ products: [productRecord({ shelfLifeDate: '2027-01-05' })] });
+  await expect(app.text('Expires today')).toBeVisible();
+  await page.clock.fastForward('14:00:05');
+  await expect(app.text('Expired 1 day ago')).toBeVisible();
+  await expect(app.button('Expired: 1')).toBeVisible();
+});
+
+test('the address of a deleted product leads Home', async ({ app, page }) => {
+  await app.openWith();
+  await page.goto(`${app.url}/?/product/gone`);
+  await app.tap('Back to Home');
+  await expect(app.heading('No products yet')).toBeVisible();
+});
+
+test('the calendar fills a date field', async ({ app, page }) => {
+  await app.openWith();
+  await app.tap('Add manually');
+  await page.getByLabel('Shelf life calendar').fill('2028-03-15');
+  await expect(app.field('Shelf-life date')).toHaveValue('15 March 2028');
+});

@@ -1,0 +1,77 @@
+// Barcode pictures go through Chromium's camera, the real expo-camera and the real decoder.
+const { launchOptions } = require('../../scripts/chromium');
+const { writeBarcodeVideo } = require('../support/barcodeVideo');
+const { expect, LOOKUP_HOST, test: appTest } = require('../support/browserApp');
+
+const test = appTest.extend({
+  picture: [['ean13', '3600523307586'], { option: true }],
+
+  async context({ playwright, picture, viewport, timezoneId }, provide, info) {
+    const video = info.outputPath('barcode.y4m');
+    writeBarcodeVideo(video, ...picture);
+    const browser = await playwright.chromium.launch(
+      launchOptions([
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${video}`,
+      ]),
+    );
+    const context = await browser.newContext({ viewport, timezoneId, permissions: ['camera'] });
+    await context.addInitScript(() => {
+      const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+      window.tracks = [];
+      navigator.mediaDevices.getUserMedia = async (constraints) => {
+        const stream = await getUserMedia(constraints);
+        window.tracks.push(...stream.getTracks());
+        return stream;
+      };
+    });
+    await provide(context);
+    await browser.close();
+  },
+});
+
+const cameraStates = (page) =>
+  page.evaluate(() => [...new Set(window.tracks.map((track) => track.readyState))]);
+
+for (const [symbology, printed, stored] of [
+  ['ean13', '3600523307586', '3600523307586'],
+  ['upca', '036000291452', '0036000291452'],
+  ['ean8', '96385074', '96385074'],
+]) {
+  test.describe(symbology, () => {
+    test.use({ picture: [[symbology, printed], { scope: 'test' }] });
+
+    test('fills one form, stops the camera, and sends only the barcode', async ({ app, page }) => {
+      const requests = [];
+      await page.route(`https://${LOOKUP_HOST}/**`, (route) => {
+        requests.push(route.request().url());
+        return route.fulfill({
+          json: { status: 1, product: { brands: 'Garnier', product_name: 'Micellar Water' } },
+        });
+      });
+      await app.openWith();
+      await app.tap('Scan');
+      await expect(app.field('Barcode')).toHaveValue(stored);
+      await expect(app.field('Name')).toHaveValue('Micellar Water');
+      await expect.poll(() => cameraStates(page)).toEqual(['ended']);
+      expect(requests).toEqual([`https://${LOOKUP_HOST}/api/v0/product/${stored}.json`]);
+      await page.goBack();
+      await expect(app.heading('Use first')).toBeVisible();
+    });
+  });
+}
+
+test('8. with no network, an unknown barcode is kept and can be saved', async ({ app }) => {
+  await app.openWith();
+  await app.tap('Scan');
+  await expect(app.text('Not found, enter details')).toBeVisible();
+  await expect(app.field('Barcode')).toHaveValue('3600523307586');
+  await app.field('Name').fill('Water');
+  await app.radio('Skincare').click();
+  await app.radio('6 months').click();
+  await app.tap('Save');
+
+  await app.tap('Back');
+  await app.tap('Scan');
+  await expect(app.text('You already own this')).toBeVisible();
+});

@@ -1,0 +1,75 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '../../src/components/App';
+import { forgetMemory } from './device';
+import { disk } from './fakeStorage';
+import { entriesOf } from './records';
+
+export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Starts the app on what storage holds. */
+export async function launch() {
+  render(<App />);
+  await wait();
+}
+
+/** Starts the app for someone past onboarding who has stored these records. */
+export async function launchWith(stored) {
+  disk.reset(entriesOf(stored));
+  await launch();
+}
+
+export async function restart() {
+  screen.unmount();
+  forgetMemory();
+  await launch();
+}
+
+export const startPress = (element) => fireEvent.press(element, { nativeEvent: {} });
+
+async function press(element) {
+  startPress(element);
+  await wait();
+}
+
+/** Of several with one name, the last is the one on top: a dialog's. */
+export const button = (name) => screen.getAllByRole('button', { name }).at(-1);
+export const tap = (name) => press(button(name));
+export const choose = (name) => press(screen.getByRole('radio', { name }));
+export const openTab = (name) => press(screen.getAllByText(name).at(-1));
+export const openProduct = (name) => press(screen.getByText(name));
+export const field = (label) => screen.getByLabelText(label);
+
+export async function type(label, text) {
+  fireEvent(field(label), 'focus');
+  fireEvent.changeText(field(label), text);
+  fireEvent(field(label), 'blur');
+  await wait();
+}
+
+/** Opens the form from Home and fills it in, by the fields' labels. */
+export async function fillForm({ Category = 'Skincare', ...fields }) {
+  await tap('Add manually');
+  await tap('More details');
+  await choose(Category);
+  for (const [label, text] of Object.entries(fields)) await type(label, text);
+}
+
+export async function addProduct(fields) {
+  await fillForm(fields);
+  await tap('Save');
+}
+
+const textOf = (node) => (typeof node === 'string' ? [node] : node.children.flatMap(textOf));
+
+export const rowNames = () => screen.queryAllByTestId('product-row').map((row) => textOf(row)[0]);
+
+/** Home's group titles and products, from the top. */
+export const homeList = () =>
+  screen.root
+    .findAll(
+      (node) =>
+        typeof node.type === 'string' &&
+        (node.props.testID === 'product-row' || node.props['aria-level'] === 2),
+    )
+    .map((node) => textOf(node)[0]);

@@ -1,0 +1,49 @@
+import { get } from 'axios';
+import { AppState } from 'react-native';
+
+import { useInventoryQuery } from '../../src/services/inventoryQuery';
+import { useStore } from '../../src/services/store';
+import { dismissToast } from '../../src/services/toasts';
+import { camera } from './fakeCamera';
+import { files } from './fakeFiles';
+import { phone } from './fakeNotifications';
+import { disk } from './fakeStorage';
+import './timeZone';
+
+export const NOW = new Date('2027-01-05T10:00:00Z');
+
+const appStateListeners = new Set();
+
+export const returnToForeground = () => appStateListeners.forEach((listener) => listener('active'));
+
+/** What closing the app does. Storage and pending notifications stay. */
+export function forgetMemory() {
+  dismissToast();
+  useStore.setState(useStore.getInitialState(), true);
+  useInventoryQuery.setState(useInventoryQuery.getInitialState(), true);
+}
+
+/** A new phone in airplane mode, on a fixed clock. */
+export function resetDevice() {
+  jest.useFakeTimers({ now: NOW });
+  jest.clearAllMocks();
+  forgetMemory();
+  disk.reset();
+  phone.reset();
+  files.clear();
+  camera.isAllowed = true;
+  get.mockRejectedValue(new Error('Network Error'));
+  appStateListeners.clear();
+  AppState.addEventListener.mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+}
+
+beforeEach(resetDevice);
+
+/** The pending reminders about products, without the summaries and the notice. */
+export const productReminders = () => phone.list().filter(({ id }) => id.startsWith('reminder:'));
+
+export const reminderTimes = () =>
+  productReminders().map(({ fireAt }) => new Date(fireAt).toISOString().slice(0, 16));

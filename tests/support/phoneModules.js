@@ -1,0 +1,35 @@
+// Everything with native code, replaced for jest. The app's own adapters run as they are.
+
+jest.mock('@react-native-async-storage/async-storage', () => require('./fakeStorage'));
+jest.mock('expo-notifications', () => require('./fakeNotifications'));
+jest.mock('expo-camera', () => require('./fakeCamera'));
+jest.mock('expo-file-system', () => require('./fakeFiles'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('axios', () => ({ get: jest.fn() }));
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(640),
+    measureFirstChildLayout: box(0),
+    measureItemLayout: box(96),
+  };
+});

@@ -1,0 +1,9 @@
+import { collect } from '../../src/utils/collection';
+import { entriesOf, productRecord } from './records';
+
+export const TODAY = '2027-01-05';
+
+/** A collection as the app would load it from these stored records. */
+export const collectionOf = (stored) => collect(entriesOf(stored));
+
+export const product = (fields) => collectionOf({ products: [productRecord(fields)] }).products[0];

@@ -1,0 +1,21 @@
+import { runInThisContext } from 'node:vm';
+
+// Jest gives tests a copy of process.env, which the clock does not read.
+const { env } = runInThisContext('process');
+
+export const ZONES = [
+  'Pacific/Pago_Pago',
+  'America/Los_Angeles',
+  'America/Santiago',
+  'UTC',
+  'Europe/Berlin',
+  'Asia/Kathmandu',
+  'Australia/Lord_Howe',
+  'Pacific/Kiritimati',
+];
+
+export function setTimeZone(zone) {
+  env.TZ = zone;
+}
+
+beforeEach(() => setTimeZone('UTC'));

@@ -1,0 +1,63 @@
+import { edited, liveEvents, moved, undone } from '../../src/utils/productChanges';
+import { STATES } from '../../src/utils/schema';
+import { canMove, MOVES } from '../../src/utils/states';
+import { product, TODAY } from '../support/products';
+import { setTimeZone } from '../support/timeZone';
+
+const NOW = new Date('2027-01-05T10:00:00Z');
+
+test('only the allowed moves are offered', () =>
+  expect(
+    Object.fromEntries(
+      STATES.map((state) => [state, MOVES.filter((move) => canMove({ state }, move))]),
+    ),
+  ).toEqual({
+    unopened: ['inUse', 'idle', 'usedUp', 'discarded'],
+    inUse: ['idle', 'usedUp', 'discarded'],
+    idle: ['inUse', 'usedUp', 'discarded'],
+    usedUp: [],
+    discarded: [],
+  }));
+
+test('opening dates the product by the local day, and writes one event', () => {
+  setTimeZone('Pacific/Pago_Pago');
+  expect(moved(product(), 'inUse', 'e', NOW)).toMatchObject({
+    openedDate: '2027-01-04',
+    history: [{ id: 'e', fromState: 'unopened', toState: 'inUse', at: NOW.toISOString() }],
+  });
+});
+
+test('idle neither starts nor restarts the period after opening', () => {
+  expect(moved(product(), 'idle', 'e', NOW).openedDate).toBeNull();
+  expect(
+    moved(product({ state: 'idle', openedDate: '2026-12-01' }), 'inUse', 'e', NOW).openedDate,
+  ).toBe('2026-12-01');
+});
+
+test('a finished product moves only by an edit, which is an event too', () => {
+  const finished = product({ state: 'usedUp' });
+  expect(() => moved(finished, 'inUse', 'e', NOW)).toThrow(/finished/);
+  expect(edited(finished, { state: 'inUse' }, 'e', NOW)).toMatchObject({
+    openedDate: TODAY,
+    history: [{ fromState: 'usedUp', toState: 'inUse' }],
+  });
+});
+
+test('Undo takes back its own event and no later one', () => {
+  const undo = { eventId: 'open', wasOpened: false };
+  const opened = moved(product(), 'inUse', 'open', NOW);
+  const back = undone(opened, undo, NOW);
+  expect(back).toMatchObject({
+    state: 'unopened',
+    openedDate: null,
+    history: [{ deletedAt: expect.any(String) }],
+  });
+  expect(liveEvents(back)).toEqual([]);
+  expect(undone(back, undo, NOW)).toBe(back);
+  expect(() => undone(moved(opened, 'idle', 'later', NOW), undo, NOW)).toThrow(/changed again/);
+});
+
+test('updatedAt does not run backwards with the clock', () =>
+  expect(
+    edited(product({ updatedAt: '2030-01-01T00:00:00.000Z' }), { name: 'New' }, 'e', NOW).updatedAt,
+  ).toBe('2030-01-01T00:00:00.001Z'));

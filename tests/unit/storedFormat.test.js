@@ -1,0 +1,102 @@
+import * as fc from 'fast-check';
+
+import { collect, withEntry } from '../../src/utils/collection';
+import { exportFileOf } from '../../src/utils/exportFile';
+import { edited } from '../../src/utils/productChanges';
+import { decode, tombstoneOf } from '../../src/utils/records';
+import format1 from '../support/format1.json';
+import { product } from '../support/products';
+import { anyDay, check } from '../support/property';
+import { productRecord } from '../support/records';
+
+const NOW = new Date('2027-01-05T10:00:00Z');
+// format1.json is what released versions store. Add to it, and never change it.
+const ENTRIES = Object.entries(format1).map(([key, record]) => [key, JSON.stringify(record)]);
+const [settings, sparse, full, tombstone, location, lookup] = Object.values(format1);
+
+test('format 1 opens whole', () => {
+  const collection = collect(ENTRIES);
+  expect(collection).toMatchObject({
+    products: [sparse, full],
+    locations: [location],
+    settings,
+    unreadableKeys: [],
+  });
+  expect(collection.products[0]).toMatchObject({ brand: null, shelfLifeDate: null });
+});
+
+test('unknown fields survive an edit', () => {
+  const event = { ...sparse.history[0], device: 'tablet' };
+  const saved = edited(
+    product({ price: 12.5, receipt: null, history: [event] }),
+    { state: 'idle' },
+    'e',
+    NOW,
+  );
+  expect(saved).toMatchObject({ price: 12.5, receipt: null, history: [event, { id: 'e' }] });
+});
+
+test('a tombstone keeps only the version, id and times', () =>
+  expect(tombstoneOf(full, NOW)).toEqual({
+    v: 1,
+    id: full.id,
+    createdAt: full.createdAt,
+    updatedAt: NOW.toISOString(),
+    deletedAt: NOW.toISOString(),
+  }));
+
+test.each([
+  ['cut off', JSON.stringify(full).slice(0, 90)],
+  ['empty', ''],
+  ['null', 'null'],
+  ...Object.entries({
+    newer: { v: 2 },
+    'a newer tombstone': { v: 2, deletedAt: NOW },
+    'under another id': { id: 'other' },
+    'on 31 February': { shelfLifeDate: '2027-02-31' },
+    'in an unknown state': { state: 'lent' },
+    'with a broken event': { history: [{}] },
+    'with no time': { updatedAt: 'never' },
+  }).map(([what, fields]) => [what, JSON.stringify({ ...full, ...fields })]),
+])('a record that is %s is unreadable', (_, json) =>
+  expect(decode([`product:${full.id}`, json])).toEqual({ kind: 'unreadable' }),
+);
+
+test('the export holds everything, with unreadable records as they are', () => {
+  const { name, text } = exportFileOf([...ENTRIES, ['product:x', '{"v":1,']], NOW);
+  expect(name).toMatch(/^cosmetics-2027-01-0\d\.json$/);
+  expect(JSON.parse(text)).toMatchObject({
+    format: 'cosmetics-expiry-tracker',
+    version: 1,
+    exportedAt: NOW.toISOString(),
+    settings,
+    products: [sparse, full, tombstone],
+    locations: [location],
+    lookups: [lookup],
+    unreadable: [{ key: 'product:x', value: '{"v":1,' }],
+  });
+});
+
+test('changing one key at a time gives what a fresh load gives', () => {
+  const fields = fc.record({
+    name: fc.constantFrom('A', 'B'),
+    shelfLifeDate: fc.option(anyDay(0, 3)),
+    state: fc.constantFrom('idle', 'usedUp'),
+  });
+  const change = fc.tuple(
+    fc.nat(6).map(String),
+    fc.oneof(fields, fields, fc.constant(null), fc.constant('{')),
+  );
+  check(
+    fc.property(fc.array(change, { maxLength: 30, size: 'max' }), (changes) => {
+      const entries = changes.map(([id, value]) => [
+        `product:${id}`,
+        value?.name ? JSON.stringify(productRecord({ ...value, id })) : value,
+      ]);
+      const stepwise = entries.reduce(withEntry, collect([]));
+      const fresh = collect([...new Map(entries)]);
+      expect(stepwise.products).toEqual(fresh.products);
+      expect(stepwise.unreadableKeys.sort()).toEqual(fresh.unreadableKeys.sort());
+    }),
+  );
+});
