@@ -10,7 +10,10 @@ import { enqueue, publish } from './writeQueue';
  * The lookup cache is read one barcode at a time, when it is needed.
  * @param {string} key
  */
-const isInCollection = (key) => ![null, 'lookup'].includes(kindOf(key));
+function isInCollection(key) {
+  const kind = kindOf(key);
+  return kind !== null && kind !== 'lookup';
+}
 
 export async function loadCollection() {
   const loaded = await enqueue(async () => {

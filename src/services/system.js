@@ -1,5 +1,6 @@
 import { version } from '../../package.json';
 import { prepareDecoder } from './device/barcodeDecoder';
+import { holdCamera } from './device/cameraRelease';
 import { HOME_PAGE } from './device/openBeautyFacts';
 import { openSettings } from './device/systemSettings';
 
@@ -8,4 +9,4 @@ import { openSettings } from './device/systemSettings';
 export const APP_VERSION = version;
 export const LOOKUP_HOME_PAGE = HOME_PAGE;
 export const openSystemSettings = openSettings;
-export const prepareScanner = prepareDecoder;
+export const scanner = { prepareDecoder, holdCamera };

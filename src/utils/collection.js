@@ -1,6 +1,7 @@
+import { rankOf } from './expiryOrder';
 import { decode, idOf, kindOf, SETTINGS_KEY } from './records';
 import { DEFAULT_SETTINGS } from './schema';
-import { byUseFirst } from './useFirstOrder';
+import { padNumbers, replaceInOrder, sortedBy } from './sorting';
 
 /** @import { Entry } from './records' */
 /** @import { Location, Product, Settings } from './schema' */
@@ -14,8 +15,8 @@ import { byUseFirst } from './useFirstOrder';
  * @property {string[]} unreadableKeys
  */
 
-/** @type {(a: Location, b: Location) => number} */
-const bySortOrder = (a, b) => a.sortOrder - b.sortOrder;
+/** @param {Location} location */
+const placeOf = ({ sortOrder, id }) => `${padNumbers(String(sortOrder))} ${id}`;
 
 /**
  * @param {readonly Entry[]} entries
@@ -35,25 +36,11 @@ export function collect(entries) {
   if (found.unreadableKeys.includes(SETTINGS_KEY)) {
     found.settings = { ...DEFAULT_SETTINGS, onboarded: true };
   }
-  found.products.sort(byUseFirst);
-  found.locations.sort(bySortOrder);
-  return found;
-}
-
-/**
- * @template {{ id: string }} R
- * @param {R[]} sorted
- * @param {string} id
- * @param {R | undefined} replacement
- * @param {(a: R, b: R) => number} compare
- */
-function replaceInOrder(sorted, id, replacement, compare) {
-  const records = sorted.filter((record) => record.id !== id);
-  if (replacement) {
-    const place = records.findIndex((record) => compare(replacement, record) < 0);
-    records.splice(place < 0 ? records.length : place, 0, replacement);
-  }
-  return records;
+  return {
+    ...found,
+    products: sortedBy(found.products, rankOf),
+    locations: sortedBy(found.locations, placeOf),
+  };
 }
 
 /**
@@ -70,11 +57,11 @@ export function withEntry({ products, locations, settings, unreadableKeys }, ent
   return {
     products:
       kind === 'product'
-        ? replaceInOrder(products, idOf(key), found.products[0], byUseFirst)
+        ? replaceInOrder(products, idOf(key), found.products[0], rankOf)
         : products,
     locations:
       kind === 'location'
-        ? replaceInOrder(locations, idOf(key), found.locations[0], bySortOrder)
+        ? replaceInOrder(locations, idOf(key), found.locations[0], placeOf)
         : locations,
     settings: kind === 'settings' ? found.settings : settings,
     unreadableKeys: [...unreadableKeys.filter((other) => other !== key), ...found.unreadableKeys],

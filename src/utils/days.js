@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
@@ -32,11 +31,14 @@ export const partsOf = (day) => ({
 /** @type {(year: number, month: number) => number} */
 export const lastDateOf = (year, month) => getDaysInMonth(new Date(year, month - 1, 15));
 
+/** @type {(year: number, month: number, date: number) => boolean} */
+const fitsMonth = (year, month, date) => date <= SHORTEST_MONTH || date <= lastDateOf(year, month);
+
 /** @param {string} text */
 export function isDay(text) {
   if (!DAY_SHAPE.test(text)) return false;
   const { year, month, date } = partsOf(text);
-  return date <= SHORTEST_MONTH || date <= lastDateOf(year, month);
+  return fitsMonth(year, month, date);
 }
 
 /** @type {(instant: Date) => Day} */
@@ -63,9 +65,16 @@ export const plusDays = (day, days) => dayOf(addDays(instantOf(day), days));
 
 /**
  * Clamps to the month's end: 31 August plus 6 months is the last day of February.
+ * Opening the app does this for every opened product, so it makes no Date unless it must.
  * @type {(day: Day, months: number) => Day}
  */
-export const plusMonths = (day, months) => dayOf(addMonths(instantOf(day), months));
+export function plusMonths(day, months) {
+  const { year: fromYear, month: fromMonth, date } = partsOf(day);
+  const index = fromYear * 12 + fromMonth - 1 + months;
+  const year = Math.floor(index / 12);
+  const month = (index % 12) + 1;
+  return makeDay(year, month, fitsMonth(year, month, date) ? date : lastDateOf(year, month));
+}
 
 /** @type {(from: Day, to: Day) => number} */
 export const daysBetween = (from, to) => differenceInCalendarDays(instantOf(to), instantOf(from));

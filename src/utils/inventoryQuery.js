@@ -1,7 +1,8 @@
 import { tiersOn } from './expiry';
+import { rankOf } from './expiryOrder';
 import { fold, foldLetters, nameKey } from './folding';
 import { oncePerRecord } from './oncePerRecord';
-import { comparingBy } from './useFirstOrder';
+import { padNumbers, sortedBy } from './sorting';
 
 /** @import { Day } from './days' */
 /** @import { Tier } from './expiry' */
@@ -25,11 +26,15 @@ const foldedTextOf = oncePerRecord((/** @type {Product} */ product) =>
   searchedFields(product).map(fold).join(' '),
 );
 
-// Intl.Collator is slow on Hermes. Padding the numbers puts "No. 2" before "No. 10" without it.
-const byName = comparingBy(
-  oncePerRecord((/** @type {Product} */ product) =>
-    nameKey(product.name).replace(/\d+/g, (digits) => digits.padStart(8, '0')),
-  ),
+/**
+ * Does a first search's heavy part ahead of it.
+ * @param {Product[]} products
+ */
+export const prepareSearch = (products) => products.forEach(foldedTextOf);
+
+// Not Intl.Collator, which is slow on Hermes.
+const nameRankOf = oncePerRecord(
+  (/** @type {Product} */ product) => `${padNumbers(nameKey(product.name))} ${rankOf(product)}`,
 );
 
 /**
@@ -37,7 +42,7 @@ const byName = comparingBy(
  * @param {Sort} sort
  */
 export const sortProducts = (products, sort) =>
-  sort === 'name' ? [...products].sort(byName) : products;
+  sort === 'name' ? sortedBy(products, nameRankOf) : products;
 
 /**
  * @param {string} search

@@ -9,16 +9,20 @@ export const CATEGORIES = /** @type {const} */ (['skincare', 'makeup', 'fragranc
 export const STATES = /** @type {const} */ (['unopened', 'inUse', 'idle', 'usedUp', 'discarded']);
 export const VOLUME_UNITS = /** @type {const} */ (['ml', 'g', 'pcs']);
 
+/**
+ * One step where a pipe would take two: opening the app runs these tens of thousands of times.
+ * @param {(text: string) => boolean} isValid
+ * @returns {v.GenericSchema<string>}
+ */
+const textThat = (isValid) => v.custom((input) => typeof input === 'string' && isValid(input));
+
 const version = v.literal(FORMAT_VERSION);
-const requiredText = v.pipe(v.string(), v.nonEmpty());
+const requiredText = textThat((text) => text !== '');
 const optionalText = v.nullish(v.string(), null);
 // valibot's own isoDate accepts 31 February.
-const optionalDay = v.nullish(v.pipe(v.string(), v.check(isDay)), null);
-const time = v.pipe(v.string(), v.isoTime());
-const instant = v.pipe(
-  v.string(),
-  v.check((text) => !Number.isNaN(Date.parse(text))),
-);
+const optionalDay = v.nullish(textThat(isDay), null);
+const time = textThat((text) => v.ISO_TIME_REGEX.test(text));
+const instant = textThat((text) => v.ISO_TIMESTAMP_REGEX.test(text));
 const state = v.picklist(STATES);
 
 /** @type {(min: number, max: number) => v.GenericSchema<number>} */

@@ -21,6 +21,8 @@ const test = appTest.extend({
       window.tracks = [];
       navigator.mediaDevices.getUserMedia = async (constraints) => {
         const stream = await getUserMedia(constraints);
+        // The first call only asks for permission. The second is the viewfinder's.
+        if (window.tracks.length > 0) await window.warmUp?.();
         window.tracks.push(...stream.getTracks());
         return stream;
       };
@@ -74,4 +76,18 @@ test('8. with no network, an unknown barcode is kept and can be saved', async ({
   await app.tap('Back');
   await app.tap('Scan');
   await expect(app.text('You already own this')).toBeVisible();
+});
+
+test('leaving while the camera is still starting stops it too', async ({ app, page }) => {
+  await app.openWith();
+  await page.evaluate(() => {
+    window.warmUp = () => new Promise((resolve) => (window.finishWarmUp = resolve));
+  });
+  await app.tap('Scan');
+  await page.waitForFunction(() => window.finishWarmUp);
+  await app.tap('Enter manually');
+  await expect(app.field('Name')).toBeVisible();
+  await page.evaluate(() => window.finishWarmUp());
+  await page.waitForFunction(() => window.tracks.length > 1);
+  await expect.poll(() => cameraStates(page)).toEqual(['ended']);
 });

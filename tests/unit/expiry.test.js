@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 
 import { dayOf, daysBetween, instantOf, isDay, plusDays, plusMonths } from '../../src/utils/days';
 import { decidingField, expiryOf, tiersOn } from '../../src/utils/expiry';
+import { groupForHome } from '../../src/utils/expiryOrder';
 import { formatTimeLeft } from '../../src/utils/formats';
-import { groupForHome } from '../../src/utils/useFirstOrder';
 import { collectionOf, product, TODAY } from '../support/products';
 import { anyDay, check, dayAt } from '../support/property';
 import { productRecord } from '../support/records';

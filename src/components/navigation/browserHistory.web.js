@@ -11,7 +11,6 @@ export const linking = {
     screens: {
       Onboarding: 'welcome',
       Tabs: {
-        initialRouteName: 'Home',
         screens: { Home: '', Inventory: 'inventory', Add: 'add', Settings: 'settings' },
       },
       Product: 'product/:id',

@@ -2,6 +2,8 @@ import { useTheme } from 'styled-components/native';
 
 import { size as sizes } from '../../styles/tokens';
 
+const FIXED = { flexShrink: 0 };
+
 /** @typedef {import('lucide-react-native').LucideIcon} Glyph */
 
 /**
@@ -12,5 +14,3 @@ export function Icon({ glyph: Drawing, color = 'text', size = sizes.icon }) {
   const { colors } = useTheme();
   return <Drawing aria-hidden color={colors[color]} size={size} strokeWidth={1.75} style={FIXED} />;
 }
-
-const FIXED = { flexShrink: 0 };

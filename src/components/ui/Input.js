@@ -47,7 +47,7 @@ export function Input({ before, after, isInvalid = false, onFocus, onBlur, ...pr
         // Brand and shade names are in no dictionary.
         autoCorrect={false}
         placeholderTextColor={colors.muted}
-        selectionColor={colors.accent}
+        cursorColor={colors.accent}
         aria-invalid={isInvalid}
         {...props}
         style={[styles.text, props.multiline && styles.multiline, { color: colors.text }]}

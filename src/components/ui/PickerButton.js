@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
+import { space } from '../../styles/tokens';
 import { dayOf, instantOf, timeOf } from '../../utils/days';
 import { strings } from '../../utils/strings';
 import { Dialog } from './Dialog';
@@ -16,8 +17,10 @@ const Target = styled(Tappable)`
   justify-content: center;
 `;
 
+// iOS's calendar needs the dialog's whole width.
 const Centred = styled(Stack)`
   align-items: center;
+  margin: 0 -${space.xl}px;
 `;
 
 /**

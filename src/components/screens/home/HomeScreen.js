@@ -7,8 +7,8 @@ import { styled } from 'styled-components/native';
 import { showOnly } from '../../../services/inventoryQuery';
 import { useStore } from '../../../services/store';
 import { space } from '../../../styles/tokens';
+import { groupForHome } from '../../../utils/expiryOrder';
 import { strings } from '../../../utils/strings';
-import { groupForHome } from '../../../utils/useFirstOrder';
 import { NoProducts } from '../../product/NoProducts';
 import { ProductRow, rowStyles } from '../../product/ProductRow';
 import { IconButton } from '../../ui/Button';
@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
   filled: { paddingTop: space.lg, paddingBottom: TOAST_CLEARANCE },
 });
 
-/** @param {{ section: { key: import('../../../utils/useFirstOrder').Group, data: readonly Product[] } }} info */
+/** @param {{ section: { key: import('../../../utils/expiryOrder').Group, data: readonly Product[] } }} info */
 const renderGroupTitle = ({ section: { key, data } }) => (
   <GroupTitle gap="sm">
     <Text role="heading" aria-level={2} preset="heading" color={key === 'expired' ? 'red' : 'text'}>
@@ -104,7 +104,7 @@ export function HomeScreen({ navigation: { navigate } }) {
       }
       contentContainerStyle={isEmpty ? styles.empty : styles.filled}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={8}
+      initialNumToRender={6}
       windowSize={5}
     />
   );

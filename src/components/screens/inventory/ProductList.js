@@ -17,6 +17,8 @@ import { SwipeRow } from './SwipeRow';
 /** @import { FlashListRef } from '@shopify/flash-list' */
 /** @import { Product } from '../../../utils/schema' */
 
+// About two rows. Every row that is drawn ahead is drawn again for each key typed into Search.
+const DRAW_AHEAD = 200;
 const CONTENT = { paddingBottom: TOAST_CLEARANCE };
 // A row that moves after a swipe must not take the list with it.
 const STAY_PUT = { disabled: true };
@@ -59,6 +61,7 @@ export function ProductList() {
       ref={list}
       data={shown}
       renderItem={renderItem}
+      drawDistance={DRAW_AHEAD}
       ListHeaderComponent={
         <Count aria-live="polite" preset="small" color="muted">
           {strings.inventory.count(shown.length, products.length)}

@@ -3,7 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import { styled } from 'styled-components/native';
 
 import { changeQuery, useInventoryQuery } from '../../../services/inventoryQuery';
+import { useStore } from '../../../services/store';
 import { space } from '../../../styles/tokens';
+import { prepareSearch } from '../../../utils/inventoryQuery';
 import { strings } from '../../../utils/strings';
 import { IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -40,6 +42,7 @@ export function SearchField() {
       placeholder={strings.inventory.searchHint}
       value={search}
       onChangeText={setSearch}
+      onFocus={() => prepareSearch(useStore.getState().products)}
       autoCapitalize="none"
       returnKeyType="search"
       before={lens}

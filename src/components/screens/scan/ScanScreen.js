@@ -41,7 +41,14 @@ export function ScanScreen({ navigation }) {
 
   const enterManually = <Button label={strings.actions.enterManually} onPress={() => openForm()} />;
 
-  if (!permission || !isFocused) return <Spinner />;
+  // A browser's question can stay open for as long as she likes.
+  if (!permission || !isFocused)
+    return (
+      <Page>
+        <Spinner />
+        {enterManually}
+      </Page>
+    );
   if (permission.granted && !isMissing) {
     return (
       <Viewfinder onScanned={onScanned} onFailed={() => setMissing(true)}>

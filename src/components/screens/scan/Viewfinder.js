@@ -1,10 +1,10 @@
 import { CameraView } from 'expo-camera';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { prepareScanner } from '../../../services/system';
+import { scanner } from '../../../services/system';
 import { color } from '../../../styles/themes';
 import { radius, space } from '../../../styles/tokens';
 import { strings } from '../../../utils/strings';
@@ -43,8 +43,10 @@ export function Viewfinder({ onScanned, onFailed, children }) {
   const [canDecode, setCanDecode] = useState(false);
   const reportFailure = useEffectEvent(onFailed);
 
+  useLayoutEffect(() => scanner.holdCamera(), []);
+
   useEffect(() => {
-    prepareScanner().then(
+    scanner.prepareDecoder().then(
       () => setCanDecode(true),
       () => reportFailure(),
     );

@@ -8,20 +8,11 @@ import { isActive } from './states';
 
 /** @typedef {'soon' | 'expired' | 'later' | 'undated'} Group */
 
-/** @type {(key: (product: Product) => string) => (a: Product, b: Product) => number} */
-export const comparingBy = (key) => (a, b) => {
-  const first = key(a);
-  const second = key(b);
-  return first < second ? -1 : Number(first > second);
-};
-
-const rankOf = oncePerRecord((/** @type {Product} */ product) => {
+/** Sorts the soonest expiry first, then products with none yet, then finished ones. */
+export const rankOf = oncePerRecord((/** @type {Product} */ product) => {
   const place = isActive(product) ? (expiryOf(product) ?? 'A') : 'B';
-  return place + product.name + product.id;
+  return `${place}${product.name} ${product.id}`;
 });
-
-/** Soonest expiry first, then products with none yet, then finished ones. */
-export const byUseFirst = comparingBy(rankOf);
 
 /**
  * Home's tier counts and its groups, in the order shown.
