@@ -19,7 +19,9 @@ const LOOKS = /** @type {const} */ ({
   discarded: { glyph: Trash, tone: 'danger' },
 });
 
-const NARROWEST = 64;
+const NARROWEST = 56;
+// Three tiles must fit behind a swiped row, whatever the text size.
+const MOST_SCALE = 1.4;
 
 const Tile = styled(Tappable)`
   flex: 1;
@@ -45,10 +47,13 @@ export function MoveTile({ move, onPress }) {
     <Tile
       as={onPress ? undefined : View}
       onPress={onPress}
-      style={{ backgroundColor: colors[fill], minWidth: NARROWEST * fontScale }}
+      style={{
+        backgroundColor: colors[fill],
+        minWidth: NARROWEST * Math.min(fontScale, MOST_SCALE),
+      }}
     >
       <Icon glyph={glyph} color={ink} size={22} />
-      <Text preset="label" color={ink} align="center">
+      <Text preset="label" color={ink} align="center" maxFontSizeMultiplier={MOST_SCALE}>
         {onPress ? strings.moves[move] : strings.detail.now(strings.states[move])}
       </Text>
     </Tile>

@@ -31,7 +31,7 @@ export function OnboardingScreen() {
         <Stack gap="xl" style={CENTRED}>
           <Shelf />
           <Stack gap="sm">
-            <Text role="heading" preset="display" align="center" maxFontSizeMultiplier={1.4}>
+            <Text role="heading" preset="display" align="center">
               {words.title}
             </Text>
             <Text color="muted" align="center">

@@ -3,11 +3,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
 import { size, space } from '../../styles/tokens';
-import { Fill, Row, Stack } from './layout';
+import { Fill, Row, Spread, Stack } from './layout';
 import { Text } from './Text';
 
 /** Space after a screen's last item, so that it can be scrolled clear of the Undo toast. */
-export const TOAST_CLEARANCE = size.control + space.xxl;
+export const TOAST_CLEARANCE = size.control + 2 * space.xl;
 
 export const pageStyles = StyleSheet.create({
   content: { flexGrow: 1, padding: space.lg, gap: space.xl },
@@ -35,7 +35,7 @@ export function BelowStatusBar({ children }) {
   return <Fill style={{ paddingTop: top }}>{children}</Fill>;
 }
 
-const TitleRow = styled(Row)`
+const TitleRow = styled(Spread)`
   min-height: ${size.touch}px;
 `;
 
@@ -43,12 +43,10 @@ const TitleRow = styled(Row)`
 export function PageTitle({ title, children }) {
   return (
     <TitleRow gap="sm">
-      <Fill>
-        <Text role="heading" preset="display" maxFontSizeMultiplier={1.4}>
-          {title}
-        </Text>
-      </Fill>
-      {children}
+      <Text role="heading" preset="display">
+        {title}
+      </Text>
+      <Row gap="sm">{children}</Row>
     </TitleRow>
   );
 }

@@ -5,6 +5,12 @@ import { type } from '../../styles/tokens';
 
 /** @import { ColorName } from '../../styles/themes' */
 
+/**
+ * Titles are large already. Scaled like the rest, they would break in the middle of a word.
+ * @type {Partial<Record<keyof typeof type, number>>}
+ */
+const MOST_SCALE = { display: 1.15, title: 1.25 };
+
 const presets = StyleSheet.create(type);
 // Left, not automatic: a right-to-left name would otherwise leave the column that its row keeps.
 const aligns = StyleSheet.create({ left: { textAlign: 'left' }, center: { textAlign: 'center' } });
@@ -18,6 +24,7 @@ export function Text({ preset = 'body', color = 'text', align = 'left', style, .
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MOST_SCALE[preset]}
       {...props}
       style={[presets[preset], aligns[align], { color: colors[color] }, style]}
     />

@@ -21,7 +21,7 @@ const Bubble = styled(Row)`
 
 const Words = styled(Text)`
   flex: 1;
-  padding: ${space.md}px 0;
+  margin: ${space.md}px 0;
 `;
 
 const SLIDE = { toValue: 0, speed: 30, bounciness: 0, useNativeDriver: false };

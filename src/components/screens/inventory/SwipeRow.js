@@ -14,7 +14,7 @@ import { ProductRow, rowStyles } from '../../product/ProductRow';
 /** @import { Product } from '../../../utils/schema' */
 
 const SWIPE_MOVES = /** @type {const} */ (['inUse', 'usedUp', 'discarded']);
-const ACTION_WIDTH = 80;
+const ACTION_WIDTH = 84;
 
 // A swipeable is costly to render. What it shows reaches it through this context, so that a
 // recycled row draws its new product and leaves the swipeable alone.
