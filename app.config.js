@@ -1,4 +1,8 @@
-const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withEntitlementsPlist,
+  withGradleProperties,
+} = require('expo/config-plugins');
 
 const { name: slug, version } = require('./package.json');
 
@@ -19,9 +23,14 @@ const withRoomForProducts = (config) =>
     return gradle;
   });
 
-module.exports = ({ config }) => ({
-  // `eas init` keeps its project id in app.json.
-  ...config,
+/** expo-notifications asks for push, but every reminder is local. */
+const withoutPush = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
+module.exports = () => ({
   name: 'Cosmetics Expiry Tracker',
   slug,
   version,
@@ -53,6 +62,8 @@ module.exports = ({ config }) => ({
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // The first plugin has the last word.
+    withoutPush,
     [
       'expo-camera',
       {

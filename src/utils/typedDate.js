@@ -76,12 +76,10 @@ export function readDate(typed, field, today) {
   const earliest = plusMonths(today, -12 * LIKELY_YEARS_BACK);
   const latest = isOpened ? today : plusMonths(today, 12 * LIKELY_YEARS_AHEAD);
   const likely = real.filter((day) => day >= earliest && day <= latest);
-  if (likely.length > 0) {
-    // From memory, "Dec 26" is as often a day as a year.
-    const isSpelled = isOpened && parts.some((part) => part.isMonthName);
-    return oneOf(isSpelled ? [...likely, ...yearless] : likely);
-  }
-  if (yearless.length > 0) return isOpened ? oneOf(yearless) : fail(strings.errors.yearMissing);
+  // An opened date comes from memory, where "12/25" is as often a day as a year.
+  const candidates = isOpened ? [...likely, ...yearless] : likely;
+  if (candidates.length > 0) return oneOf(candidates);
+  if (yearless.length > 0) return fail(strings.errors.yearMissing);
 
   if (isOpened && real.some((day) => day > today)) return fail(strings.errors.openedInFuture);
   if (real.length > 0) return oneOf(real);

@@ -79,7 +79,8 @@ test('2,000 products draw a few screenfuls, also behind another screen, and the 
   await expect.poll(middleRow).toBe(place);
   expect(await page.getByTestId('product-row').count()).toBeLessThan(80);
 
-  await app.field('Search').fill('a');
+  await app.field('Search').pressSequentially('rose', { delay: 100 });
+  await expect(app.field('Search')).toHaveValue('rose');
   await app.field('Search').fill('');
   await expect.poll(middleRow).toBe(top);
 });

@@ -35,6 +35,7 @@ describe('what a phone build gets', () => {
       'NSCameraUsageDescription',
     ]);
     expect(ios.infoPlist.NSCameraUsageDescription).toMatch(/barcode/);
+    expect(ios.entitlements).toEqual({});
   });
 
   test('Android strips the microphone, shared storage and overlays, whichever library adds them', () => {

@@ -108,8 +108,9 @@ describe('an opened date', () => {
     }),
   )('%j is %s', (text, value) => expect(opened(text)).toEqual({ ok: true, value }));
 
-  test('"Dec 26" may be a month or a day', () =>
-    expect(opened('Dec 26').choices).toEqual(['2026-12-01', '2026-12-26']));
+  test.each(['Dec 25', '12/25', '25/12'])('%j may be a month or a day', (text) =>
+    expect(opened(text).choices).toEqual(['2025-12-01', '2026-12-25']),
+  );
 
   test.each(['2027-01-06', '02/2027', '15.03.28'])('%j is in the future', (text) =>
     expect(opened(text).message).toMatch(/future/),

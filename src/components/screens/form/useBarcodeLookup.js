@@ -13,6 +13,7 @@ import { strings } from '../../../utils/strings';
  * The code to look up, if she has finished entering one. While she is typing, a shorter run of
  * digits can pass for a code, so only a whole EAN-13 counts.
  * @param {import('./useProductForm').Form} form
+ * @returns {string | null | undefined} Null when there is none, undefined when it is too early to say.
  */
 function finishedBarcode({ draft, focused }) {
   const read = readBarcode(draft.barcode);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { Keyboard } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { showOnly, useInventoryQuery } from '../../../services/inventoryQuery';
@@ -70,7 +71,8 @@ export function ProductList() {
       ListEmptyComponent={noMatches}
       contentContainerStyle={CONTENT}
       maintainVisibleContentPosition={STAY_PUT}
-      keyboardDismissMode="on-drag"
+      // Not keyboardDismissMode: a browser applies that to the jump to the top as she types, too.
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
     />
   );
