@@ -6,30 +6,34 @@ import { DEFAULT_SETTINGS } from './schema';
 
 const EXPORT_VERSION = 1;
 
+/** @param {string[]} items Each a JSON text. */
+const list = (items) => `[\n${items.join(',\n')}\n]`;
+
 /**
- * Everything stored, as one JSON file. docs/formats.md describes it.
+ * Everything stored, as one JSON file. docs/formats.md describes it. A record that decodes is JSON
+ * already, and goes in letter for letter.
  * @param {readonly Entry[]} entries
  * @param {Date} now
  */
 export function exportFileOf(entries, now) {
-  /** @type {Record<Kind, object[]>} */
-  const byKind = { product: [], location: [], settings: [], lookup: [] };
-  const unreadable = [];
+  /** @type {Record<Kind | 'unreadable', string[]>} */
+  const texts = { product: [], location: [], settings: [], lookup: [], unreadable: [] };
   for (const [key, json] of entries) {
     const kind = kindOf(key);
-    const record = decode([key, json]);
-    if (record.kind === 'unreadable') unreadable.push({ key, value: json });
-    else if (kind && record.kind !== 'absent') byKind[kind].push(record.value);
+    if (kind === null || json === null) continue;
+    if (decode([key, json]).kind !== 'unreadable') texts[kind].push(json);
+    else texts.unreadable.push(JSON.stringify({ key, value: json }));
   }
-  const content = {
-    format: 'cosmetics-expiry-tracker',
-    version: EXPORT_VERSION,
-    exportedAt: now.toISOString(),
-    settings: byKind.settings[0] ?? DEFAULT_SETTINGS,
-    locations: byKind.location,
-    products: byKind.product,
-    lookups: byKind.lookup,
-    unreadable,
-  };
-  return { name: `cosmetics-${dayOf(now)}.json`, text: JSON.stringify(content, null, 2) };
+  const text = `{
+"format": "cosmetics-expiry-tracker",
+"version": ${EXPORT_VERSION},
+"exportedAt": "${now.toISOString()}",
+"settings": ${texts.settings[0] ?? JSON.stringify(DEFAULT_SETTINGS)},
+"locations": ${list(texts.location)},
+"products": ${list(texts.product)},
+"lookups": ${list(texts.lookup)},
+"unreadable": ${list(texts.unreadable)}
+}
+`;
+  return { name: `cosmetics-${dayOf(now)}.json`, text };
 }

@@ -65,7 +65,7 @@ test.each([
 test('the export holds everything, with unreadable records as they are', () => {
   const { name, text } = exportFileOf([...ENTRIES, ['product:x', '{"v":1,']], NOW);
   expect(name).toMatch(/^cosmetics-2027-01-0\d\.json$/);
-  expect(JSON.parse(text)).toMatchObject({
+  expect(JSON.parse(text)).toEqual({
     format: 'cosmetics-expiry-tracker',
     version: 1,
     exportedAt: NOW.toISOString(),
