@@ -35,6 +35,8 @@ module.exports = defineConfig([
     rules: {
       eqeqeq: 'error',
       'prefer-const': 'error',
+      // The web build has no live bindings, which a cycle would need.
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import/order': [
         'error',
