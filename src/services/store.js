@@ -8,14 +8,14 @@ import { dayOf } from '../utils/days';
 /** @import { Permission } from './device/notifications' */
 
 /**
- * @typedef {object} Session
+ * @typedef {object} Status
  * @property {'loading' | 'ready' | 'failed'} status
  * @property {Day} today
  * @property {Permission | null} reminderPermission Null until the device has answered.
  * @property {boolean} remindersFailed
  */
 
-/** @returns {Collection & Session} */
+/** @returns {Collection & Status} */
 const initialState = () => ({
   ...collect([]),
   status: 'loading',

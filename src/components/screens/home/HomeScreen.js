@@ -20,6 +20,18 @@ import { TierCounts } from './TierCounts';
 
 /** @import { Product } from '../../../utils/schema' */
 
+const FIRST_SCREEN_ROWS = 5;
+
+/**
+ * How much the first frame draws. SectionList counts each group's title and footer as cells too.
+ * @param {{ data: Product[] }[]} groups
+ */
+function firstScreenCells(groups) {
+  let rows = 0;
+  const wholeGroups = groups.filter(({ data }) => (rows += data.length) < FIRST_SCREEN_ROWS);
+  return FIRST_SCREEN_ROWS + 2 * wholeGroups.length + 1;
+}
+
 const GroupTitle = styled(Spread)`
   padding: ${space.lg}px ${space.lg}px ${space.sm}px;
 `;
@@ -104,7 +116,7 @@ export function HomeScreen({ navigation: { navigate } }) {
       }
       contentContainerStyle={isEmpty ? styles.empty : styles.filled}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={6}
+      initialNumToRender={firstScreenCells(groups)}
       windowSize={5}
     />
   );
