@@ -13,6 +13,7 @@ import { NoProducts } from '../../product/NoProducts';
 import { ProductRow, rowStyles } from '../../product/ProductRow';
 import { IconButton } from '../../ui/Button';
 import { Inset, Spread } from '../../ui/layout';
+import { renderListScroll } from '../../ui/listScroll';
 import { PageTitle, TOAST_CLEARANCE } from '../../ui/Page';
 import { Text } from '../../ui/Text';
 import { Notices } from './Notices';
@@ -105,6 +106,7 @@ export function HomeScreen({ navigation: { navigate } }) {
           <ProductRow product={item} onOpen={openProduct} />
         </View>
       )}
+      renderScrollComponent={renderListScroll}
       renderSectionHeader={renderGroupTitle}
       ListHeaderComponent={header}
       ListEmptyComponent={

@@ -10,6 +10,7 @@ import { space } from '../../../styles/tokens';
 import { filterProducts, sortProducts } from '../../../utils/inventoryQuery';
 import { strings } from '../../../utils/strings';
 import { Button } from '../../ui/Button';
+import { renderListScroll } from '../../ui/listScroll';
 import { Message } from '../../ui/Message';
 import { TOAST_CLEARANCE } from '../../ui/Page';
 import { Text } from '../../ui/Text';
@@ -62,6 +63,7 @@ export function ProductList() {
       ref={list}
       data={shown}
       renderItem={renderItem}
+      renderScrollComponent={renderListScroll}
       drawDistance={DRAW_AHEAD}
       ListHeaderComponent={
         <Count aria-live="polite" preset="small" color="muted">
