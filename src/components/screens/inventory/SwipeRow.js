@@ -52,8 +52,13 @@ export function SwipeRow({ product, onOpen }) {
   if (swipe && swipe.product !== product) setSwipe(swipe.product ? null : { product });
   const isRevealed = swipe !== null;
   useLayoutEffect(() => {
+    if (!isRevealed) return;
     const methods = swipeable.current;
-    return isRevealed ? () => methods?.reset() : undefined;
+    return () => {
+      methods?.reset();
+      // reset() leaves the tap-to-close gesture on, which would compete with the row's own tap.
+      methods?.close();
+    };
   }, [isRevealed]);
 
   const moves = SWIPE_MOVES.filter((move) => canMove(product, move));
