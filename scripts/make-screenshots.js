@@ -4,6 +4,7 @@ const path = require('node:path');
 const { chromium } = require('@playwright/test');
 
 const { entriesOf, productRecord } = require('../tests/support/records');
+const { seedBrowser } = require('../tests/support/seedBrowser');
 const { launchOptions } = require('./chromium');
 const { serveBuild } = require('./serve');
 
@@ -44,10 +45,7 @@ async function main() {
     deviceScaleFactor: 1.5,
   });
   await page.clock.install({ time: new Date('2027-01-05T10:00:00') });
-  await page.addInitScript(
-    (entries) => entries.forEach((entry) => localStorage.setItem(...entry)),
-    entriesOf({ products: SHELF }),
-  );
+  await seedBrowser(page, server.url, entriesOf({ products: SHELF }));
 
   async function shoot(name, address, prepare) {
     await page.goto(server.url + address);

@@ -9,7 +9,7 @@ import {
   TombstoneSchema,
 } from './schema';
 
-/** @import { Location, Lookup, Product, Settings, Tombstone } from './schema' */
+/** @import { Location, Lookup, Product, Settings } from './schema' */
 
 /** @typedef {{ product: Product, location: Location, settings: Settings, lookup: Lookup }} Values */
 /** @typedef {keyof Values} Kind */
@@ -17,7 +17,6 @@ import {
 
 /**
  * @typedef {{ [K in Kind]: { kind: K, value: Values[K] } }[Kind]
- *   | { kind: 'tombstone', value: Tombstone }
  *   | { kind: 'absent' }
  *   | { kind: 'unreadable' }} Decoded
  */
@@ -50,7 +49,8 @@ export function kindOf(key) {
 }
 
 /**
- * Anything but a whole, valid record of this format is unreadable: it is never guessed at.
+ * Anything but a whole, valid record of this format is unreadable: it is never guessed at. A
+ * deleted one is absent.
  * @param {Entry} entry
  * @returns {Decoded}
  */
@@ -61,7 +61,7 @@ export function decode([key, json]) {
     const data = JSON.parse(json);
     if (kind === 'product' || kind === 'location') {
       if (data.id !== idOf(key)) return { kind: 'unreadable' };
-      if (data.deletedAt) return { kind: 'tombstone', value: v.parse(TombstoneSchema, data) };
+      if (data.deletedAt) return { kind: v.is(TombstoneSchema, data) ? 'absent' : 'unreadable' };
     }
     return /** @type {Decoded} */ ({ kind, value: v.parse(SCHEMAS[kind], data) });
   } catch {

@@ -100,7 +100,6 @@ export const TombstoneSchema = v.looseObject({ v: version, id: requiredText, del
 /** @typedef {Known<typeof LocationSchema>} Location */
 /** @typedef {Known<typeof SettingsSchema>} Settings */
 /** @typedef {Known<typeof LookupSchema>} Lookup */
-/** @typedef {Known<typeof TombstoneSchema>} Tombstone */
 
 /** @type {Settings} */
 export const DEFAULT_SETTINGS = v.parse(SettingsSchema, { v: FORMAT_VERSION });

@@ -2,6 +2,7 @@ const base = require('@playwright/test');
 
 const { serveBuild } = require('../../scripts/serve');
 const { entriesOf } = require('./records');
+const { seedBrowser } = require('./seedBrowser');
 
 const LOOKUP_HOST = 'world.openbeautyfacts.org';
 
@@ -31,11 +32,7 @@ function appIn(page, url) {
 
     /** Opens the app for someone past onboarding who has stored these records. */
     async openWith(stored) {
-      await page.goto(`${url}/metadata.json`);
-      await page.evaluate(
-        (all) => all.forEach((entry) => localStorage.setItem(...entry)),
-        entriesOf(stored),
-      );
+      await seedBrowser(page, url, entriesOf(stored));
       await page.goto(url);
     },
 

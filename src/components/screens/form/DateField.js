@@ -24,7 +24,8 @@ const Centred = styled(Stack)`
 export function DateField({ form, field, hint }) {
   const { draft, reading, today } = form;
   const day = reading.dates[field];
-  const echo = day && formatDay(day);
+  const inWords = day && formatDay(day);
+  const echo = inWords === draft[field] ? null : inWords;
   const choices = reading.choices[field];
   const isOpened = field === 'openedDate';
 
@@ -54,7 +55,7 @@ export function DateField({ form, field, hint }) {
     <Stack gap="sm">
       <TextField
         {...form.textProps(field)}
-        hint={choices ? strings.errors.dateAmbiguous : echo && echo !== draft[field] ? echo : hint}
+        hint={choices ? strings.errors.dateAmbiguous : (echo ?? hint)}
         autoCapitalize="none"
         keyboardType="numbers-and-punctuation"
         after={buttons}

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { styled } from 'styled-components/native';
 
@@ -11,6 +11,7 @@ import { groupForHome } from '../../../utils/expiryOrder';
 import { strings } from '../../../utils/strings';
 import { NoProducts } from '../../product/NoProducts';
 import { ProductRow, rowStyles } from '../../product/ProductRow';
+import { useOpenProduct } from '../../product/useOpenProduct';
 import { IconButton } from '../../ui/Button';
 import { Inset, Spread } from '../../ui/layout';
 import { renderListScroll } from '../../ui/listScroll';
@@ -28,9 +29,13 @@ const FIRST_SCREEN_ROWS = 5;
  * @param {{ data: Product[] }[]} groups
  */
 function firstScreenCells(groups) {
+  let cells = FIRST_SCREEN_ROWS + 1;
   let rows = 0;
-  const wholeGroups = groups.filter(({ data }) => (rows += data.length) < FIRST_SCREEN_ROWS);
-  return FIRST_SCREEN_ROWS + 2 * wholeGroups.length + 1;
+  for (const { data } of groups) {
+    rows += data.length;
+    if (rows < FIRST_SCREEN_ROWS) cells += 2;
+  }
+  return cells;
 }
 
 const GroupTitle = styled(Spread)`
@@ -61,10 +66,7 @@ export function HomeScreen({ navigation: { navigate } }) {
   const { byTier, groups } = useMemo(() => groupForHome(products, today), [products, today]);
   const isEmpty = groups.length === 0;
 
-  const openProduct = useCallback(
-    (/** @type {string} */ id) => navigate('Product', { id }),
-    [navigate],
-  );
+  const openProduct = useOpenProduct();
 
   const header = (
     <Inset gap="md">

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { Keyboard } from 'react-native';
@@ -9,6 +8,7 @@ import { useStore } from '../../../services/store';
 import { space } from '../../../styles/tokens';
 import { filterProducts, sortProducts } from '../../../utils/inventoryQuery';
 import { strings } from '../../../utils/strings';
+import { useOpenProduct } from '../../product/useOpenProduct';
 import { Button } from '../../ui/Button';
 import { renderListScroll } from '../../ui/listScroll';
 import { Message } from '../../ui/Message';
@@ -37,7 +37,6 @@ const noMatches = (
 
 /** The products that match. Rows are recycled, so that scrolling sets up no new gestures. */
 export function ProductList() {
-  const { navigate } = useNavigation();
   const products = useStore((state) => state.products);
   const today = useStore((state) => state.today);
   const query = useInventoryQuery();
@@ -49,10 +48,7 @@ export function ProductList() {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  const openProduct = useCallback(
-    (/** @type {string} */ id) => navigate('Product', { id }),
-    [navigate],
-  );
+  const openProduct = useOpenProduct();
   const renderItem = useCallback(
     (/** @type {{ item: Product }} */ { item }) => <SwipeRow product={item} onOpen={openProduct} />,
     [openProduct],

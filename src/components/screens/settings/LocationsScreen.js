@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { addLocation, deleteLocation, renameLocation } from '../../../services/locations';
 import { useStore } from '../../../services/store';
+import { findById } from '../../../utils/collection';
 import { countStoredIn } from '../../../utils/locations';
 import { strings } from '../../../utils/strings';
 import { Shelf } from '../../product/Shelf';
@@ -61,7 +62,7 @@ function LocationCard({ location, onRename }) {
 export function LocationsScreen() {
   const locations = useStore((state) => state.locations);
   const [renamingId, setRenamingId] = useState(/** @type {string | null} */ (null));
-  const renaming = locations.find(({ id }) => id === renamingId);
+  const renaming = findById(locations, renamingId);
 
   const footer = renaming ? (
     <NameEditor
