@@ -22,7 +22,11 @@ const optionalText = v.nullish(v.string(), null);
 // valibot's own isoDate accepts 31 February.
 const optionalDay = v.nullish(textThat(isDay), null);
 const time = textThat((text) => v.ISO_TIME_REGEX.test(text));
-const instant = textThat((text) => v.ISO_TIMESTAMP_REGEX.test(text));
+// The pattern allows offsets that Date cannot read. Only those need the slower second check.
+const instant = textThat(
+  (text) =>
+    v.ISO_TIMESTAMP_REGEX.test(text) && (text.endsWith('Z') || !Number.isNaN(Date.parse(text))),
+);
 const state = v.picklist(STATES);
 
 /** @type {(min: number, max: number) => v.GenericSchema<number>} */

@@ -57,6 +57,7 @@ test.each([
     'in an unknown state': { state: 'lent' },
     'with a broken event': { history: [{}] },
     'with no time': { updatedAt: 'never' },
+    'with a time that Date cannot read': { updatedAt: '2027-01-05T10:00:00+01' },
   }).map(([what, fields]) => [what, JSON.stringify({ ...full, ...fields })]),
 ])('a record that is %s is unreadable', (_, json) =>
   expect(decode([`product:${full.id}`, json])).toEqual({ kind: 'unreadable' }),
