@@ -1,32 +1,22 @@
 import { isDay, lastDateOf, makeDay, partsOf } from './days';
-import { strings } from './strings';
 
+/** @import { Part, Stamp } from './dateStamp' */
 /** @import { Day } from './days' */
 
-/** @typedef {{ digits: string, isMonthName?: boolean }} Part One number or month name. */
+/**
+ * What a stamp says in one order of day, month and year, whether or not there is such a day.
+ * @typedef {object} Reading
+ * @property {Day} first The same as `last`, unless the stamp names only a month.
+ * @property {Day} last
+ * @property {boolean} isYearFirst
+ * @property {boolean} isUsual Whether people write this text in that order.
+ */
 
-const TOKEN = /\d+|[a-z]+/g;
-const MONTH_NAMES = strings.months.map((name) => name.toLowerCase());
 const YEAR = /^((19|20)\d\d|\d\d)$/;
 
-/** The usual orders of day, month and year, the most common first. */
+/** The most common first. */
 const ORDERS = ['dmy', 'mdy', 'ymd', 'my', 'ym'];
-const YEARLESS_ORDERS = ['dm', 'md'];
-
-/**
- * @param {string} text Lower case, with nothing but digits, letters and separators.
- * @returns {Part[] | null} Null when a word is not a month.
- */
-export function splitDate(text) {
-  const parts = [];
-  for (const token of text.match(TOKEN) ?? []) {
-    const month = MONTH_NAMES.findIndex((name) => token.length >= 3 && name.startsWith(token));
-    if (month >= 0) parts.push({ digits: String(month + 1), isMonthName: true });
-    else if (/\d/.test(token)) parts.push({ digits: token });
-    else return null;
-  }
-  return parts;
-}
+const YEARLESS_ORDERS = ['dm', 'md', 'm'];
 
 /**
  * Cuts digits that were typed without separators into the parts of an order.
@@ -51,8 +41,8 @@ function cut(digits, order) {
  * @returns {{ year?: number, month: number, date?: number } | null} Null when they do not fit it.
  */
 function assign(parts, order) {
-  const fits = parts.every(({ digits, isMonthName }, index) => {
-    if (isMonthName) return order[index] === 'm';
+  const fits = parts.every(({ digits, role }, index) => {
+    if (role && role !== order[index]) return false;
     return order[index] === 'y' ? YEAR.test(digits) : digits.length <= 2;
   });
   if (!fits || parts.length !== order.length) return null;
@@ -61,36 +51,50 @@ function assign(parts, order) {
     const part = parts[order.indexOf(role)];
     return part && Number(part.digits);
   });
-  return { year: year !== undefined && year < 100 ? 2000 + year : year, month, date };
+  return { year, month, date };
 }
 
 /**
- * What the parts say in each order that they fit, whether or not there is such a day.
- * @param {Part[]} parts
- * @param {{ yearFirst: boolean, monthAlone: 'first' | 'last' }} options
+ * @param {Stamp} stamp
+ * @returns {Reading[]}
  */
-export function readingsOf(parts, { yearFirst, monthAlone }) {
-  const [first] = parts;
-  return ORDERS.filter((order) => !yearFirst || order.startsWith('y')).flatMap((order) => {
-    const found = assign(first && parts.length === 1 ? cut(first.digits, order) : parts, order);
-    if (!found?.year) return [];
-    const { year, month, date } = found;
-    return makeDay(year, month, date ?? (monthAlone === 'first' ? 1 : lastDateOf(year, month)));
+export function readingsOf({ parts, isAsian }) {
+  const [only] = parts.length === 1 ? parts : [];
+  return ORDERS.flatMap((order) => {
+    const found = assign(only ? cut(only.digits, order) : parts, order);
+    if (found?.year === undefined) return [];
+    const { month, date } = found;
+    const hasFullYear = found.year >= 100;
+    const year = hasFullYear ? found.year : 2000 + found.year;
+    const isYearFirst = order.startsWith('y');
+    // In GS1's YYMMDD, day 00 stands for the whole month.
+    const isMonthAlone = date === undefined || (date === 0 && isYearFirst);
+    return {
+      first: makeDay(year, month, isMonthAlone ? 1 : date),
+      last: makeDay(year, month, isMonthAlone ? lastDateOf(year, month) : date),
+      isYearFirst,
+      // Canada never puts the day first, and "03 de 2028" is Spanish for March.
+      isUsual: isYearFirst ? hasFullYear || isAsian : !(order === 'dmy' && parts[1]?.isCanadian),
+    };
   });
 }
 
 /**
- * Reads a day and a month as the last time that they came round.
- * @param {Part[]} parts
- * @param {{ yearFirst: boolean, today: Day }} options
+ * Reads a day and a month, or a month's name alone, as the last time that it came round.
+ * @param {Stamp} stamp
+ * @param {Day} today
+ * @returns {Reading[]}
  */
-export function yearlessReadingsOf(parts, { yearFirst, today }) {
+export function yearlessReadingsOf({ parts, isAsian }, today) {
+  if (parts.length === 1 && parts[0]?.role !== 'm') return [];
   const { year } = partsOf(today);
-  return YEARLESS_ORDERS.filter((order) => !yearFirst || order.startsWith('m')).flatMap((order) => {
+  return YEARLESS_ORDERS.filter((order) => !isAsian || order.startsWith('m')).flatMap((order) => {
     const found = assign(parts, order);
-    if (!found?.date) return [];
-    const { month, date } = found;
-    const days = [year, year - 1].map((candidate) => makeDay(candidate, month, date));
-    return days.find((day) => isDay(day) && day <= today) ?? [];
+    const day =
+      found &&
+      [year, year - 1]
+        .map((candidate) => makeDay(candidate, found.month, found.date ?? 1))
+        .find((candidate) => isDay(candidate) && candidate <= today);
+    return day ? { first: day, last: day, isYearFirst: false, isUsual: true } : [];
   });
 }

@@ -1,7 +1,8 @@
 import { hasValidCheckDigit, readBarcode } from './barcodes';
+import { plusMonths } from './days';
 import { readLocationName } from './locations';
-import { draftOf } from './productDraft';
-import { ok } from './result';
+import { draftOf, isSameEntry } from './productDraft';
+import { fail, ok } from './result';
 import { strings } from './strings';
 import { readDate } from './typedDate';
 import { readPaoMonths, readVolume } from './typedNumbers';
@@ -9,9 +10,10 @@ import { readNotes, readShortText } from './typedText';
 
 /** @import { Day } from './days' */
 /** @import { Dates } from './expiry' */
-/** @import { Draft, TypedField } from './productDraft' */
+/** @import { DateField, Draft, TextField } from './productDraft' */
 /** @import { Result } from './result' */
 /** @import { ProductFields } from './schema' */
+/** @import { DateSource, KnownDate } from './typedDate' */
 
 /** @typedef {Partial<Record<keyof Draft, string>>} Messages */
 
@@ -21,7 +23,8 @@ import { readNotes, readShortText } from './typedText';
  * @property {Dates} dates Those that can be read so far.
  * @property {Messages} errors
  * @property {Messages} warnings These never block saving.
- * @property {Partial<Record<TypedField, Day[]>>} choices The readings of an ambiguous date.
+ * @property {Partial<Record<DateField, KnownDate[]>>} choices What a date that is in doubt may be.
+ * @property {Record<DateField, KnownDate | null>} known
  */
 
 /**
@@ -36,32 +39,56 @@ export function readDraft(draft, saved, today) {
   const { errors, warnings, choices } = { errors: {}, warnings: {}, choices: {} };
 
   /**
-   * Text that she has not changed keeps its stored value unjudged, so that an opened date which
-   * is "tomorrow" after a flight west blocks no edit.
+   * Text that she has not changed keeps its stored value unjudged.
    * @template T
-   * @param {TypedField} field
+   * @param {TextField} field
    * @param {T | null | undefined} stored
-   * @param {(text: string) => Result<T | null> & { choices?: Day[] }} reader
+   * @param {(text: string) => Result<T | null>} reader
    */
   function read(field, stored, reader) {
     if (draft[field] === savedDraft[field]) return stored ?? null;
     const result = reader(draft[field]);
     if (result.ok) return result.value;
     errors[field] = result.message;
-    choices[field] = result.choices;
     return null;
   }
 
-  /** @param {'shelfLifeDate' | 'openedDate'} field */
-  const date = (field) => read(field, saved?.[field], (text) => readDate(text, field, today));
+  /** @type {(field: DateField, source: DateSource) => KnownDate | null} */
+  function date(field, source) {
+    const entry = draft[field];
+    const result =
+      typeof entry === 'string' ? readDate(entry, source, today) : held(field, entry, source);
+    if (result.ok) return result.value;
+    errors[field] = result.message;
+    if ('choices' in result) choices[field] = result.choices;
+    return null;
+  }
+
+  /**
+   * A browser's calendar lets any day be typed. A stored day is not judged again, so that an opened
+   * date which is "tomorrow" after a flight west blocks no edit.
+   * @type {(field: DateField, entry: KnownDate, source: DateSource) => ReturnType<typeof readDate>}
+   */
+  const held = (field, entry, source) =>
+    source === 'remembered' && entry.day > today && !isSameEntry(entry, savedDraft[field])
+      ? fail(strings.errors.dateInFuture)
+      : ok(entry);
+
   /** @param {'name' | 'brand' | 'shade' | 'texture'} field */
   const shortText = (field) => read(field, saved?.[field], readShortText);
 
   const name = shortText('name');
+  const known = {
+    shelfLifeDate: date('shelfLifeDate', 'printed'),
+    openedDate: date('openedDate', 'remembered'),
+  };
+  const printed = known.shelfLifeDate;
+  const madeDate = printed?.isMadeOn ? printed.day : null;
   const dates = {
-    shelfLifeDate: date('shelfLifeDate'),
+    shelfLifeDate: madeDate ? plusMonths(madeDate, draft.shelfMonths) : (printed?.day ?? null),
+    madeDate,
     paoMonths: read('paoMonths', saved?.paoMonths, readPaoMonths),
-    openedDate: date('openedDate'),
+    openedDate: known.openedDate?.day ?? null,
   };
   const volume = read('volume', saved?.volume, (text) => {
     const result = readVolume(text);
@@ -94,5 +121,5 @@ export function readDraft(draft, saved, today) {
 
   const isValid = name && category && Object.keys(errors).length === 0;
   const fields = isValid ? { name, category, state: draft.state, ...dates, ...details } : null;
-  return { fields, dates, errors, warnings, choices };
+  return { fields, dates, errors, warnings, choices, known };
 }

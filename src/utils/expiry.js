@@ -5,7 +5,7 @@ import { isActive } from './states';
 /** @import { Day } from './days' */
 /** @import { Product } from './schema' */
 
-/** @typedef {Pick<Product, 'shelfLifeDate' | 'paoMonths' | 'openedDate'>} Dates */
+/** @typedef {Pick<Product, 'shelfLifeDate' | 'madeDate' | 'paoMonths' | 'openedDate'>} Dates */
 
 export const TIERS = /** @type {const} */ (['expired', 'nearExpiry', 'urgent', 'watch', 'safe']);
 
@@ -34,6 +34,23 @@ export function decidingField(dates) {
   if (!expiry) return null;
   return expiry === dates.shelfLifeDate ? 'shelfLifeDate' : 'paoMonths';
 }
+
+/** How long a sealed product is taken to keep from its made-on date, and what she can choose. */
+export const USUAL_SHELF_MONTHS = 36;
+export const SHELF_MONTHS = [24, 30, USUAL_SHELF_MONTHS];
+
+/**
+ * The months by which the shelf-life date was estimated. Undefined where it is a printed one.
+ * @param {Partial<Dates>} dates
+ */
+export const shelfMonthsOf = ({ madeDate, shelfLifeDate }) =>
+  madeDate
+    ? SHELF_MONTHS.find((months) => plusMonths(madeDate, months) === shelfLifeDate)
+    : undefined;
+
+/** @param {Dates} dates */
+export const isExpiryEstimated = (dates) =>
+  shelfMonthsOf(dates) !== undefined && decidingField(dates) === 'shelfLifeDate';
 
 /**
  * Works out a day's tier boundaries once, so that rating a product is a string comparison.

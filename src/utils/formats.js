@@ -1,7 +1,9 @@
 import { dayOf, daysBetween, partsOf, timeOf } from './days';
+import { expiryOf, isExpiryEstimated, shelfMonthsOf } from './expiry';
 import { strings } from './strings';
 
 /** @import { Day } from './days' */
+/** @import { Dates } from './expiry' */
 /** @import { Product } from './schema' */
 
 /**
@@ -13,6 +15,12 @@ export function formatDay(day) {
   return `${date} ${strings.months[month - 1]} ${year}`;
 }
 
+/** @param {import('./productDraft').DateEntry} entry */
+export function formatEntry(entry) {
+  if (typeof entry === 'string') return entry;
+  return entry.isMadeOn ? strings.form.madeOn(formatDay(entry.day)) : formatDay(entry.day);
+}
+
 /** @param {string} instant */
 export const formatDayOfInstant = (instant) => formatDay(dayOf(new Date(instant)));
 
@@ -20,9 +28,29 @@ export const formatDayOfInstant = (instant) => formatDay(dayOf(new Date(instant)
 export const formatMoment = (instant) =>
   `${strings.weekdays[instant.getDay()]} ${formatDay(dayOf(instant))}, ${timeOf(instant)}`;
 
-/** @type {(expiry: Day | null, today: Day) => string} */
-export const formatTimeLeft = (expiry, today) =>
-  expiry ? strings.timeLeft(daysBetween(today, expiry)) : strings.tiers.undated;
+/** @type {(text: string, dates: Dates) => string} */
+export const markIfEstimated = (text, dates) =>
+  isExpiryEstimated(dates) ? strings.estimated(text) : text;
+
+/** @type {(dates: Dates, today: Day) => string} */
+export function formatTimeLeft(dates, today) {
+  const expiry = expiryOf(dates);
+  return expiry ? strings.timeLeft(daysBetween(today, expiry)) : strings.tiers.undated;
+}
+
+/** @type {(dates: Dates, today: Day) => string} */
+export function formatExpiry(dates, today) {
+  const expiry = expiryOf(dates);
+  return expiry
+    ? markIfEstimated(strings.detail.expiry(formatDay(expiry), expiry < today), dates)
+    : strings.form.startsWhenOpened;
+}
+
+/** @param {Dates} dates */
+export function formatShelfLife(dates) {
+  const day = dates.shelfLifeDate && formatDay(dates.shelfLifeDate);
+  return day && shelfMonthsOf(dates) ? strings.estimated(day) : day;
+}
 
 /** @type {(...parts: (string | null | undefined)[]) => string} */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

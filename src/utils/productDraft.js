@@ -1,20 +1,26 @@
-import { formatDay } from './formats';
+import { shelfMonthsOf, USUAL_SHELF_MONTHS } from './expiry';
 import { openingAfter } from './states';
 import { readVolume } from './typedNumbers';
 import { oneLine } from './typedText';
 
 /** @import { Day } from './days' */
 /** @import { Category, ProductFields, State, VolumeUnit } from './schema' */
+/** @import { KnownDate } from './typedDate' */
 
 /**
- * @typedef {'name' | 'shelfLifeDate' | 'paoMonths' | 'openedDate' | 'brand' | 'shade' | 'texture'
- *   | 'volume' | 'newLocation' | 'barcode' | 'notes'} TypedField
+ * @typedef {'name' | 'paoMonths' | 'brand' | 'shade' | 'texture' | 'volume' | 'newLocation'
+ *   | 'barcode' | 'notes'} TextField
  */
+/** @typedef {'shelfLifeDate' | 'openedDate'} DateField */
+/** @typedef {TextField | DateField} TypedField */
+
+/** @typedef {string | KnownDate} DateEntry Text as typed, or a day that is never read again. */
 
 /**
  * The form as it stands: text as typed, and what is picked.
- * @typedef {Record<TypedField, string> & {
+ * @typedef {Record<TextField, string> & Record<DateField, DateEntry> & {
  *   category: Category | null, state: State, volumeUnit: VolumeUnit, locationId: string | null,
+ *   shelfMonths: number,
  * }} Draft
  */
 
@@ -42,6 +48,15 @@ const PREFILLED_FIELDS = /** @type {const} */ ([
   'paoMonths',
 ]);
 
+/** @type {(day: Day | null | undefined) => DateEntry} */
+const entryOf = (day) => (day ? { day } : '');
+
+/** @type {(entry: DateEntry) => DateEntry | null} */
+const unlessBlank = (entry) => (typeof entry === 'string' && !oneLine(entry) ? null : entry);
+
+/** @type {(a: Draft[keyof Draft], b: Draft[keyof Draft]) => boolean} */
+export const isSameEntry = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
+
 /**
  * @param {Partial<ProductFields>} product
  * @returns {Draft}
@@ -49,9 +64,13 @@ const PREFILLED_FIELDS = /** @type {const} */ ([
 export const draftOf = (product) => ({
   name: product.name ?? '',
   category: product.category ?? null,
-  shelfLifeDate: product.shelfLifeDate ? formatDay(product.shelfLifeDate) : '',
+  shelfLifeDate:
+    product.madeDate && shelfMonthsOf(product)
+      ? { day: product.madeDate, isMadeOn: true }
+      : entryOf(product.shelfLifeDate),
+  shelfMonths: shelfMonthsOf(product) ?? USUAL_SHELF_MONTHS,
   paoMonths: String(product.paoMonths ?? ''),
-  openedDate: product.openedDate ? formatDay(product.openedDate) : '',
+  openedDate: entryOf(product.openedDate),
   state: product.state ?? 'unopened',
   brand: product.brand ?? '',
   shade: product.shade ?? '',
@@ -74,11 +93,11 @@ export const draftOf = (product) => ({
 export function changeDraft(draft, change, today) {
   const next = { ...draft, ...change };
   if (change.state) {
-    const { openedDate } = openingAfter(draft, { state: change.state }, formatDay(today));
+    const { openedDate } = openingAfter(draft, { state: change.state }, entryOf(today));
     next.openedDate = openedDate ?? '';
   } else if (change.openedDate !== undefined) {
-    const opening = { state: draft.state, openedDate: oneLine(draft.openedDate) };
-    next.state = openingAfter(opening, { openedDate: oneLine(change.openedDate) }, today).state;
+    const opening = { state: draft.state, openedDate: unlessBlank(draft.openedDate) };
+    next.state = openingAfter(opening, { openedDate: unlessBlank(change.openedDate) }, today).state;
   }
   const volume = readVolume(next.volume);
   if (volume.ok && volume.value?.unit) {
@@ -107,4 +126,6 @@ export function prefillDraft(draft, found, touched) {
 
 /** @type {(a: Draft, b: Draft) => (keyof Draft)[]} */
 export const differingFields = (a, b) =>
-  /** @type {(keyof Draft)[]} */ (Object.keys(a)).filter((field) => a[field] !== b[field]);
+  /** @type {(keyof Draft)[]} */ (Object.keys(a)).filter(
+    (field) => !isSameEntry(a[field], b[field]),
+  );

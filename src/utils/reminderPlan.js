@@ -1,6 +1,6 @@
 import { dayOf, daysBetween, instantOf, plusDays, weekdayOf } from './days';
 import { expiryOf, TIER_LIMITS } from './expiry';
-import { formatFullName } from './formats';
+import { formatFullName, markIfEstimated } from './formats';
 import { isActive } from './states';
 import { strings } from './strings';
 
@@ -48,7 +48,9 @@ function productReminder(byDaysLeft, daysAhead) {
   });
   const named = lines.flatMap((line) => line.products);
   const body = lines.map(({ daysLeft, products }) => {
-    const names = products.slice(0, MOST_NAMES_IN_A_LINE).map(formatFullName);
+    const names = products
+      .slice(0, MOST_NAMES_IN_A_LINE)
+      .map((product) => markIfEstimated(formatFullName(product), product));
     return strings.notifications.line(daysLeft, names, products.length - names.length);
   });
   return {

@@ -49,6 +49,7 @@ export const ProductSchema = v.looseObject({
   category: v.picklist(CATEGORIES),
   state,
   shelfLifeDate: optionalDay,
+  madeDate: optionalDay,
   paoMonths: v.nullish(wholeNumber(1, LIMITS.paoMonths), null),
   openedDate: optionalDay,
   brand: optionalText,

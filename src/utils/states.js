@@ -11,15 +11,19 @@ export const isActive = ({ state }) => state !== 'usedUp' && state !== 'discarde
 /** @type {(product: { state: State }, move: Move) => boolean} */
 export const canMove = (product, move) => isActive(product) && product.state !== move;
 
-/** @typedef {{ state: State, openedDate: string | null }} Opening */
+/**
+ * @template D A day, or the form's entry for one.
+ * @typedef {{ state: State, openedDate: D | null }} Opening
+ */
 
 /**
  * Keeps the state and the opened date in step when either changes: an unopened product has no
  * opened date, and one that comes into use has one.
- * @param {Opening} current
- * @param {Partial<Opening>} change
- * @param {string} today
- * @returns {Opening}
+ * @template D
+ * @param {Opening<D>} current
+ * @param {Partial<Opening<D>>} change
+ * @param {D} today
+ * @returns {Opening<D>}
  */
 export function openingAfter(current, change, today) {
   const { state = current.state, openedDate = current.openedDate } = change;

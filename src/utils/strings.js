@@ -27,6 +27,8 @@ export const strings = {
   weekdays: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' '),
   products,
   timeLeft,
+  /** @param {string} text */
+  estimated: (text) => `${text} (estimated)`,
 
   tabs: { Home: 'Home', Inventory: 'Inventory', Add: 'Add', Settings: 'Settings' },
   categories: { skincare: 'Skincare', makeup: 'Makeup', fragrance: 'Fragrance', tool: 'Tool' },
@@ -51,6 +53,7 @@ export const strings = {
     name: 'Name',
     category: 'Category',
     shelfLifeDate: 'Shelf-life date',
+    madeDate: 'Made on',
     paoMonths: 'Period after opening',
     openedDate: 'Opened date',
     state: 'Status',
@@ -211,12 +214,20 @@ export const strings = {
     paoChip: (months) => `${months}M`,
     /** @param {number} months */
     months: (months) => counted(months, 'month'),
+    /** @param {number} months */
+    monthsSealed: (months) => `${counted(months, 'month')} sealed`,
     today: 'Today',
+    /** @param {string} day */
+    madeOn: (day) => `Made ${day}`,
+    isMadeOn: 'It’s a made-on date',
+    keepsFor: 'Sealed, it keeps for',
     locationExample: 'Such as Bathroom',
     calendar: { shelfLifeDate: 'Shelf life calendar', openedDate: 'Opening calendar' },
     startsWhenOpened: 'The countdown starts when you open it.',
     /** @param {string} fields */
     check: (fields) => `Not saved yet. Check: ${fields}.`,
+    /** @type {(field: string, typed: string) => string} */
+    whichDay: (field, typed) => `Not saved yet. ${field}: which day is “${typed}”?`,
     duplicateTitle: 'Duplicate shade',
     duplicate: 'You already have this product.',
     /** @param {string} location */
@@ -303,12 +314,17 @@ export const strings = {
     /** @param {number} limit */
     tooLong: (limit) => `Too long: the limit is ${grouped(limit)} characters.`,
     notADate: 'That is not a date, perhaps a batch code. A date looks like 03/2028.',
+    notADay: 'That is not a date. Try 15 Dec, December or 3 months ago.',
     noSuchDay: 'There is no such day. Check the day and the month.',
-    madeOnDate: 'That is a made-on date. Look for one marked EXP, or use the period after opening.',
+    periodAsDate: 'That is the period after opening. Choose it under Period after opening.',
+    packDate: 'That is a date from the pack. It belongs under Shelf-life date.',
     monthMissing: 'Add the month, as in 03/2028.',
     yearMissing: 'Add the year in full, as in 15 March 2028.',
     dateAmbiguous: 'This can be read in more than one way. Which is it?',
-    openedInFuture: 'The opened date cannot be in the future.',
+    dateUnsure: 'Is this the day? Tap it, or write the year in full.',
+    dateOrBatchCode: 'Four digits can be a batch code. If this is the date, tap it.',
+    dateFarOff: 'That is more than 10 years from today. If it is right, tap it.',
+    dateInFuture: 'That day is in the future.',
     /** @param {number} most */
     pao: (most) => `Enter 1 to ${most} whole months.`,
     /** @param {number} most */

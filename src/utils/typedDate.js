@@ -1,90 +1,130 @@
-import { readingsOf, splitDate, yearlessReadingsOf } from './dateReadings';
-import { isDay, plusDays, plusMonths } from './days';
+import { readingsOf, yearlessReadingsOf } from './dateReadings';
+import { readStamp } from './dateStamp';
+import { isDay, plusMonths } from './days';
+import { foldLetters } from './folding';
 import { LIMITS } from './limits';
+import { readRelativeDate } from './relativeDate';
 import { fail, ok } from './result';
 import { strings } from './strings';
 import { plainForm } from './typedText';
 
+/** @import { Reading } from './dateReadings' */
+/** @import { Stamp } from './dateStamp' */
 /** @import { Day } from './days' */
 /** @import { Failure, Result } from './result' */
 
-/** @typedef {'shelfLifeDate' | 'openedDate'} DateField */
-/** @typedef {Result<Day | null> | (Failure & { choices: Day[] })} DateReading */
+/**
+ * A day that is settled: read beyond doubt, picked or stored.
+ * @typedef {object} KnownDate
+ * @property {Day} day
+ * @property {boolean} [isMadeOn]
+ * @property {Day} [ifMadeOn] Set where it is past and nothing marks it as the expiry.
+ */
 
-const MADE_ON = /mf[gd]|manufactur|made|prod|제조|生[产產産]|[製制]造/;
-const LATIN_EXPIRY_WORDS =
-  /(^|[^a-z])(exp(ir(y|es|ed|ation))?|use|best|by|before|end|of|on|date|until|bbe?|opened)(?![a-z])/g;
-const ASIAN_EXPIRY_WORDS =
-  /까지|(사용|유통|소비) ?기한|限期使用|限用|使用期限|有效期限?|有效|有効期限|保[质質]期|保存期限|到期|日期|前使用|まで|至/g;
-const ASIAN_DATE_MARKS = /[年月日년월일]/g;
-const ORDINAL = /(\d)(st|nd|rd|th)(?![a-z])/g;
-const SEPARATORS = /[-/.,:'’()_·・。、‐-―−]/g;
-const ASIAN_SCRIPT = /[\u3040-\u30ff\u4e00-\u9fff\uac00-\ud7af]/;
+/** @typedef {'printed' | 'remembered'} DateSource The pack prints it, or she recalls the day. */
+/** @typedef {Result<KnownDate | null> | (Failure & { choices: KnownDate[] })} DateReading */
+
+const LIKELY_MONTHS = 120;
+const PERIOD = /^\d{1,2} ?(m|mos?|mths?|months?|개월|[个個ヶケかカ]月)\.?$/;
+const DAY_IN_NO_MONTH = /-(0[1-9]|1[0-2])-(29|30|31)$/;
 const YEAR_ALONE = /^(19|20)\d\d$/;
 
-const LIKELY_YEARS_BACK = 5;
-const LIKELY_YEARS_AHEAD = 10;
-
-/** @param {string} text */
-const bareDate = (text) =>
-  text
-    .replace(ORDINAL, '$1 ')
-    .replace(LATIN_EXPIRY_WORDS, '$1')
-    .replace(ASIAN_EXPIRY_WORDS, ' ')
-    .replace(ASIAN_DATE_MARKS, ' ')
-    .replace(SEPARATORS, ' ')
-    .trim();
-
-/** @type {(days: Day[]) => DateReading} */
-function oneOf(days) {
-  const choices = [...new Set(days)];
-  return choices.length > 1
-    ? { ...fail(strings.errors.dateAmbiguous), choices }
-    : ok(choices[0] ?? null);
-}
+/** @param {DateSource} source */
+const notADate = (source) =>
+  fail(source === 'printed' ? strings.errors.notADate : strings.errors.notADay);
 
 /**
- * Reads a date as a pack prints it. The phone's locale has no say: packs come from everywhere.
- * @param {string} typed
- * @param {DateField} field
+ * Takes a reading unasked only where it is the one likely reading, and in a usual order.
+ * @param {Stamp} stamp
+ * @param {DateSource} source
  * @param {Day} today
  * @returns {DateReading}
  */
-export function readDate(typed, field, today) {
-  const text = plainForm(typed);
-  if (!text) return ok(null);
-  if (text.length > LIMITS.shortText) return fail(strings.errors.notADate);
-  if (text === 'today') return ok(today);
-  if (text === 'yesterday') return ok(plusDays(today, -1));
-  if (MADE_ON.test(text)) return fail(strings.errors.madeOnDate);
+function judge(stamp, source, today) {
+  const isMadeOn = stamp.mark === 'made';
+  const isPast = isMadeOn || source === 'remembered';
+  const earliest = plusMonths(today, -LIKELY_MONTHS);
+  const latest = isPast ? today : plusMonths(today, LIKELY_MONTHS);
 
-  const bare = bareDate(text);
-  if (YEAR_ALONE.test(bare)) return fail(strings.errors.monthMissing);
-  const parts = /^[a-z\d ]+$/.test(bare) ? splitDate(bare) : null;
-  if (!parts) return fail(strings.errors.notADate);
+  /** @param {Reading} reading */
+  const dayIn = ({ first, last }) => (isPast ? first : last);
+  /** @param {Reading} reading */
+  const isLikely = ({ first, last }) => last >= earliest && first <= latest;
+  /** @type {(reading: Reading) => KnownDate} */
+  const known = (reading) => ({
+    day: dayIn(reading),
+    ...(isMadeOn && { isMadeOn }),
+    ...(!isPast && !stamp.mark && reading.last < today && { ifMadeOn: reading.first }),
+  });
+  /** @param {Reading[]} readings */
+  const distinct = (readings) => [...new Map(readings.map((r) => [dayIn(r), known(r)])).values()];
 
-  const isOpened = field === 'openedDate';
-  const yearFirst = ASIAN_SCRIPT.test(text);
-  // 月 with 日 names the month and the day, so neither of two numbers can be the year.
-  const hasNoYear = parts.length === 2 && /[月월].*\d ?[日일]/.test(text);
-  const shapes = hasNoYear
-    ? []
-    : readingsOf(parts, { yearFirst, monthAlone: isOpened ? 'first' : 'last' });
-  const real = shapes.filter(isDay);
-  const yearless = yearlessReadingsOf(parts, { yearFirst, today });
+  const shapes = readingsOf(stamp);
+  const yearless = yearlessReadingsOf(stamp, today);
+  // From memory, "12/25" is as often a day as a month. A pack always prints the year.
+  const real = [...shapes, ...(source === 'remembered' ? yearless : [])].filter(({ last }) =>
+    isDay(last),
+  );
+  const likely = real.filter(isLikely);
+  const settled = likely.filter(({ isYearFirst }) => isYearFirst && stamp.saysYearFirst);
+  const candidates = settled.length > 0 ? settled : likely;
+  const choices = distinct(candidates);
 
-  const earliest = plusMonths(today, -12 * LIKELY_YEARS_BACK);
-  const latest = isOpened ? today : plusMonths(today, 12 * LIKELY_YEARS_AHEAD);
-  const likely = real.filter((day) => day >= earliest && day <= latest);
-  // An opened date comes from memory, where "12/25" is as often a day as a year.
-  const candidates = isOpened ? [...likely, ...yearless] : likely;
-  if (candidates.length > 0) return oneOf(candidates);
-  if (yearless.length > 0) return fail(strings.errors.yearMissing);
+  const digits = stamp.parts.length === 1 ? (stamp.parts[0]?.digits ?? '') : '';
+  const mayBeBatchCode = digits.length === 4;
+  if (mayBeBatchCode && choices.length === 0) {
+    return YEAR_ALONE.test(digits) ? fail(strings.errors.monthMissing) : notADate(source);
+  }
+  if (mayBeBatchCode) return { ...fail(strings.errors.dateOrBatchCode), choices };
+  if (candidates.some(({ isUsual }) => isUsual)) {
+    return choices.length === 1
+      ? ok(choices[0] ?? null)
+      : { ...fail(strings.errors.dateAmbiguous), choices };
+  }
 
-  if (isOpened && real.some((day) => day > today)) return fail(strings.errors.openedInFuture);
-  if (real.length > 0) return oneOf(real);
+  // The usual order gives no likely day. She is told why, and offered what else it could be.
+  const usual = real.filter(({ isUsual }) => isUsual);
+  const offered = distinct(
+    [...likely, ...usual].filter((reading) => !isPast || reading.first <= today),
+  );
+  /** @type {(message: string) => DateReading} */
+  const ask = (message) =>
+    offered.length > 0 ? { ...fail(message), choices: offered } : fail(message);
 
+  const isMisprint = shapes.some(
+    ({ isUsual, last }) => isUsual && !isDay(last) && DAY_IN_NO_MONTH.test(last),
+  );
+  if (isMisprint) return ask(strings.errors.noSuchDay);
+  if (isPast && usual.some(({ first }) => first > today)) return ask(strings.errors.dateInFuture);
+  if (yearless.length > 0) return ask(strings.errors.yearMissing);
+  if (likely.length > 0) return ask(strings.errors.dateUnsure);
+  if (usual.length > 0) return ask(strings.errors.dateFarOff);
   // Eight digits are meant as a date. Fewer, with no separator, are more often a batch code.
-  const looksLikeDate = shapes.length > 0 && (parts.length > 1 || bare.length === 8);
-  return fail(looksLikeDate ? strings.errors.noSuchDay : strings.errors.notADate);
+  const looksLikeDate = shapes.length > 0 && (!digits || digits.length === 8);
+  return looksLikeDate ? fail(strings.errors.noSuchDay) : notADate(source);
+}
+
+/**
+ * Reads a date as it is printed or recalled. The phone's locale has no say: packs come from
+ * everywhere.
+ * @param {string} typed
+ * @param {DateSource} source
+ * @param {Day} today
+ * @returns {DateReading}
+ */
+export function readDate(typed, source, today) {
+  const plain = plainForm(typed);
+  if (!plain) return ok(null);
+  if (plain.length > LIMITS.shortText) return notADate(source);
+  const text = foldLetters(plain);
+
+  const relative = readRelativeDate(text, today);
+  if (relative && relative < plusMonths(today, -LIKELY_MONTHS)) return notADate(source);
+  if (relative) return ok({ day: relative });
+  if (PERIOD.test(text)) return fail(strings.errors.periodAsDate);
+
+  const stamp = readStamp(text);
+  if (!stamp) return notADate(source);
+  if (source === 'remembered' && stamp.mark) return fail(strings.errors.packDate);
+  return judge(stamp, source, today);
 }

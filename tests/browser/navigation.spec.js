@@ -50,3 +50,14 @@ test('the calendar fills a date field', async ({ app, page }) => {
   await page.getByLabel('Shelf life calendar').fill('2028-03-15');
   await expect(app.field('Shelf-life date')).toHaveValue('15 March 2028');
 });
+
+test('the choices for a date are in view when Save is refused', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  await app.openWith();
+  await app.addProduct({ Name: 'Jar', 'Shelf-life date': 'EXP 31/12/21' });
+  for (const day of ['31 December 2021', '21 December 2031'])
+    await expect(app.button(day)).toBeInViewport({ ratio: 1 });
+  await app.tap('31 December 2021');
+  await app.tap('Save');
+  await expect(app.text('Expired on 31 December 2021')).toBeVisible();
+});

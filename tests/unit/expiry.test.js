@@ -40,13 +40,13 @@ test.each([
   [null, 'undated', 'Set when opened'],
 ])('an expiry of %s is %s: %s', (shelfLifeDate, tier, words) => {
   expect(tiersOn(TODAY)(product({ shelfLifeDate, paoMonths: 6 }))).toBe(tier);
-  expect(formatTimeLeft(shelfLifeDate, TODAY)).toBe(words);
+  expect(formatTimeLeft({ shelfLifeDate }, TODAY)).toBe(words);
 });
 
 test('a change of the clocks loses no day', () => {
   setTimeZone('Europe/Berlin');
   expect(new Date(2027, 2, 27).getTimezoneOffset()).toBe(-60);
-  expect(formatTimeLeft('2027-04-04', '2027-03-27')).toBe('8 days left');
+  expect(formatTimeLeft({ shelfLifeDate: '2027-04-04' }, '2027-03-27')).toBe('8 days left');
   expect(tiersOn('2027-03-27')(product({ shelfLifeDate: '2027-04-04' }))).toBe('urgent');
 });
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useStore } from '../../services/store';
 import { space } from '../../styles/tokens';
-import { expiryOf, tiersOn } from '../../utils/expiry';
-import { dotted, formatTimeLeft } from '../../utils/formats';
+import { tiersOn } from '../../utils/expiry';
+import { dotted, formatTimeLeft, markIfEstimated } from '../../utils/formats';
 import { strings } from '../../utils/strings';
 import { Text } from '../ui/Text';
 import { CategoryIcon } from './CategoryIcon';
@@ -41,7 +41,7 @@ export function ProductSummary({ product }) {
             <TierBadge tier={tier} />
             {tier !== 'undated' && (
               <Text preset="small" color={tier === 'expired' ? 'red' : 'text'}>
-                {formatTimeLeft(expiryOf(product), today)}
+                {markIfEstimated(formatTimeLeft(product, today), product)}
               </Text>
             )}
           </View>

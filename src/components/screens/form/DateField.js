@@ -1,14 +1,14 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { styled } from 'styled-components/native';
 
-import { formatDay } from '../../../utils/formats';
+import { formatEntry } from '../../../utils/formats';
 import { strings } from '../../../utils/strings';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chips';
 import { Icon } from '../../ui/Icon';
-import { Stack, Wrap } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { PickerButton } from '../../ui/PickerButton';
 import { TextField } from '../../ui/TextField';
+import { DateChoices } from './DateChoices';
 
 const Centred = styled(Stack)`
   align-items: center;
@@ -17,32 +17,32 @@ const Centred = styled(Stack)`
 /**
  * Takes a date as the pack prints it, and says in words how it was read.
  * @param {{
- *   form: import('./useProductForm').Form, field: import('../../../utils/typedDate').DateField,
- *   hint: string,
+ *   form: import('./useProductForm').Form, field: import('../../../utils/productDraft').DateField,
+ *   hint: string, children?: import('react').ReactNode,
  * }} props
  */
-export function DateField({ form, field, hint }) {
+export function DateField({ form, field, hint, children }) {
   const { draft, reading, today } = form;
-  const day = reading.dates[field];
-  const inWords = day && formatDay(day);
-  const echo = inWords === draft[field] ? null : inWords;
+  const known = reading.known[field];
+  const inWords = known && formatEntry(known);
+  const echo = inWords === formatEntry(draft[field]) ? null : inWords;
   const choices = reading.choices[field];
-  const isOpened = field === 'openedDate';
+  const isPast = field !== 'shelfLifeDate';
 
-  /** @param {string} picked */
-  const pick = (picked) => form.change({ [field]: formatDay(picked) });
+  /** @param {import('../../../utils/typedDate').KnownDate} picked */
+  const pick = (picked) => form.change({ [field]: picked });
 
   const buttons = (
     <>
-      {isOpened && !draft[field] && (
-        <Button preset="plain" label={strings.form.today} onPress={() => pick(today)} />
+      {field === 'openedDate' && !draft[field] && (
+        <Button preset="plain" label={strings.form.today} onPress={() => pick({ day: today })} />
       )}
       <PickerButton
         mode="date"
         label={strings.form.calendar[field]}
-        value={day ?? today}
-        latest={isOpened ? today : undefined}
-        onPick={pick}
+        value={reading.dates[field] ?? today}
+        latest={isPast ? today : undefined}
+        onPick={(day) => pick({ day })}
       >
         <Centred>
           <Icon glyph={CalendarDays} color="accent" />
@@ -55,18 +55,13 @@ export function DateField({ form, field, hint }) {
     <Stack gap="sm">
       <TextField
         {...form.textProps(field)}
-        hint={choices ? strings.errors.dateAmbiguous : (echo ?? hint)}
+        hint={choices ? reading.errors[field] : (echo ?? hint)}
         autoCapitalize="none"
         keyboardType="numbers-and-punctuation"
         after={buttons}
       />
-      {choices && (
-        <Wrap gap="sm">
-          {choices.map((choice) => (
-            <Chip key={choice} label={formatDay(choice)} onPress={() => pick(choice)} />
-          ))}
-        </Wrap>
-      )}
+      {choices && form.question !== field && <DateChoices form={form} field={field} />}
+      {children}
     </Stack>
   );
 }

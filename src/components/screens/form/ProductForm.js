@@ -2,12 +2,14 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { newProductId } from '../../../services/products';
+import { formatEntry } from '../../../utils/formats';
 import { DETAIL_FIELDS } from '../../../utils/productDraft';
 import { strings } from '../../../utils/strings';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { FormPage } from '../../ui/FormPage';
 import { Text } from '../../ui/Text';
+import { DateChoices } from './DateChoices';
 import { DetailFields } from './DetailFields';
 import { DuplicateDialog } from './DuplicateDialog';
 import { LookupBanner } from './LookupBanner';
@@ -18,7 +20,10 @@ import { useProductForm } from './useProductForm';
 import { useSave } from './useSave';
 
 /** In the order of the form. */
-const FIELDS = /** @type {(keyof typeof strings.fields)[]} */ (Object.keys(strings.fields));
+const FIELDS =
+  /** @type {(keyof typeof strings.fields & keyof import('../../../utils/productDraft').Draft)[]} */ (
+    Object.keys(strings.fields)
+  );
 
 /**
  * @param {{
@@ -55,17 +60,24 @@ export function ProductForm({ original, scanned, onSaved }) {
     else if (invalid[0]) form.focus(invalid[0]);
   }
 
-  const problem =
-    form.wasSubmitted && invalid.length > 0
+  const { question } = form;
+  function problem() {
+    if (question) {
+      return strings.form.whichDay(strings.fields[question], formatEntry(form.draft[question]));
+    }
+    return form.wasSubmitted && invalid.length > 0
       ? strings.form.check(invalid.map((field) => strings.fields[field]).join(', '))
       : saving.failure;
+  }
   const footer = (
     <>
-      {problem ? (
+      {problem() ? (
         <Text role="alert" preset="small" color="red" align="center">
-          {problem}
+          {problem()}
         </Text>
       ) : null}
+      {/* Beside Save, neither the footer nor the keyboard can cover the choices. */}
+      {question && <DateChoices form={form} field={question} />}
       <Button label={strings.actions.save} onPress={save} />
     </>
   );

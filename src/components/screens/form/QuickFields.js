@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 
 import { expiryOf } from '../../../utils/expiry';
-import { formatDay, formatTimeLeft } from '../../../utils/formats';
+import { formatExpiry, formatTimeLeft } from '../../../utils/formats';
 import { CATEGORIES, STATES } from '../../../utils/schema';
 import { strings } from '../../../utils/strings';
 import { Banner } from '../../ui/Banner';
@@ -10,6 +10,7 @@ import { Field } from '../../ui/Field';
 import { Stack } from '../../ui/layout';
 import { TextField } from '../../ui/TextField';
 import { DateField } from './DateField';
+import { MadeOnChoices } from './MadeOnChoices';
 
 const CATEGORY_OPTIONS = optionsOf(CATEGORIES, strings.categories);
 const STATE_OPTIONS = optionsOf(STATES, strings.states);
@@ -41,7 +42,9 @@ export function QuickFields({ form, isEditing }) {
           onChange={(category) => change({ category })}
         />
       </Field>
-      <DateField form={form} field="shelfLifeDate" hint={strings.form.shelfLifeHint} />
+      <DateField form={form} field="shelfLifeDate" hint={strings.form.shelfLifeHint}>
+        <MadeOnChoices form={form} />
+      </DateField>
       <TextField
         {...form.textProps('paoMonths')}
         hint={paoMonths ? strings.form.months(paoMonths) : strings.form.paoHint}
@@ -71,8 +74,8 @@ export function QuickFields({ form, isEditing }) {
         <Banner
           glyph={Clock}
           tone={expiry < today ? 'danger' : 'neutral'}
-          title={strings.detail.expiry(formatDay(expiry), expiry < today)}
-          message={formatTimeLeft(expiry, today)}
+          title={formatExpiry(reading.dates, today)}
+          message={formatTimeLeft(reading.dates, today)}
         />
       )}
     </Stack>

@@ -2,11 +2,12 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 
 import { useStore } from '../../../services/store';
 import { readDraft } from '../../../utils/draftReading';
+import { formatEntry } from '../../../utils/formats';
 import { changeDraft, differingFields, draftOf, prefillDraft } from '../../../utils/productDraft';
 import { strings } from '../../../utils/strings';
 
 /** @import { TextInput } from 'react-native' */
-/** @import { Draft, TypedField } from '../../../utils/productDraft' */
+/** @import { DateField, Draft, TypedField } from '../../../utils/productDraft' */
 /** @import { Product, ProductFields } from '../../../utils/schema' */
 
 /** @typedef {ReturnType<typeof useProductForm>} Form */
@@ -53,7 +54,7 @@ export function useProductForm(original, scanned) {
   /** @param {TypedField} field */
   const textProps = (field) => ({
     label: strings.fields[field],
-    value: draft[field],
+    value: formatEntry(draft[field]),
     error: errorOf(field),
     warning: field === focused ? undefined : reading.warnings[field],
     onChangeText: (/** @type {string} */ text) => change({ [field]: text }),
@@ -64,7 +65,11 @@ export function useProductForm(original, scanned) {
     },
   });
 
+  const inDoubt = /** @type {DateField[]} */ (Object.keys(reading.choices));
+
   return {
+    /** The date that Save is waiting for her to pick. */
+    question: wasSubmitted ? inDoubt[0] : undefined,
     draft,
     reading,
     today,

@@ -1,5 +1,5 @@
 import { decidingField, paoEndOf } from '../../../utils/expiry';
-import { formatDay, formatVolume } from '../../../utils/formats';
+import { formatDay, formatShelfLife, formatVolume } from '../../../utils/formats';
 import { strings } from '../../../utils/strings';
 import { useLocationName } from '../../product/useLocationName';
 import { Badge } from '../../ui/Badge';
@@ -54,7 +54,8 @@ export function ProductFacts({ product }) {
         title={strings.detail.dates}
         deciding={decidingField(product)}
         facts={[
-          ['shelfLifeDate', product.shelfLifeDate && formatDay(product.shelfLifeDate)],
+          ['shelfLifeDate', formatShelfLife(product)],
+          ['madeDate', product.madeDate && formatDay(product.madeDate)],
           ['paoMonths', describePao(product)],
           ['openedDate', product.openedDate && formatDay(product.openedDate)],
         ]}

@@ -1,7 +1,7 @@
 import { useStore } from '../../../services/store';
 import { TONES } from '../../../styles/themes';
-import { expiryOf, tiersOn } from '../../../utils/expiry';
-import { dotted, formatDay, formatTimeLeft } from '../../../utils/formats';
+import { tiersOn } from '../../../utils/expiry';
+import { dotted, formatExpiry, formatTimeLeft } from '../../../utils/formats';
 import { strings } from '../../../utils/strings';
 import { CategoryIcon } from '../../product/CategoryIcon';
 import { TIER_TONES, TierBadge } from '../../product/TierBadge';
@@ -13,7 +13,6 @@ import { Text } from '../../ui/Text';
 export function ProductHero({ product }) {
   const today = useStore((state) => state.today);
   const tier = tiersOn(today)(product);
-  const expiry = expiryOf(product);
   const byline = dotted(product.brand, product.shade);
   return (
     <Card gap="lg">
@@ -35,15 +34,13 @@ export function ProductHero({ product }) {
       <Stack gap="xs">
         <Spread gap="sm">
           <Text preset="title" color={TONES[TIER_TONES[tier ?? 'undated']].ink}>
-            {tier ? formatTimeLeft(expiry, today) : strings.states[product.state]}
+            {tier ? formatTimeLeft(product, today) : strings.states[product.state]}
           </Text>
           {tier && tier !== 'undated' && <TierBadge tier={tier} />}
         </Spread>
         {tier && (
           <Text preset="small" color="muted">
-            {expiry
-              ? strings.detail.expiry(formatDay(expiry), expiry < today)
-              : strings.form.startsWhenOpened}
+            {formatExpiry(product, today)}
           </Text>
         )}
       </Stack>

@@ -1,0 +1,106 @@
+import {
+  ASIAN_SCRIPT,
+  EXPIRY_MARK,
+  FILLER,
+  LOT,
+  MADE_MARK,
+  monthNamed,
+  YEAR_FIRST_WORD,
+} from './dateWords';
+
+/** @typedef {'d' | 'm' | 'y'} Role */
+/** @typedef {'expiry' | 'made'} Mark */
+
+/**
+ * One number or month name.
+ * @typedef {object} Part
+ * @property {string} digits
+ * @property {Role} [role] Where the text says so, as "March", "15th" and "28年" do.
+ * @property {boolean} [isCanadian] A two-letter month.
+ */
+
+/**
+ * The one date that counts in a stamp, and what the words around it say.
+ * @typedef {object} Stamp
+ * @property {Part[]} parts
+ * @property {Mark | null} mark
+ * @property {boolean} isAsian
+ * @property {boolean} saysYearFirst
+ */
+
+/** @type {Record<string, Role>} */
+const ROLES = { 年: 'y', 년: 'y', 月: 'm', 월: 'm' };
+
+const LOTS = new RegExp(LOT, 'g');
+const FILLERS = new RegExp(FILLER, 'g');
+// Split by this, a stamp repeats: some text, an expiry mark or nothing, a made-on mark or nothing.
+const MARKS = new RegExp(`(${EXPIRY_MARK})|(${MADE_MARK})`);
+const TOKEN = /(\d+)(?: ?([年月日년월일])|(st|nd|rd|th|er)(?![a-z]))?|[a-z]+|\S/g;
+const SEPARATOR = /[-/.,:;'’()_·・。、‐-―−年月日년월일]/;
+// "A83" and "38U60", but not a slip of the thumb such as "15x".
+const CODE = /(?<!\S)(?=[a-z]*\d)(?!\d{1,2}[a-z](?!\S))[a-z\d]{3,}(?!\S)/g;
+
+/**
+ * @param {string} text
+ * @returns {Part[] | null} Null when it holds anything but numbers, months and separators.
+ */
+function partsIn(text) {
+  /** @type {Part[]} */
+  const parts = [];
+  for (const [token, digits, unit, ordinal] of text.matchAll(TOKEN)) {
+    const month = monthNamed(token);
+    if (digits)
+      parts.push({ digits, role: unit || ordinal ? (ROLES[unit ?? ''] ?? 'd') : undefined });
+    else if (month) parts.push({ digits: `${month}`, role: 'm', isCanadian: token.length === 2 });
+    else if (!SEPARATOR.test(token)) return null;
+  }
+  // In "15 de marzo de 2028", "de" is not December.
+  const hasFullMonth = parts.some((part) => part.isCanadian === false);
+  return parts.filter((part) => !(hasFullMonth && part.isCanadian && part.digits === '12'));
+}
+
+/** @param {string} text */
+const withoutCodes = (text) => text.replace(CODE, (word) => (partsIn(word) ? word : ' '));
+
+/**
+ * Pairs each date with the mark before it. A Korean, Chinese or Japanese mark may follow instead.
+ * @param {string} text
+ */
+function datesIn(text) {
+  const pieces = text.split(MARKS);
+  /** @type {{ parts: Part[] | null, mark: Mark | null }[]} */
+  const dates = [];
+  /** @type {Mark | null} */
+  let waiting = null;
+  for (let index = 0; index < pieces.length; index += 3) {
+    const [between = '', expiry, made] = pieces.slice(index, index + 3);
+    const parts = partsIn(withoutCodes(between.replace(FILLERS, ' ')));
+    /** @type {Mark | null} */
+    const next = expiry ? 'expiry' : made ? 'made' : null;
+    const isDate = parts?.length !== 0;
+    const isLast = !/\d/.test(pieces.slice(index + 3).join(''));
+    /** @type {boolean} */
+    const trails = isDate && !waiting && (isLast || ASIAN_SCRIPT.test(expiry ?? made ?? ''));
+    if (isDate) dates.push({ parts, mark: trails ? next : waiting });
+    waiting = trails ? null : next;
+  }
+  return dates;
+}
+
+/**
+ * Passes over a lot number, and of a made-on date and an expiry takes the expiry.
+ * @param {string} text In lower case, without accents.
+ * @returns {Stamp | null} Null when no one date stands out.
+ */
+export function readStamp(text) {
+  const stamp = text.replace(LOTS, ' ');
+  const dates = datesIn(stamp);
+  const [date, other] = dates.length > 1 ? dates.filter(({ mark }) => mark === 'expiry') : dates;
+  if (!date?.parts || other) return null;
+  return {
+    parts: date.parts,
+    mark: date.mark,
+    isAsian: ASIAN_SCRIPT.test(stamp),
+    saysYearFirst: YEAR_FIRST_WORD.test(stamp),
+  };
+}
