@@ -8,8 +8,15 @@ import { strings } from './strings';
 // need them.
 const INVISIBLE = /[\0-\b\x0e-\x1f\x7f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
+// Anything but the fillers and joiners, which have a use beside other characters and alone are blank.
+const DRAWN =
+  /[^\s\x80-\x9f\u034f\u061c\u115f\u1160\u17b4\u17b5\u180b-\u180f\u200c\u200d\u206a-\u206f\u2800\u3164\ufe00-\ufe0f\uffa0\u{e0000}-\u{e01ef}]/u;
+
 /** @param {string} text */
-const visible = (text) => text.replace(INVISIBLE, '').normalize('NFC');
+function visible(text) {
+  const kept = text.replace(INVISIBLE, '');
+  return DRAWN.test(kept) ? kept.normalize('NFC') : '';
+}
 
 /** @param {string} text */
 export const oneLine = (text) => visible(text).replace(/\s+/g, ' ').trim();

@@ -46,7 +46,11 @@ test.each([
     text,
     '8 to 14 digits',
   ]),
-  ['name', ' \u200b', 'Enter a name'],
+  ...[' \u200b', '\u200d', '\u3164', '\u2800 \ufe0f', '\u{e0041}'].map((text) => [
+    'name',
+    text,
+    'Enter a name',
+  ]),
   ['shelfLifeDate', '', 'shelf-life date, or choose a period'],
   ['category', null, 'Choose a category'],
 ])('%s typed as %j is refused: %s', (field, text, cause) => {
