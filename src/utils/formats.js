@@ -21,9 +21,6 @@ export function formatEntry(entry) {
   return entry.isMadeOn ? strings.form.madeOn(formatDay(entry.day)) : formatDay(entry.day);
 }
 
-/** @param {string} instant */
-export const formatDayOfInstant = (instant) => formatDay(dayOf(new Date(instant)));
-
 /** @param {Date} instant */
 export const formatMoment = (instant) =>
   `${strings.weekdays[instant.getDay()]} ${formatDay(dayOf(instant))}, ${timeOf(instant)}`;

@@ -57,11 +57,11 @@ export function edited(product, change, eventId, now) {
   });
   if (Object.keys(fields).length === 0) return product;
 
-  const at = nextUpdatedAt(product, now);
+  const at = now.toISOString();
   const history = fields.state
     ? [...product.history, { id: eventId, fromState: product.state, toState: fields.state, at }]
     : product.history;
-  return { ...product, ...fields, history, updatedAt: at };
+  return { ...product, ...fields, history, updatedAt: nextUpdatedAt(product, now) };
 }
 
 /**
@@ -91,14 +91,13 @@ export function undone(product, { eventId, wasOpened }, now) {
   if (event?.deletedAt) return product;
   if (!event || event !== liveEvents(product).pop()) throw new Refusal(strings.refusals.staleUndo);
 
-  const at = nextUpdatedAt(product, now);
   return {
     ...product,
     state: event.fromState,
     openedDate: wasOpened ? product.openedDate : null,
     history: product.history.map((other) =>
-      other === event ? { ...event, deletedAt: at } : other,
+      other === event ? { ...event, deletedAt: now.toISOString() } : other,
     ),
-    updatedAt: at,
+    updatedAt: nextUpdatedAt(product, now),
   };
 }

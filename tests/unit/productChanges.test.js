@@ -1,6 +1,7 @@
 import { edited, liveEvents, moved, undone } from '../../src/utils/productChanges';
 import { STATES } from '../../src/utils/schema';
 import { canMove, MOVES } from '../../src/utils/states';
+import { timelineOf } from '../../src/utils/timeline';
 import { product, TODAY } from '../support/products';
 import { setTimeZone } from '../support/timeZone';
 
@@ -61,3 +62,22 @@ test('updatedAt does not run backwards with the clock', () =>
   expect(
     edited(product({ updatedAt: '2030-01-01T00:00:00.000Z' }), { name: 'New' }, 'e', NOW).updatedAt,
   ).toBe('2030-01-01T00:00:00.001Z'));
+
+test('an event has the real time, even after a write with the clock far ahead', () => {
+  const opened = moved(product({ updatedAt: '2037-01-05T10:00:00.000Z' }), 'inUse', 'e', NOW);
+  expect(undone(opened, { eventId: 'e', wasOpened: false }, NOW).history).toMatchObject([
+    { at: NOW.toISOString(), deletedAt: NOW.toISOString() },
+  ]);
+});
+
+test.each([
+  ['2026-12-08', ['added 2026-11-20', 'inUse 2026-12-08', 'idle 2026-12-25', 'inUse 2027-01-05']],
+  ['2026-10-01', ['inUse 2026-10-01', 'added 2026-11-20', 'idle 2026-12-25', 'inUse 2027-01-05']],
+])('History follows an opened date that is corrected to %s', (openedDate, steps) => {
+  const opened = moved(product(), 'inUse', 'a', new Date('2026-12-20T10:00:00Z'));
+  const rested = moved(opened, 'idle', 'b', new Date('2026-12-25T10:00:00Z'));
+  const corrected = edited(moved(rested, 'inUse', 'c', NOW), { openedDate }, 'd', NOW);
+  expect(
+    timelineOf(corrected).map(({ move, day }) => `${move?.toState ?? 'added'} ${day}`),
+  ).toEqual(steps);
+});

@@ -3,9 +3,9 @@ import { styled } from 'styled-components/native';
 
 import { color } from '../../styles/themes';
 import { radius, space } from '../../styles/tokens';
-import { formatDayOfInstant } from '../../utils/formats';
-import { liveEvents } from '../../utils/productChanges';
+import { formatDay } from '../../utils/formats';
 import { strings } from '../../utils/strings';
+import { timelineOf } from '../../utils/timeline';
 import { Card, Fill, Row } from '../ui/layout';
 import { Text } from '../ui/Text';
 
@@ -37,26 +37,23 @@ const Line = styled(View)`
  * @param {{ product: import('../../utils/schema').Product }} props
  */
 export function History({ product }) {
-  const steps = [
-    { id: product.id, label: strings.detail.added, at: product.createdAt },
-    ...liveEvents(product).map(({ id, fromState, toState, at }) => ({
-      id,
-      label: strings.detail.event(strings.states[fromState], strings.states[toState]),
-      at,
-    })),
-  ].reverse();
+  const steps = timelineOf(product).reverse();
   return (
     <Card role="list" gap="md">
-      {steps.map(({ id, label, at }, index) => (
+      {steps.map(({ id, day, move }, index) => (
         <Step key={id} role="listitem" gap="md">
           <Rail>
             <Dot />
             {index < steps.length - 1 && <Line />}
           </Rail>
           <Fill>
-            <Text>{label}</Text>
+            <Text>
+              {move
+                ? strings.detail.event(strings.states[move.fromState], strings.states[move.toState])
+                : strings.detail.added}
+            </Text>
             <Text preset="small" color="muted">
-              {formatDayOfInstant(at)}
+              {formatDay(day)}
             </Text>
           </Fill>
         </Step>
