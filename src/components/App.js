@@ -6,13 +6,12 @@ import { styled, ThemeProvider } from 'styled-components/native';
 
 import { startApp } from '../services/lifecycle';
 import { useStore } from '../services/store';
-import { dismissToast, useToast } from '../services/toasts';
 import { color, themes } from '../styles/themes';
 import { RootNavigator } from './navigation/RootNavigator';
 import { LoadFailedScreen } from './screens/LoadFailedScreen';
+import { FloatingToast } from './Toasts';
 import { KeyboardRoot } from './ui/FormPage';
 import { Fill } from './ui/layout';
-import { Toast } from './ui/Toast';
 import { useDisplayFont } from './ui/useDisplayFont';
 
 const Ground = styled(Fill)`
@@ -27,11 +26,6 @@ function Screens() {
   return status === 'ready' ? <RootNavigator /> : <LoadFailedScreen />;
 }
 
-function CurrentToast() {
-  const toast = useToast((state) => state.toast);
-  return toast && <Toast key={toast.id} {...toast} onDismiss={dismissToast} />;
-}
-
 export function App() {
   const theme = useColorScheme() === 'dark' ? themes.dark : themes.light;
   useEffect(() => startApp(), []);
@@ -42,7 +36,7 @@ export function App() {
           <Ground>
             <StatusBar style="auto" />
             <Screens />
-            <CurrentToast />
+            <FloatingToast />
           </Ground>
         </KeyboardRoot>
       </SafeAreaProvider>

@@ -11,7 +11,8 @@ import { useStore } from './store';
 /**
  * @typedef {object} Submission
  * @property {string} id
- * @property {Product | undefined} original The product as it was when the form opened.
+ * @property {Product | undefined} saved The product being edited.
+ * @property {boolean} hasChosenState Otherwise the state only follows the opened date.
  * @property {ProductFields} fields
  * @property {string} newLocation
  */
@@ -20,17 +21,19 @@ import { useStore } from './store';
  * The product to warn of. An edit that keeps the shade was warned about when it was first saved.
  * @param {Submission} submission
  */
-export function duplicateOf({ id, original, fields }) {
-  const isNewShade = !original || !isActive(original) || !isSameShade(original, fields);
+export function duplicateOf({ id, saved, fields }) {
+  const isNewShade = !saved || !isActive(saved) || !isSameShade(saved, fields);
   return isNewShade && isActive(fields)
     ? findDuplicate(useStore.getState().products, fields, id)
     : undefined;
 }
 
 /** @param {Submission} submission */
-export async function saveForm({ id, original, fields, newLocation }) {
+export async function saveForm({ id, saved, hasChosenState, fields, newLocation }) {
   const location = oneLine(newLocation) ? await ensureLocation(newLocation) : null;
   if (location && !location.ok) return location;
   const placed = location ? { ...fields, locationId: location.value } : fields;
-  return original ? editProduct(id, changedFields(original, placed)) : addProduct(id, placed);
+  if (!saved) return addProduct(id, placed);
+  const { state, ...change } = changedFields(saved, placed);
+  return editProduct(id, hasChosenState && state ? { ...change, state } : change);
 }

@@ -15,7 +15,13 @@ const MESSAGE_MS = 4000;
 const ERROR_MS = 8000;
 const UNDO_MS = 10_000;
 
-export const useToast = create(() => ({ toast: /** @type {Toast | null} */ (null) }));
+export const useToast = create(() => ({ toast: /** @type {Toast | null} */ (null), docks: 0 }));
+
+/** Says that the screen in view shows toasts with an action itself. Returns the way to unsay it. */
+export function dockActions() {
+  useToast.setState(({ docks }) => ({ docks: docks + 1 }));
+  return () => useToast.setState(({ docks }) => ({ docks: docks - 1 }));
+}
 
 let lastId = 0;
 /** @type {ReturnType<typeof setTimeout> | undefined} */

@@ -24,6 +24,8 @@ import { oneLine } from './typedText';
  * }} Draft
  */
 
+/** @typedef {Partial<Draft>} Edits What she has set herself. */
+
 /** The fields under "More details". */
 export const DETAIL_FIELDS = /** @type {const} */ ([
   'brand',
@@ -83,23 +85,26 @@ export const draftOf = (product) => ({
   notes: product.notes ?? '',
 });
 
+/** @type {(a: Draft, b: Draft) => (keyof Draft)[]} */
+export const differingFields = (a, b) =>
+  /** @type {(keyof Draft)[]} */ (Object.keys(a)).filter(
+    (field) => !isSameEntry(a[field], b[field]),
+  );
+
 /**
- * Applies what she typed or picked, and keeps the fields that depend on it in step.
- * @param {Draft} draft
- * @param {Partial<Draft>} change
- * @param {Day} today
- * @returns {Draft}
+ * Adds what she has just typed or picked to her edits, and settles those that it contradicts.
+ * @param {Edits} edits
+ * @param {Edits} change
+ * @param {Draft} shown
+ * @returns {Edits}
  */
-export function changeDraft(draft, change, today) {
-  const next = { ...draft, ...change };
-  if (change.state) {
-    const { openedDate } = openingAfter(draft, { state: change.state }, entryOf(today));
-    next.openedDate = openedDate ?? '';
-  } else if (change.openedDate !== undefined) {
-    const opening = { state: draft.state, openedDate: unlessBlank(draft.openedDate) };
-    next.state = openingAfter(opening, { openedDate: unlessBlank(change.openedDate) }, today).state;
+export function withChange(edits, change, shown) {
+  const next = { ...edits, ...change };
+  if (change.state === 'inUse' && !unlessBlank(next.openedDate ?? '')) delete next.openedDate;
+  if (change.openedDate !== undefined && (next.state === 'unopened' || next.state === 'inUse')) {
+    next.state = unlessBlank(change.openedDate) ? 'inUse' : 'unopened';
   }
-  const volume = readVolume(next.volume);
+  const volume = readVolume(change.volume ?? shown.volume);
   if (volume.ok && volume.value?.unit) {
     if (change.volumeUnit) next.volume = String(volume.value.amount);
     else next.volumeUnit = volume.value.unit;
@@ -110,22 +115,26 @@ export function changeDraft(draft, change, today) {
 }
 
 /**
- * Fills in what a barcode told, in place of what an earlier barcode did. What she has set stays.
- * @param {Draft} draft
- * @param {Partial<ProductFields>} found
- * @param {ReadonlySet<string>} touched
+ * What the form shows: the stored product, its gaps filled by the barcode, under her edits. Nothing
+ * derived is kept, so a tap that she takes back leaves no trace.
+ * @param {{ stored: Draft, found: Partial<ProductFields>, edits: Edits }} layers
+ * @param {Day} today
  * @returns {Draft}
  */
-export function prefillDraft(draft, found, touched) {
-  const source = draftOf(found);
-  const fields = PREFILLED_FIELDS.filter(
-    (field) => !touched.has(field) && !(field === 'volumeUnit' && touched.has('volume')),
+export function composeDraft({ stored, found, edits }, today) {
+  const told = draftOf(found);
+  const isGap = (/** @type {keyof Draft} */ field) =>
+    field === 'volumeUnit' ? !stored.volume && edits.volume === undefined : !stored[field];
+  const filled = Object.fromEntries(
+    PREFILLED_FIELDS.filter(isGap).map((field) => [field, told[field]]),
   );
-  return { ...draft, ...Object.fromEntries(fields.map((field) => [field, source[field]])) };
-}
 
-/** @type {(a: Draft, b: Draft) => (keyof Draft)[]} */
-export const differingFields = (a, b) =>
-  /** @type {(keyof Draft)[]} */ (Object.keys(a)).filter(
-    (field) => !isSameEntry(a[field], b[field]),
+  // Unopened hides a date that she has typed, which is back if she taps another state.
+  const typed = edits.state === 'unopened' ? undefined : edits.openedDate;
+  const { state, openedDate } = openingAfter(
+    { state: stored.state, openedDate: unlessBlank(stored.openedDate) },
+    { state: edits.state, openedDate: typed === undefined ? undefined : unlessBlank(typed) },
+    entryOf(today),
   );
+  return { ...stored, ...filled, ...edits, state, openedDate: openedDate ?? typed ?? '' };
+}

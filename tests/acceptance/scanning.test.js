@@ -8,6 +8,7 @@ import {
   fillForm,
   launchWith,
   openProduct,
+  scan,
   tap,
   type,
   wait,
@@ -33,15 +34,6 @@ const lipstick = (fields) => ({
     }),
   ],
 });
-
-async function scan(data) {
-  await tap('Scan');
-  const { onBarcodeScanned } = screen.getByTestId('camera').props;
-  await act(async () =>
-    [data, data, '96385074'].forEach((code) => onBarcodeScanned({ data: code })),
-  );
-  await wait();
-}
 
 test('one code opens one form, and the camera stops', async () => {
   get.mockResolvedValue(HIT);

@@ -61,3 +61,18 @@ test('the choices for a date are in view when Save is refused', async ({ app, pa
   await app.tap('Save');
   await expect(app.text('Expired on 31 December 2021')).toBeVisible();
 });
+
+test('Undo covers nothing of the next form', async ({ app, page }) => {
+  await app.openWith({ products: [productRecord({ name: 'Toner', paoMonths: 6 })] });
+  await app.openProduct('Toner');
+  await app.tap('Open');
+  await app.tap('Back');
+  await app.tap('Add manually');
+  const fields = await page
+    .locator('[tabindex="0"]', { has: app.button('More details') })
+    .last()
+    .boundingBox();
+  expect((await app.button('Undo').boundingBox()).y).toBeGreaterThanOrEqual(
+    fields.y + fields.height,
+  );
+});

@@ -60,6 +60,16 @@ export async function addProduct(fields) {
   await tap('Save');
 }
 
+/** The camera reports a code many times, and may catch a neighbour's too. */
+export async function scan(data) {
+  await tap('Scan');
+  const { onBarcodeScanned } = screen.getByTestId('camera').props;
+  await act(async () =>
+    [data, data, '96385074'].forEach((code) => onBarcodeScanned({ data: code })),
+  );
+  await wait();
+}
+
 const textOf = (node) => (typeof node === 'string' ? [node] : node.children.flatMap(textOf));
 
 export const rowNames = () => screen.queryAllByTestId('product-row').map((row) => textOf(row)[0]);

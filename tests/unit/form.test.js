@@ -1,9 +1,15 @@
 import { readDraft } from '../../src/utils/draftReading';
-import { changeDraft, draftOf, prefillDraft } from '../../src/utils/productDraft';
+import { composeDraft, draftOf, withChange } from '../../src/utils/productDraft';
 import { product, TODAY } from '../support/products';
 
 const VALID = draftOf({ name: 'Serum', category: 'skincare', shelfLifeDate: '2030-01-01' });
-const read = (change) => readDraft(changeDraft(VALID, change, TODAY), undefined, TODAY);
+
+/** The form for this stored draft after each of these changes in turn. */
+function changed(stored, ...changes) {
+  const shown = (edits) => composeDraft({ stored, found: {}, edits }, TODAY);
+  return shown(changes.reduce((edits, change) => withChange(edits, change, shown(edits)), {}));
+}
+const read = (change) => readDraft(changed(VALID, change), undefined, TODAY);
 
 test.each([
   ...['12', '12M', '12 m', '１２', ' 12 months', '12개월', '12个月', '1 year'].map((text) => [
@@ -92,9 +98,9 @@ test('warnings do not block saving', () => {
 });
 
 test('a unit typed with the volume picks its chip, and the other way round', () => {
-  const typed = changeDraft(VALID, { volume: '3,5g' }, TODAY);
+  const typed = changed(VALID, { volume: '3,5g' });
   expect(readDraft(typed, undefined, TODAY).fields).toMatchObject({ volume: 3.5, volumeUnit: 'g' });
-  expect(changeDraft(typed, { volumeUnit: 'ml' }, TODAY)).toMatchObject({
+  expect(changed(VALID, { volume: '3,5g' }, { volumeUnit: 'ml' })).toMatchObject({
     volume: '3.5',
     volumeUnit: 'ml',
   });
@@ -108,12 +114,30 @@ test.each([
   [{ openedDate: '2026-12-01' }, { state: 'unopened' }, 'unopened', null],
   [{ openedDate: '2026-12-01' }, { openedDate: '' }, 'unopened', null],
   [{ openedDate: '2026-12-01', state: 'usedUp' }, { state: 'inUse' }, 'inUse', '2026-12-01'],
+  [
+    { openedDate: '2026-06-01' },
+    [{ state: 'unopened' }, { state: 'inUse' }],
+    'inUse',
+    '2026-06-01',
+  ],
+  [{ openedDate: '2026-06-01' }, [{ state: 'unopened' }, { state: 'idle' }], 'idle', '2026-06-01'],
+  [{}, [{ state: 'inUse' }, { state: 'idle' }], 'idle', null],
+  [
+    {},
+    [{ openedDate: '12/2026' }, { state: 'unopened' }, { state: 'inUse' }],
+    'inUse',
+    '2026-12-01',
+  ],
+  [{}, [{ state: 'inUse' }, { openedDate: '' }], 'unopened', null],
+  [{}, [{ state: 'unopened' }, { openedDate: '12/2026' }], 'inUse', '2026-12-01'],
 ])('%j changed by %j is %s, opened %s', (stored, change, state, openedDate) => {
   const saved = product({ paoMonths: 6, ...stored });
-  expect(readDraft(changeDraft(draftOf(saved), change, TODAY), saved, TODAY).fields).toMatchObject({
-    state,
-    openedDate,
-  });
+  expect(readDraft(changed(draftOf(saved), ...[change].flat()), saved, TODAY).fields).toMatchObject(
+    {
+      state,
+      openedDate,
+    },
+  );
 });
 
 test('after flying west, an opened date of "tomorrow" blocks no edit', () => {
@@ -136,7 +160,9 @@ test('a match fills untouched fields, and never dates or state', () => {
     notes: 'Hers',
   });
   const draft = { ...draftOf({}), name: 'Mine' };
-  expect(prefillDraft(draft, owned, new Set(['name']))).toEqual({
+  expect(
+    composeDraft({ stored: draftOf({}), found: owned, edits: { name: 'Mine' } }, TODAY),
+  ).toEqual({
     ...draft,
     ...told,
     volume: '3',

@@ -27,11 +27,28 @@ const Words = styled(Text)`
 const SLIDE = { toValue: 0, speed: 30, bounciness: 0, useNativeDriver: false };
 
 /**
+ * @typedef {{
+ *   message: string, action?: { label: string, onPress: () => void }, onDismiss: () => void,
+ * }} ToastProps
+ */
+
+/** @param {ToastProps} props */
+export function ToastBubble({ message, action, onDismiss }) {
+  return (
+    <Bubble role="alert">
+      <Words preset="label" color="onInverse" numberOfLines={action ? 2 : undefined}>
+        {message}
+      </Words>
+      {action && <Button preset="onInverse" label={action.label} onPress={action.onPress} />}
+      <IconButton glyph={X} color="onInverse" label={strings.actions.dismiss} onPress={onDismiss} />
+    </Bubble>
+  );
+}
+
+/**
  * Shows for as long as it is rendered. DropdownAlert queues what it is given, so each toast gets
  * an instance of its own.
- * @param {{
- *   message: string, action?: { label: string, onPress: () => void }, onDismiss: () => void,
- * }} props
+ * @param {ToastProps} props
  */
 export function Toast({ message, action, onDismiss }) {
   const insets = useSafeAreaInsets();
@@ -58,18 +75,7 @@ export function Toast({ message, action, onDismiss }) {
       panResponderEnabled={false}
       updateStatusBar={false}
     >
-      <Bubble role="alert">
-        <Words preset="label" color="onInverse" numberOfLines={action ? 2 : undefined}>
-          {message}
-        </Words>
-        {action && <Button preset="onInverse" label={action.label} onPress={action.onPress} />}
-        <IconButton
-          glyph={X}
-          color="onInverse"
-          label={strings.actions.dismiss}
-          onPress={onDismiss}
-        />
-      </Bubble>
+      <ToastBubble message={message} action={action} onDismiss={onDismiss} />
     </DropdownAlert>
   );
 }

@@ -8,15 +8,17 @@ import { ProductForm } from './ProductForm';
 /** @param {import('../../navigation/routes').ScreenProps<'Form'>} props */
 export function FormScreen({ route, navigation }) {
   const { id, barcode } = route.params ?? {};
-  // The product as it was when the form opened: what she has changed is measured against it.
-  const [original] = useState(() => findById(useStore.getState().products, id));
-  if (id && !original) return <ProductGone />;
+  const stored = useStore((state) => findById(state.products, id));
+  // The form follows the stored product, and outlives it: if it is deleted, her text stays.
+  const [saved, setSaved] = useState(stored);
+  if (stored && stored !== saved) setSaved(stored);
+  if (id && !saved) return <ProductGone />;
   return (
     <ProductForm
-      original={original}
+      saved={saved}
       scanned={barcode}
       onSaved={(savedId) =>
-        original ? navigation.goBack() : navigation.replace('Product', { id: savedId })
+        saved ? navigation.goBack() : navigation.replace('Product', { id: savedId })
       }
     />
   );

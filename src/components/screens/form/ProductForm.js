@@ -5,6 +5,7 @@ import { newProductId } from '../../../services/products';
 import { formatEntry } from '../../../utils/formats';
 import { DETAIL_FIELDS } from '../../../utils/productDraft';
 import { strings } from '../../../utils/strings';
+import { DockedToast } from '../../Toasts';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { FormPage } from '../../ui/FormPage';
@@ -14,7 +15,6 @@ import { DetailFields } from './DetailFields';
 import { DuplicateDialog } from './DuplicateDialog';
 import { LookupBanner } from './LookupBanner';
 import { QuickFields } from './QuickFields';
-import { useBarcodeLookup } from './useBarcodeLookup';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useProductForm } from './useProductForm';
 import { useSave } from './useSave';
@@ -27,14 +27,13 @@ const FIELDS =
 
 /**
  * @param {{
- *   original: import('../../../utils/schema').Product | undefined, scanned: string | undefined,
+ *   saved: import('../../../utils/schema').Product | undefined, scanned: string | undefined,
  *   onSaved: (id: string) => void,
  * }} props
  */
-export function ProductForm({ original, scanned, onSaved }) {
-  const [id] = useState(() => original?.id ?? newProductId());
-  const form = useProductForm(original, scanned);
-  const lookup = useBarcodeLookup(form, { id, savedBarcode: original?.barcode });
+export function ProductForm({ saved, scanned, onSaved }) {
+  const [id] = useState(() => saved?.id ?? newProductId());
+  const form = useProductForm({ id, saved, scanned });
   const guard = useLeaveGuard(form.hasUnsavedText);
   const saving = useSave(() => {
     guard.release();
@@ -52,7 +51,13 @@ export function ProductForm({ original, scanned, onSaved }) {
     form.showErrors();
     if (fields) {
       Keyboard.dismiss();
-      return saving.submit({ id, original, fields, newLocation: form.draft.newLocation });
+      return saving.submit({
+        id,
+        saved,
+        fields,
+        newLocation: form.draft.newLocation,
+        hasChosenState: form.hasChosenState,
+      });
     }
     if (DETAIL_FIELDS.some((field) => errors[field])) setShowsDetails(true);
     // Focusing a field brings it into view. The category has no input, and is at the top.
@@ -71,6 +76,7 @@ export function ProductForm({ original, scanned, onSaved }) {
   }
   const footer = (
     <>
+      <DockedToast />
       {problem() ? (
         <Text role="alert" preset="small" color="red" align="center">
           {problem()}
@@ -83,14 +89,14 @@ export function ProductForm({ original, scanned, onSaved }) {
   );
 
   // The answer shows where she is looking: at the top after a scan, by the field after typing.
-  const banner = lookup && <LookupBanner status={lookup} />;
+  const banner = form.lookup.status && <LookupBanner status={form.lookup.status} />;
   const isScanned = form.draft.barcode === scanned;
 
   return (
     <>
       <FormPage footer={footer} scrollRef={scroll}>
         {isScanned && banner}
-        <QuickFields form={form} isEditing={Boolean(original)} />
+        <QuickFields form={form} isEditing={Boolean(saved)} />
         <DetailFields
           form={form}
           isOpen={showsDetails}

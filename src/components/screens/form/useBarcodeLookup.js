@@ -6,51 +6,60 @@ import { hasValidCheckDigit, readBarcode } from '../../../utils/barcodes';
 import { strings } from '../../../utils/strings';
 
 /** @import { Identification } from '../../../services/lookup' */
+/** @import { Product } from '../../../utils/schema' */
 
 /** @typedef {Identification | { kind: 'searching' } | null} LookupStatus */
+
+/** @type {Partial<Product>} */
+const NOTHING = {};
 
 /**
  * The code to look up, if she has finished entering one. While she is typing, a shorter run of
  * digits can pass for a code, so only a whole EAN-13 counts.
- * @param {import('./useProductForm').Form} form
+ * @param {string} text
+ * @param {boolean} isTyping
  * @returns {string | null | undefined} Null when there is none, undefined when it is too early to say.
  */
-function finishedBarcode({ draft, focused }) {
-  const read = readBarcode(draft.barcode);
+function finishedBarcode(text, isTyping) {
+  const read = readBarcode(text);
   if (!read.ok || !read.value) return null;
-  const isWhole = draft.barcode.replace(/\D/g, '').length >= 13 && hasValidCheckDigit(read.value);
-  return focused !== 'barcode' || isWhole ? read.value : undefined;
+  const isWhole = text.replace(/\D/g, '').length >= 13 && hasValidCheckDigit(read.value);
+  return !isTyping || isWhole ? read.value : undefined;
 }
 
 /**
- * Identifies a scanned or typed barcode, and fills in the fields that she has not touched.
- * @param {import('./useProductForm').Form} form
- * @param {{ id: string, savedBarcode: string | null | undefined }} product
- * @returns {LookupStatus}
+ * Identifies a scanned or typed barcode. `found` is what it tells of the product.
+ * @param {{ id: string, saved: Product | undefined, text: string, isTyping: boolean }} field
  */
-export function useBarcodeLookup(form, { id, savedBarcode }) {
-  const { prefill } = form;
-  const finished = finishedBarcode(form);
+export function useBarcodeLookup({ id, saved, text, isTyping }) {
+  const finished = finishedBarcode(text, isTyping);
   const [entered, setEntered] = useState(finished ?? null);
   if (finished !== undefined && finished !== entered) setEntered(finished);
-  const barcode = entered === savedBarcode ? null : entered;
+  const barcode = entered === saved?.barcode ? null : entered;
 
   const [answer, setAnswer] = useState(
-    /** @type {{ barcode: string, found: Identification } | null} */ (null),
+    /** @type {Identification & { barcode: string } | null} */ (null),
   );
+  // She scans one that she owns and then enters the code of its new shade.
+  const [sibling, setSibling] = useState(NOTHING);
 
   useEffect(() => {
     if (!barcode) return;
     const request = new AbortController();
     identifyBarcode(barcode, { exceptId: id, signal: request.signal }).then((found) => {
       if (request.signal.aborted) return;
-      setAnswer({ barcode, found });
-      prefill(found.fields);
+      setAnswer({ ...found, barcode });
+      if (found.kind === 'owned') setSibling({ ...found.fields, shade: null });
       if (found.kind === 'notFound') showToast(strings.scan.notFound);
     });
     return () => request.abort();
-  }, [barcode, id, prefill]);
+  }, [barcode, id]);
 
-  if (!barcode) return null;
-  return answer?.barcode === barcode ? answer.found : { kind: 'searching' };
+  const current = answer?.barcode === barcode ? answer : null;
+  const told = current?.fields ?? NOTHING;
+  return {
+    /** @type {LookupStatus} */
+    status: barcode ? (current ?? { kind: 'searching' }) : null,
+    found: saved || told.name ? told : { ...sibling, brand: told.brand ?? sibling.brand },
+  };
 }

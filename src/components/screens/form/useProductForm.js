@@ -1,48 +1,41 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 
 import { useStore } from '../../../services/store';
 import { readDraft } from '../../../utils/draftReading';
 import { formatEntry } from '../../../utils/formats';
-import { changeDraft, differingFields, draftOf, prefillDraft } from '../../../utils/productDraft';
+import { composeDraft, differingFields, draftOf, withChange } from '../../../utils/productDraft';
 import { strings } from '../../../utils/strings';
+import { useBarcodeLookup } from './useBarcodeLookup';
 
 /** @import { TextInput } from 'react-native' */
-/** @import { DateField, Draft, TypedField } from '../../../utils/productDraft' */
-/** @import { Product, ProductFields } from '../../../utils/schema' */
+/** @import { DateField, Draft, Edits, TypedField } from '../../../utils/productDraft' */
+/** @import { Product } from '../../../utils/schema' */
 
 /** @typedef {ReturnType<typeof useProductForm>} Form */
 
 /**
  * The form's text, what it reads as, and which of its errors are due to be shown.
- * @param {Product | undefined} original
- * @param {string | undefined} scanned
+ * @param {{ id: string, saved: Product | undefined, scanned: string | undefined }} product
  */
-export function useProductForm(original, scanned) {
+export function useProductForm({ id, saved, scanned }) {
   const today = useStore((state) => state.today);
-  const [start] = useState(() => draftOf(original ?? { barcode: scanned }));
-  const [{ draft, touched }, setState] = useState(() => ({
-    draft: start,
-    // What a saved product already holds counts as hers, and no lookup replaces it.
-    touched: new Set(differingFields(start, draftOf({}))),
-  }));
+  const stored = useMemo(() => draftOf(saved ?? { barcode: scanned }), [saved, scanned]);
+  const [edits, setEdits] = useState(/** @type {Edits} */ ({}));
   const [focused, setFocused] = useState(/** @type {TypedField | null} */ (null));
   const [wasSubmitted, setSubmitted] = useState(false);
   const inputs = useRef(/** @type {Partial<Record<string, TextInput | null>>} */ ({}));
 
-  const reading = useMemo(() => readDraft(draft, original, today), [draft, original, today]);
+  const lookup = useBarcodeLookup({
+    id,
+    saved,
+    text: edits.barcode ?? stored.barcode,
+    isTyping: focused === 'barcode',
+  });
+  const draft = composeDraft({ stored, found: lookup.found, edits }, today);
+  const reading = readDraft(draft, saved, today);
 
-  /** @param {Partial<Draft>} values */
-  const change = (values) =>
-    setState((state) => ({
-      draft: changeDraft(state.draft, values, today),
-      touched: new Set([...state.touched, .../** @type {(keyof Draft)[]} */ (Object.keys(values))]),
-    }));
-
-  const prefill = useCallback(
-    (/** @type {Partial<ProductFields>} */ found) =>
-      setState((state) => ({ ...state, draft: prefillDraft(state.draft, found, state.touched) })),
-    [],
-  );
+  /** @param {Edits} values */
+  const change = (values) => setEdits((current) => withChange(current, values, draft));
 
   /**
    * Until Save, a field is judged only when she has typed in it and moved on.
@@ -73,11 +66,11 @@ export function useProductForm(original, scanned) {
     draft,
     reading,
     today,
-    focused,
+    lookup,
     wasSubmitted,
-    hasUnsavedText: differingFields(draft, start).some((field) => touched.has(field)),
+    hasUnsavedText: differingFields(draft, stored).some((field) => field in edits),
+    hasChosenState: 'state' in edits,
     change,
-    prefill,
     errorOf,
     textProps,
     showErrors: () => setSubmitted(true),
