@@ -1,36 +1,33 @@
 import { findLocationNamed, newLocation, renamed } from '../utils/locations';
 import { keyOf, tombstoneOf } from '../utils/records';
-import { ok } from '../utils/result';
 import { randomId } from './device/ids';
 import { changeQuery, useInventoryQuery } from './inventoryQuery';
 import { useStore } from './store';
 import { reportFailure } from './toasts';
-import { existing, writeRecord } from './writeQueue';
+import { existing, write } from './writeQueue';
 
-/** @import { Location } from '../utils/schema' */
+/** @import { Change } from './writeQueue' */
 
 const allLocations = () => useStore.getState().locations;
 
-/**
- * @param {string} id
- * @param {(current: Location | null, now: Date) => object | null} rule
- */
-const writeLocation = (id, rule) => writeRecord('location', keyOf('location', id), rule);
+/** @type {(id: string, rule: Change<'location'>['rule']) => Change} */
+const locationChange = (id, rule) => ({ key: keyOf('location', id), rule });
+
+/** @type {(id: string, name: string) => Change} */
+const adding = (id, name) =>
+  locationChange(id, (_, now) => newLocation(id, name, allLocations(), now));
 
 /** @param {string} name */
-export async function addLocation(name) {
-  const id = randomId();
-  const result = await writeLocation(id, (_, now) => newLocation(id, name, allLocations(), now));
-  return result.ok ? ok(id) : result;
-}
+export const addLocation = (name) => write(adding(randomId(), name));
 
 /**
- * The id of the location with this name, which is added if it is new.
+ * The id of the location with this name, and the change that adds it if it is new.
  * @param {string} name
  */
-export async function ensureLocation(name) {
+export function locationNamed(name) {
   const known = findLocationNamed(allLocations(), name);
-  return known ? ok(known.id) : addLocation(name);
+  const id = known?.id ?? randomId();
+  return { id, changes: known ? [] : [adding(id, name)] };
 }
 
 /**
@@ -38,7 +35,9 @@ export async function ensureLocation(name) {
  * @param {string} name
  */
 export const renameLocation = (id, name) =>
-  writeLocation(id, (current, now) => renamed(existing(current), name, allLocations(), now));
+  write(
+    locationChange(id, (current, now) => renamed(existing(current), name, allLocations(), now)),
+  );
 
 /**
  * Its products are not rewritten: the id of a deleted location reads as none. So this is one
@@ -46,7 +45,9 @@ export const renameLocation = (id, name) =>
  * @param {string} id
  */
 export async function deleteLocation(id) {
-  const result = await writeLocation(id, (current, now) => current && tombstoneOf(current, now));
+  const result = await write(
+    locationChange(id, (current, now) => current && tombstoneOf(current, now)),
+  );
   if (result.ok && useInventoryQuery.getState().locationId === id)
     changeQuery({ locationId: null });
   return reportFailure(result);

@@ -4,7 +4,7 @@ import { decode, keyOf } from '../utils/records';
 import { fetchProduct } from './device/openBeautyFacts';
 import * as storage from './device/storage';
 import { useStore } from './store';
-import { writeRecord } from './writeQueue';
+import { write } from './writeQueue';
 
 /** @import { Product } from '../utils/schema' */
 
@@ -40,6 +40,6 @@ export async function identifyBarcode(barcode, { exceptId, signal }) {
   const hit = await fetchProduct(barcode, signal).then(readLookupReply, () => null);
   if (!hit) return { kind: 'notFound', fields: {} };
   // A hit that cannot be cached is still a hit.
-  await writeRecord('lookup', key, (_, now) => ({ barcode, ...hit, fetchedAt: now.toISOString() }));
+  await write({ key, rule: (_, now) => ({ barcode, ...hit, fetchedAt: now.toISOString() }) });
   return found(hit);
 }

@@ -2,7 +2,7 @@ import { findDuplicate, isSameShade } from '../utils/duplicates';
 import { changedFields } from '../utils/productChanges';
 import { isActive } from '../utils/states';
 import { oneLine } from '../utils/typedText';
-import { ensureLocation } from './locations';
+import { locationNamed } from './locations';
 import { addProduct, editProduct } from './products';
 import { useStore } from './store';
 
@@ -29,11 +29,14 @@ export function duplicateOf({ id, saved, fields }) {
 }
 
 /** @param {Submission} submission */
-export async function saveForm({ id, saved, hasChosenState, fields, newLocation }) {
-  const location = oneLine(newLocation) ? await ensureLocation(newLocation) : null;
-  if (location && !location.ok) return location;
-  const placed = location ? { ...fields, locationId: location.value } : fields;
-  if (!saved) return addProduct(id, placed);
+export function saveForm({ id, saved, hasChosenState, fields, newLocation }) {
+  const location = oneLine(newLocation) ? locationNamed(newLocation) : null;
+  const placed = location ? { ...fields, locationId: location.id } : fields;
+  if (!saved) return addProduct(id, placed, location?.changes);
   const { state, ...change } = changedFields(saved, placed);
-  return editProduct(id, hasChosenState && state ? { ...change, state } : change);
+  return editProduct(
+    id,
+    hasChosenState && state ? { ...change, state } : change,
+    location?.changes,
+  );
 }

@@ -7,40 +7,46 @@ import { strings } from '../utils/strings';
 import { randomId } from './device/ids';
 import { useStore } from './store';
 import { reportFailure, showToast, showUndo } from './toasts';
-import { existing, writeRecord } from './writeQueue';
+import { existing, write } from './writeQueue';
 
 /** @import { Product, ProductFields } from '../utils/schema' */
 /** @import { Move } from '../utils/states' */
+/** @import { Change } from './writeQueue' */
 
 /** A form takes its id when it opens, so that saving twice cannot add twice. */
 export const newProductId = randomId;
 
-/**
- * @param {string} id
- * @param {(current: Product | null, now: Date) => object | null} rule
- */
-const writeProduct = (id, rule) => writeRecord('product', keyOf('product', id), rule);
+/** @type {(id: string, rule: Change<'product'>['rule']) => Change} */
+const productChange = (id, rule) => ({ key: keyOf('product', id), rule });
 
 /**
  * @param {string} id
  * @param {ProductFields} fields
+ * @param {Change[]} [needed] What the product refers to, to be stored first or not at all.
  */
-export const addProduct = (id, fields) =>
-  writeProduct(id, (current, now) => {
-    const { products } = useStore.getState();
-    if (findById(products, id)) return current;
-    if (products.length >= LIMITS.products) {
-      throw new Refusal(strings.refusals.tooManyProducts(LIMITS.products));
-    }
-    return newProduct(id, fields, now);
-  });
+export const addProduct = (id, fields, needed = []) =>
+  write(
+    ...needed,
+    productChange(id, (current, now) => {
+      const { products } = useStore.getState();
+      if (findById(products, id)) return current;
+      if (products.length >= LIMITS.products) {
+        throw new Refusal(strings.refusals.tooManyProducts(LIMITS.products));
+      }
+      return newProduct(id, fields, now);
+    }),
+  );
 
 /**
  * @param {string} id
  * @param {Partial<ProductFields>} change Only what she changed, so that nothing newer is undone.
+ * @param {Change[]} [needed]
  */
-export const editProduct = (id, change) =>
-  writeProduct(id, (current, now) => edited(existing(current), change, randomId(), now));
+export const editProduct = (id, change, needed = []) =>
+  write(
+    ...needed,
+    productChange(id, (current, now) => edited(existing(current), change, randomId(), now)),
+  );
 
 /**
  * Changes the state in one tap, and offers to take that back.
@@ -49,14 +55,18 @@ export const editProduct = (id, change) =>
  */
 export async function markProduct(id, move) {
   const eventId = randomId();
-  const result = await writeProduct(id, (current, now) =>
-    moved(existing(current), move, eventId, now),
+  /** @type {Product | undefined} */
+  let before;
+  const result = await write(
+    productChange(id, (current, now) => {
+      before = existing(current);
+      return moved(before, move, eventId, now);
+    }),
   );
-  if (result.ok && result.value.changed && result.value.before) {
-    const { name, openedDate } = result.value.before;
-    const undo = { eventId, wasOpened: openedDate !== null };
-    showUndo(`${strings.toasts.moved[move]}: ${name}`, () =>
-      writeProduct(id, (current, now) => undone(existing(current), undo, now)),
+  if (result.ok && before && before.state !== move) {
+    const undo = { eventId, wasOpened: before.openedDate !== null };
+    showUndo(`${strings.toasts.moved[move]}: ${before.name}`, () =>
+      write(productChange(id, (current, now) => undone(existing(current), undo, now))),
     );
   }
   return reportFailure(result);
@@ -64,7 +74,9 @@ export async function markProduct(id, move) {
 
 /** @param {string} id */
 export async function deleteProduct(id) {
-  const result = await writeProduct(id, (current, now) => current && tombstoneOf(current, now));
+  const result = await write(
+    productChange(id, (current, now) => current && tombstoneOf(current, now)),
+  );
   if (result.ok) showToast(strings.toasts.productDeleted);
   return reportFailure(result);
 }

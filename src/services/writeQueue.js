@@ -31,31 +31,44 @@ export function publish(entry) {
 }
 
 /**
- * The one way in which a record changes: read it, apply a pure rule, validate, store, and only
- * then show it. The rule gets the stored record, not the screen's copy, which may be stale.
- * @template {Kind} K
- * @param {K} kind
- * @param {string} key
- * @param {(current: Values[K] | null, now: Date) => object | null} rule Returns `current` to write
- *   nothing.
- * @returns {Promise<Result<{ before: Values[K] | null, changed: boolean }>>}
+ * @template {Kind} [K=any]
+ * @typedef {object} Change
+ * @property {string} key
+ * @property {(current: Values[K] | null, now: Date) => object | null} rule Returns `current` to
+ *   write nothing. It gets the stored record, not the screen's copy, which may be stale.
  */
-export const writeRecord = (kind, key, rule) =>
-  enqueue(async () => {
-    const stored = await storage.read(key);
-    const record = decode([key, stored]);
-    if (record.kind === 'unreadable') throw new Refusal(strings.refusals.unreadable);
-    const before = record.kind === kind ? /** @type {Values[K]} */ (record.value) : null;
 
-    const after = rule(before, new Date());
-    const changed = after !== before;
-    const json = changed ? JSON.stringify(after) : stored;
-    if (changed && json) {
-      if (decode([key, json]).kind === 'unreadable') throw new Error(`Invalid record for ${key}`);
-      await storage.write(key, json);
+/**
+ * @param {Change} change
+ * @param {string | null} stored
+ * @param {Date} now
+ * @returns {{ entry: Entry, changed: boolean }}
+ */
+function apply({ key, rule }, stored, now) {
+  const record = decode([key, stored]);
+  if (record.kind === 'unreadable') throw new Refusal(strings.refusals.unreadable);
+  const before = record.kind === 'absent' ? null : record.value;
+  const after = rule(before, now);
+  if (after === before) return { entry: [key, stored], changed: false };
+  const json = JSON.stringify(after);
+  if (decode([key, json]).kind === 'unreadable') throw new Error(`Invalid record for ${key}`);
+  return { entry: [key, json], changed: true };
+}
+
+/**
+ * The one way in which records change: read them, apply pure rules, validate, store, and only then
+ * show them. If any rule refuses, nothing is written.
+ * @param {Change[]} changes
+ */
+export const write = (...changes) =>
+  enqueue(async () => {
+    const now = new Date();
+    const outcomes = [];
+    for (const change of changes) outcomes.push(apply(change, await storage.read(change.key), now));
+    for (const { entry, changed } of outcomes) {
+      if (changed && entry[1]) await storage.write(entry[0], entry[1]);
+      publish(entry);
     }
-    publish([key, json]);
-    return { before, changed };
   }, strings.refusals.writeFailed);
 
 /**

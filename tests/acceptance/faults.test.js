@@ -74,10 +74,11 @@ test('the 5,000th product is saved and the next is refused', async () => {
   });
   await addProduct(BALM);
   await restart();
-  await addProduct({ ...BALM, Name: 'One more' });
+  await addProduct({ ...BALM, Name: 'One more', 'New location': 'Attic' });
   expect(screen.getByText(/The limit is 5,000 products/)).toBeVisible();
   expect(field('Name')).toHaveDisplayValue('One more');
   expect(disk.all('product')).toHaveLength(5000);
+  expect(disk.all('location')).toEqual([]);
 });
 
 test('the 101st location is refused, and its product waits', async () => {
