@@ -1,5 +1,8 @@
 import { create } from 'zustand';
 
+import { findById } from '../utils/collection';
+import { useStore } from './store';
+
 /** @import { Filters, Query } from '../utils/inventoryQuery' */
 
 /** @type {Filters} */
@@ -12,6 +15,12 @@ export const useInventoryQuery = create(
 
 /** @param {Partial<Query>} change */
 export const changeQuery = (change) => useInventoryQuery.setState(change);
+
+// A deleted location has no chip, so its filter could not be seen or cleared.
+useStore.subscribe(({ locations }) => {
+  const { locationId } = useInventoryQuery.getState();
+  if (locationId && !findById(locations, locationId)) changeQuery({ locationId: null });
+});
 
 /**
  * Drops the search and every filter but those given.

@@ -1,7 +1,6 @@
 import { findLocationNamed, newLocation, renamed } from '../utils/locations';
 import { keyOf, tombstoneOf } from '../utils/records';
 import { randomId } from './device/ids';
-import { changeQuery, useInventoryQuery } from './inventoryQuery';
 import { useStore } from './store';
 import { reportFailure } from './toasts';
 import { existing, write } from './writeQueue';
@@ -44,11 +43,7 @@ export const renameLocation = (id, name) =>
  * write, and cannot stop halfway.
  * @param {string} id
  */
-export async function deleteLocation(id) {
-  const result = await write(
-    locationChange(id, (current, now) => current && tombstoneOf(current, now)),
+export const deleteLocation = (id) =>
+  write(locationChange(id, (current, now) => current && tombstoneOf(current, now))).then(
+    reportFailure,
   );
-  if (result.ok && useInventoryQuery.getState().locationId === id)
-    changeQuery({ locationId: null });
-  return reportFailure(result);
-}

@@ -1,10 +1,7 @@
-import { findDuplicate, isSameShade } from '../utils/duplicates';
 import { changedFields } from '../utils/productChanges';
-import { isActive } from '../utils/states';
 import { oneLine } from '../utils/typedText';
 import { locationNamed } from './locations';
 import { addProduct, editProduct } from './products';
-import { useStore } from './store';
 
 /** @import { Product, ProductFields } from '../utils/schema' */
 
@@ -16,17 +13,6 @@ import { useStore } from './store';
  * @property {ProductFields} fields
  * @property {string} newLocation
  */
-
-/**
- * The product to warn of. An edit that keeps the shade was warned about when it was first saved.
- * @param {Submission} submission
- */
-export function duplicateOf({ id, saved, fields }) {
-  const isNewShade = !saved || !isActive(saved) || !isSameShade(saved, fields);
-  return isNewShade && isActive(fields)
-    ? findDuplicate(useStore.getState().products, fields, id)
-    : undefined;
-}
 
 /** @param {Submission} submission */
 export function saveForm({ id, saved, hasChosenState, fields, newLocation }) {

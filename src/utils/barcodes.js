@@ -24,12 +24,36 @@ export function readBarcode(typed) {
  * GS1's rule: weighted 1, 3, 1, 3… from the right, the digits add up to a multiple of ten.
  * @param {string} barcode
  */
-export const hasValidCheckDigit = (barcode) =>
+const addsUp = (barcode) =>
   [...barcode]
     .reverse()
     .reduce((sum, digit, place) => sum + Number(digit) * (place % 2 ? 3 : 1), 0) %
     10 ===
   0;
+
+/**
+ * The EAN-13 that a UPC-E stands for. Its seventh digit tells where zeros were left out.
+ * @param {string} barcode Any other comes back as it is.
+ */
+function expanded(barcode) {
+  if (!/^[01]\d{7}$/.test(barcode)) return barcode;
+  const rule = Number(barcode[6]);
+  const kept = rule <= 2 ? 3 : Math.min(rule + 1, 6);
+  const maker = barcode.slice(0, kept) + (rule <= 2 ? rule : '');
+  const item = barcode.slice(kept, 6) + (rule >= 5 ? rule : '');
+  const full = `0${maker.padEnd(11 - item.length, '0')}${item}${barcode[7]}`;
+  return addsUp(full) ? full : barcode;
+}
+
+/** @param {string} barcode */
+export const hasValidCheckDigit = (barcode) => addsUp(expanded(barcode));
+
+/**
+ * Eight digits can be an EAN-8 too, so a UPC-E is stored as it is and expanded only to compare.
+ * @type {(a: string | null | undefined, b: string | null | undefined) => boolean}
+ */
+export const isSameBarcode = (a, b) =>
+  !!a && !!b && (a === b || (a.length !== b.length && expanded(a) === expanded(b)));
 
 /**
  * Her own product with this barcode: an active one first, then the newest.
@@ -40,7 +64,7 @@ export const hasValidCheckDigit = (barcode) =>
  */
 export const findByBarcode = (products, barcode, exceptId) =>
   products
-    .filter((product) => product.barcode === barcode && product.id !== exceptId)
+    .filter((product) => isSameBarcode(product.barcode, barcode) && product.id !== exceptId)
     .sort(
       (a, b) =>
         Number(isActive(b)) - Number(isActive(a)) ||

@@ -1,5 +1,6 @@
 import { expiryOf, tiersOn } from './expiry';
 import { oncePerRecord } from './oncePerRecord';
+import { alphabetical } from './sorting';
 import { isActive } from './states';
 
 /** @import { Day } from './days' */
@@ -11,7 +12,7 @@ import { isActive } from './states';
 /** Sorts the soonest expiry first, then products with none yet, then finished ones. */
 export const rankOf = oncePerRecord((/** @type {Product} */ product) => {
   const place = isActive(product) ? (expiryOf(product) ?? 'A') : 'B';
-  return `${place}${product.name} ${product.id}`;
+  return `${place}${alphabetical(product.name)} ${product.id}`;
 });
 
 /**

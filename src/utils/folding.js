@@ -1,7 +1,6 @@
 const TRADEMARKS = /[™®©℠]/g;
-const LATIN_ACCENTS = /([a-z])[\u0300-\u036f]+/g;
-const PUNCTUATION =
-  /[\s!-/:-@[-`{-~\u00a1-\u00bf\u02bb\u02bc\u0300-\u036f\u060c\u061f\u200b-\u2064\u2212\u2219\u3001-\u3003\u3008-\u3011\u301c\u30fb\ufe0f]/g;
+// The marks that people leave out: those of Latin and Greek letters, and the dots of Russian ё.
+const ACCENTS = /([a-zα-ωе])[\u0300-\u036f]+/g;
 const NON_ASCII = /[^\0-\x7f]/;
 
 /**
@@ -12,8 +11,7 @@ const FUSED_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', æ: 'ae', œ: 'oe', 
 const FUSED_LETTER = new RegExp(`[${Object.keys(FUSED_LETTERS).join('')}]`, 'g');
 
 /**
- * Drops case, width and the accents of Latin letters. Other scripts keep their marks, which
- * there make another letter: バ is not パ.
+ * Drops case, width and accents. Other marks stay where they make another letter: バ is not パ.
  * @param {string} text
  */
 export function foldLetters(text) {
@@ -24,18 +22,50 @@ export function foldLetters(text) {
     .normalize('NFKD')
     .toLowerCase()
     .replace(FUSED_LETTER, (letter) => FUSED_LETTERS[letter] ?? letter)
-    .replace(LATIN_ACCENTS, '$1')
+    .replace(ACCENTS, '$1')
     .normalize('NFC');
 }
 
-/**
- * The form in which names are compared: also without spaces and punctuation.
- * @param {string} text
- */
-export const fold = (text) => foldLetters(text).replace(PUNCTUATION, '');
+// L'Oréal and M·A·C are one word each.
+const JOINERS = /['`·\u02bb\u02bc\u2018\u2019\u2022\u2219\u0300-\u036f\ufe0f]/g;
+const WORD =
+  /(?:\d[.,](?=\d)|[^\s!-/:-@[-`{-~\u00a1-\u00bf\u060c\u061f\u200b-\u2064\u2212\u3001-\u3003\u3008-\u3011\u301c\u30fb])+/g;
+const NUMBER_SIGN = /\bn(?:o|r|°)[. #]*(?=\d)/g;
+const NUMBER_COUNTER = /(\d) ?[号號호]/g;
+const LEADING_ZEROS = /(^|[^\d.])0+(?=\d)/g;
 
 /**
- * Names that are all punctuation would fold to nothing, and so are compared with it.
+ * The folded words of a text. A number keeps its decimal point, and N°5 is "no" and "5".
+ * @param {string} text
+ * @returns {string[]}
+ */
+export const wordsOf = (text) =>
+  foldLetters(text)
+    .replace(JOINERS, '')
+    .replace(NUMBER_SIGN, 'no ')
+    .replace(/(\d),(?=\d)/g, '$1.')
+    .match(WORD) ?? [];
+
+/**
+ * The words that tell one name from another: not "and", "No." or leading zeros.
+ * @param {string} text
+ */
+export const tellingWordsOf = (text) =>
+  wordsOf(text.replace(/&/g, '').replace(NUMBER_COUNTER, '$1 '))
+    .filter(
+      (word, index, words) =>
+        word !== 'and' && !(word === 'no' && /^\d/.test(words[index + 1] ?? '')),
+    )
+    .map((word) => word.replace(LEADING_ZEROS, '$1'));
+
+/**
+ * Words without the spaces between them, except that "1 1" is not "11".
+ * @param {string[]} words
+ */
+export const joinWords = (words) => words.join(' ').replace(/ (?!\d)|(\D) /g, '$1');
+
+/**
+ * The form in which names are compared. One that is all punctuation is compared with it.
  * @type {(text: string | null) => string}
  */
-export const nameKey = (text) => (text ? fold(text) || foldLetters(text) : '');
+export const nameKey = (text) => (text ? joinWords(tellingWordsOf(text)) || foldLetters(text) : '');

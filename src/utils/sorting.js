@@ -1,3 +1,5 @@
+import { foldLetters } from './folding';
+
 /**
  * Gives each record a string that sorts it, and that no other record has.
  * @template R
@@ -35,7 +37,17 @@ export function replaceInOrder(sorted, id, replacement, keyOf) {
 }
 
 /**
- * Makes the numbers in a key sort by value: "No. 2" before "No. 10".
+ * Makes the numbers in a key sort by value: 2 before 10, and 0.25 before 0.5.
  * @param {string} text
  */
-export const padNumbers = (text) => text.replace(/\d+/g, (digits) => digits.padStart(8, '0'));
+export const padNumbers = (text) =>
+  text.replace(
+    /(\d+)(?:[.,](\d+))?/g,
+    (_, whole, fraction = '') => whole.padStart(8, '0') + fraction.padEnd(4, '0'),
+  );
+
+/**
+ * A key that sorts names as a person would. Not Intl.Collator, which is slow on Hermes.
+ * @param {string} name
+ */
+export const alphabetical = (name) => padNumbers(foldLetters(name)).replace(/[ -/:-@’·°]+/g, '');

@@ -173,6 +173,13 @@ export const strings = {
     noMatchesTitle: 'No matches',
     noMatches: 'Nothing that you own fits this search and these filters.',
     showAll: 'Show all products',
+    /** @param {number} count */
+    closeMatches: (count) => `No exact match. ${products(count)} spelt much like it:`,
+    hiddenTitle: 'Hidden by your filters',
+    /** @param {number} count */
+    hidden: (count) => `This search finds ${products(count)} outside these filters.`,
+    /** @param {number} count */
+    showHidden: (count) => `Show ${products(count)} hidden by filters`,
   },
 
   add: {
@@ -230,6 +237,8 @@ export const strings = {
     whichDay: (field, typed) => `Not saved yet. ${field}: which day is “${typed}”?`,
     duplicateTitle: 'Duplicate shade',
     duplicate: 'You already have this product.',
+    lookalikeTitle: 'Possible duplicate',
+    lookalike: 'This looks like a product that you already have.',
     /** @param {string} location */
     keptIn: (location) => `Kept in: ${location}`,
     leaveTitle: 'Leave without saving?',

@@ -72,6 +72,22 @@ test('no matches is not no products', async () => {
   expect(shown()).toHaveLength(4);
 });
 
+test('a match that a filter hides is offered, and the search stays', async () => {
+  await launchWith(SHELF);
+  await tap('Urgent: 2');
+  await type('Search', 'blush');
+  expect(screen.queryByText('No matches')).toBeNull();
+  await tap('Show 1 product hidden by filters');
+  expect(shown()).toEqual(['Blush']);
+});
+
+test('a forgiven slip is not passed off as a match', async () => {
+  await openInventory();
+  await type('Search', 'lipstik');
+  expect(shown()).toEqual(['Lipstick']);
+  expect(screen.getByText(/No exact match/)).toBeVisible();
+});
+
 test('a tier count on Home replaces an earlier search', async () => {
   await openInventory();
   await type('Search', 'blush');

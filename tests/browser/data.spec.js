@@ -1,7 +1,7 @@
 const { readFileSync } = require('node:fs');
 
 const { appIn, expect, test } = require('../support/browserApp');
-const { productRecord } = require('../support/records');
+const { locationRecord, productRecord } = require('../support/records');
 
 const TONER = { products: [productRecord({ name: 'Toner', shelfLifeDate: '2027-02-14' })] };
 
@@ -119,4 +119,18 @@ test('Delete all data removes what is the app’s, and nothing else', async ({ a
   expect(await page.evaluate(() => Object.keys(localStorage))).toEqual(['another-app']);
   await app.tap('Continue');
   await expect(app.heading('No products yet')).toBeVisible();
+});
+
+test('the filter of a location goes when another tab deletes it', async ({ app, context }) => {
+  await app.openWith({ ...TONER, locations: [locationRecord('bag', 'Handbag')] });
+  await app.openTab('Inventory');
+  await app.tap('Location');
+  await app.radio('Handbag').click();
+  await expect(app.rows()).toHaveCount(0);
+
+  const other = appIn(await context.newPage(), app.url);
+  await other.page.goto(`${app.url}/?/locations`);
+  await other.tap('Delete Handbag');
+  await other.tap('Delete');
+  await expect(app.rows()).toHaveCount(1);
 });

@@ -7,15 +7,15 @@ import { Text } from '../../ui/Text';
 
 /**
  * @param {{
- *   product: import('../../../utils/schema').Product, onSave: () => void, onCancel: () => void,
+ *   match: import('../../../utils/duplicates').Match, onSave: () => void, onCancel: () => void,
  * }} props
  */
-export function DuplicateDialog({ product, onSave, onCancel }) {
+export function DuplicateDialog({ match: { product, isSame }, onSave, onCancel }) {
   const location = useLocationName(product);
   return (
     <Dialog
-      title={strings.form.duplicateTitle}
-      message={strings.form.duplicate}
+      title={isSame ? strings.form.duplicateTitle : strings.form.lookalikeTitle}
+      message={isSame ? strings.form.duplicate : strings.form.lookalike}
       confirm={{ label: strings.actions.saveAnyway, onPress: onSave }}
       onCancel={onCancel}
     >

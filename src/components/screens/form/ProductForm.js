@@ -106,7 +106,7 @@ export function ProductForm({ saved, scanned, onSaved }) {
       </FormPage>
       {saving.duplicate && (
         <DuplicateDialog
-          product={saving.duplicate}
+          match={saving.duplicate}
           onSave={saving.saveAnyway}
           onCancel={saving.cancel}
         />

@@ -1,9 +1,11 @@
 import { useRef, useState } from 'react';
 
-import { duplicateOf, saveForm } from '../../../services/productForm';
+import { saveForm } from '../../../services/productForm';
+import { useStore } from '../../../services/store';
+import { findDuplicate } from '../../../utils/duplicates';
 
 /** @import { Submission } from '../../../services/productForm' */
-/** @import { Product } from '../../../utils/schema' */
+/** @import { Match } from '../../../utils/duplicates' */
 
 /**
  * Saving, with the duplicate warning before it and the reason after a failure.
@@ -11,7 +13,7 @@ import { duplicateOf, saveForm } from '../../../services/productForm';
  */
 export function useSave(onSaved) {
   const [warning, setWarning] = useState(
-    /** @type {{ duplicate: Product, submission: Submission } | null} */ (null),
+    /** @type {{ duplicate: Match, submission: Submission } | null} */ (null),
   );
   const [failure, setFailure] = useState(/** @type {string | null} */ (null));
   // A ref, because the second half of a double tap can come before the next render.
@@ -34,7 +36,11 @@ export function useSave(onSaved) {
     duplicate: warning?.duplicate,
     /** @param {Submission} submission */
     submit(submission) {
-      const duplicate = duplicateOf(submission);
+      const duplicate = findDuplicate(
+        useStore.getState().products,
+        submission.fields,
+        submission.saved,
+      );
       if (duplicate && !isBusy.current) setWarning({ duplicate, submission });
       else write(submission);
     },

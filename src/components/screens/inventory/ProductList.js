@@ -3,17 +3,16 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import { showOnly, useInventoryQuery } from '../../../services/inventoryQuery';
+import { useInventoryQuery } from '../../../services/inventoryQuery';
 import { useStore } from '../../../services/store';
 import { space } from '../../../styles/tokens';
 import { filterProducts, sortProducts } from '../../../utils/inventoryQuery';
 import { strings } from '../../../utils/strings';
 import { useOpenProduct } from '../../product/useOpenProduct';
-import { Button } from '../../ui/Button';
 import { renderListScroll } from '../../ui/listScroll';
-import { Message } from '../../ui/Message';
 import { TOAST_CLEARANCE } from '../../ui/Page';
 import { Text } from '../../ui/Text';
+import { MoreMatches, NoMatches } from './ResultNotes';
 import { SwipeRow } from './SwipeRow';
 
 /** @import { FlashListRef } from '@shopify/flash-list' */
@@ -29,19 +28,16 @@ const Count = styled(Text)`
   padding: 0 ${space.lg}px ${space.sm}px;
 `;
 
-const noMatches = (
-  <Message title={strings.inventory.noMatchesTitle} message={strings.inventory.noMatches}>
-    <Button preset="secondary" label={strings.inventory.showAll} onPress={() => showOnly({})} />
-  </Message>
-);
-
 /** The products that match. Rows are recycled, so that scrolling sets up no new gestures. */
 export function ProductList() {
   const products = useStore((state) => state.products);
   const today = useStore((state) => state.today);
   const query = useInventoryQuery();
   const sorted = useMemo(() => sortProducts(products, query.sort), [products, query.sort]);
-  const shown = useMemo(() => filterProducts(sorted, query, today), [sorted, query, today]);
+  const { shown, hidden, isExact } = useMemo(
+    () => filterProducts(sorted, query, today),
+    [sorted, query, today],
+  );
 
   const list = useRef(/** @type {FlashListRef<Product> | null} */ (null));
   useEffect(() => {
@@ -62,11 +58,16 @@ export function ProductList() {
       renderScrollComponent={renderListScroll}
       drawDistance={DRAW_AHEAD}
       ListHeaderComponent={
-        <Count aria-live="polite" preset="small" color="muted">
-          {strings.inventory.count(shown.length, products.length)}
-        </Count>
+        <>
+          <Count aria-live="polite" preset="small" color="muted">
+            {isExact || shown.length === 0
+              ? strings.inventory.count(shown.length, products.length)
+              : strings.inventory.closeMatches(shown.length)}
+          </Count>
+          {shown.length > 0 && hidden > 0 && <MoreMatches hidden={hidden} />}
+        </>
       }
-      ListEmptyComponent={noMatches}
+      ListEmptyComponent={<NoMatches hidden={hidden} />}
       contentContainerStyle={CONTENT}
       maintainVisibleContentPosition={STAY_PUT}
       // Not keyboardDismissMode: a browser applies that to the jump to the top as she types, too.

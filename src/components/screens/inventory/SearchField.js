@@ -5,7 +5,8 @@ import { styled } from 'styled-components/native';
 import { changeQuery, useInventoryQuery } from '../../../services/inventoryQuery';
 import { useStore } from '../../../services/store';
 import { space } from '../../../styles/tokens';
-import { prepareSearch } from '../../../utils/inventoryQuery';
+import { LIMITS } from '../../../utils/limits';
+import { prepareSearch } from '../../../utils/search';
 import { strings } from '../../../utils/strings';
 import { IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -41,6 +42,7 @@ export function SearchField() {
       aria-label={strings.inventory.search}
       placeholder={strings.inventory.searchHint}
       value={search}
+      maxLength={LIMITS.shortText}
       onChangeText={setSearch}
       onFocus={() => prepareSearch(useStore.getState().products)}
       autoCapitalize="none"

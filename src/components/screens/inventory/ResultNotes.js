@@ -1,0 +1,27 @@
+import { changeQuery, NO_FILTERS, showOnly } from '../../../services/inventoryQuery';
+import { strings } from '../../../utils/strings';
+import { Button } from '../../ui/Button';
+import { Message } from '../../ui/Message';
+
+const clearFilters = () => changeQuery(NO_FILTERS);
+
+/** @param {{ hidden: number }} props How many products the search finds and the filters hide. */
+export function NoMatches({ hidden }) {
+  const words = strings.inventory;
+  return hidden > 0 ? (
+    <Message title={words.hiddenTitle} message={words.hidden(hidden)}>
+      <Button preset="secondary" label={words.showHidden(hidden)} onPress={clearFilters} />
+    </Message>
+  ) : (
+    <Message title={words.noMatchesTitle} message={words.noMatches}>
+      <Button preset="secondary" label={words.showAll} onPress={() => showOnly({})} />
+    </Message>
+  );
+}
+
+/** @param {{ hidden: number }} props */
+export function MoreMatches({ hidden }) {
+  return (
+    <Button preset="plain" label={strings.inventory.showHidden(hidden)} onPress={clearFilters} />
+  );
+}
