@@ -1,6 +1,7 @@
 import { findByBarcode } from '../utils/barcodes';
-import { readLookupReply } from '../utils/lookupReply';
+import { LOOKUP_FIELDS, readLookupReply, unescaped } from '../utils/lookupReply';
 import { decode, keyOf } from '../utils/records';
+import { strings } from '../utils/strings';
 import { fetchProduct } from './device/openBeautyFacts';
 import * as storage from './device/storage';
 import { useStore } from './store';
@@ -10,10 +11,10 @@ import { write } from './writeQueue';
 
 /**
  * @typedef {{ kind: 'owned', fields: Product }
- *   | { kind: 'found' | 'notFound', fields: Partial<Product> }} Identification
+ *   | { kind: 'found' | 'notFound' | 'failed', fields: Partial<Product> }} Identification
  */
 
-/** @type {(hit: { brand: string | null, name: string | null }) => Identification} */
+/** @type {(hit: import('../utils/lookupReply').Hit) => Identification} */
 const found = ({ brand, name }) => ({ kind: 'found', fields: { brand, name: name ?? undefined } });
 
 /** @param {string} key */
@@ -23,8 +24,7 @@ async function readCache(key) {
 }
 
 /**
- * Asks her own products, then the cache, then Open Beauty Facts. Every failure is "not found":
- * whatever the cause, her next step is to type the name.
+ * Asks her own products, then the cache, then Open Beauty Facts.
  * @param {string} barcode
  * @param {{ exceptId: string, signal: AbortSignal }} options
  * @returns {Promise<Identification>}
@@ -35,11 +35,17 @@ export async function identifyBarcode(barcode, { exceptId, signal }) {
 
   const key = keyOf('lookup', barcode);
   const cached = await readCache(key);
-  if (cached) return found(cached);
+  if (cached?.name) return found({ brand: unescaped(cached.brand), name: unescaped(cached.name) });
 
-  const hit = await fetchProduct(barcode, signal).then(readLookupReply, () => null);
+  let hit;
+  try {
+    hit = readLookupReply(await fetchProduct(barcode, LOOKUP_FIELDS, signal), strings.language);
+  } catch {
+    return { kind: 'failed', fields: {} };
+  }
   if (!hit) return { kind: 'notFound', fields: {} };
-  // A hit that cannot be cached is still a hit.
-  await write({ key, rule: (_, now) => ({ barcode, ...hit, fetchedAt: now.toISOString() }) });
+  // One with no name is asked for again next time. One that cannot be cached is still a hit.
+  if (hit.name)
+    await write({ key, rule: (_, now) => ({ barcode, ...hit, fetchedAt: now.toISOString() }) });
   return found(hit);
 }

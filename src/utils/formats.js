@@ -49,7 +49,7 @@ export function formatShelfLife(dates) {
   return day && shelfMonthsOf(dates) ? strings.estimated(day) : day;
 }
 
-/** @type {(...parts: (string | null | undefined)[]) => string} */
+/** @type {(...parts: (string | false | null | undefined)[]) => string} */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** @param {Product} product */

@@ -1,22 +1,43 @@
+import { decode } from 'html-entities';
 import * as v from 'valibot';
 
 import { cutToShortText } from './typedText';
 
-const text = v.fallback(v.string(), '');
-const HitSchema = v.object({
-  status: v.literal(1),
-  product: v.object({ brands: text, product_name: text }),
-});
+/** @typedef {{ brand: string | null, name: string | null }} Hit */
+
+// The service names a product once for each language that it has, and sends only those asked for.
+const NAME_FIELDS = 'en fr de es it ja ko zh pt nl pl ru tr ar'
+  .split(' ')
+  .map((language) => `product_name_${language}`);
+
+export const LOOKUP_FIELDS = ['brands', 'product_name', ...NAME_FIELDS];
+
+const ReplySchema = v.variant('status', [
+  v.object({ status: v.literal(0) }),
+  v.object({ status: v.literal(1), product: v.record(v.string(), v.fallback(v.string(), '')) }),
+]);
+
+/**
+ * The service sends some text escaped for a web page.
+ * @param {string | null | undefined} text
+ */
+export const unescaped = (text) => cutToShortText(decode(text, { scope: 'strict' }));
 
 /**
  * @param {unknown} body What Open Beauty Facts answered.
- * @returns {{ brand: string | null, name: string | null } | null} Null when it names nothing.
+ * @param {string} language The app's, whose name for the product comes first.
+ * @returns {Hit | null} Null when it names nothing. Throws when it is no answer of that service.
  */
-export function readLookupReply(body) {
-  const hit = v.safeParse(HitSchema, body);
-  if (!hit.success) return null;
-  const { brands, product_name: productName } = hit.output.product;
-  const brand = brands.split(',').map(cutToShortText).find(Boolean) ?? null;
-  const name = cutToShortText(productName);
+export function readLookupReply(body, language) {
+  const reply = v.parse(ReplySchema, body);
+  if (reply.status === 0) return null;
+  const { product } = reply;
+  const brand =
+    decode(product.brands, { scope: 'strict' }).split(',').map(cutToShortText).find(Boolean) ??
+    null;
+  const name =
+    [`product_name_${language}`, 'product_name', ...NAME_FIELDS]
+      .map((field) => unescaped(product[field]))
+      .find(Boolean) ?? null;
   return brand || name ? { brand, name } : null;
 }

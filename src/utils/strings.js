@@ -19,6 +19,7 @@ const withShade = (text, shade) => (shade ? `${text} (shade ${shade})` : text);
 
 /** Every word that the app shows or speaks. */
 export const strings = {
+  language: 'en',
   appName: 'Cosmetics Expiry Tracker',
   months:
     'January February March April May June July August September October November December'.split(
@@ -200,9 +201,13 @@ export const strings = {
     status: {
       searching: 'Looking it up…',
       found: 'Found in Open Beauty Facts',
-      notFound: 'Kept for your next scan',
+      notFound: 'Not in Open Beauty Facts',
+      failed: 'Could not check this barcode online',
     },
     notFound: 'Not found, enter details',
+    mayOwn: 'You may already own this',
+    /** @param {number} count */
+    onShelf: (count) => `${grouped(count)} on your shelf`,
     /** @param {string | null} shade */
     owned: (shade) => withShade('You already own this', shade),
     /** @param {string | null} shade */

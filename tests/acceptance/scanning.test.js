@@ -58,6 +58,43 @@ test.each([
   expect(get).not.toHaveBeenCalled();
 });
 
+test('a product entered without a barcode is recognised by the name that the lookup gives', async () => {
+  get.mockResolvedValue(HIT);
+  await launchWith({ products: [productRecord({ brand: 'Garnier', name: 'Micellar water' })] });
+  await scan('3600523307586');
+  expect(screen.getByText('You already own this')).toBeVisible();
+});
+
+test('each of her jars is a link that says where it is and whether it has expired', async () => {
+  const { products, locations } = lipstick({ openedDate: '2025-06-01' });
+  const backup = productRecord({ brand: 'MAC', name: 'Lipstick', shade: '02', paoMonths: 18 });
+  await launchWith({ products: [...products, backup], locations });
+  await scan('711719814153');
+  expect(screen.getByText('2 on your shelf')).toBeVisible();
+  expect(screen.getByText('02 · Unopened')).toBeVisible();
+  await tap('02 · In use · Expired 35 days ago · Kept in: Handbag');
+  expect(screen.getByText('Expired on 1 December 2026')).toBeVisible();
+});
+
+test.each(['0042100005264', '04252614'])(
+  'a UPC-E finds her product stored as %s',
+  async (barcode) => {
+    await launchWith(lipstick({ barcode }));
+    await scan('04252614');
+    expect(screen.getByText('You already own this (shade 02)')).toBeVisible();
+    expect(screen.queryByText(/check digit/)).toBeNull();
+  },
+);
+
+test('a lookup that fails says so, and can be tried again', async () => {
+  await launchWith();
+  await scan('3600523307586');
+  expect(screen.getByText('Could not check this barcode online')).toBeVisible();
+  get.mockResolvedValue(HIT);
+  await tap('Retry');
+  expect(field('Name')).toHaveDisplayValue('Micellar Water');
+});
+
 test('a slow reply leaves what she has typed meanwhile', async () => {
   let reply;
   get.mockReturnValue(new Promise((resolve) => (reply = resolve)));
@@ -123,6 +160,7 @@ test('allowing the camera in system settings starts it on her return', async () 
   expect(screen.getByTestId('camera').props.barcodeScannerSettings.barcodeTypes).toEqual([
     'ean13',
     'upc_a',
+    'upc_e',
     'ean8',
   ]);
 

@@ -38,6 +38,7 @@ const cameraStates = (page) =>
 for (const [symbology, printed, stored] of [
   ['ean13', '3600523307586', '3600523307586'],
   ['upca', '036000291452', '0036000291452'],
+  ['upce', '04252614', '0042100005264'],
   ['ean8', '96385074', '96385074'],
 ]) {
   test.describe(symbology, () => {
@@ -46,7 +47,12 @@ for (const [symbology, printed, stored] of [
     test('fills one form, stops the camera, and sends only the barcode', async ({ app, page }) => {
       const requests = [];
       await page.route(`https://${LOOKUP_HOST}/**`, (route) => {
-        requests.push(route.request().url());
+        requests.push(
+          route
+            .request()
+            .url()
+            .replace(/\?fields=[\w,%]+$/, ''),
+        );
         return route.fulfill({
           json: { status: 1, product: { brands: 'Garnier', product_name: 'Micellar Water' } },
         });
@@ -90,4 +96,14 @@ test('leaving while the camera is still starting stops it too', async ({ app, pa
   await page.evaluate(() => window.finishWarmUp());
   await page.waitForFunction(() => window.tracks.length > 1);
   await expect.poll(() => cameraStates(page)).toEqual(['ended']);
+});
+
+test.describe('against a white pack', () => {
+  test.use({ picture: [['code39', '1'], { scope: 'test' }] });
+
+  test('the frame stands out', async ({ app, page }) => {
+    await app.openWith();
+    await app.tap('Scan');
+    await expect(page.getByTestId('frame')).toHaveCSS('box-shadow', /0px 0px 0px 1000px/);
+  });
 });

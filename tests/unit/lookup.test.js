@@ -14,6 +14,7 @@ jest.mock('../../src/services/device/notifications', () =>
 
 const BARCODE = '3600523307586';
 const NOT_FOUND = { kind: 'notFound', fields: {} };
+const FAILED = { kind: 'failed', fields: {} };
 
 let server;
 let requests;
@@ -53,7 +54,9 @@ test('a hit is asked for once, by name, and then comes from the cache', async ()
   const found = { kind: 'found', fields: { brand: 'Garnier', name: 'Micellar Water' } };
   expect([await identify(), await identify()]).toEqual([found, found]);
   expect(requests).toHaveLength(1);
-  expect(requests[0].url).toBe(`/api/v0/product/${BARCODE}.json`);
+  const { pathname, searchParams } = new URL(requests[0].url, 'http://lookup');
+  expect(pathname).toBe(`/api/v0/product/${BARCODE}.json`);
+  expect(searchParams.get('fields')).toMatch(/^brands,product_name(,product_name_\w\w)+$/);
   expect(requests[0].headers['user-agent']).toMatch(/^\w+\/\d+\.\d+\.\d+ \(.+\)$/);
   expect(disk.read(`lookup:${BARCODE}`)).toEqual({
     barcode: BARCODE,
@@ -68,6 +71,21 @@ test.each([
     { brands: " Garnier ,L'Oréal", product_name: '  Water \n' },
     { brand: 'Garnier', name: 'Water' },
   ],
+  [
+    'an English name',
+    { product_name: 'Eau', product_name_en: 'Water' },
+    { brand: null, name: 'Water' },
+  ],
+  [
+    'only a German name',
+    { product_name: '', product_name_de: 'Wasser' },
+    { brand: null, name: 'Wasser' },
+  ],
+  [
+    'escaped text',
+    { brands: 'Dolce &amp; Gabbana', product_name: 'L&#39;Eau' },
+    { brand: 'Dolce & Gabbana', name: "L'Eau" },
+  ],
   ['no name', { brands: 'Garnier' }, { brand: 'Garnier' }],
   ['no brand', { brands: null, product_name: 'Water' }, { brand: null, name: 'Water' }],
   ['an overlong name', { product_name: '💧'.repeat(200) }, { brand: null, name: '💧'.repeat(80) }],
@@ -80,9 +98,6 @@ test.each([
   ['a miss', 200, { status: 0, status_verbose: 'product not found' }],
   ['a hit that names nothing', 200, { status: 1, product: { brands: '' } }],
   ['a 404', 404, { status: 0 }],
-  ['a 429', 429, '<html>Too many requests</html>'],
-  ['a 500', 500, ''],
-  ['an HTML body', 200, '<html>Sign in to this Wi-Fi</html>'],
 ])('%s is not found, and is not cached', async (_, status, body) => {
   replyWith(status, body);
   expect(await identify()).toEqual(NOT_FOUND);
@@ -90,15 +105,32 @@ test.each([
   expect(disk.items.size).toBe(0);
 });
 
+test.each([
+  ['a 429', 429, '<html>Too many requests</html>'],
+  ['a 500', 500, ''],
+  ['an HTML body', 200, '<html>Sign in to this Wi-Fi</html>'],
+])('%s is a failure, not a miss, and is not cached', async (_, status, body) => {
+  replyWith(status, body);
+  expect(await identify()).toEqual(FAILED);
+  expect(disk.items.size).toBe(0);
+});
+
+test('a brand with no name is asked for again', async () => {
+  hit({ brands: 'Garnier' });
+  await identify();
+  hit({ brands: 'Garnier', product_name: 'Water' });
+  expect((await identify()).fields.name).toBe('Water');
+});
+
 test('a server that never answers is given up on', async () => {
   respond = () => {};
-  expect(await identify()).toEqual(NOT_FOUND);
+  expect(await identify()).toEqual(FAILED);
   expect(requests).toHaveLength(1);
 }, 15_000);
 
-test('no connection is not found', async () => {
+test('no connection is a failure', async () => {
   await once(server.close(), 'close');
-  expect(await identify()).toEqual(NOT_FOUND);
+  expect(await identify()).toEqual(FAILED);
 });
 
 test('her own product answers without a request', async () => {

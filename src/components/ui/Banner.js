@@ -15,6 +15,7 @@ const Box = styled(Row)`
 
 const Link = styled(Tappable)`
   justify-content: center;
+  max-width: 100%;
 `;
 
 const Links = styled(Wrap)`
@@ -26,7 +27,7 @@ const Underlined = styled(Text)`
   text-decoration-line: underline;
 `;
 
-/** @typedef {{ label: string, onPress: () => void }} BannerAction */
+/** @typedef {{ key?: string, label: string, onPress: () => void }} BannerAction */
 
 /**
  * @param {{
@@ -46,8 +47,8 @@ export function Banner({ glyph, tone, title, message, actions = [] }) {
         {message ? <Text preset="small">{message}</Text> : null}
         {links.length > 0 && (
           <Links>
-            {links.map(({ label, onPress }) => (
-              <Link key={label} onPress={() => onPress()}>
+            {links.map(({ key, label, onPress }) => (
+              <Link key={key ?? label} onPress={() => onPress()}>
                 <Underlined preset="label" color={ink}>
                   {label}
                 </Underlined>

@@ -1,44 +1,38 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useMemo } from 'react';
 
-import { dotted } from '../../../utils/formats';
-import { isActive } from '../../../utils/states';
+import { useStore } from '../../../services/store';
+import { findOwned } from '../../../utils/duplicates';
 import { strings } from '../../../utils/strings';
-import { useLocationName } from '../../product/useLocationName';
 import { Banner } from '../../ui/Banner';
-
-/** @param {{ product: import('../../../utils/schema').Product }} props */
-function OwnedBanner({ product }) {
-  const location = useLocationName(product);
-  const state = strings.states[product.state];
-  return isActive(product) ? (
-    <Banner
-      glyph={CircleCheck}
-      tone="accent"
-      title={strings.scan.owned(product.shade)}
-      message={dotted(state, location && strings.form.keptIn(location))}
-    />
-  ) : (
-    <Banner
-      glyph={CircleCheck}
-      tone="neutral"
-      title={strings.scan.ownedBefore(product.shade)}
-      message={state}
-    />
-  );
-}
+import { OwnedBanner } from './OwnedBanner';
 
 /**
  * It stays after a miss too, so that the form does not jump under her finger.
- * @param {{ status: NonNullable<import('./useBarcodeLookup').LookupStatus> }} props
+ * @param {{
+ *   status: NonNullable<import('./useBarcodeLookup').LookupStatus>, ownId: string,
+ *   onRetry: () => void,
+ * }} props
  */
-export function LookupBanner({ status }) {
-  if (status.kind === 'owned') return <OwnedBanner product={status.fields} />;
+export function LookupBanner({ status: { kind, barcode, fields }, ownId, onRetry }) {
+  const products = useStore((state) => state.products);
+  const { brand, name } = fields;
+  const owned = useMemo(
+    () =>
+      findOwned(
+        products.filter(({ id }) => id !== ownId),
+        { barcode, brand, name },
+      ),
+    [products, ownId, barcode, brand, name],
+  );
+  if (owned.length > 0) return <OwnedBanner matches={owned} />;
+  if (kind === 'owned') return null;
   return (
     <Banner
       glyph={ScanBarcode}
-      tone={status.kind === 'found' ? 'good' : 'neutral'}
-      title={strings.scan.status[status.kind]}
+      tone={kind === 'found' ? 'good' : 'neutral'}
+      title={strings.scan.status[kind]}
+      actions={[kind === 'failed' && { label: strings.actions.retry, onPress: onRetry }]}
     />
   );
 }

@@ -89,7 +89,9 @@ export function ProductForm({ saved, scanned, onSaved }) {
   );
 
   // The answer shows where she is looking: at the top after a scan, by the field after typing.
-  const banner = form.lookup.status && <LookupBanner status={form.lookup.status} />;
+  const banner = form.lookup.status && (
+    <LookupBanner status={form.lookup.status} ownId={id} onRetry={form.lookup.retry} />
+  );
   const isScanned = form.draft.barcode === scanned;
 
   return (

@@ -8,7 +8,7 @@ import { strings } from '../../../utils/strings';
 /** @import { Identification } from '../../../services/lookup' */
 /** @import { Product } from '../../../utils/schema' */
 
-/** @typedef {Identification | { kind: 'searching' } | null} LookupStatus */
+/** @typedef {{ kind: Identification['kind'] | 'searching', barcode: string, fields: Partial<Product> } | null} LookupStatus */
 
 /** @type {Partial<Product>} */
 const NOTHING = {};
@@ -43,23 +43,26 @@ export function useBarcodeLookup({ id, saved, text, isTyping }) {
   // She scans one that she owns and then enters the code of its new shade.
   const [sibling, setSibling] = useState(NOTHING);
 
+  const current = answer?.barcode === barcode ? answer : null;
+  const isAnswered = current !== null;
+
   useEffect(() => {
-    if (!barcode) return;
+    if (!barcode || isAnswered) return;
     const request = new AbortController();
     identifyBarcode(barcode, { exceptId: id, signal: request.signal }).then((found) => {
       if (request.signal.aborted) return;
       setAnswer({ ...found, barcode });
       if (found.kind === 'owned') setSibling({ ...found.fields, shade: null });
-      if (found.kind === 'notFound') showToast(strings.scan.notFound);
+      if (found.kind === 'notFound' || found.kind === 'failed') showToast(strings.scan.notFound);
     });
     return () => request.abort();
-  }, [barcode, id]);
+  }, [barcode, id, isAnswered]);
 
-  const current = answer?.barcode === barcode ? answer : null;
   const told = current?.fields ?? NOTHING;
   return {
     /** @type {LookupStatus} */
-    status: barcode ? (current ?? { kind: 'searching' }) : null,
+    status: barcode ? (current ?? { kind: 'searching', barcode, fields: NOTHING }) : null,
+    retry: () => setAnswer(null),
     found: saved || told.name ? told : { ...sibling, brand: told.brand ?? sibling.brand },
   };
 }

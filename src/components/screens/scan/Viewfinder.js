@@ -2,7 +2,7 @@ import { CameraView } from 'expo-camera';
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 
 import { scanner } from '../../../services/system';
 import { color } from '../../../styles/themes';
@@ -12,7 +12,10 @@ import { Fill } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 
 /** @type {import('expo-camera').BarcodeSettings} */
-const SETTINGS = { barcodeTypes: ['ean13', 'upc_a', 'ean8'] };
+const SETTINGS = { barcodeTypes: ['ean13', 'upc_a', 'upc_e', 'ean8'] };
+
+// The picture around the frame is dimmed, so that the frame shows against a white pack too.
+const PAST_EVERY_EDGE = 1000;
 
 const Lens = styled(Fill)`
   align-items: center;
@@ -40,6 +43,7 @@ const Frame = styled(View)`
  */
 export function Viewfinder({ onScanned, onFailed, children }) {
   const { bottom } = useSafeAreaInsets();
+  const { colors } = useTheme();
   const [canDecode, setCanDecode] = useState(false);
   const reportFailure = useEffectEvent(onFailed);
 
@@ -62,7 +66,7 @@ export function Viewfinder({ onScanned, onFailed, children }) {
           onBarcodeScanned={canDecode ? ({ data }) => onScanned(data) : undefined}
           onMountError={onFailed}
         />
-        <Frame />
+        <Frame testID="frame" style={{ boxShadow: `0 0 0 ${PAST_EVERY_EDGE}px ${colors.scrim}` }} />
       </Lens>
       <Text color="muted" align="center">
         {strings.scan.guide}

@@ -1,0 +1,59 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+
+import { useStore } from '../../../services/store';
+import { findById } from '../../../utils/collection';
+import { expiryOf } from '../../../utils/expiry';
+import { dotted, formatFullName, formatTimeLeft, markIfEstimated } from '../../../utils/formats';
+import { isActive } from '../../../utils/states';
+import { strings } from '../../../utils/strings';
+import { Banner } from '../../ui/Banner';
+
+/** @import { Match } from '../../../utils/duplicates' */
+
+/** @param {Match[]} listed */
+function titleOf(listed) {
+  const sure = listed.filter(({ isSame }) => isSame).map(({ product }) => product);
+  const shades = [...new Set(sure.flatMap(({ shade }) => shade ?? []))].join(', ');
+  if (!listed.some(({ product }) => isActive(product))) return strings.scan.ownedBefore(shades);
+  return sure.length > 0 ? strings.scan.owned(shades) : strings.scan.mayOwn;
+}
+
+/**
+ * Answers the shop's question: how many she has, where, and whether they are still good.
+ * @param {{ matches: Match[] }} props
+ */
+export function OwnedBanner({ matches }) {
+  const { dispatch } = useNavigation();
+  const today = useStore((state) => state.today);
+  const locations = useStore((state) => state.locations);
+  const active = matches.filter(({ product }) => isActive(product));
+  const listed = active.length > 0 ? active : matches;
+
+  /** @param {Match} match */
+  function linkTo({ product, isSame }) {
+    const location = isActive(product) && findById(locations, product.locationId);
+    return {
+      key: product.id,
+      label: dotted(
+        isSame ? listed.length > 1 && product.shade : formatFullName(product),
+        strings.states[product.state],
+        isActive(product) &&
+          expiryOf(product) &&
+          markIfEstimated(formatTimeLeft(product, today), product),
+        location && strings.form.keptIn(location.name),
+      ),
+      onPress: () => dispatch(StackActions.push('Product', { id: product.id })),
+    };
+  }
+
+  return (
+    <Banner
+      glyph={CircleCheck}
+      tone={active.length > 0 ? 'accent' : 'neutral'}
+      title={titleOf(listed)}
+      message={active.length > 1 ? strings.scan.onShelf(active.length) : undefined}
+      actions={listed.map(linkTo)}
+    />
+  );
+}
