@@ -1,6 +1,7 @@
 import { SETTINGS_KEY } from '../utils/records';
-import { DEFAULT_SETTINGS } from '../utils/schema';
+import { withSettings } from '../utils/reminderTimes';
 import { askForReminders } from './reminders';
+import { useStore } from './store';
 import { reportFailure } from './toasts';
 import { write } from './writeQueue';
 
@@ -10,10 +11,10 @@ import { write } from './writeQueue';
 export const changeSettings = (change) =>
   write({
     key: SETTINGS_KEY,
-    rule: (current) => ({
-      ...(current ?? DEFAULT_SETTINGS),
-      ...change,
-    }),
+    rule(current, now) {
+      const { products, settings } = useStore.getState();
+      return withSettings({ products, settings: current ?? settings }, change, now);
+    },
   }).then(reportFailure);
 
 export async function finishOnboarding() {

@@ -86,16 +86,18 @@ export function planReminders({ products, settings }, now) {
 
   /**
    * The first `room` of these days that are still to come, and when the one after them is due.
-   * @param {{ kind: string, days: number[], time: string, room: number }} series
+   * @param {{ kind: string, days: number[], time: string, heldAt: string | null, room: number }} series
    * @param {typeof weeklySummary} word
    */
-  function fit({ kind, days, time, room }, word) {
+  function fit({ kind, days, time, heldAt, room }, word) {
+    const held = heldAt ? new Date(heldAt) : null;
     const slots = days
       // Two spare: today's may be over, and one more tells when the notice is due.
       .slice(0, room + 2)
       .map((daysAhead) => {
         const day = plusDays(today, daysAhead);
-        return { daysAhead, id: `${kind}:${day}`, fireAt: instantOf(day, time).getTime() };
+        const due = held && dayOf(held) === day ? held : instantOf(day, time);
+        return { daysAhead, id: `${kind}:${day}`, fireAt: due.getTime() };
       })
       .filter(({ fireAt }) => fireAt > now.getTime());
     return {
@@ -114,6 +116,7 @@ export function planReminders({ products, settings }, now) {
       kind: 'reminder',
       days: [...new Set(reminderDays)].sort((a, b) => a - b),
       time: settings.reminderTime,
+      heldAt: settings.heldReminderAt,
       room: MOST_REMINDER_DAYS,
     },
     productReminder,
@@ -125,6 +128,7 @@ export function planReminders({ products, settings }, now) {
       kind: 'summary',
       days: Array.from({ length: SUMMARIES + 2 }, (_, week) => firstSummary + 7 * week),
       time: settings.weeklyTime,
+      heldAt: settings.heldSummaryAt,
       room: SUMMARIES,
     },
     weeklySummary,

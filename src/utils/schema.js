@@ -80,6 +80,8 @@ export const SettingsSchema = v.looseObject({
   reminderTime: v.nullish(time, '09:00'),
   weeklyDay: v.nullish(wholeNumber(0, 6), 0),
   weeklyTime: v.nullish(time, '20:00'),
+  heldReminderAt: v.nullish(instant, null),
+  heldSummaryAt: v.nullish(instant, null),
 });
 
 export const LookupSchema = v.looseObject({

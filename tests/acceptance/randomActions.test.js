@@ -166,7 +166,10 @@ test('what is pending is the plan, which holds every reminder due before the not
     const { notice } = byId(pending);
     const missing = stored.products.filter(isActive).flatMap((product) =>
       [30, 14, 7].filter((days) => {
-        const due = instantOf(plusDays(expiryOf(product), -days), stored.settings.reminderTime);
+        const { reminderTime, heldReminderAt } = stored.settings;
+        const day = plusDays(expiryOf(product), -days);
+        const held = new Date(heldReminderAt);
+        const due = dayOf(held) === day ? held : instantOf(day, reminderTime);
         if (due <= Date.now() || due >= notice.fireAt) return false;
         const reminder = pending.find(({ id }) => id === `reminder:${dayOf(due)}`);
         const line = reminder?.body.split('\n').find((text) => text.startsWith(`${days} days`));

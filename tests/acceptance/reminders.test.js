@@ -8,6 +8,7 @@ import {
   launchWith,
   openProduct,
   openTab,
+  pickTime,
   restart,
   tap,
   type,
@@ -112,6 +113,43 @@ test('a reminder that Android is delivering late is left alone while it is true'
   await openProduct('Jar 0');
   await tap('Used up');
   expect(reminderTimes()).toEqual([]);
+});
+
+describe('a change of time', () => {
+  async function openSettingsAt(time, stored = expiringIn(7)) {
+    jest.setSystemTime(new Date('2027-01-05T07:00:00Z'));
+    await launchWith(stored);
+    jest.setSystemTime(new Date(`2027-01-05T${time}:00Z`));
+    phone.deliverDue();
+    await openTab('Settings');
+  }
+
+  test.each([
+    ['08:30', ['08:00'], ['2027-01-05T09:00']],
+    ['08:30', ['08:00', '08:45'], ['2027-01-05T08:45']],
+    ['08:30', ['18:00'], ['2027-01-05T18:00']],
+    ['09:30', ['18:00'], []],
+    ['09:30', ['08:00', '18:00'], []],
+  ])('at %s to %j leaves today’s reminder at %j', async (now, times, pending) => {
+    await openSettingsAt(now);
+    for (const time of times) await pickTime('Reminder time', time);
+    await restart();
+    expect(reminderTimes()).toEqual(pending);
+  });
+
+  test('brings the reminder of a product that was added after the old time', async () => {
+    await openSettingsAt('09:30', {
+      products: [productRecord({ shelfLifeDate: dayAt(7), createdAt: '2027-01-05T09:20:00Z' })],
+    });
+    await pickTime('Reminder time', '18:00');
+    expect(reminderTimes()).toEqual(['2027-01-05T18:00']);
+  });
+
+  test('does not bring the weekly summary twice', async () => {
+    await openSettingsAt('09:30', { settings: { weeklyDay: 2, weeklyTime: '09:00' } });
+    await pickTime('Weekly summary time', '18:00');
+    expect(phone.list()[0].fireAt).toBe(Date.parse('2027-01-12T18:00Z'));
+  });
 });
 
 test('a failed reminder does not fail the save, is reported and can be retried', async () => {

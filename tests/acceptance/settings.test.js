@@ -1,17 +1,16 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 
-import { PickerButton } from '../../src/components/ui/PickerButton';
 import {
   addProduct,
   choose,
   field,
   launchWith,
   openTab,
+  pickTime,
   restart,
   tap,
   type,
-  wait,
 } from '../support/app';
 import { reminderTimes } from '../support/device';
 import { files } from '../support/fakeFiles';
@@ -33,14 +32,6 @@ const SHELF = {
 async function openSettings() {
   await launchWith(SHELF);
   await openTab('Settings');
-}
-
-async function pickTime(label, time) {
-  const picker = screen
-    .UNSAFE_getAllByType(PickerButton)
-    .find(({ props }) => props.label === label);
-  await act(async () => picker.props.onPick(time));
-  await wait();
 }
 
 test('new times move what is pending, and Upcoming reminders lists it', async () => {

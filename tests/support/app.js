@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../src/components/App';
+import { PickerButton } from '../../src/components/ui/PickerButton';
 import { forgetMemory } from './device';
 import { disk } from './fakeStorage';
 import { entriesOf } from './records';
@@ -67,6 +68,14 @@ export async function scan(data) {
   await act(async () =>
     [data, data, '96385074'].forEach((code) => onBarcodeScanned({ data: code })),
   );
+  await wait();
+}
+
+export async function pickTime(label, time) {
+  const picker = screen
+    .UNSAFE_getAllByType(PickerButton)
+    .find(({ props }) => props.label === label);
+  await act(async () => picker.props.onPick(time));
   await wait();
 }
 
