@@ -181,6 +181,15 @@ describe('tapping a reminder', () => {
     expect(screen.getByText('Use first')).toBeVisible();
   });
 
+  test('closes another product’s Delete dialog', async () => {
+    await launchWith(expiringIn(40, 400));
+    await openProduct('Jar 1');
+    await tap('Delete');
+    await tapReminder(firstRequest());
+    expect(screen.getByRole('heading', { name: 'Jar 0' })).toBeVisible();
+    expect(screen.queryByText('Delete this product?', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('opens Home when it names several', async () => {
     await launchWith(expiringIn(40, 40));
     await openProduct('Jar 0');

@@ -93,6 +93,8 @@ export function RootNavigator() {
             <Stack.Screen
               name="Product"
               component={screens.Product}
+              // Another product is another screen, and inherits nothing of this one.
+              getId={({ params }) => params.id}
               options={{ title: strings.detail.title }}
             />
             <Stack.Screen

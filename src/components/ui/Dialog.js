@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
@@ -27,7 +29,7 @@ const Sheet = styled(ScrollView)`
 const { content } = StyleSheet.create({ content: { padding: space.xl, gap: space.lg } });
 
 /**
- * Shows for as long as it is rendered.
+ * Shows for as long as it is rendered. Leaving its screen, as a tapped reminder does, cancels it.
  * @param {{
  *   title: string, message?: string, children?: import('react').ReactNode,
  *   confirm: { label: string, onPress: () => void, isDestructive?: boolean },
@@ -36,6 +38,8 @@ const { content } = StyleSheet.create({ content: { padding: space.xl, gap: space
  */
 export function Dialog({ title, message, children, confirm, cancelLabel, onCancel }) {
   const { top, bottom } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', onCancel), [navigation, onCancel]);
   return (
     <Modal
       transparent
