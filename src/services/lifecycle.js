@@ -1,13 +1,13 @@
 import { AppState } from 'react-native';
 
-import { dayOf, instantOf, plusDays } from '../utils/days';
+import { dayOf } from '../utils/days';
 import { onChangedElsewhere } from './device/storageEvents';
 import { loadCollection, reloadKey } from './loading';
 import { syncReminders } from './reminders';
 import { useStore } from './store';
 
 // One long timer would miss a clock that is set, a change of time zone and a laptop's sleep.
-const LONGEST_TICK_MS = 60_000;
+const MINUTE_MS = 60_000;
 
 /** @param {() => void} listener */
 export function onForeground(listener) {
@@ -17,7 +17,7 @@ export function onForeground(listener) {
   return () => subscription.remove();
 }
 
-/** Keeps `today`, and the reminders' instants, true to the local clock. */
+/** Keeps `today`, `minute` and the reminders' instants, true to the local clock. */
 function followClock() {
   let offset = new Date().getTimezoneOffset();
   /** @type {ReturnType<typeof setTimeout> | undefined} */
@@ -31,9 +31,9 @@ function followClock() {
       useStore.setState({ today });
       syncReminders();
     }
-    const untilMidnight = instantOf(plusDays(today, 1), '00:00').getTime() - now.getTime();
+    useStore.setState({ minute: now.getTime() });
     clearTimeout(timer);
-    timer = setTimeout(tick, Math.min(untilMidnight, LONGEST_TICK_MS));
+    timer = setTimeout(tick, MINUTE_MS - (now.getTime() % MINUTE_MS));
   }
 
   tick();

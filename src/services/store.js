@@ -11,6 +11,7 @@ import { dayOf } from '../utils/days';
  * @typedef {object} Status
  * @property {'loading' | 'ready' | 'failed'} status
  * @property {Day} today
+ * @property {number} minute When this minute began or, if later, the app came to the foreground.
  * @property {Permission | null} reminderPermission Null until the device has answered.
  * @property {boolean} remindersFailed
  */
@@ -20,6 +21,7 @@ const initialState = () => ({
   ...collect([]),
   status: 'loading',
   today: dayOf(new Date()),
+  minute: Date.now(),
   reminderPermission: null,
   remindersFailed: false,
 });

@@ -152,6 +152,16 @@ describe('a change of time', () => {
   });
 });
 
+test('Upcoming reminders drops one when its time comes', async () => {
+  jest.setSystemTime(new Date('2027-01-05T08:58:30Z'));
+  await launchWith(expiringIn(7));
+  await openTab('Settings');
+  await tap('Upcoming reminders');
+  expect(screen.getByText('7 days left: Jar 0')).toBeVisible();
+  await wait(90_000);
+  expect(screen.queryByText('7 days left: Jar 0')).toBeNull();
+});
+
 test('a failed reminder does not fail the save, is reported and can be retried', async () => {
   await launchWith();
   phone.fails = (name) => name === 'schedule';

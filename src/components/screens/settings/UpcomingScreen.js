@@ -24,7 +24,8 @@ const renderReminder = ({ item }) => (
 
 export function UpcomingScreen() {
   const { bottom } = useSafeAreaInsets();
-  const plan = planReminders(useStore(), new Date());
+  const { products, settings, minute } = useStore();
+  const plan = planReminders({ products, settings }, new Date(minute));
   return (
     <FlatList
       // Nothing in it takes focus, so the list must, for a keyboard to scroll it.
