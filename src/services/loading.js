@@ -12,7 +12,7 @@ import { enqueue, publish } from './writeQueue';
  */
 function isInCollection(key) {
   const kind = kindOf(key);
-  return kind !== null && kind !== 'lookup';
+  return kind !== null && kind !== 'lookup' && kind !== 'setAside';
 }
 
 export async function loadCollection() {

@@ -19,7 +19,7 @@ const found = ({ brand, name }) => ({ kind: 'found', fields: { brand, name: name
 
 /** @param {string} key */
 async function readCache(key) {
-  const record = decode([key, await storage.read(key).catch(() => null)]);
+  const record = decode([key, await storage.read(key)]);
   return record.kind === 'lookup' ? record.value : null;
 }
 

@@ -11,11 +11,18 @@ import { write } from './writeQueue';
 export const changeSettings = (change) =>
   write({
     key: SETTINGS_KEY,
+    replacesUnreadable: true,
     rule(current, now) {
       const { products, settings } = useStore.getState();
       return withSettings({ products, settings: current ?? settings }, change, now);
     },
   }).then(reportFailure);
+
+/** The records stay as they are, and in the export. */
+export function dismissUnreadable() {
+  const keys = useStore.getState().unreadable.map(({ key }) => key);
+  return changeSettings({ dismissedKeys: keys.filter((key) => key !== SETTINGS_KEY) });
+}
 
 export async function finishOnboarding() {
   await askForReminders();

@@ -1,10 +1,11 @@
 import pLimit from 'p-limit';
 
 import { withEntry } from '../utils/collection';
-import { decode } from '../utils/records';
+import { decode, keyOf } from '../utils/records';
 import { Refusal } from '../utils/refusal';
 import { fail, ok } from '../utils/result';
 import { strings } from '../utils/strings';
+import { keptAsItIs } from '../utils/unreadable';
 import * as storage from './device/storage';
 import { syncReminders } from './reminders';
 import { useStore } from './store';
@@ -36,23 +37,31 @@ export function publish(entry) {
  * @property {string} key
  * @property {(current: Values[K] | null, now: Date) => object | null} rule Returns `current` to
  *   write nothing. It gets the stored record, not the screen's copy, which may be stale.
+ * @property {boolean} [replacesUnreadable] What stands there is set aside for the export.
  */
 
 /**
  * @param {Change} change
- * @param {string | null} stored
+ * @param {Entry[1]} stored
  * @param {Date} now
- * @returns {{ entry: Entry, changed: boolean }}
+ * @returns {{ entry: Entry, json?: string }[]} `json` is set where there is something to write.
  */
-function apply({ key, rule }, stored, now) {
+function apply({ key, rule, replacesUnreadable }, stored, now) {
+  // A read that fails this once is no reason to take the record for damaged.
+  if (stored instanceof Error && !useStore.getState().unreadable.some((known) => known.key === key))
+    throw stored;
   const record = decode([key, stored]);
-  if (record.kind === 'unreadable') throw new Refusal(strings.refusals.unreadable);
-  const before = record.kind === 'absent' ? null : record.value;
+  const isUnreadable = record.kind === 'unreadable';
+  if (isUnreadable && !replacesUnreadable) throw new Refusal(strings.refusals.unreadable);
+
+  const before = 'value' in record ? record.value : null;
   const after = rule(before, now);
-  if (after === before) return { entry: [key, stored], changed: false };
+  if (after === before) return [{ entry: [key, stored] }];
   const json = JSON.stringify(after);
   if (decode([key, json]).kind === 'unreadable') throw new Error(`Invalid record for ${key}`);
-  return { entry: [key, json], changed: true };
+  const written = [[key, json]];
+  if (isUnreadable) written.unshift([keyOf('setAside', now.toISOString()), keptAsItIs([key, stored])]);
+  return written.map(([key = '', json = '']) => ({ entry: [key, json], json }));
 }
 
 /**
@@ -64,9 +73,10 @@ export const write = (...changes) =>
   enqueue(async () => {
     const now = new Date();
     const outcomes = [];
-    for (const change of changes) outcomes.push(apply(change, await storage.read(change.key), now));
-    for (const { entry, changed } of outcomes) {
-      if (changed && entry[1]) await storage.write(entry[0], entry[1]);
+    for (const change of changes)
+      outcomes.push(...apply(change, await storage.read(change.key), now));
+    for (const { entry, json } of outcomes) {
+      if (json) await storage.write(entry[0], json);
       publish(entry);
     }
   }, strings.refusals.writeFailed);

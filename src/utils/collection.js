@@ -2,6 +2,7 @@ import { rankOf } from './expiryOrder';
 import { decode, idOf, kindOf, SETTINGS_KEY } from './records';
 import { DEFAULT_SETTINGS } from './schema';
 import { padNumbers, replaceInOrder, sortedBy } from './sorting';
+import { describeUnreadable } from './unreadable';
 
 /** @import { Entry } from './records' */
 /** @import { Location, Product, Settings } from './schema' */
@@ -12,7 +13,7 @@ import { padNumbers, replaceInOrder, sortedBy } from './sorting';
  * @property {Product[]} products In use-first order, so that no screen has to sort them by expiry.
  * @property {Location[]} locations
  * @property {Settings} settings
- * @property {string[]} unreadableKeys
+ * @property {import('./unreadable').Unreadable[]} unreadable
  */
 
 /** @param {Location} location */
@@ -24,16 +25,16 @@ const placeOf = ({ sortOrder, id }) => `${padNumbers(String(sortOrder))} ${id}`;
  */
 export function collect(entries) {
   /** @type {Collection} */
-  const found = { products: [], locations: [], settings: DEFAULT_SETTINGS, unreadableKeys: [] };
+  const found = { products: [], locations: [], settings: DEFAULT_SETTINGS, unreadable: [] };
   for (const entry of entries) {
     const record = decode(entry);
     if (record.kind === 'product') found.products.push(record.value);
     else if (record.kind === 'location') found.locations.push(record.value);
     else if (record.kind === 'settings') found.settings = record.value;
-    else if (record.kind === 'unreadable') found.unreadableKeys.push(entry[0]);
+    else if (record.kind === 'unreadable') found.unreadable.push(describeUnreadable(entry));
   }
-  // Onboarding ends by writing the settings, which it could not do over an unreadable record.
-  if (found.unreadableKeys.includes(SETTINGS_KEY)) {
+  // Only someone who is past onboarding has a settings record.
+  if (found.unreadable.some(({ key }) => key === SETTINGS_KEY)) {
     found.settings = { ...DEFAULT_SETTINGS, onboarded: true };
   }
   return {
@@ -50,7 +51,7 @@ export function collect(entries) {
  * @param {Entry} entry
  * @returns {Collection}
  */
-export function withEntry({ products, locations, settings, unreadableKeys }, entry) {
+export function withEntry({ products, locations, settings, unreadable }, entry) {
   const [key] = entry;
   const kind = kindOf(key);
   const found = collect([entry]);
@@ -64,7 +65,7 @@ export function withEntry({ products, locations, settings, unreadableKeys }, ent
         ? replaceInOrder(locations, idOf(key), found.locations[0], placeOf)
         : locations,
     settings: kind === 'settings' ? found.settings : settings,
-    unreadableKeys: [...unreadableKeys.filter((other) => other !== key), ...found.unreadableKeys],
+    unreadable: [...unreadable.filter((other) => other.key !== key), ...found.unreadable],
   };
 }
 

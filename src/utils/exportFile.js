@@ -1,6 +1,7 @@
 import { dayOf } from './days';
 import { decode, kindOf } from './records';
 import { DEFAULT_SETTINGS } from './schema';
+import { keptAsItIs } from './unreadable';
 
 /** @import { Entry, Kind } from './records' */
 
@@ -16,13 +17,14 @@ const list = (items) => `[\n${items.join(',\n')}\n]`;
  * @param {Date} now
  */
 export function exportFileOf(entries, now) {
-  /** @type {Record<Kind | 'unreadable', string[]>} */
-  const texts = { product: [], location: [], settings: [], lookup: [], unreadable: [] };
+  /** @type {Record<Kind, string[]>} */
+  const texts = { product: [], location: [], settings: [], lookup: [], setAside: [] };
   for (const [key, json] of entries) {
     const kind = kindOf(key);
     if (kind === null || json === null) continue;
-    if (decode([key, json]).kind !== 'unreadable') texts[kind].push(json);
-    else texts.unreadable.push(JSON.stringify({ key, value: json }));
+    if (typeof json === 'string' && decode([key, json]).kind !== 'unreadable')
+      texts[kind].push(json);
+    else texts.setAside.push(keptAsItIs([key, json]));
   }
   const text = `{
 "format": "cosmetics-expiry-tracker",
@@ -32,7 +34,7 @@ export function exportFileOf(entries, now) {
 "locations": ${list(texts.location)},
 "products": ${list(texts.product)},
 "lookups": ${list(texts.lookup)},
-"unreadable": ${list(texts.unreadable)}
+"unreadable": ${list(texts.setAside)}
 }
 `;
   return { name: `cosmetics-${dayOf(now)}.json`, text };

@@ -5,15 +5,16 @@ import {
   LocationSchema,
   LookupSchema,
   ProductSchema,
+  SetAsideSchema,
   SettingsSchema,
   TombstoneSchema,
 } from './schema';
 
-/** @import { Location, Lookup, Product, Settings } from './schema' */
+/** @import { Location, Lookup, Product, SetAside, Settings } from './schema' */
 
-/** @typedef {{ product: Product, location: Location, settings: Settings, lookup: Lookup }} Values */
+/** @typedef {{ product: Product, location: Location, settings: Settings, lookup: Lookup, setAside: SetAside }} Values */
 /** @typedef {keyof Values} Kind */
-/** @typedef {readonly [key: string, json: string | null]} Entry */
+/** @typedef {readonly [key: string, json: string | null | Error]} Entry An Error: reading it threw. */
 
 /**
  * @typedef {{ [K in Kind]: { kind: K, value: Values[K] } }[Kind]
@@ -26,6 +27,7 @@ const SCHEMAS = {
   location: LocationSchema,
   settings: SettingsSchema,
   lookup: LookupSchema,
+  setAside: SetAsideSchema,
 };
 
 export const SETTINGS_KEY = 'settings';
@@ -45,6 +47,7 @@ export function kindOf(key) {
   if (key.startsWith('product:')) return 'product';
   if (key.startsWith('location:')) return 'location';
   if (key.startsWith('lookup:')) return 'lookup';
+  if (key.startsWith('setAside:')) return 'setAside';
   return key === SETTINGS_KEY ? 'settings' : null;
 }
 
@@ -57,6 +60,7 @@ export function kindOf(key) {
 export function decode([key, json]) {
   const kind = kindOf(key);
   if (kind === null || json === null) return { kind: 'absent' };
+  if (typeof json !== 'string') return { kind: 'unreadable' };
   try {
     const data = JSON.parse(json);
     if (kind === 'product' || kind === 'location') {

@@ -80,6 +80,7 @@ export const SettingsSchema = v.looseObject({
   reminderTime: v.nullish(time, '09:00'),
   weeklyDay: v.nullish(wholeNumber(0, 6), 0),
   weeklyTime: v.nullish(time, '20:00'),
+  dismissedKeys: v.nullish(v.array(v.string()), () => []),
   heldReminderAt: v.nullish(instant, null),
   heldSummaryAt: v.nullish(instant, null),
 });
@@ -90,6 +91,8 @@ export const LookupSchema = v.looseObject({
   name: optionalText,
   fetchedAt: instant,
 });
+
+export const SetAsideSchema = v.looseObject({ key: requiredText, value: optionalText });
 
 export const TombstoneSchema = v.looseObject({ v: version, id: requiredText, deletedAt: instant });
 
@@ -107,6 +110,7 @@ export const TombstoneSchema = v.looseObject({ v: version, id: requiredText, del
 /** @typedef {Known<typeof LocationSchema>} Location */
 /** @typedef {Known<typeof SettingsSchema>} Settings */
 /** @typedef {Known<typeof LookupSchema>} Lookup */
+/** @typedef {Known<typeof SetAsideSchema>} SetAside */
 
 /** @type {Settings} */
 export const DEFAULT_SETTINGS = v.parse(SettingsSchema, { v: FORMAT_VERSION });

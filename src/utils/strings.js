@@ -126,7 +126,13 @@ export const strings = {
     finished: 'Your finished products are in Inventory.',
     /** @param {number} count */
     unreadableTitle: (count) => `${counted(count, 'record')} could not be read`,
-    unreadable: 'Damaged, or saved by a newer version. Kept untouched, and included in an export.',
+    /** @param {string | null} name */
+    unreadableProduct: (name) => (name ? `Product: ${name}` : 'A product with no legible name'),
+    /** @param {string | null} name */
+    unreadableLocation: (name) => (name ? `Location: ${name}` : 'A location with no legible name'),
+    unreadableSettings: 'Your settings. The default times apply until you set them again.',
+    unreadable:
+      'Damaged, or saved by a newer version. The stored text is kept, and is in an export.',
   },
 
   reminders: {

@@ -7,7 +7,9 @@ import {
   fillForm,
   launchWith,
   openProduct,
+  exported,
   openTab,
+  pickTime,
   restart,
   rowNames,
   tap,
@@ -42,16 +44,19 @@ test('a failed state change leaves the screen as it was, and offers no Undo', as
   expect(screen.queryByText('Undo')).toBeNull();
 });
 
-test('a failed load offers Retry, never an empty Home, and keeps the reminders', async () => {
-  await launchWith(TONER);
-  disk.fails = () => true;
-  await restart();
-  expect(screen.queryByText('No products yet')).toBeNull();
-  expect(productReminders()).toHaveLength(3);
-  disk.fails = () => false;
-  await tap('Retry');
-  expect(rowNames()).toEqual(['Toner']);
-});
+test.each(['list', 'read'])(
+  'a failed %s offers Retry, never an empty Home, and keeps the reminders',
+  async (failing) => {
+    await launchWith(TONER);
+    disk.fails = (call) => call === failing;
+    await restart();
+    expect(screen.queryByText('No products yet')).toBeNull();
+    expect(productReminders()).toHaveLength(3);
+    disk.fails = () => false;
+    await tap('Retry');
+    expect(rowNames()).toEqual(['Toner']);
+  },
+);
 
 test('cut-off and newer records are counted on Home and left untouched', async () => {
   const raw = {
@@ -66,6 +71,46 @@ test('cut-off and newer records are counted on Home and left untouched', async (
   await restart();
   expect(rowNames()).toEqual(['Toner', 'Balm']);
   expect(Object.fromEntries(disk.items)).toMatchObject(raw);
+});
+
+test('an unreadable record is named where it is legible, and can be dismissed for good', async () => {
+  const raw = { 'product:cut': '{"v":1,"id":"cut","name":"Lipstick","brand":"MAC","sha' };
+  await launchWith({ raw });
+  expect(screen.getByText(/^Product: MAC Lipstick/)).toBeVisible();
+  await tap('Dismiss');
+  await restart();
+  expect(screen.queryByText(/could not be read/)).toBeNull();
+  expect(Object.fromEntries(disk.items)).toMatchObject(raw);
+});
+
+test('damaged settings can be set again, and their text is kept for the export', async () => {
+  await launchWith({ ...TONER, raw: { settings: '{"v":1,"remi' } });
+  await openTab('Settings');
+  await pickTime('Reminder time', '07:30');
+  await restart();
+  expect(screen.queryByText(/could not be read/)).toBeNull();
+  await openTab('Settings');
+  expect(await exported()).toMatchObject({
+    settings: { onboarded: true, reminderTime: '07:30' },
+    unreadable: [{ key: 'settings', value: '{"v":1,"remi' }],
+  });
+});
+
+test('settings that fail to read just once are not taken for damaged', async () => {
+  await launchWith({ settings: { weeklyDay: 3 } });
+  await openTab('Settings');
+  disk.fails = (call) => call === 'read';
+  await pickTime('Reminder time', '07:30');
+  expect(screen.getByText(/Could not save/)).toBeVisible();
+  expect(disk.writes).toBe(0);
+});
+
+test('one key that throws on reading leaves the rest usable', async () => {
+  await launchWith({ ...TONER, raw: { 'product:huge': '{}' } });
+  disk.fails = (_, key) => key === 'product:huge';
+  await restart();
+  expect(rowNames()).toEqual(['Toner']);
+  expect((await exported()).unreadable).toEqual([{ key: 'product:huge', value: null }]);
 });
 
 test('the 5,000th product is saved and the next is refused', async () => {

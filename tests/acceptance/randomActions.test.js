@@ -142,7 +142,7 @@ const afterEveryStep = (verify) =>
 
 test('nothing acknowledged is lost, and nothing is half saved', () =>
   afterEveryStep((stored, told) => {
-    expect(stored.unreadableKeys).toEqual([]);
+    expect(stored.unreadable).toEqual([]);
     expect(JSON.stringify(useStore.getState().products)).toBe(JSON.stringify(stored.products));
     const summaries = stored.products.map(({ id, state, shelfLifeDate, openedDate, history }) => {
       const events = history.filter(({ deletedAt }) => !deletedAt);

@@ -1,8 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
 
 import { App } from '../../src/components/App';
 import { PickerButton } from '../../src/components/ui/PickerButton';
 import { forgetMemory } from './device';
+import { files } from './fakeFiles';
 import { disk } from './fakeStorage';
 import { entriesOf } from './records';
 
@@ -77,6 +79,11 @@ export async function pickTime(label, time) {
     .find(({ props }) => props.label === label);
   await act(async () => picker.props.onPick(time));
   await wait();
+}
+
+export async function exported() {
+  await tap('Export data');
+  return JSON.parse(files.get(shareAsync.mock.lastCall[0]));
 }
 
 const textOf = (node) => (typeof node === 'string' ? [node] : node.children.flatMap(textOf));

@@ -9,20 +9,37 @@ export const disk = {
 };
 disk.reset();
 
-const call =
-  (name, run) =>
-  async (...args) => {
-    if (disk.fails(name)) throw new Error('database or disk is full');
-    return run(...args);
-  };
+function attempt(name, key) {
+  if (disk.fails(name, key))
+    throw new Error(
+      name === 'write' ? 'database or disk is full' : 'Row too big to fit into CursorWindow',
+    );
+}
 
+function read(key) {
+  attempt('read', key);
+  return disk.items.get(key) ?? null;
+}
+
+function write([key, json]) {
+  attempt('write', key);
+  disk.writes += 1;
+  disk.items.set(key, json);
+}
+
+function remove(key) {
+  attempt('write', key);
+  disk.items.delete(key);
+}
+
+// As on iOS and in a browser, a call for many keys is no transaction, and can stop halfway.
 export default {
-  getAllKeys: call('read', () => [...disk.items.keys()]),
-  getItem: call('read', (key) => disk.items.get(key) ?? null),
-  multiGet: call('read', (keys) => keys.map((key) => [key, disk.items.get(key) ?? null])),
-  setItem: call('write', (key, json) => {
-    disk.writes += 1;
-    disk.items.set(key, json);
-  }),
-  multiRemove: call('write', (keys) => keys.forEach((key) => disk.items.delete(key))),
+  async getAllKeys() {
+    attempt('list');
+    return [...disk.items.keys()];
+  },
+  getItem: async (key) => read(key),
+  multiGet: async (keys) => keys.map((key) => [key, read(key)]),
+  setItem: async (...entry) => write(entry),
+  multiRemove: async (keys) => keys.forEach(remove),
 };

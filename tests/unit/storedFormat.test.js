@@ -20,7 +20,7 @@ test('format 1 opens whole', () => {
     products: [sparse, full],
     locations: [location],
     settings,
-    unreadableKeys: [],
+    unreadable: [],
   });
   expect(collection.products[0]).toMatchObject({ brand: null, shelfLifeDate: null });
 });
@@ -97,7 +97,7 @@ test('changing one key at a time gives what a fresh load gives', () => {
       const stepwise = entries.reduce(withEntry, collect([]));
       const fresh = collect([...new Map(entries)]);
       expect(stepwise.products).toEqual(fresh.products);
-      expect(stepwise.unreadableKeys.sort()).toEqual(fresh.unreadableKeys.sort());
+      expect(new Set(stepwise.unreadable)).toEqual(new Set(fresh.unreadable));
     }),
   );
 });

@@ -8,16 +8,29 @@ const KEYS_PER_BATCH = 250;
 
 export const allKeys = () => AsyncStorage.getAllKeys();
 
-/** @param {string} key */
-export const read = (key) => AsyncStorage.getItem(key);
+/** @type {(key: string) => Promise<Entry[1]>} */
+export const read = (key) =>
+  AsyncStorage.getItem(key).catch((cause) => new Error(`Cannot read ${key}`, { cause }));
+
+/**
+ * One key that throws, as an oversized row does on Android, fails the whole of a multiGet.
+ * @type {(keys: readonly string[]) => Promise<readonly Entry[]>}
+ */
+const readBatch = (keys) =>
+  AsyncStorage.multiGet(keys).catch(() =>
+    Promise.all(keys.map(async (key) => /** @type {Entry} */ ([key, await read(key)]))),
+  );
 
 /** @param {readonly string[]} keys */
 export async function readMany(keys) {
   /** @type {Entry[]} */
   const entries = [];
   for (let start = 0; start < keys.length; start += KEYS_PER_BATCH) {
-    entries.push(...(await AsyncStorage.multiGet(keys.slice(start, start + KEYS_PER_BATCH))));
+    entries.push(...(await readBatch(keys.slice(start, start + KEYS_PER_BATCH))));
   }
+  // When no key can be read, it is storage that has failed, and not the records.
+  if (entries.length > 1 && entries.every(([, json]) => json instanceof Error))
+    throw entries[0]?.[1];
   return entries;
 }
 
