@@ -1,6 +1,6 @@
 import { collect } from '../utils/collection';
 import { exportFileOf } from '../utils/exportFile';
-import { kindOf } from '../utils/records';
+import { kindOf, SETTINGS_KEY } from '../utils/records';
 import { fail } from '../utils/result';
 import { strings } from '../utils/strings';
 import * as files from './device/files';
@@ -28,10 +28,11 @@ export async function exportData() {
 
 export async function deleteAllData() {
   const result = await enqueue(async () => {
-    // The records go last, so that after a failure Settings is still there to try again from.
     files.deleteShared();
     await notifications.clearAll();
-    await storage.removeMany(await ownKeys());
+    // The settings go last: without them a failure would land on onboarding, with no way to retry.
+    await storage.removeMany((await ownKeys()).filter((key) => key !== SETTINGS_KEY));
+    await storage.removeMany([SETTINGS_KEY]);
     useStore.setState(collect([]));
     showOnly({});
     await syncReminders();

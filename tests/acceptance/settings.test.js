@@ -127,3 +127,15 @@ test('a failed Delete all data says so, and the reminders are back', async () =>
   expect(screen.getByText(/Could not delete everything/)).toBeVisible();
   expect(reminderTimes()).toHaveLength(3);
 });
+
+test('a Delete all data that stops halfway stays in Settings, to be tried again', async () => {
+  await openSettings();
+  disk.fails = (call, key) => call === 'write' && key === 'location:bag';
+  await tap('Delete all data');
+  await tap('Delete everything');
+  expect(screen.queryByText('Continue')).toBeNull();
+  disk.fails = () => false;
+  await tap('Delete all data');
+  await tap('Delete everything');
+  expect(disk.items.size).toBe(0);
+});
