@@ -139,3 +139,15 @@ test('a Delete all data that stops halfway stays in Settings, to be tried again'
   await tap('Delete everything');
   expect(disk.items.size).toBe(0);
 });
+
+test('a location’s error goes when a retry works', async () => {
+  await openSettings();
+  await tap('Locations');
+  await type('New location', 'Fridge');
+  disk.fails = (call) => call === 'write';
+  await tap('Add location');
+  expect(screen.getByText(/Could not save/)).toBeVisible();
+  disk.fails = () => false;
+  await tap('Add location');
+  expect(screen.queryByText(/Could not save/)).toBeNull();
+});

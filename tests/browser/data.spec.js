@@ -134,3 +134,15 @@ test('the filter of a location goes when another tab deletes it', async ({ app, 
   await other.tap('Delete');
   await expect(app.rows()).toHaveCount(1);
 });
+
+test('a new location is brought into view', async ({ app, page }) => {
+  await app.openWith({
+    locations: Array.from({ length: 20 }, (_, index) =>
+      locationRecord(`${index}`, `Box ${index}`, index),
+    ),
+  });
+  await page.goto(`${app.url}/?/locations`);
+  await app.field('New location').fill('Attic');
+  await app.tap('Add location');
+  await expect(app.text('Attic')).toBeInViewport();
+});

@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { addLocation, deleteLocation, renameLocation } from '../../../services/locations';
 import { useStore } from '../../../services/store';
@@ -64,6 +64,14 @@ export function LocationsScreen() {
   const [renamingId, setRenamingId] = useState(/** @type {string | null} */ (null));
   const renaming = findById(locations, renamingId);
 
+  const scroll = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
+  const shownCount = useRef(locations.length);
+  // A new location comes last, which in a long list is out of view.
+  function showNewest() {
+    if (locations.length > shownCount.current) scroll.current?.scrollToEnd();
+    shownCount.current = locations.length;
+  }
+
   const footer = renaming ? (
     <NameEditor
       key={renaming.id}
@@ -78,11 +86,11 @@ export function LocationsScreen() {
   );
 
   return (
-    <FormPage footer={footer}>
+    <FormPage footer={footer} scrollRef={scroll}>
       {locations.length === 0 && (
         <Message picture={<Shelf />} title={words.emptyTitle} message={words.empty} />
       )}
-      <Stack gap="sm">
+      <Stack gap="sm" onLayout={showNewest}>
         {locations.map((location) => (
           <LocationCard
             key={location.id}

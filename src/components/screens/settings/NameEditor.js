@@ -21,7 +21,8 @@ export function NameEditor({ label, action, initial = '', onSubmit, onClose }) {
     isBusy.current = true;
     const result = await onSubmit(name);
     isBusy.current = false;
-    if (!result.ok) return setError(result.message);
+    setError(result.ok ? undefined : result.message);
+    if (!result.ok) return;
     setName('');
     onClose?.();
   }
