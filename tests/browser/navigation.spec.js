@@ -76,3 +76,13 @@ test('Undo covers nothing of the next form', async ({ app, page }) => {
     fields.y + fields.height,
   );
 });
+
+test('an address can be reloaded again and again', async ({ app, page }) => {
+  await app.openWith();
+  await page.goto(`${app.url}/?/settings`);
+  for (let reloads = 0; reloads < 2; reloads += 1) {
+    await expect(app.heading('About')).toBeVisible();
+    await page.reload();
+  }
+  await expect(app.heading('About')).toBeVisible();
+});

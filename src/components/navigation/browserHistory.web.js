@@ -1,4 +1,4 @@
-import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 
 // The screen goes after "?", as in /?/product/1, so that a reload works on any static server.
 const MARK = '/?';
@@ -24,5 +24,11 @@ export const linking = {
     const path = getPathFromState(state, config);
     return path === '/' ? path : MARK + path;
   },
-  getStateFromPath: (path, config) => getStateFromPath(path.replace(MARK, ''), config),
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path.replace(MARK, ''), config);
+    const route = state && findFocusedRoute(state);
+    // The router writes this back to the address bar as it is, which would be without the mark.
+    if (route) Object.assign(route, { path: undefined });
+    return state;
+  },
 };
