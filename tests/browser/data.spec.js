@@ -146,3 +146,11 @@ test('a new location is brought into view', async ({ app, page }) => {
   await app.tap('Add location');
   await expect(app.text('Attic')).toBeInViewport();
 });
+
+test('a time typed key by key is stored as typed', async ({ app, page }) => {
+  await app.openWith();
+  await app.openTab('Settings');
+  await page.getByLabel('Reminder time').focus();
+  await page.keyboard.type('0745P', { delay: 50 });
+  await expect(app.text('19:45')).toBeVisible();
+});

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { styled } from 'styled-components/native';
 
 import { radius, size } from '../../styles/tokens';
+import { isDay } from '../../utils/days';
 import { Stack } from './layout';
 
 const Target = styled(Stack)`
@@ -30,18 +31,30 @@ const FOCUS_RING = /** @type {const} */ ({ outlineStyle: 'solid', outlineWidth: 
  */
 export function PickerButton({ mode, label, value, latest, onPick, children }) {
   const [isFocused, setFocused] = useState(false);
+  // `value` follows only once it is stored. Put back meanwhile, it would undo half-typed digits.
+  const [typed, setTyped] = useState(/** @type {string | null} */ (null));
+
+  /** @param {string} text */
+  function change(text) {
+    setTyped(text);
+    if (mode === 'date' ? isDay(text) : text) onPick(text);
+  }
+
   return (
     <Target style={isFocused && FOCUS_RING}>
       {children}
       <input
         type={mode}
         aria-label={label}
-        value={value}
+        value={isFocused ? (typed ?? value) : value}
         max={latest}
         style={COVER}
         onClick={(event) => event.currentTarget.showPicker()}
-        onChange={(event) => event.target.value && onPick(event.target.value)}
-        onFocus={() => setFocused(true)}
+        onChange={(event) => change(event.target.value)}
+        onFocus={() => {
+          setTyped(null);
+          setFocused(true);
+        }}
         onBlur={() => setFocused(false)}
       />
     </Target>
