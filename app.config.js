@@ -1,5 +1,6 @@
 const {
   AndroidConfig,
+  withAndroidStyles,
   withEntitlementsPlist,
   withGradleProperties,
 } = require('expo/config-plugins');
@@ -28,6 +29,28 @@ const withoutPush = (config) =>
   withEntitlementsPlist(config, (entitlements) => {
     delete entitlements.modResults['aps-environment'];
     return entitlements;
+  });
+
+const rose = { light: ROSE, dark: ROSE };
+const PICKER_COLORS = {
+  datePicker: { colorAccent: rose },
+  timePicker: {
+    headerBackground: rose,
+    numbersSelectorColor: rose,
+    numbersBackgroundColor: { light: LIGHT_BACKGROUND, dark: LIGHT_BACKGROUND },
+  },
+};
+
+/** The time picker's buttons take the app's own accent, which is teal until it is set. */
+const withAccent = (config) =>
+  withAndroidStyles(config, (styles) => {
+    AndroidConfig.Styles.assignStylesValue(styles.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/datePicker_colorAccent',
+    });
+    return styles;
   });
 
 module.exports = () => ({
@@ -82,6 +105,9 @@ module.exports = () => ({
         dark: { image: './assets/splash-icon.png', backgroundColor: DARK_BACKGROUND },
       },
     ],
+    ['@react-native-community/datetimepicker', { android: PICKER_COLORS }],
+    withAccent,
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     withRoomForProducts,
   ],
 });

@@ -15,7 +15,7 @@ import { enqueue } from './writeQueue';
 
 const ownKeys = async () => (await storage.allKeys()).filter(kindOf);
 
-export async function exportData() {
+async function shareExport() {
   const { exportFailed } = strings.refusals;
   const file = await enqueue(
     async () => exportFileOf(await storage.readMany(await ownKeys()), new Date()),
@@ -25,6 +25,12 @@ export async function exportData() {
   // Outside the queue: the share sheet stays open for as long as she likes.
   await files.share(file.value).catch(() => reportFailure(fail(exportFailed)));
 }
+
+/** @type {Promise<void> | null} */
+let exporting = null;
+
+/** A second tap joins the first: the system refuses a share while another is open. */
+export const exportData = () => (exporting ??= shareExport().finally(() => (exporting = null)));
 
 export async function deleteAllData() {
   const result = await enqueue(async () => {

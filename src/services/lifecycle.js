@@ -5,6 +5,7 @@ import { onChangedElsewhere } from './device/storageEvents';
 import { loadCollection, reloadKey } from './loading';
 import { syncReminders } from './reminders';
 import { useStore } from './store';
+import { noteTimeZone, restartIfTravelled } from './travel';
 
 // One long timer would miss a clock that is set, a change of time zone and a laptop's sleep.
 const MINUTE_MS = 60_000;
@@ -24,6 +25,7 @@ function followClock() {
   let timer;
 
   function tick() {
+    restartIfTravelled();
     const now = new Date();
     const today = dayOf(now);
     if (today !== useStore.getState().today || offset !== now.getTimezoneOffset()) {
@@ -42,6 +44,7 @@ function followClock() {
 
 /** Loads the collection and keeps it current. Returns the function that stops it again. */
 export function startApp() {
+  noteTimeZone();
   const clock = followClock();
   const stops = [
     clock.stop,

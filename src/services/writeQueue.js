@@ -60,7 +60,8 @@ function apply({ key, rule, replacesUnreadable }, stored, now) {
   const json = JSON.stringify(after);
   if (decode([key, json]).kind === 'unreadable') throw new Error(`Invalid record for ${key}`);
   const written = [[key, json]];
-  if (isUnreadable) written.unshift([keyOf('setAside', now.toISOString()), keptAsItIs([key, stored])]);
+  if (isUnreadable)
+    written.unshift([keyOf('setAside', now.toISOString()), keptAsItIs([key, stored])]);
   return written.map(([key = '', json = '']) => ({ entry: [key, json], json }));
 }
 

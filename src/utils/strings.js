@@ -198,7 +198,7 @@ export const strings = {
   },
 
   scan: {
-    guide: 'Hold the barcode inside the frame',
+    guide: 'Hold the barcode inside the frame. If it blurs, move further away.',
     deniedTitle: 'Scanning needs the camera',
     denied:
       'The camera is switched off for this app, or there is none. It only reads the barcode, and no picture is kept.',

@@ -6,7 +6,9 @@ import { useStore } from '../../src/services/store';
 import { dismissToast } from '../../src/services/toasts';
 import { camera } from './fakeCamera';
 import { files } from './fakeFiles';
+import { system } from './fakeLocalization';
 import { phone } from './fakeNotifications';
+import { sheet } from './fakeSharing';
 import { disk } from './fakeStorage';
 import './timeZone';
 
@@ -31,6 +33,8 @@ export function resetDevice() {
   disk.reset();
   phone.reset();
   files.clear();
+  system.reset();
+  Object.assign(sheet, { staysOpen: false, isOpen: false });
   camera.isAllowed = true;
   get.mockRejectedValue(new Error('Network Error'));
   appStateListeners.clear();

@@ -1,6 +1,8 @@
 // A stand-in for expo-notifications. Like a phone it keeps only 64, rejects past dates, replaces by
 // identifier and hands a trigger back as an interval.
 
+import { Platform } from 'react-native';
+
 const MOST_PENDING = 64;
 
 export const phone = {
@@ -8,7 +10,7 @@ export const phone = {
     Object.assign(phone, {
       pending: new Map(),
       delivered: [],
-      channels: new Set(),
+      channels: new Map(),
       permission: { status: 'granted', canAskAgain: true },
       answer: { status: 'granted', canAskAgain: true },
       calls: [],
@@ -26,7 +28,7 @@ export const phone = {
         id: identifier,
         fireAt: trigger.date,
         title: content.title,
-        body: content.body,
+        body: content.data.body,
         productId: content.data.productId ?? null,
       }))
       .sort((a, b) => a.fireAt - b.fireAt || a.id.localeCompare(b.id)),
@@ -35,7 +37,12 @@ export const phone = {
     for (const [id, request] of phone.pending) {
       if (request.trigger.date > Date.now()) continue;
       phone.pending.delete(id);
-      phone.delivered.push(request);
+      // iOS takes a body for a format string.
+      const { body } = request.content;
+      phone.delivered.push({
+        ...request,
+        shownBody: Platform.OS === 'ios' ? body.replace(/%/g, '') : body,
+      });
     }
   },
 
@@ -54,13 +61,17 @@ const call =
     return run(...args);
   };
 
-export const AndroidImportance = { DEFAULT: 5 };
+export const AndroidImportance = { NONE: 2, DEFAULT: 5 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
 export function setNotificationHandler(handler) {
   phone.handler = handler;
 }
-export const setNotificationChannelAsync = call('channel', (id) => phone.channels.add(id));
+export const setNotificationChannelAsync = call('channel', (id, channel) => {
+  // Once a channel exists, its importance is the owner's to change.
+  if (!phone.channels.has(id)) phone.channels.set(id, { ...channel, id });
+  return phone.channels.get(id);
+});
 export const getPermissionsAsync = call('getPermission', () => phone.permission);
 export const requestPermissionsAsync = call('ask', () => (phone.permission = phone.answer));
 

@@ -4,7 +4,12 @@ jest.mock('@react-native-async-storage/async-storage', () => require('./fakeStor
 jest.mock('expo-notifications', () => require('./fakeNotifications'));
 jest.mock('expo-camera', () => require('./fakeCamera'));
 jest.mock('expo-file-system', () => require('./fakeFiles'));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-sharing', () => require('./fakeSharing'));
+jest.mock('expo-localization', () => require('./fakeLocalization'));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  reloadAppAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));

@@ -63,6 +63,22 @@ describe('what a phone build gets', () => {
     expect(JSON.stringify(android.manifest)).toContain('@drawable/notification_icon');
   });
 
+  test('iOS has the scene manifest that Xcode 27 needs', () =>
+    expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest.UISceneConfigurations'));
+
+  test('Android’s pickers and their buttons have the accent colour', () => {
+    const items = android.styles.resources.style.flatMap(({ $, item }) =>
+      item.map((entry) => `${$.name} ${entry.$.name}`),
+    );
+    expect(items).toEqual(
+      expect.arrayContaining([
+        'AppTheme colorAccent',
+        'DatePickerDialogTheme colorAccent',
+        'TimePickerTheme android:numbersSelectorColor',
+      ]),
+    );
+  });
+
   test('every picture that it names exists', () => {
     const pictures = JSON.stringify(config).match(/\.\/assets\/[\w-]+\.png/g);
     expect(new Set(pictures).size).toBe(6);

@@ -49,7 +49,7 @@ export function Dialog({ title, message, children, confirm, cancelLabel, onCance
       onRequestClose={onCancel}
     >
       <Scrim style={{ paddingTop: top + space.lg, paddingBottom: bottom + space.lg }}>
-        <Sheet contentContainerStyle={content}>
+        <Sheet contentContainerStyle={content} keyboardShouldPersistTaps="handled">
           <Text role="heading" preset="title">
             {title}
           </Text>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { color } from '../../styles/themes';
@@ -48,6 +48,9 @@ export function Input({ before, after, isInvalid = false, onFocus, onBlur, ...pr
         autoCorrect={false}
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
+        // iOS takes the caret from this. Android paints it over the selected text as it is.
+        selectionColor={Platform.OS === 'android' ? `${colors.accent}55` : colors.accent}
         aria-invalid={isInvalid}
         {...props}
         style={[styles.text, props.multiline && styles.multiline, { color: colors.text }]}

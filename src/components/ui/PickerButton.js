@@ -4,14 +4,15 @@ import { Keyboard, Platform } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { space } from '../../styles/tokens';
-import { dayOf, instantOf, timeOf } from '../../utils/days';
+import { dayOf, instantOf, makeDay, timeOf } from '../../utils/days';
 import { strings } from '../../utils/strings';
 import { Dialog } from './Dialog';
 import { Stack } from './layout';
 import { Tappable } from './Tappable';
 
-// A time needs some day to stand on. No country changes its clocks on this one.
-const PLAIN_DAY = '2001-01-10';
+// A time needs some day to stand on. No country changes its clocks on this one. It is of this year
+// because Hermes gives every date today's offset, while the picker knows each zone's history.
+const plainDay = () => makeDay(new Date().getFullYear(), 1, 10);
 
 const Target = styled(Tappable)`
   justify-content: center;
@@ -43,7 +44,7 @@ export function PickerButton({ mode, label, value, latest, onPick, children }) {
 
   function open() {
     Keyboard.dismiss();
-    const start = mode === 'date' ? instantOf(value) : instantOf(PLAIN_DAY, value);
+    const start = mode === 'date' ? instantOf(value) : instantOf(plainDay(), value);
     // Android's picker is a dialog of its own. iOS's is a view, and needs one around it.
     if (Platform.OS !== 'android') return setPending(start);
     DateTimePickerAndroid.open({

@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 import { size } from '../../styles/tokens';
+import { isSecondTap } from './doubleTap';
 
 const styles = StyleSheet.create({
   target: { minHeight: size.touch, minWidth: size.touch },
@@ -14,14 +15,6 @@ const styles = StyleSheet.create({
  */
 
 /**
- * A browser changes screens at once, so the second click of a double click would hit whatever has
- * come to lie under the pointer. It counts clicks in `detail`.
- * @param {{ nativeEvent: object }} event
- */
-const isRepeatClick = ({ nativeEvent }) =>
-  'detail' in nativeEvent && Number(nativeEvent.detail) > 1;
-
-/**
  * The base of everything that can be tapped: big enough for a thumb, and dimmed while pressed.
  * @param {TappableProps} props
  */
@@ -30,7 +23,7 @@ export function Tappable({ style, onPress, ...props }) {
     <Pressable
       role="button"
       {...props}
-      onPress={(event) => isRepeatClick(event) || onPress?.(event)}
+      onPress={(event) => isSecondTap(event) || onPress?.(event)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

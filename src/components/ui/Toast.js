@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import DropdownAlert from 'react-native-dropdownalert';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
@@ -58,6 +58,11 @@ export function Toast({ message, action, onDismiss }) {
     slideIn.current?.({ interval: 0 });
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
+
+  // The window does not shrink for the keyboard, which would lie over the action.
+  useEffect(() => {
+    if (action) Keyboard.dismiss();
+  }, [action]);
 
   // An action belongs under the thumb. A plain message stays clear of the keyboard, and of Back.
   const place = action

@@ -21,19 +21,29 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Android needs the channel before it asks or delivers. */
+/**
+ * Android needs the channel before it asks. In Expo Go it cannot be made, and a default one serves.
+ * @returns {Promise<Notifications.NotificationChannel | null>}
+ */
 async function ensureChannel() {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  if (Platform.OS !== 'android') return null;
+  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: strings.notifications.channel,
     importance: Notifications.AndroidImportance.DEFAULT,
-  });
+  }).catch(() => null);
 }
+
+/**
+ * iOS takes a body for a format string, and drops a plain per cent sign.
+ * @param {string} body
+ */
+const shown = (body) => (Platform.OS === 'ios' ? body.replace(/%/g, '％') : body);
 
 /** @returns {Promise<Permission>} */
 export async function getPermission() {
   // A phone restored from a backup skips onboarding, and has no channel yet.
-  await ensureChannel();
+  const channel = await ensureChannel();
+  if (channel?.importance === Notifications.AndroidImportance.NONE) return 'blocked';
   // On Android `granted` can stay true with notifications switched off. `status` does not.
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();
   if (status === 'granted') return 'granted';
@@ -55,7 +65,7 @@ export async function getPending() {
     id: identifier,
     fireAt: Number(content.data?.fireAt),
     title: content.title ?? '',
-    body: content.body ?? '',
+    body: String(content.data?.body),
     productId: productIdOf(content),
   }));
 }
@@ -64,8 +74,13 @@ export async function getPending() {
 export async function schedule({ id, fireAt, title, body, productId }) {
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    // iOS hands a trigger back as an interval, so the time rides along in the data.
-    content: { title, body, sound: true, data: { fireAt, ...(productId && { productId }) } },
+    // iOS hands a trigger back as an interval, so the plan's own values ride along in the data.
+    content: {
+      title,
+      body: shown(body),
+      sound: true,
+      data: { fireAt, body, ...(productId && { productId }) },
+    },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: fireAt,

@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { newProductId } from '../../../services/products';
+import { holdRestart } from '../../../services/travel';
 import { formatEntry } from '../../../utils/formats';
 import { DETAIL_FIELDS } from '../../../utils/productDraft';
 import { strings } from '../../../utils/strings';
@@ -43,6 +44,8 @@ export function ProductForm({ saved, scanned, onSaved }) {
     DETAIL_FIELDS.some((field) => form.draft[field]),
   );
   const scroll = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
+
+  useEffect(() => holdRestart(), []);
 
   const { fields, errors } = form.reading;
   const invalid = FIELDS.filter((field) => errors[field]);

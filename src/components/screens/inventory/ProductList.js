@@ -12,6 +12,7 @@ import { useOpenProduct } from '../../product/useOpenProduct';
 import { renderListScroll } from '../../ui/listScroll';
 import { TOAST_CLEARANCE } from '../../ui/Page';
 import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { MoreMatches, NoMatches } from './ResultNotes';
 import { SwipeRow } from './SwipeRow';
 
@@ -39,6 +40,13 @@ export function ProductList() {
     [sorted, query, today],
   );
 
+  const count =
+    isExact || shown.length === 0
+      ? strings.inventory.count(shown.length, products.length)
+      : strings.inventory.closeMatches(shown.length);
+  // The whole count changes with each product that is added, which is no news.
+  useAnnouncement(shown.length < products.length || query.search ? count : null);
+
   const list = useRef(/** @type {FlashListRef<Product> | null} */ (null));
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -60,9 +68,7 @@ export function ProductList() {
       ListHeaderComponent={
         <>
           <Count aria-live="polite" preset="small" color="muted">
-            {isExact || shown.length === 0
-              ? strings.inventory.count(shown.length, products.length)
-              : strings.inventory.closeMatches(shown.length)}
+            {count}
           </Count>
           {shown.length > 0 && hidden > 0 && <MoreMatches hidden={hidden} />}
         </>

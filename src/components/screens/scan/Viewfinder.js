@@ -1,6 +1,6 @@
 import { CameraView } from 'expo-camera';
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 
@@ -13,6 +13,9 @@ import { Text } from '../../ui/Text';
 
 /** @type {import('expo-camera').BarcodeSettings} */
 const SETTINGS = { barcodeTypes: ['ean13', 'upc_a', 'upc_e', 'ean8'] };
+
+// A Pro iPhone cannot focus nearer than 16 cm. Zoomed in, a code fills the frame from further away.
+const ZOOM = Platform.OS === 'ios' ? 0.1 : 0;
 
 // The picture around the frame is dimmed, so that the frame shows against a white pack too.
 const PAST_EVERY_EDGE = 1000;
@@ -62,6 +65,7 @@ export function Viewfinder({ onScanned, onFailed, children }) {
         <CameraView
           style={StyleSheet.absoluteFill}
           facing="back"
+          zoom={ZOOM}
           barcodeScannerSettings={SETTINGS}
           onBarcodeScanned={canDecode ? ({ data }) => onScanned(data) : undefined}
           onMountError={onFailed}

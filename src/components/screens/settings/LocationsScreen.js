@@ -1,9 +1,10 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { addLocation, deleteLocation, renameLocation } from '../../../services/locations';
 import { useStore } from '../../../services/store';
+import { holdRestart } from '../../../services/travel';
 import { findById } from '../../../utils/collection';
 import { countStoredIn } from '../../../utils/locations';
 import { strings } from '../../../utils/strings';
@@ -63,6 +64,8 @@ export function LocationsScreen() {
   const locations = useStore((state) => state.locations);
   const [renamingId, setRenamingId] = useState(/** @type {string | null} */ (null));
   const renaming = findById(locations, renamingId);
+
+  useEffect(() => holdRestart(), []);
 
   const scroll = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
   const shownCount = useRef(locations.length);

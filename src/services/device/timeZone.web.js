@@ -1,0 +1,7 @@
+// A browser's clock follows the system's zone by itself.
+
+/** @type {typeof import('./timeZone').systemTimeZone} */
+export const systemTimeZone = () => null;
+
+/** @type {typeof import('./timeZone').restartApp} */
+export const restartApp = async () => {};

@@ -1,0 +1,7 @@
+// The system's settings. Like Hermes, the clock under test does not follow a change of this zone.
+
+export const system = {
+  reset: () => Object.assign(system, { timeZone: 'UTC' }),
+};
+
+export const getCalendars = () => [{ timeZone: system.timeZone }];
