@@ -244,8 +244,8 @@ export const strings = {
     startsWhenOpened: 'The countdown starts when you open it.',
     /** @param {string} fields */
     check: (fields) => `Not saved yet. Check: ${fields}.`,
-    /** @type {(field: string, typed: string) => string} */
-    whichDay: (field, typed) => `Not saved yet. ${field}: which day is “${typed}”?`,
+    /** @type {(field: string, cause: string) => string} */
+    whichDay: (field, cause) => `Not saved yet. ${field}: ${cause}`,
     duplicateTitle: 'Duplicate shade',
     duplicate: 'You already have this product.',
     lookalikeTitle: 'Possible duplicate',

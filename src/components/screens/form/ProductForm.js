@@ -3,7 +3,6 @@ import { Keyboard } from 'react-native';
 
 import { newProductId } from '../../../services/products';
 import { holdRestart } from '../../../services/travel';
-import { formatEntry } from '../../../utils/formats';
 import { DETAIL_FIELDS } from '../../../utils/productDraft';
 import { strings } from '../../../utils/strings';
 import { DockedToast } from '../../Toasts';
@@ -65,13 +64,14 @@ export function ProductForm({ saved, scanned, onSaved }) {
     if (DETAIL_FIELDS.some((field) => errors[field])) setShowsDetails(true);
     // Focusing a field brings it into view. The category has no input, and is at the top.
     if (invalid[0] === 'category') scroll.current?.scrollTo({ y: 0 });
-    else if (invalid[0]) form.focus(invalid[0]);
+    // A frame later, the footer has grown by its message and cannot come to cover the field.
+    else requestAnimationFrame(() => form.focus(invalid[0] ?? ''));
   }
 
   const { question } = form;
   function problem() {
     if (question) {
-      return strings.form.whichDay(strings.fields[question], formatEntry(form.draft[question]));
+      return strings.form.whichDay(strings.fields[question], errors[question] ?? '');
     }
     return form.wasSubmitted && invalid.length > 0
       ? strings.form.check(invalid.map((field) => strings.fields[field]).join(', '))
