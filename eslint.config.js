@@ -2,23 +2,47 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const folder = (name, message) => ({ regex: `(^|/)${name}/`, message });
-
 const WHOLE_LIBRARIES = ['date-fns', 'lucide-react-native'].map((name) => ({
   name,
   message: 'Import the one function or icon by its subpath: phone bundles are not tree-shaken.',
 }));
 
-/** Imports run one way: components → services → utils. */
-const forbid = (files, patterns) => ({
-  files,
-  rules: { 'no-restricted-imports': ['error', { paths: WHOLE_LIBRARIES, patterns }] },
-});
+const NO_CLIMBING = { regex: '^\\.\\./', message: 'Import from another folder through @/.' };
 
-const noComponents = folder('components', 'Only components import components.');
-const noServices = folder('services', 'This layer knows nothing of state or effects.');
-const noStyles = folder('styles', 'Only components use styles.');
-const noDevice = folder('device', 'Components reach the device through a service.');
+/** What each folder may import besides itself, as docs/architecture.md lists it. */
+const LAYERS = {
+  utils: [],
+  styles: [],
+  'services/device': ['utils'],
+  'services/state': ['utils'],
+  'services/data': ['utils', 'services/device', 'services/state'],
+  'services/actions': ['utils', 'services/device', 'services/state', 'services/data'],
+  components: ['utils', 'styles', 'services/state', 'services/actions', 'services/data/loading'],
+  'components/ui': ['utils', 'styles'],
+};
+
+const layer = ([folder, allowed]) => ({
+  files: [`src/${folder}/**`],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        paths: WHOLE_LIBRARIES,
+        patterns: [
+          NO_CLIMBING,
+          {
+            regex: `^@/(?!(${[folder, ...allowed].join('|')})(/|$))`,
+            message: `${folder} may import: ${allowed.join(', ') || 'nothing else'}.`,
+          },
+          folder === 'utils' && {
+            regex: '^@?(react|expo|zustand|styled)',
+            message: 'Rules are pure: no React and no device.',
+          },
+        ].filter(Boolean),
+      },
+    ],
+  },
+});
 
 const NOT_IN_HERMES = [
   ...['toSorted', 'toReversed', 'toSpliced', 'localeCompare'].map((property) => ({ property })),
@@ -32,6 +56,10 @@ module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'test-results'] },
   expo,
   {
+    settings: {
+      'import/internal-regex': '^@(/|package$)',
+      'import/resolver': { typescript: true },
+    },
     rules: {
       eqeqeq: 'error',
       'prefer-const': 'error',
@@ -41,6 +69,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
@@ -60,22 +89,7 @@ module.exports = defineConfig([
       ],
     },
   },
-  forbid(['src/components/**'], [noDevice]),
-  forbid(
-    ['src/components/ui/**'],
-    [noServices, folder('(product|screens|navigation)', 'ui/ knows nothing of products.')],
-  ),
-  forbid(['src/services/**'], [noComponents, noStyles]),
-  forbid(['src/styles/**'], [noComponents, noServices, folder('utils', 'Styles stand alone.')]),
-  forbid(
-    ['src/utils/**'],
-    [
-      noComponents,
-      noServices,
-      noStyles,
-      { regex: '^@?(react|expo|zustand)', message: 'Rules are pure: no React and no device.' },
-    ],
-  ),
+  ...Object.entries(LAYERS).map(layer),
   {
     files: ['src/utils/**'],
     rules: {

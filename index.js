@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
 
-import { App } from './src/components/App';
+import { App } from '@/components/App';
 
 registerRootComponent(App);

@@ -11,7 +11,10 @@ const ES_MODULES = [
   'yocto-queue',
 ];
 
+const ALIASES = { '^@/(.*)$': '<rootDir>/src/$1', '^@package$': '<rootDir>/package.json' };
+
 const shared = {
+  moduleNameMapper: ALIASES,
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULES.join('|')}))`,
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
@@ -27,6 +30,7 @@ const phone = (platform) => ({
   testMatch: ['<rootDir>/tests/acceptance/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/phoneModules.js'],
   moduleNameMapper: {
+    ...ALIASES,
     // The source that Metro takes. In the compiled copy, Babel finds no worklets.
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',

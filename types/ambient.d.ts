@@ -1,6 +1,6 @@
 // What JSDoc cannot say: the types that libraries take by declaration merging.
-import type { StackParams } from '../src/components/navigation/routes';
-import type { Theme } from '../src/styles/themes';
+import type { StackParams } from '@/components/navigation/routes';
+import type { Theme } from '@/styles/themes';
 
 declare module 'styled-components/native' {
   export interface DefaultTheme extends Theme {}

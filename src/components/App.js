@@ -4,15 +4,15 @@ import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { styled, ThemeProvider } from 'styled-components/native';
 
-import { startApp } from '../services/lifecycle';
-import { useStore } from '../services/store';
-import { color, themes } from '../styles/themes';
-import { RootNavigator } from './navigation/RootNavigator';
-import { LoadFailedScreen } from './screens/LoadFailedScreen';
-import { FloatingToast } from './Toasts';
-import { KeyboardRoot } from './ui/FormPage';
-import { Fill } from './ui/layout';
-import { useDisplayFont } from './ui/useDisplayFont';
+import { RootNavigator } from '@/components/navigation/RootNavigator';
+import { FloatingToast } from '@/components/navigation/Toasts';
+import { LoadFailedScreen } from '@/components/screens/failure/LoadFailedScreen';
+import { KeyboardRoot } from '@/components/ui/FormPage';
+import { Fill } from '@/components/ui/layout';
+import { useDisplayFont } from '@/components/ui/useDisplayFont';
+import { startApp } from '@/services/actions/lifecycle';
+import { useStore } from '@/services/state/store';
+import { color, themes } from '@/styles/themes';
 
 const Ground = styled(Fill)`
   overflow: hidden;

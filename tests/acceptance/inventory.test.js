@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import * as formats from '../../src/utils/formats';
+import * as formats from '@/utils/locale/display';
 import {
   choose,
   launchWith,

@@ -2,16 +2,16 @@
 // told had been saved.
 import * as fc from 'fast-check';
 
-import { startApp } from '../../src/services/lifecycle';
-import { addProduct, deleteProduct, editProduct, markProduct } from '../../src/services/products';
-import { changeSettings } from '../../src/services/settings';
-import { useStore } from '../../src/services/store';
-import { useToast } from '../../src/services/toasts';
-import { collect } from '../../src/utils/collection';
-import { dayOf, instantOf, plusDays } from '../../src/utils/days';
-import { expiryOf } from '../../src/utils/expiry';
-import { planReminders } from '../../src/utils/reminderPlan';
-import { isActive, MOVES } from '../../src/utils/states';
+import { startApp } from '@/services/actions/lifecycle';
+import { addProduct, deleteProduct, editProduct, markProduct } from '@/services/actions/products';
+import { changeSettings } from '@/services/actions/settings';
+import { useStore } from '@/services/state/store';
+import { useToast } from '@/services/state/toasts';
+import { dayOf, instantOf, plusDays } from '@/utils/calendar/days';
+import { expiryOf } from '@/utils/product/expiry';
+import { isActive, MOVES } from '@/utils/product/states';
+import { collect } from '@/utils/records/collection';
+import { planReminders } from '@/utils/reminders/plan';
 import { forgetMemory, resetDevice, returnToForeground } from '../support/device';
 import { phone } from '../support/fakeNotifications';
 import { disk } from '../support/fakeStorage';

@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 
-import { App } from '../../src/components/App';
-import { PickerButton } from '../../src/components/ui/PickerButton';
+import { App } from '@/components/App';
+import { PickerButton } from '@/components/ui/PickerButton';
 import { forgetMemory } from './device';
 import { files } from './fakeFiles';
 import { disk } from './fakeStorage';

@@ -1,9 +1,9 @@
 import { get } from 'axios';
 import { AppState } from 'react-native';
 
-import { useInventoryQuery } from '../../src/services/inventoryQuery';
-import { useStore } from '../../src/services/store';
-import { dismissToast } from '../../src/services/toasts';
+import { useInventoryQuery } from '@/services/state/inventoryQuery';
+import { useStore } from '@/services/state/store';
+import { dismissToast } from '@/services/state/toasts';
 import { camera } from './fakeCamera';
 import { files } from './fakeFiles';
 import { system } from './fakeLocalization';

@@ -1,4 +1,4 @@
-import { collect } from '../../src/utils/collection';
+import { collect } from '@/utils/records/collection';
 import { entriesOf, productRecord } from './records';
 
 export const TODAY = '2027-01-05';

@@ -1,4 +1,4 @@
-import { themes, TONES } from '../../src/styles/themes';
+import { themes, TONES } from '@/styles/themes';
 
 function luminance(hex) {
   const [red, green, blue] = hex.match(/\w\w/g).map((pair) => {

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { dayOf, daysBetween, instantOf, isDay, plusDays, plusMonths } from '../../src/utils/days';
-import { decidingField, expiryOf, tiersOn } from '../../src/utils/expiry';
-import { groupForHome } from '../../src/utils/expiryOrder';
-import { formatTimeLeft } from '../../src/utils/formats';
+import { dayOf, daysBetween, instantOf, isDay, plusDays, plusMonths } from '@/utils/calendar/days';
+import { groupForHome } from '@/utils/inventory/homeGroups';
+import { formatTimeLeft } from '@/utils/locale/display';
+import { decidingField, expiryOf, tiersOn } from '@/utils/product/expiry';
 import { collectionOf, product, TODAY } from '../support/products';
 import { anyDay, check, dayAt } from '../support/property';
 import { productRecord } from '../support/records';

@@ -1,12 +1,13 @@
+import { findLocationNamed } from '@/utils/inventory/locations';
+import { filterProducts } from '@/utils/inventory/query';
+import { sortProducts } from '@/utils/inventory/sortOrders';
 import {
   findByBarcode,
   hasValidCheckDigit,
   isSameBarcode,
   readBarcode,
-} from '../../src/utils/barcodes';
-import { findDuplicate, findOwned } from '../../src/utils/duplicates';
-import { filterProducts, sortProducts } from '../../src/utils/inventoryQuery';
-import { findLocationNamed } from '../../src/utils/locations';
+} from '@/utils/product/barcodes';
+import { findDuplicate, findOwned } from '@/utils/product/duplicates';
 import { collectionOf, product, TODAY } from '../support/products';
 import { productRecord } from '../support/records';
 

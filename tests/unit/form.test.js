@@ -1,5 +1,5 @@
-import { readDraft } from '../../src/utils/draftReading';
-import { composeDraft, draftOf, withChange } from '../../src/utils/productDraft';
+import { composeDraft, draftOf, withChange } from '@/utils/form/draft';
+import { readDraft } from '@/utils/form/reading';
 import { product, TODAY } from '../support/products';
 
 const VALID = draftOf({ name: 'Serum', category: 'skincare', shelfLifeDate: '2030-01-01' });

@@ -2,15 +2,12 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { identifyBarcode } from '../../src/services/lookup';
-import { useStore } from '../../src/services/store';
+import { identifyBarcode } from '@/services/actions/lookup';
+import { useStore } from '@/services/state/store';
 import { disk } from '../support/fakeStorage';
 import { product } from '../support/products';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('../support/fakeStorage'));
-jest.mock('../../src/services/device/notifications', () =>
-  require('../../src/services/device/notifications.web'),
-);
 
 const BARCODE = '3600523307586';
 const NOT_FOUND = { kind: 'notFound', fields: {} };

@@ -1,7 +1,7 @@
-import { edited, liveEvents, moved, undone } from '../../src/utils/productChanges';
-import { STATES } from '../../src/utils/schema';
-import { canMove, MOVES } from '../../src/utils/states';
-import { timelineOf } from '../../src/utils/timeline';
+import { edited, liveEvents, moved, undone } from '@/utils/product/changes';
+import { canMove, MOVES } from '@/utils/product/states';
+import { timelineOf } from '@/utils/product/timeline';
+import { STATES } from '@/utils/records/schema';
 import { product, TODAY } from '../support/products';
 import { setTimeZone } from '../support/timeZone';
 

@@ -1,5 +1,5 @@
-import { dayOf, timeOf } from '../../src/utils/days';
-import { planReminders } from '../../src/utils/reminderPlan';
+import { dayOf, timeOf } from '@/utils/calendar/days';
+import { planReminders } from '@/utils/reminders/plan';
 import { collectionOf } from '../support/products';
 import { dayAt } from '../support/property';
 import { productRecord } from '../support/records';

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { collect, withEntry } from '../../src/utils/collection';
-import { exportFileOf } from '../../src/utils/exportFile';
-import { edited } from '../../src/utils/productChanges';
-import { decode, tombstoneOf } from '../../src/utils/records';
+import { edited } from '@/utils/product/changes';
+import { collect, withEntry } from '@/utils/records/collection';
+import { decode, tombstoneOf } from '@/utils/records/decoding';
+import { exportFileOf } from '@/utils/transfer/exportFile';
 import format1 from '../support/format1.json';
 import { product } from '../support/products';
 import { anyDay, check } from '../support/property';

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { isDay } from '../../src/utils/days';
-import { formatDay } from '../../src/utils/formats';
-import { readDate } from '../../src/utils/typedDate';
+import { isDay } from '@/utils/calendar/days';
+import { readDate } from '@/utils/input/date';
+import { formatDay } from '@/utils/locale/display';
 import { TODAY } from '../support/products';
 import { anyDay, check } from '../support/property';
 import { setTimeZone, ZONES } from '../support/timeZone';

@@ -6,12 +6,12 @@ import Settings from 'lucide-react-native/icons/settings-2';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
-import { size, space, type } from '../../styles/tokens';
-import { strings } from '../../utils/strings';
-import { AddScreen } from '../screens/AddScreen';
-import { HomeScreen } from '../screens/home/HomeScreen';
-import { Icon } from '../ui/Icon';
-import { BelowStatusBar } from '../ui/Page';
+import { AddScreen } from '@/components/screens/add/AddScreen';
+import { HomeScreen } from '@/components/screens/home/HomeScreen';
+import { Icon } from '@/components/ui/Icon';
+import { BelowStatusBar } from '@/components/ui/Page';
+import { size, space, type } from '@/styles/tokens';
+import { strings } from '@/utils/locale/en';
 import { screens } from './deferredScreens';
 import { PausedWhenHidden } from './PausedWhenHidden';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-import { Spinner } from '../ui/Spinner';
+import { Spinner } from '@/components/ui/Spinner';
 
 /**
  * Keeps a screen and its libraries out of start-up. Unlike React.lazy, it shows a preloaded screen

@@ -2,20 +2,22 @@ import { deferred } from './deferred';
 
 // In the order in which they are preloaded: what she is likely to need first comes first.
 export const screens = {
-  Form: deferred(async () => (await import('../screens/form/FormScreen')).FormScreen),
-  Product: deferred(async () => (await import('../screens/product/ProductScreen')).ProductScreen),
-  Inventory: deferred(
-    async () => (await import('../screens/inventory/InventoryScreen')).InventoryScreen,
+  Form: deferred(async () => (await import('@/components/screens/form/FormScreen')).FormScreen),
+  Product: deferred(
+    async () => (await import('@/components/screens/product/ProductScreen')).ProductScreen,
   ),
-  Scan: deferred(async () => (await import('../screens/scan/ScanScreen')).ScanScreen),
+  Inventory: deferred(
+    async () => (await import('@/components/screens/inventory/InventoryScreen')).InventoryScreen,
+  ),
+  Scan: deferred(async () => (await import('@/components/screens/scan/ScanScreen')).ScanScreen),
   Settings: deferred(
-    async () => (await import('../screens/settings/SettingsScreen')).SettingsScreen,
+    async () => (await import('@/components/screens/settings/SettingsScreen')).SettingsScreen,
   ),
   Locations: deferred(
-    async () => (await import('../screens/settings/LocationsScreen')).LocationsScreen,
+    async () => (await import('@/components/screens/settings/LocationsScreen')).LocationsScreen,
   ),
   Upcoming: deferred(
-    async () => (await import('../screens/settings/UpcomingScreen')).UpcomingScreen,
+    async () => (await import('@/components/screens/settings/UpcomingScreen')).UpcomingScreen,
   ),
 };
 

@@ -2,13 +2,13 @@ import { memo } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 
-import { TONES } from '../../styles/themes';
+import { TONES } from '@/styles/themes';
 import { CATEGORY_ART } from './categoryArt';
 
 const FIXED = { flexShrink: 0 };
 
 export const CategoryIcon = memo(
-  /** @param {{ category: import('../../utils/schema').Category, size?: number }} props */
+  /** @param {{ category: import('@/utils/records/schema').Category, size?: number }} props */
   function CategoryIcon({ category, size = 48 }) {
     const { colors } = useTheme();
     const { outline, tone } = CATEGORY_ART[category];

@@ -5,12 +5,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useWindowDimensions, View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
-import { TONES } from '../../styles/themes';
-import { radius, space } from '../../styles/tokens';
-import { strings } from '../../utils/strings';
-import { Icon } from '../ui/Icon';
-import { Tappable } from '../ui/Tappable';
-import { Text } from '../ui/Text';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { TONES } from '@/styles/themes';
+import { radius, space } from '@/styles/tokens';
+import { strings } from '@/utils/locale/en';
 
 const LOOKS = /** @type {const} */ ({
   inUse: { glyph: PackageOpen, tone: 'accent' },
@@ -34,7 +34,7 @@ const Tile = styled(Tappable)`
 
 /**
  * The button for one move. Without `onPress` it names the state that the product is in already.
- * @param {{ move: import('../../utils/states').Move, onPress?: () => void }} props
+ * @param {{ move: import('@/utils/product/states').Move, onPress?: () => void }} props
  */
 export function MoveTile({ move, onPress }) {
   const { colors } = useTheme();

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 
-import { strings } from '../../utils/strings';
-import { Button } from '../ui/Button';
-import { Message } from '../ui/Message';
+import { Button } from '@/components/ui/Button';
+import { Message } from '@/components/ui/Message';
+import { strings } from '@/utils/locale/en';
 import { Shelf } from './Shelf';
 
 /** @param {{ title?: string, message?: string }} props */

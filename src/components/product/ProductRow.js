@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { radius, space } from '../../styles/tokens';
-import { Tappable } from '../ui/Tappable';
+import { Tappable } from '@/components/ui/Tappable';
+import { radius, space } from '@/styles/tokens';
 import { ProductSummary } from './ProductSummary';
 
 export const rowStyles = StyleSheet.create({
@@ -13,8 +13,8 @@ export const rowStyles = StyleSheet.create({
 
 export const ProductRow = memo(
   /**
-   * @param {import('../ui/Tappable').TappableProps & {
-   *   product: import('../../utils/schema').Product, onOpen: (id: string) => void,
+   * @param {import('@/components/ui/Tappable').TappableProps & {
+   *   product: import('@/utils/records/schema').Product, onOpen: (id: string) => void,
    * }} props
    */
   function ProductRow({ product, onOpen, ...props }) {

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useStore } from '../../services/store';
-import { space } from '../../styles/tokens';
-import { tiersOn } from '../../utils/expiry';
-import { dotted, formatTimeLeft, markIfEstimated } from '../../utils/formats';
-import { strings } from '../../utils/strings';
-import { Text } from '../ui/Text';
+import { Text } from '@/components/ui/Text';
+import { useStore } from '@/services/state/store';
+import { space } from '@/styles/tokens';
+import { dotted, formatTimeLeft, markIfEstimated } from '@/utils/locale/display';
+import { strings } from '@/utils/locale/en';
+import { tiersOn } from '@/utils/product/expiry';
 import { CategoryIcon } from './CategoryIcon';
 import { TierBadge } from './TierBadge';
 
@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   },
 });
 
-/** @param {{ product: import('../../utils/schema').Product }} props */
+/** @param {{ product: import('@/utils/records/schema').Product }} props */
 export function ProductSummary({ product }) {
   const today = useStore((state) => state.today);
   const tier = tiersOn(today)(product);

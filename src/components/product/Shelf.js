@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 
-import { TONES } from '../../styles/themes';
+import { TONES } from '@/styles/themes';
 import { CATEGORY_ART } from './categoryArt';
 
 const ARCH = 'M14 44V30a26 26 0 0 1 52 0v14z';

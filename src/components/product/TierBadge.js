@@ -1,9 +1,9 @@
-import { strings } from '../../utils/strings';
-import { Badge } from '../ui/Badge';
+import { Badge } from '@/components/ui/Badge';
+import { strings } from '@/utils/locale/en';
 
-/** @import { Tier } from '../../utils/expiry' */
+/** @import { Tier } from '@/utils/product/expiry' */
 
-/** @type {Record<Tier, import('../../styles/themes').Tone>} */
+/** @type {Record<Tier, import('@/styles/themes').Tone>} */
 export const TIER_TONES = {
   expired: 'danger',
   nearExpiry: 'alert',

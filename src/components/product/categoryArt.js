@@ -1,8 +1,8 @@
-/** @import { Category } from '../../utils/schema' */
+/** @import { Category } from '@/utils/records/schema' */
 
 /**
  * A line drawing on a 24-point grid for each category, each standing on y = 22.
- * @type {Record<Category, { outline: string, tone: import('../../styles/themes').Tone }>}
+ * @type {Record<Category, { outline: string, tone: import('@/styles/themes').Tone }>}
  */
 export const CATEGORY_ART = {
   skincare: {

@@ -1,5 +1,5 @@
-import { useStore } from '../../services/store';
-import { findById } from '../../utils/collection';
+import { useStore } from '@/services/state/store';
+import { findById } from '@/utils/records/collection';
 
 /** @param {{ locationId: string | null }} product */
 export const useLocationName = ({ locationId }) =>

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { TONES } from '../../styles/themes';
-import { radius, space } from '../../styles/tokens';
+import { TONES } from '@/styles/themes';
+import { radius, space } from '@/styles/tokens';
 import { Text } from './Text';
 
 const { badge } = StyleSheet.create({
@@ -14,7 +14,7 @@ const { badge } = StyleSheet.create({
   },
 });
 
-/** @param {{ label: string, tone: import('../../styles/themes').Tone }} props */
+/** @param {{ label: string, tone: import('@/styles/themes').Tone }} props */
 export function Badge({ label, tone }) {
   const { colors } = useTheme();
   const { ink, fill } = TONES[tone];

@@ -1,7 +1,7 @@
 import { styled, useTheme } from 'styled-components/native';
 
-import { TONES } from '../../styles/themes';
-import { radius, space } from '../../styles/tokens';
+import { TONES } from '@/styles/themes';
+import { radius, space } from '@/styles/tokens';
 import { Icon } from './Icon';
 import { Fill, Row, Wrap } from './layout';
 import { Tappable } from './Tappable';
@@ -31,7 +31,7 @@ const Underlined = styled(Text)`
 
 /**
  * @param {{
- *   glyph: import('./Icon').Glyph, tone: import('../../styles/themes').Tone,
+ *   glyph: import('./Icon').Glyph, tone: import('@/styles/themes').Tone,
  *   title?: string, message?: string, actions?: (BannerAction | false | null)[],
  * }} props
  */

@@ -1,11 +1,11 @@
 import { styled, useTheme } from 'styled-components/native';
 
-import { radius, size, space } from '../../styles/tokens';
+import { radius, size, space } from '@/styles/tokens';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-/** @import { ColorName } from '../../styles/themes' */
+/** @import { ColorName } from '@/styles/themes' */
 /** @import { Glyph } from './Icon' */
 /** @import { TappableProps } from './Tappable' */
 

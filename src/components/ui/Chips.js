@@ -1,6 +1,6 @@
 import { styled, useTheme } from 'styled-components/native';
 
-import { radius, space } from '../../styles/tokens';
+import { radius, space } from '@/styles/tokens';
 import { Icon } from './Icon';
 import { Wrap } from './layout';
 import { Tappable } from './Tappable';

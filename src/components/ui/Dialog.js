@@ -4,9 +4,9 @@ import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { color } from '../../styles/themes';
-import { radius, space } from '../../styles/tokens';
-import { strings } from '../../utils/strings';
+import { color } from '@/styles/themes';
+import { radius, space } from '@/styles/tokens';
+import { strings } from '@/utils/locale/en';
 import { Button } from './Button';
 import { Fill, Stack } from './layout';
 import { Text } from './Text';

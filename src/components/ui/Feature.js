@@ -1,7 +1,7 @@
 import { styled } from 'styled-components/native';
 
-import { color } from '../../styles/themes';
-import { radius, size } from '../../styles/tokens';
+import { color } from '@/styles/themes';
+import { radius, size } from '@/styles/tokens';
 import { Icon } from './Icon';
 import { Fill, Row, Stack } from './layout';
 import { Text } from './Text';

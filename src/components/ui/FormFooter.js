@@ -1,7 +1,7 @@
 import { styled } from 'styled-components/native';
 
-import { color } from '../../styles/themes';
-import { space } from '../../styles/tokens';
+import { color } from '@/styles/themes';
+import { space } from '@/styles/tokens';
 import { Stack } from './layout';
 
 export const FormFooter = styled(Stack)`

@@ -6,7 +6,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { space } from '../../styles/tokens';
+import { space } from '@/styles/tokens';
 import { FormFooter } from './FormFooter';
 import { Fill } from './layout';
 import { pageStyles } from './Page';

@@ -1,6 +1,6 @@
 import { useTheme } from 'styled-components/native';
 
-import { size as sizes } from '../../styles/tokens';
+import { size as sizes } from '@/styles/tokens';
 
 const FIXED = { flexShrink: 0 };
 
@@ -8,7 +8,7 @@ const FIXED = { flexShrink: 0 };
 
 /**
  * Decoration only: the control around it carries the name.
- * @param {{ glyph: Glyph, color?: import('../../styles/themes').ColorName, size?: number }} props
+ * @param {{ glyph: Glyph, color?: import('@/styles/themes').ColorName, size?: number }} props
  */
 export function Icon({ glyph: Drawing, color = 'text', size = sizes.icon }) {
   const { colors } = useTheme();

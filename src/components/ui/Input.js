@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
-import { color } from '../../styles/themes';
-import { radius, size, space, type } from '../../styles/tokens';
+import { color } from '@/styles/themes';
+import { radius, size, space, type } from '@/styles/tokens';
 import { Row } from './layout';
 
 const Box = styled(Row)`

@@ -1,6 +1,6 @@
 import { styled } from 'styled-components/native';
 
-import { space } from '../../styles/tokens';
+import { space } from '@/styles/tokens';
 import { Stack } from './layout';
 import { Text } from './Text';
 

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { size, space } from '../../styles/tokens';
+import { size, space } from '@/styles/tokens';
 import { Fill, Row, Spread, Stack } from './layout';
 import { Text } from './Text';
 

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
-import { space } from '../../styles/tokens';
-import { dayOf, instantOf, makeDay, timeOf } from '../../utils/days';
-import { strings } from '../../utils/strings';
+import { space } from '@/styles/tokens';
+import { dayOf, instantOf, makeDay, timeOf } from '@/utils/calendar/days';
+import { strings } from '@/utils/locale/en';
 import { Dialog } from './Dialog';
 import { Stack } from './layout';
 import { Tappable } from './Tappable';

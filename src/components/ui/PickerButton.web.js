@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { styled } from 'styled-components/native';
 
-import { radius, size } from '../../styles/tokens';
-import { isDay } from '../../utils/days';
+import { radius, size } from '@/styles/tokens';
+import { isDay } from '@/utils/calendar/days';
 import { Stack } from './layout';
 
 const Target = styled(Stack)`

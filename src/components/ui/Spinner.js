@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
-import { strings } from '../../utils/strings';
+import { strings } from '@/utils/locale/en';
 
 const Centred = styled(ActivityIndicator)`
   flex: 1;

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-import { size } from '../../styles/tokens';
+import { size } from '@/styles/tokens';
 import { isSecondTap } from './doubleTap';
 
 const styles = StyleSheet.create({

@@ -1,9 +1,9 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { type } from '../../styles/tokens';
+import { type } from '@/styles/tokens';
 
-/** @import { ColorName } from '../../styles/themes' */
+/** @import { ColorName } from '@/styles/themes' */
 
 /**
  * Titles are large already. Scaled like the rest, they would break in the middle of a word.

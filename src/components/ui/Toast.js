@@ -5,9 +5,9 @@ import DropdownAlert from 'react-native-dropdownalert';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { color } from '../../styles/themes';
-import { radius, size, space } from '../../styles/tokens';
-import { strings } from '../../utils/strings';
+import { color } from '@/styles/themes';
+import { radius, size, space } from '@/styles/tokens';
+import { strings } from '@/utils/locale/en';
 import { Button, IconButton } from './Button';
 import { Row } from './layout';
 import { Text } from './Text';

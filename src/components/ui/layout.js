@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import { color } from '../../styles/themes';
-import { radius, space } from '../../styles/tokens';
+import { color } from '@/styles/themes';
+import { radius, space } from '@/styles/tokens';
 
 /** @typedef {import('react-native').ViewProps & { gap?: keyof typeof space }} LayoutProps */
 

@@ -1,6 +1,6 @@
 import font from '@expo-google-fonts/dm-serif-display/400Regular/DMSerifDisplay_400Regular.ttf';
 
-import { DISPLAY_FONT } from '../../styles/tokens';
+import { DISPLAY_FONT } from '@/styles/tokens';
 
 document.fonts.add(new FontFace(DISPLAY_FONT, `url("${font}")`, { display: 'swap' }));
 

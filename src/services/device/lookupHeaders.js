@@ -1,4 +1,4 @@
-import { name, version } from '../../../package.json';
+import { name, version } from '@package';
 
 const contact = process.env.EXPO_PUBLIC_LOOKUP_CONTACT || name;
 

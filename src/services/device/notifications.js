@@ -1,9 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { strings } from '../../utils/strings';
+import { strings } from '@/utils/locale/en';
 
-/** @import { Reminder } from '../../utils/reminderPlan' */
+/** @import { Reminder } from '@/utils/reminders/plan' */
 
 /** @typedef {'granted' | 'askable' | 'blocked'} Permission `blocked`: only system settings help. */
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-/** @import { Entry } from '../../utils/records' */
+/** @import { Entry } from '@/utils/records/decoding' */
 
 // On phones multiGet compares each key with all those before it, which for 5,000 keys is 12 million
 // comparisons. It also merges calls made in one tick, so the batches must be awaited in turn.

@@ -1,11 +1,11 @@
-import { formatEntry } from '../../../utils/formats';
-import { Chip } from '../../ui/Chips';
-import { Wrap } from '../../ui/layout';
+import { Chip } from '@/components/ui/Chips';
+import { Wrap } from '@/components/ui/layout';
+import { formatEntry } from '@/utils/locale/display';
 
 /**
  * A button for each day that the typed text may mean.
  * @param {{
- *   form: import('./useProductForm').Form, field: import('../../../utils/productDraft').DateField,
+ *   form: import('./useProductForm').Form, field: import('@/utils/form/draft').DateField,
  * }} props
  */
 export function DateChoices({ form, field }) {

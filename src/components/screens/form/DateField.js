@@ -1,13 +1,13 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { styled } from 'styled-components/native';
 
-import { formatEntry } from '../../../utils/formats';
-import { strings } from '../../../utils/strings';
-import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
-import { Stack } from '../../ui/layout';
-import { PickerButton } from '../../ui/PickerButton';
-import { TextField } from '../../ui/TextField';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Stack } from '@/components/ui/layout';
+import { PickerButton } from '@/components/ui/PickerButton';
+import { TextField } from '@/components/ui/TextField';
+import { formatEntry } from '@/utils/locale/display';
+import { strings } from '@/utils/locale/en';
 import { DateChoices } from './DateChoices';
 
 const Centred = styled(Stack)`
@@ -17,7 +17,7 @@ const Centred = styled(Stack)`
 /**
  * Takes a date as the pack prints it, and says in words how it was read.
  * @param {{
- *   form: import('./useProductForm').Form, field: import('../../../utils/productDraft').DateField,
+ *   form: import('./useProductForm').Form, field: import('@/utils/form/draft').DateField,
  *   hint: string, children?: import('react').ReactNode,
  * }} props
  */
@@ -29,7 +29,7 @@ export function DateField({ form, field, hint, children }) {
   const choices = reading.choices[field];
   const isPast = field !== 'shelfLifeDate';
 
-  /** @param {import('../../../utils/typedDate').KnownDate} picked */
+  /** @param {import('@/utils/input/date').KnownDate} picked */
   const pick = (picked) => form.change({ [field]: picked });
 
   const buttons = (

@@ -2,16 +2,16 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { styled } from 'styled-components/native';
 
-import { useStore } from '../../../services/store';
-import { VOLUME_UNITS } from '../../../utils/schema';
-import { strings } from '../../../utils/strings';
-import { Chips, optionsOf } from '../../ui/Chips';
-import { Field } from '../../ui/Field';
-import { Icon } from '../../ui/Icon';
-import { Stack } from '../../ui/layout';
-import { Tappable } from '../../ui/Tappable';
-import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
+import { Chips, optionsOf } from '@/components/ui/Chips';
+import { Field } from '@/components/ui/Field';
+import { Icon } from '@/components/ui/Icon';
+import { Stack } from '@/components/ui/layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useStore } from '@/services/state/store';
+import { strings } from '@/utils/locale/en';
+import { VOLUME_UNITS } from '@/utils/records/schema';
 
 const UNIT_OPTIONS = optionsOf(VOLUME_UNITS, strings.units);
 

@@ -1,13 +1,13 @@
-import { strings } from '../../../utils/strings';
-import { ProductSummary } from '../../product/ProductSummary';
-import { useLocationName } from '../../product/useLocationName';
-import { Dialog } from '../../ui/Dialog';
-import { Card } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { ProductSummary } from '@/components/product/ProductSummary';
+import { useLocationName } from '@/components/product/useLocationName';
+import { Dialog } from '@/components/ui/Dialog';
+import { Card } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { strings } from '@/utils/locale/en';
 
 /**
  * @param {{
- *   match: import('../../../utils/duplicates').Match, onSave: () => void, onCancel: () => void,
+ *   match: import('@/utils/product/duplicates').Match, onSave: () => void, onCancel: () => void,
  * }} props
  */
 export function DuplicateDialog({ match: { product, isSame }, onSave, onCancel }) {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { useStore } from '../../../services/store';
-import { findById } from '../../../utils/collection';
-import { ProductGone } from '../ProductGone';
+import { ProductGone } from '@/components/product/ProductGone';
+import { useStore } from '@/services/state/store';
+import { findById } from '@/utils/records/collection';
 import { ProductForm } from './ProductForm';
 
-/** @param {import('../../navigation/routes').ScreenProps<'Form'>} props */
+/** @param {import('@/components/navigation/routes').ScreenProps<'Form'>} props */
 export function FormScreen({ route, navigation }) {
   const { id, barcode } = route.params ?? {};
   const stored = useStore((state) => findById(state.products, id));

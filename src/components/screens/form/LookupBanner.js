@@ -1,10 +1,10 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useMemo } from 'react';
 
-import { useStore } from '../../../services/store';
-import { findOwned } from '../../../utils/duplicates';
-import { strings } from '../../../utils/strings';
-import { Banner } from '../../ui/Banner';
+import { Banner } from '@/components/ui/Banner';
+import { useStore } from '@/services/state/store';
+import { strings } from '@/utils/locale/en';
+import { findOwned } from '@/utils/product/duplicates';
 import { OwnedBanner } from './OwnedBanner';
 
 /**

@@ -1,9 +1,9 @@
-import { SHELF_MONTHS } from '../../../utils/expiry';
-import { formatShelfLife } from '../../../utils/formats';
-import { strings } from '../../../utils/strings';
-import { Chip, Chips } from '../../ui/Chips';
-import { Field } from '../../ui/Field';
-import { Wrap } from '../../ui/layout';
+import { Chip, Chips } from '@/components/ui/Chips';
+import { Field } from '@/components/ui/Field';
+import { Wrap } from '@/components/ui/layout';
+import { formatShelfLife } from '@/utils/locale/display';
+import { strings } from '@/utils/locale/en';
+import { SHELF_MONTHS } from '@/utils/product/expiry';
 
 /**
  * Offers to take a past date as the made-on date, and then how long to count from it.

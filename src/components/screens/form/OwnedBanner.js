@@ -1,15 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
-import { useStore } from '../../../services/store';
-import { findById } from '../../../utils/collection';
-import { expiryOf } from '../../../utils/expiry';
-import { dotted, formatFullName, formatTimeLeft, markIfEstimated } from '../../../utils/formats';
-import { isActive } from '../../../utils/states';
-import { strings } from '../../../utils/strings';
-import { Banner } from '../../ui/Banner';
+import { Banner } from '@/components/ui/Banner';
+import { useStore } from '@/services/state/store';
+import { dotted, formatFullName, formatTimeLeft, markIfEstimated } from '@/utils/locale/display';
+import { strings } from '@/utils/locale/en';
+import { expiryOf } from '@/utils/product/expiry';
+import { isActive } from '@/utils/product/states';
+import { findById } from '@/utils/records/collection';
 
-/** @import { Match } from '../../../utils/duplicates' */
+/** @import { Match } from '@/utils/product/duplicates' */
 
 /** @param {Match[]} listed */
 function titleOf(listed) {

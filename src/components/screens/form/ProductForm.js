@@ -1,15 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { newProductId } from '../../../services/products';
-import { holdRestart } from '../../../services/travel';
-import { DETAIL_FIELDS } from '../../../utils/productDraft';
-import { strings } from '../../../utils/strings';
-import { DockedToast } from '../../Toasts';
-import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
-import { FormPage } from '../../ui/FormPage';
-import { Text } from '../../ui/Text';
+import { DockedToast } from '@/components/navigation/Toasts';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { FormPage } from '@/components/ui/FormPage';
+import { Text } from '@/components/ui/Text';
+import { newProductId } from '@/services/actions/products';
+import { holdRestart } from '@/services/actions/travel';
+import { DETAIL_FIELDS } from '@/utils/form/draft';
+import { strings } from '@/utils/locale/en';
 import { DateChoices } from './DateChoices';
 import { DetailFields } from './DetailFields';
 import { DuplicateDialog } from './DuplicateDialog';
@@ -21,13 +21,13 @@ import { useSave } from './useSave';
 
 /** In the order of the form. */
 const FIELDS =
-  /** @type {(keyof typeof strings.fields & keyof import('../../../utils/productDraft').Draft)[]} */ (
+  /** @type {(keyof typeof strings.fields & keyof import('@/utils/form/draft').Draft)[]} */ (
     Object.keys(strings.fields)
   );
 
 /**
  * @param {{
- *   saved: import('../../../utils/schema').Product | undefined, scanned: string | undefined,
+ *   saved: import('@/utils/records/schema').Product | undefined, scanned: string | undefined,
  *   onSaved: (id: string) => void,
  * }} props
  */

@@ -1,14 +1,14 @@
 import Clock from 'lucide-react-native/icons/clock';
 
-import { expiryOf } from '../../../utils/expiry';
-import { formatExpiry, formatTimeLeft } from '../../../utils/formats';
-import { CATEGORIES, STATES } from '../../../utils/schema';
-import { strings } from '../../../utils/strings';
-import { Banner } from '../../ui/Banner';
-import { Chips, optionsOf } from '../../ui/Chips';
-import { Field } from '../../ui/Field';
-import { Stack } from '../../ui/layout';
-import { TextField } from '../../ui/TextField';
+import { Banner } from '@/components/ui/Banner';
+import { Chips, optionsOf } from '@/components/ui/Chips';
+import { Field } from '@/components/ui/Field';
+import { Stack } from '@/components/ui/layout';
+import { TextField } from '@/components/ui/TextField';
+import { formatExpiry, formatTimeLeft } from '@/utils/locale/display';
+import { strings } from '@/utils/locale/en';
+import { expiryOf } from '@/utils/product/expiry';
+import { CATEGORIES, STATES } from '@/utils/records/schema';
 import { DateField } from './DateField';
 import { MadeOnChoices } from './MadeOnChoices';
 

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
-import { identifyBarcode } from '../../../services/lookup';
-import { showToast } from '../../../services/toasts';
-import { hasValidCheckDigit, readBarcode } from '../../../utils/barcodes';
-import { strings } from '../../../utils/strings';
+import { identifyBarcode } from '@/services/actions/lookup';
+import { showToast } from '@/services/state/toasts';
+import { strings } from '@/utils/locale/en';
+import { hasValidCheckDigit, readBarcode } from '@/utils/product/barcodes';
 
-/** @import { Identification } from '../../../services/lookup' */
-/** @import { Product } from '../../../utils/schema' */
+/** @import { Identification } from '@/services/actions/lookup' */
+/** @import { Product } from '@/utils/records/schema' */
 
 /** @typedef {{ kind: Identification['kind'] | 'searching', barcode: string, fields: Partial<Product> } | null} LookupStatus */
 

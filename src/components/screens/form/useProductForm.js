@@ -1,15 +1,15 @@
 import { useMemo, useRef, useState } from 'react';
 
-import { useStore } from '../../../services/store';
-import { readDraft } from '../../../utils/draftReading';
-import { formatEntry } from '../../../utils/formats';
-import { composeDraft, differingFields, draftOf, withChange } from '../../../utils/productDraft';
-import { strings } from '../../../utils/strings';
+import { useStore } from '@/services/state/store';
+import { composeDraft, differingFields, draftOf, withChange } from '@/utils/form/draft';
+import { readDraft } from '@/utils/form/reading';
+import { formatEntry } from '@/utils/locale/display';
+import { strings } from '@/utils/locale/en';
 import { useBarcodeLookup } from './useBarcodeLookup';
 
 /** @import { TextInput } from 'react-native' */
-/** @import { DateField, Draft, Edits, TypedField } from '../../../utils/productDraft' */
-/** @import { Product } from '../../../utils/schema' */
+/** @import { DateField, Draft, Edits, TypedField } from '@/utils/form/draft' */
+/** @import { Product } from '@/utils/records/schema' */
 
 /** @typedef {ReturnType<typeof useProductForm>} Form */
 

@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 
-import { saveForm } from '../../../services/productForm';
-import { useStore } from '../../../services/store';
-import { findDuplicate } from '../../../utils/duplicates';
+import { saveForm } from '@/services/actions/saveForm';
+import { useStore } from '@/services/state/store';
+import { findDuplicate } from '@/utils/product/duplicates';
 
-/** @import { Submission } from '../../../services/productForm' */
-/** @import { Match } from '../../../utils/duplicates' */
+/** @import { Submission } from '@/services/actions/saveForm' */
+/** @import { Match } from '@/utils/product/duplicates' */
 
 /**
  * Saving, with the duplicate warning before it and the reason after a failure.

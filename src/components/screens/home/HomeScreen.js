@@ -4,23 +4,23 @@ import { useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import { showOnly } from '../../../services/inventoryQuery';
-import { useStore } from '../../../services/store';
-import { space } from '../../../styles/tokens';
-import { groupForHome } from '../../../utils/expiryOrder';
-import { strings } from '../../../utils/strings';
-import { NoProducts } from '../../product/NoProducts';
-import { ProductRow, rowStyles } from '../../product/ProductRow';
-import { useOpenProduct } from '../../product/useOpenProduct';
-import { IconButton } from '../../ui/Button';
-import { Inset, Spread } from '../../ui/layout';
-import { renderListScroll } from '../../ui/listScroll';
-import { PageTitle, TOAST_CLEARANCE } from '../../ui/Page';
-import { Text } from '../../ui/Text';
+import { NoProducts } from '@/components/product/NoProducts';
+import { ProductRow, rowStyles } from '@/components/product/ProductRow';
+import { useOpenProduct } from '@/components/product/useOpenProduct';
+import { IconButton } from '@/components/ui/Button';
+import { Inset, Spread } from '@/components/ui/layout';
+import { renderListScroll } from '@/components/ui/listScroll';
+import { PageTitle, TOAST_CLEARANCE } from '@/components/ui/Page';
+import { Text } from '@/components/ui/Text';
+import { showOnly } from '@/services/state/inventoryQuery';
+import { useStore } from '@/services/state/store';
+import { space } from '@/styles/tokens';
+import { groupForHome } from '@/utils/inventory/homeGroups';
+import { strings } from '@/utils/locale/en';
 import { Notices } from './Notices';
 import { TierCounts } from './TierCounts';
 
-/** @import { Product } from '../../../utils/schema' */
+/** @import { Product } from '@/utils/records/schema' */
 
 const FIRST_SCREEN_ROWS = 5;
 
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   filled: { paddingTop: space.lg, paddingBottom: TOAST_CLEARANCE },
 });
 
-/** @param {{ section: { key: import('../../../utils/expiryOrder').Group, data: readonly Product[] } }} info */
+/** @param {{ section: { key: import('@/utils/inventory/homeGroups').Group, data: readonly Product[] } }} info */
 const renderGroupTitle = ({ section: { key, data } }) => (
   <GroupTitle gap="sm">
     <Text role="heading" aria-level={2} preset="heading" color={key === 'expired' ? 'red' : 'text'}>
@@ -59,7 +59,7 @@ const renderGroupTitle = ({ section: { key, data } }) => (
   </GroupTitle>
 );
 
-/** @param {import('../../navigation/routes').TabProps<'Home'>} props */
+/** @param {import('@/components/navigation/routes').TabProps<'Home'>} props */
 export function HomeScreen({ navigation: { navigate } }) {
   const products = useStore((state) => state.products);
   const today = useStore((state) => state.today);

@@ -1,11 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { exportData } from '../../../services/allData';
-import { dismissUnreadable } from '../../../services/settings';
-import { useStore } from '../../../services/store';
-import { strings } from '../../../utils/strings';
-import { ReminderNotice } from '../../product/ReminderNotice';
-import { Banner } from '../../ui/Banner';
+import { ReminderNotice } from '@/components/reminders/ReminderNotice';
+import { Banner } from '@/components/ui/Banner';
+import { exportData } from '@/services/actions/allData';
+import { dismissUnreadable } from '@/services/actions/settings';
+import { useStore } from '@/services/state/store';
+import { strings } from '@/utils/locale/en';
 
 const MOST_NAMED = 5;
 

@@ -1,15 +1,15 @@
 import { styled } from 'styled-components/native';
 
-import { color, TONES } from '../../../styles/themes';
-import { radius, space } from '../../../styles/tokens';
-import { TIERS } from '../../../utils/expiry';
-import { strings } from '../../../utils/strings';
-import { TIER_TONES } from '../../product/TierBadge';
-import { Wrap } from '../../ui/layout';
-import { Tappable } from '../../ui/Tappable';
-import { Text } from '../../ui/Text';
+import { TIER_TONES } from '@/components/product/TierBadge';
+import { Wrap } from '@/components/ui/layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { color, TONES } from '@/styles/themes';
+import { radius, space } from '@/styles/tokens';
+import { strings } from '@/utils/locale/en';
+import { TIERS } from '@/utils/product/expiry';
 
-/** @import { Tier } from '../../../utils/expiry' */
+/** @import { Tier } from '@/utils/product/expiry' */
 
 const Counts = styled(Wrap)`
   padding: ${space.xs}px;

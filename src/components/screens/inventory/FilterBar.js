@@ -5,17 +5,17 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { changeQuery, NO_FILTERS, useInventoryQuery } from '../../../services/inventoryQuery';
-import { useStore } from '../../../services/store';
-import { space } from '../../../styles/tokens';
-import { TIERS } from '../../../utils/expiry';
-import { CATEGORIES, STATES } from '../../../utils/schema';
-import { strings } from '../../../utils/strings';
-import { IconButton } from '../../ui/Button';
-import { Chip, Chips, optionsOf } from '../../ui/Chips';
-import { Row } from '../../ui/layout';
+import { IconButton } from '@/components/ui/Button';
+import { Chip, Chips, optionsOf } from '@/components/ui/Chips';
+import { Row } from '@/components/ui/layout';
+import { changeQuery, NO_FILTERS, useInventoryQuery } from '@/services/state/inventoryQuery';
+import { useStore } from '@/services/state/store';
+import { space } from '@/styles/tokens';
+import { strings } from '@/utils/locale/en';
+import { TIERS } from '@/utils/product/expiry';
+import { CATEGORIES, STATES } from '@/utils/records/schema';
 
-/** @typedef {keyof import('../../../utils/inventoryQuery').Filters} Filter */
+/** @typedef {keyof import('@/utils/inventory/query').Filters} Filter */
 
 const words = strings.inventory;
 
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
   options: { maxHeight: 160, paddingHorizontal: space.lg },
 });
 
-/** @returns {{ filter: Filter, options: import('../../ui/Chips').Option<string>[] }[]} */
+/** @returns {{ filter: Filter, options: import('@/components/ui/Chips').Option<string>[] }[]} */
 function useFilterOptions() {
   const locations = useStore((state) => state.locations);
   return [

@@ -1,12 +1,12 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { styled } from 'styled-components/native';
 
-import { useStore } from '../../../services/store';
-import { space } from '../../../styles/tokens';
-import { strings } from '../../../utils/strings';
-import { NoProducts } from '../../product/NoProducts';
-import { Inset, Stack } from '../../ui/layout';
-import { Page, PageTitle } from '../../ui/Page';
+import { NoProducts } from '@/components/product/NoProducts';
+import { Inset, Stack } from '@/components/ui/layout';
+import { Page, PageTitle } from '@/components/ui/Page';
+import { useStore } from '@/services/state/store';
+import { space } from '@/styles/tokens';
+import { strings } from '@/utils/locale/en';
 import { FilterBar } from './FilterBar';
 import { ProductList } from './ProductList';
 import { SearchField } from './SearchField';

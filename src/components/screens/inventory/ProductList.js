@@ -3,21 +3,22 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import { useInventoryQuery } from '../../../services/inventoryQuery';
-import { useStore } from '../../../services/store';
-import { space } from '../../../styles/tokens';
-import { filterProducts, sortProducts } from '../../../utils/inventoryQuery';
-import { strings } from '../../../utils/strings';
-import { useOpenProduct } from '../../product/useOpenProduct';
-import { renderListScroll } from '../../ui/listScroll';
-import { TOAST_CLEARANCE } from '../../ui/Page';
-import { Text } from '../../ui/Text';
-import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useOpenProduct } from '@/components/product/useOpenProduct';
+import { renderListScroll } from '@/components/ui/listScroll';
+import { TOAST_CLEARANCE } from '@/components/ui/Page';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useInventoryQuery } from '@/services/state/inventoryQuery';
+import { useStore } from '@/services/state/store';
+import { space } from '@/styles/tokens';
+import { filterProducts } from '@/utils/inventory/query';
+import { sortProducts } from '@/utils/inventory/sortOrders';
+import { strings } from '@/utils/locale/en';
 import { MoreMatches, NoMatches } from './ResultNotes';
 import { SwipeRow } from './SwipeRow';
 
 /** @import { FlashListRef } from '@shopify/flash-list' */
-/** @import { Product } from '../../../utils/schema' */
+/** @import { Product } from '@/utils/records/schema' */
 
 // About two rows. Every row that is drawn ahead is drawn again for each key typed into Search.
 const DRAW_AHEAD = 200;

@@ -1,7 +1,7 @@
-import { changeQuery, NO_FILTERS, showOnly } from '../../../services/inventoryQuery';
-import { strings } from '../../../utils/strings';
-import { Button } from '../../ui/Button';
-import { Message } from '../../ui/Message';
+import { Button } from '@/components/ui/Button';
+import { Message } from '@/components/ui/Message';
+import { changeQuery, NO_FILTERS, showOnly } from '@/services/state/inventoryQuery';
+import { strings } from '@/utils/locale/en';
 
 const clearFilters = () => changeQuery(NO_FILTERS);
 

@@ -2,16 +2,16 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { styled } from 'styled-components/native';
 
-import { changeQuery, useInventoryQuery } from '../../../services/inventoryQuery';
-import { useStore } from '../../../services/store';
-import { space } from '../../../styles/tokens';
-import { LIMITS } from '../../../utils/limits';
-import { prepareSearch } from '../../../utils/search';
-import { strings } from '../../../utils/strings';
-import { IconButton } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
-import { Input } from '../../ui/Input';
-import { Stack } from '../../ui/layout';
+import { IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Input } from '@/components/ui/Input';
+import { Stack } from '@/components/ui/layout';
+import { changeQuery, useInventoryQuery } from '@/services/state/inventoryQuery';
+import { useStore } from '@/services/state/store';
+import { space } from '@/styles/tokens';
+import { prepareSearch } from '@/utils/inventory/search';
+import { LIMITS } from '@/utils/limits';
+import { strings } from '@/utils/locale/en';
 
 const Leading = styled(Stack)`
   padding-left: ${space.md}px;

@@ -1,8 +1,8 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 
-import { changeQuery, useInventoryQuery } from '../../../services/inventoryQuery';
-import { strings } from '../../../utils/strings';
-import { Chip } from '../../ui/Chips';
+import { Chip } from '@/components/ui/Chips';
+import { changeQuery, useInventoryQuery } from '@/services/state/inventoryQuery';
+import { strings } from '@/utils/locale/en';
 
 export function SortButton() {
   const sort = useInventoryQuery((query) => query.sort);

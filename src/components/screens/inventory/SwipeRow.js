@@ -2,16 +2,16 @@ import { createContext, memo, use, useCallback, useLayoutEffect, useRef, useStat
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { markProduct } from '../../../services/products';
-import { space } from '../../../styles/tokens';
-import { canMove } from '../../../utils/states';
-import { strings } from '../../../utils/strings';
-import { MoveTile } from '../../product/MoveTile';
-import { ProductRow, rowStyles } from '../../product/ProductRow';
+import { MoveTile } from '@/components/product/MoveTile';
+import { ProductRow, rowStyles } from '@/components/product/ProductRow';
+import { markProduct } from '@/services/actions/products';
+import { space } from '@/styles/tokens';
+import { strings } from '@/utils/locale/en';
+import { canMove } from '@/utils/product/states';
 
 /** @import { ReactNode, Ref } from 'react' */
 /** @import { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable' */
-/** @import { Product } from '../../../utils/schema' */
+/** @import { Product } from '@/utils/records/schema' */
 
 const SWIPE_MOVES = /** @type {const} */ (['inUse', 'usedUp', 'discarded']);
 const ACTION_WIDTH = 84;

@@ -1,13 +1,13 @@
-import { decidingField, paoEndOf } from '../../../utils/expiry';
-import { formatDay, formatShelfLife, formatVolume } from '../../../utils/formats';
-import { strings } from '../../../utils/strings';
-import { useLocationName } from '../../product/useLocationName';
-import { Badge } from '../../ui/Badge';
-import { Card, Stack, Wrap } from '../../ui/layout';
-import { Section } from '../../ui/Page';
-import { Text } from '../../ui/Text';
+import { useLocationName } from '@/components/product/useLocationName';
+import { Badge } from '@/components/ui/Badge';
+import { Card, Stack, Wrap } from '@/components/ui/layout';
+import { Section } from '@/components/ui/Page';
+import { Text } from '@/components/ui/Text';
+import { formatDay, formatShelfLife, formatVolume } from '@/utils/locale/display';
+import { strings } from '@/utils/locale/en';
+import { decidingField, paoEndOf } from '@/utils/product/expiry';
 
-/** @import { Product } from '../../../utils/schema' */
+/** @import { Product } from '@/utils/records/schema' */
 
 /** @typedef {[field: keyof typeof strings.fields, value: string | null | undefined]} Fact */
 

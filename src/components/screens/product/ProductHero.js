@@ -1,15 +1,15 @@
-import { useStore } from '../../../services/store';
-import { TONES } from '../../../styles/themes';
-import { tiersOn } from '../../../utils/expiry';
-import { dotted, formatExpiry, formatTimeLeft } from '../../../utils/formats';
-import { strings } from '../../../utils/strings';
-import { CategoryIcon } from '../../product/CategoryIcon';
-import { TIER_TONES, TierBadge } from '../../product/TierBadge';
-import { Badge } from '../../ui/Badge';
-import { Card, Divider, Fill, Row, Spread, Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { CategoryIcon } from '@/components/product/CategoryIcon';
+import { TIER_TONES, TierBadge } from '@/components/product/TierBadge';
+import { Badge } from '@/components/ui/Badge';
+import { Card, Divider, Fill, Row, Spread, Stack } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { useStore } from '@/services/state/store';
+import { TONES } from '@/styles/themes';
+import { dotted, formatExpiry, formatTimeLeft } from '@/utils/locale/display';
+import { strings } from '@/utils/locale/en';
+import { tiersOn } from '@/utils/product/expiry';
 
-/** @param {{ product: import('../../../utils/schema').Product }} props */
+/** @param {{ product: import('@/utils/records/schema').Product }} props */
 export function ProductHero({ product }) {
   const today = useStore((state) => state.today);
   const tier = tiersOn(today)(product);

@@ -1,21 +1,21 @@
 import { useLayoutEffect, useState } from 'react';
 
-import { deleteProduct } from '../../../services/products';
-import { useStore } from '../../../services/store';
-import { size } from '../../../styles/tokens';
-import { findById } from '../../../utils/collection';
-import { strings } from '../../../utils/strings';
-import { History } from '../../product/History';
-import { StateButtons } from '../../product/StateButtons';
-import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
-import { Stack } from '../../ui/layout';
-import { Page, Section, TOAST_CLEARANCE } from '../../ui/Page';
-import { ProductGone } from '../ProductGone';
+import { ProductGone } from '@/components/product/ProductGone';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Stack } from '@/components/ui/layout';
+import { Page, Section, TOAST_CLEARANCE } from '@/components/ui/Page';
+import { deleteProduct } from '@/services/actions/products';
+import { useStore } from '@/services/state/store';
+import { size } from '@/styles/tokens';
+import { strings } from '@/utils/locale/en';
+import { findById } from '@/utils/records/collection';
+import { History } from './History';
 import { ProductFacts } from './ProductFacts';
 import { ProductHero } from './ProductHero';
+import { StateButtons } from './StateButtons';
 
-/** @param {import('../../navigation/routes').ScreenProps<'Product'>} props */
+/** @param {import('@/components/navigation/routes').ScreenProps<'Product'>} props */
 export function ProductScreen({ route, navigation }) {
   const { id } = route.params;
   const stored = useStore((state) => findById(state.products, id));

@@ -2,18 +2,18 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 
-import { onForeground } from '../../../services/lifecycle';
-import { openSystemSettings } from '../../../services/system';
-import { readBarcode } from '../../../utils/barcodes';
-import { strings } from '../../../utils/strings';
-import { Shelf } from '../../product/Shelf';
-import { Button } from '../../ui/Button';
-import { Message } from '../../ui/Message';
-import { Page } from '../../ui/Page';
-import { Spinner } from '../../ui/Spinner';
+import { openSystemSettings } from '@/components/navigation/systemSettings';
+import { Shelf } from '@/components/product/Shelf';
+import { Button } from '@/components/ui/Button';
+import { Message } from '@/components/ui/Message';
+import { Page } from '@/components/ui/Page';
+import { Spinner } from '@/components/ui/Spinner';
+import { onForeground } from '@/services/actions/lifecycle';
+import { strings } from '@/utils/locale/en';
+import { readBarcode } from '@/utils/product/barcodes';
 import { Viewfinder } from './Viewfinder';
 
-/** @param {import('../../navigation/routes').ScreenProps<'Scan'>} props */
+/** @param {import('@/components/navigation/routes').ScreenProps<'Scan'>} props */
 export function ScanScreen({ navigation }) {
   const [permission, , refreshPermission] = useCameraPermissions({ request: true });
   const [isMissing, setMissing] = useState(false);

@@ -4,12 +4,13 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 
-import { scanner } from '../../../services/system';
-import { color } from '../../../styles/themes';
-import { radius, space } from '../../../styles/tokens';
-import { strings } from '../../../utils/strings';
-import { Fill } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { Fill } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { color } from '@/styles/themes';
+import { radius, space } from '@/styles/tokens';
+import { strings } from '@/utils/locale/en';
+import { prepareDecoder } from './barcodeDecoder';
+import { holdCamera } from './cameraRelease';
 
 /** @type {import('expo-camera').BarcodeSettings} */
 const SETTINGS = { barcodeTypes: ['ean13', 'upc_a', 'upc_e', 'ean8'] };
@@ -50,10 +51,10 @@ export function Viewfinder({ onScanned, onFailed, children }) {
   const [canDecode, setCanDecode] = useState(false);
   const reportFailure = useEffectEvent(onFailed);
 
-  useLayoutEffect(() => scanner.holdCamera(), []);
+  useLayoutEffect(() => holdCamera(), []);
 
   useEffect(() => {
-    scanner.prepareDecoder().then(
+    prepareDecoder().then(
       () => setCanDecode(true),
       () => reportFailure(),
     );

@@ -2,22 +2,22 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState } from 'react';
 
-import { addLocation, deleteLocation, renameLocation } from '../../../services/locations';
-import { useStore } from '../../../services/store';
-import { holdRestart } from '../../../services/travel';
-import { findById } from '../../../utils/collection';
-import { countStoredIn } from '../../../utils/locations';
-import { strings } from '../../../utils/strings';
-import { Shelf } from '../../product/Shelf';
-import { IconButton } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
-import { FormPage } from '../../ui/FormPage';
-import { Card, Fill, Row, Stack } from '../../ui/layout';
-import { Message } from '../../ui/Message';
-import { Text } from '../../ui/Text';
+import { Shelf } from '@/components/product/Shelf';
+import { IconButton } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { FormPage } from '@/components/ui/FormPage';
+import { Card, Fill, Row, Stack } from '@/components/ui/layout';
+import { Message } from '@/components/ui/Message';
+import { Text } from '@/components/ui/Text';
+import { addLocation, deleteLocation, renameLocation } from '@/services/actions/locations';
+import { holdRestart } from '@/services/actions/travel';
+import { useStore } from '@/services/state/store';
+import { countStoredIn } from '@/utils/inventory/locations';
+import { strings } from '@/utils/locale/en';
+import { findById } from '@/utils/records/collection';
 import { NameEditor } from './NameEditor';
 
-/** @import { Location } from '../../../utils/schema' */
+/** @import { Location } from '@/utils/records/schema' */
 
 const words = strings.locations;
 

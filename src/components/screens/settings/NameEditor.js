@@ -1,14 +1,14 @@
 import { useRef, useState } from 'react';
 
-import { strings } from '../../../utils/strings';
-import { Button } from '../../ui/Button';
-import { TextField } from '../../ui/TextField';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/TextField';
+import { strings } from '@/utils/locale/en';
 
 /**
  * One name to add or change. A refused name stays in the field, with the reason beside it.
  * @param {{
  *   label: string, action: string, initial?: string, onClose?: () => void,
- *   onSubmit: (name: string) => Promise<import('../../../utils/result').Result<unknown>>,
+ *   onSubmit: (name: string) => Promise<import('@/utils/result').Result<unknown>>,
  * }} props
  */
 export function NameEditor({ label, action, initial = '', onSubmit, onClose }) {

@@ -3,17 +3,17 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 
-import { canDeliverReminders } from '../../../services/reminders';
-import { changeSettings } from '../../../services/settings';
-import { useStore } from '../../../services/store';
-import { strings } from '../../../utils/strings';
-import { ReminderNotice } from '../../product/ReminderNotice';
-import { Banner } from '../../ui/Banner';
-import { Chips } from '../../ui/Chips';
-import { Divider } from '../../ui/layout';
-import { Section } from '../../ui/Page';
-import { PickerButton } from '../../ui/PickerButton';
-import { Tappable } from '../../ui/Tappable';
+import { ReminderNotice } from '@/components/reminders/ReminderNotice';
+import { Banner } from '@/components/ui/Banner';
+import { Chips } from '@/components/ui/Chips';
+import { Divider } from '@/components/ui/layout';
+import { Section } from '@/components/ui/Page';
+import { PickerButton } from '@/components/ui/PickerButton';
+import { Tappable } from '@/components/ui/Tappable';
+import { canDeliverReminders } from '@/services/actions/reminders';
+import { changeSettings } from '@/services/actions/settings';
+import { useStore } from '@/services/state/store';
+import { strings } from '@/utils/locale/en';
 import { SettingRow, SettingsCard } from './SettingRow';
 
 const words = strings.settings;

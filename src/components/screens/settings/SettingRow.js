@@ -1,9 +1,9 @@
 import { styled } from 'styled-components/native';
 
-import { size, space } from '../../../styles/tokens';
-import { Icon } from '../../ui/Icon';
-import { Card, Fill, Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { Icon } from '@/components/ui/Icon';
+import { Card, Fill, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { size, space } from '@/styles/tokens';
 
 const Line = styled(Row)`
   min-height: ${size.touch}px;
@@ -11,7 +11,7 @@ const Line = styled(Row)`
 
 /**
  * @param {{
- *   label: string, value?: string, glyph?: import('../../ui/Icon').Glyph, isDestructive?: boolean,
+ *   label: string, value?: string, glyph?: import('@/components/ui/Icon').Glyph, isDestructive?: boolean,
  * }} props
  */
 export function SettingRow({ label, value, glyph, isDestructive = false }) {

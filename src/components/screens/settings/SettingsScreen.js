@@ -5,15 +5,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 
-import { deleteAllData, exportData } from '../../../services/allData';
-import { useStore } from '../../../services/store';
-import { APP_VERSION, LOOKUP_HOME_PAGE } from '../../../services/system';
-import { strings } from '../../../utils/strings';
-import { Dialog } from '../../ui/Dialog';
-import { Card, Divider } from '../../ui/layout';
-import { Page, PageTitle, Section } from '../../ui/Page';
-import { Tappable } from '../../ui/Tappable';
-import { Text } from '../../ui/Text';
+import { Dialog } from '@/components/ui/Dialog';
+import { Card, Divider } from '@/components/ui/layout';
+import { Page, PageTitle, Section } from '@/components/ui/Page';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { deleteAllData, exportData } from '@/services/actions/allData';
+import { useStore } from '@/services/state/store';
+import { strings } from '@/utils/locale/en';
+import { LOOKUP_HOME_PAGE } from '@/utils/product/lookupService';
+import { version } from '@package';
 import { ReminderSettings } from './ReminderSettings';
 import { SettingRow, SettingsCard } from './SettingRow';
 
@@ -36,7 +37,7 @@ function DeleteAllDialog({ onClose }) {
   );
 }
 
-/** @param {import('../../navigation/routes').TabProps<'Settings'>} props */
+/** @param {import('@/components/navigation/routes').TabProps<'Settings'>} props */
 export function SettingsScreen({ navigation }) {
   const [isConfirming, setConfirming] = useState(false);
   return (
@@ -66,7 +67,7 @@ export function SettingsScreen({ navigation }) {
             <SettingRow label={words.creditLink} glyph={ExternalLink} />
           </Tappable>
           <Text preset="small" color="muted">
-            {words.version(APP_VERSION)}
+            {words.version(version)}
           </Text>
         </Card>
       </Section>

@@ -1,15 +1,15 @@
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useStore } from '../../../services/store';
-import { space } from '../../../styles/tokens';
-import { formatMoment } from '../../../utils/formats';
-import { planReminders } from '../../../utils/reminderPlan';
-import { ReminderNotice } from '../../product/ReminderNotice';
-import { Card } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { ReminderNotice } from '@/components/reminders/ReminderNotice';
+import { Card } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { useStore } from '@/services/state/store';
+import { space } from '@/styles/tokens';
+import { formatMoment } from '@/utils/locale/display';
+import { planReminders } from '@/utils/reminders/plan';
 
-/** @param {{ item: import('../../../utils/reminderPlan').Reminder }} info */
+/** @param {{ item: import('@/utils/reminders/plan').Reminder }} info */
 const renderReminder = ({ item }) => (
   <Card testID="reminder" gap="xs">
     <Text preset="label" color="accent">

@@ -1,0 +1,2 @@
+/** @type {typeof import('./systemSettings').openSystemSettings} */
+export const openSystemSettings = null;

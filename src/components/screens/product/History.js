@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+import { styled } from 'styled-components/native';
+
+import { Card, Fill, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { color } from '@/styles/themes';
+import { radius, space } from '@/styles/tokens';
+import { formatDay } from '@/utils/locale/display';
+import { strings } from '@/utils/locale/en';
+import { timelineOf } from '@/utils/product/timeline';
+
+const Step = styled(Row)`
+  align-items: stretch;
+`;
+
+const Rail = styled(View)`
+  align-items: center;
+  padding-top: 6px;
+`;
+
+const Dot = styled(View)`
+  width: 10px;
+  height: 10px;
+  border-radius: ${radius.pill}px;
+  background-color: ${color('accent')};
+`;
+
+const Line = styled(View)`
+  flex: 1;
+  width: 2px;
+  margin: ${space.xs}px 0 -${space.md}px;
+  background-color: ${color('hairline')};
+`;
+
+/**
+ * The timeline, newest first.
+ * @param {{ product: import('@/utils/records/schema').Product }} props
+ */
+export function History({ product }) {
+  const steps = timelineOf(product).reverse();
+  return (
+    <Card role="list" gap="md">
+      {steps.map(({ id, day, move }, index) => (
+        <Step key={id} role="listitem" gap="md">
+          <Rail>
+            <Dot />
+            {index < steps.length - 1 && <Line />}
+          </Rail>
+          <Fill>
+            <Text>
+              {move
+                ? strings.detail.event(strings.states[move.fromState], strings.states[move.toState])
+                : strings.detail.added}
+            </Text>
+            <Text preset="small" color="muted">
+              {formatDay(day)}
+            </Text>
+          </Fill>
+        </Step>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,60 @@
+import { AppState } from 'react-native';
+
+import { loadCollection, reloadKey } from '@/services/data/loading';
+import { onChangedElsewhere } from '@/services/device/storageEvents';
+import { useStore } from '@/services/state/store';
+import { dayOf } from '@/utils/calendar/days';
+import { followCollection, refreshReminders } from './reminders';
+import { noteTimeZone, restartIfTravelled } from './travel';
+
+// One long timer would miss a clock that is set, a change of time zone and a laptop's sleep.
+const MINUTE_MS = 60_000;
+
+/** @param {() => void} listener */
+export function onForeground(listener) {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+  return () => subscription.remove();
+}
+
+/** Keeps `today`, `minute` and the reminders' instants, true to the local clock. */
+function followClock() {
+  let offset = new Date().getTimezoneOffset();
+  /** @type {ReturnType<typeof setTimeout> | undefined} */
+  let timer;
+
+  function tick() {
+    restartIfTravelled();
+    const now = new Date();
+    const today = dayOf(now);
+    if (today !== useStore.getState().today || offset !== now.getTimezoneOffset()) {
+      offset = now.getTimezoneOffset();
+      useStore.setState({ today });
+      refreshReminders();
+    }
+    useStore.setState({ minute: now.getTime() });
+    clearTimeout(timer);
+    timer = setTimeout(tick, MINUTE_MS - (now.getTime() % MINUTE_MS));
+  }
+
+  tick();
+  return { tick, stop: () => clearTimeout(timer) };
+}
+
+/** Loads the collection and keeps it current. Returns the function that stops it again. */
+export function startApp() {
+  noteTimeZone();
+  const clock = followClock();
+  const stops = [
+    clock.stop,
+    followCollection(),
+    onChangedElsewhere(reloadKey),
+    onForeground(() => {
+      clock.tick();
+      refreshReminders();
+    }),
+  ];
+  loadCollection();
+  return () => stops.forEach((stop) => stop());
+}

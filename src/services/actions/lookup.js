@@ -1,0 +1,51 @@
+import { write } from '@/services/data/write';
+import { fetchProduct } from '@/services/device/openBeautyFacts';
+import * as storage from '@/services/device/storage';
+import { useStore } from '@/services/state/store';
+import { strings } from '@/utils/locale/en';
+import { findByBarcode } from '@/utils/product/barcodes';
+import { readLookupReply, unescaped } from '@/utils/product/lookupReply';
+import { decode, keyOf } from '@/utils/records/decoding';
+
+/** @import { Product } from '@/utils/records/schema' */
+
+/**
+ * @typedef {{ kind: 'owned', fields: Product }
+ *   | { kind: 'found' | 'notFound' | 'failed', fields: Partial<Product> }} Identification
+ */
+
+/** @type {(hit: import('@/utils/product/lookupReply').Hit) => Identification} */
+const found = ({ brand, name }) => ({ kind: 'found', fields: { brand, name: name ?? undefined } });
+
+/** @param {string} key */
+async function readCache(key) {
+  const record = decode([key, await storage.read(key)]);
+  return record.kind === 'lookup' ? record.value : null;
+}
+
+/**
+ * Asks her own products, then the cache, then Open Beauty Facts.
+ * @param {string} barcode
+ * @param {{ exceptId: string, signal: AbortSignal }} options
+ * @returns {Promise<Identification>}
+ */
+export async function identifyBarcode(barcode, { exceptId, signal }) {
+  const product = findByBarcode(useStore.getState().products, barcode, exceptId);
+  if (product) return { kind: 'owned', fields: product };
+
+  const key = keyOf('lookup', barcode);
+  const cached = await readCache(key);
+  if (cached?.name) return found({ brand: unescaped(cached.brand), name: unescaped(cached.name) });
+
+  let hit;
+  try {
+    hit = readLookupReply(await fetchProduct(barcode, signal), strings.language);
+  } catch {
+    return { kind: 'failed', fields: {} };
+  }
+  if (!hit) return { kind: 'notFound', fields: {} };
+  // One with no name is asked for again next time. One that cannot be cached is still a hit.
+  if (hit.name)
+    await write({ key, rule: (_, now) => ({ barcode, ...hit, fetchedAt: now.toISOString() }) });
+  return found(hit);
+}

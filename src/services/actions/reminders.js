@@ -1,0 +1,71 @@
+import pLimit from 'p-limit';
+
+import * as notifications from '@/services/device/notifications';
+import { useStore } from '@/services/state/store';
+import { reminderChanges } from '@/utils/reminders/difference';
+
+/** False in a browser, which cannot notify while it is closed. */
+export const canDeliverReminders = notifications.isSupported;
+
+export const onReminderTapped = notifications.onTapped;
+
+const queue = pLimit(1);
+let mustReissue = false;
+
+/** @param {Promise<unknown>[]} calls */
+const allSucceed = async (calls) =>
+  (await Promise.allSettled(calls)).every(({ status }) => status === 'fulfilled');
+
+/** @returns {Promise<boolean>} Whether every call succeeded. */
+async function applyPlan() {
+  const reminderPermission = await notifications.getPermission();
+  useStore.setState({ reminderPermission });
+
+  const pending = await notifications.getPending();
+  const { cancel, schedule } = reminderChanges(useStore.getState(), pending, {
+    now: new Date(),
+    reissue: mustReissue,
+  });
+  mustReissue = false;
+  // Making room comes first: past 64, iOS drops notifications without a word.
+  const cancelled = await allSucceed(cancel.map(({ id }) => notifications.cancel(id)));
+  const scheduled =
+    reminderPermission !== 'granted' || (await allSucceed(schedule.map(notifications.schedule)));
+  return cancelled && scheduled;
+}
+
+/** @type {Promise<void> | null} */
+let waiting = null;
+
+/**
+ * Brings the pending notifications in line with the plan. It never rejects, so that a failed
+ * reminder cannot fail a save. A burst of calls shares one run.
+ * @param {{ reissue?: boolean }} [options] `reissue` is for launch: Android can list a
+ *   notification whose alarm it has dropped.
+ * @returns {Promise<void>}
+ */
+export function refreshReminders({ reissue = false } = {}) {
+  // With nothing loaded the plan would be empty, and would cancel every reminder.
+  if (!canDeliverReminders || useStore.getState().status !== 'ready') return Promise.resolve();
+  mustReissue ||= reissue;
+  waiting ??= queue(async () => {
+    waiting = null;
+    const succeeded = await applyPlan().catch(() => false);
+    useStore.setState({ remindersFailed: !succeeded });
+  });
+  return waiting;
+}
+
+/** Keeps the reminders true to every change of the collection. Returns the function that stops it. */
+export const followCollection = () =>
+  useStore.subscribe((state, before) => {
+    if (state.status !== before.status) refreshReminders({ reissue: true });
+    else if (state.products !== before.products || state.settings !== before.settings)
+      refreshReminders();
+  });
+
+/** Shows the system's question. A failure to ask counts as a no, which Home then shows. */
+export async function askForReminders() {
+  await notifications.requestPermission().catch(() => {});
+  await refreshReminders();
+}

@@ -1,2 +1,0 @@
-/** @type {typeof import('./systemSettings').openSettings} */
-export const openSettings = null;

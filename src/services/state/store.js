@@ -1,0 +1,30 @@
+import { create } from 'zustand';
+
+import { dayOf } from '@/utils/calendar/days';
+import { collect } from '@/utils/records/collection';
+
+/** @import { Collection } from '@/utils/records/collection' */
+/** @import { Day } from '@/utils/calendar/days' */
+/** @import { Permission } from '@/services/device/notifications' */
+
+/**
+ * @typedef {object} Status
+ * @property {'loading' | 'ready' | 'failed'} status
+ * @property {Day} today
+ * @property {number} minute When this minute began or, if later, the app came to the foreground.
+ * @property {Permission | null} reminderPermission Null until the device has answered.
+ * @property {boolean} remindersFailed
+ */
+
+/** @returns {Collection & Status} */
+const initialState = () => ({
+  ...collect([]),
+  status: 'loading',
+  today: dayOf(new Date()),
+  minute: Date.now(),
+  reminderPermission: null,
+  remindersFailed: false,
+});
+
+/** Screens read this. Only services set it, and records only once storage holds them. */
+export const useStore = create(initialState);

@@ -1,0 +1,65 @@
+import { create } from 'zustand';
+
+import { strings } from '@/utils/locale/en';
+
+/** @import { Result } from '@/utils/result' */
+
+/**
+ * @typedef {object} Toast
+ * @property {number} id
+ * @property {string} message
+ * @property {{ label: string, onPress: () => void }} [action]
+ */
+
+const MESSAGE_MS = 4000;
+const ERROR_MS = 8000;
+const UNDO_MS = 10_000;
+
+export const useToast = create(() => ({ toast: /** @type {Toast | null} */ (null), docks: 0 }));
+
+/** Says that the screen in view shows toasts with an action itself. Returns the way to unsay it. */
+export function dockActions() {
+  useToast.setState(({ docks }) => ({ docks: docks + 1 }));
+  return () => useToast.setState(({ docks }) => ({ docks: docks - 1 }));
+}
+
+let lastId = 0;
+/** @type {ReturnType<typeof setTimeout> | undefined} */
+let timer;
+
+export function dismissToast() {
+  clearTimeout(timer);
+  useToast.setState({ toast: null });
+}
+
+/**
+ * The newest toast replaces the one showing. In a queue, an Undo would show after its time.
+ * @type {(toast: Omit<Toast, 'id'>, duration: number) => void}
+ */
+function show(toast, duration) {
+  clearTimeout(timer);
+  timer = setTimeout(dismissToast, duration);
+  lastId += 1;
+  useToast.setState({ toast: { ...toast, id: lastId } });
+}
+
+/** @param {string} message */
+export const showToast = (message) => show({ message }, MESSAGE_MS);
+
+/**
+ * For actions that have no field to put their error beside.
+ * @type {<T>(result: Result<T>) => Result<T>}
+ */
+export const reportFailure = (result) => {
+  if (!result.ok) show({ message: result.message }, ERROR_MS);
+  return result;
+};
+
+/** @type {(message: string, undo: () => Promise<Result<unknown>>) => void} */
+export function showUndo(message, undo) {
+  const onPress = async () => {
+    dismissToast();
+    reportFailure(await undo());
+  };
+  show({ message, action: { label: strings.actions.undo, onPress } }, UNDO_MS);
+}

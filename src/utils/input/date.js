@@ -1,0 +1,130 @@
+import { isDay, plusMonths } from '@/utils/calendar/days';
+import { LIMITS } from '@/utils/limits';
+import { strings } from '@/utils/locale/en';
+import { fail, ok } from '@/utils/result';
+import { plainForm } from '@/utils/text/cleaning';
+import { foldLetters } from '@/utils/text/folding';
+import { readingsOf, yearlessReadingsOf } from './dateReadings';
+import { readStamp } from './dateStamp';
+import { readRelativeDate } from './relativeDate';
+
+/** @import { Reading } from './dateReadings' */
+/** @import { Stamp } from './dateStamp' */
+/** @import { Day } from '@/utils/calendar/days' */
+/** @import { Failure, Result } from '@/utils/result' */
+
+/**
+ * A day that is settled: read beyond doubt, picked or stored.
+ * @typedef {object} KnownDate
+ * @property {Day} day
+ * @property {boolean} [isMadeOn]
+ * @property {Day} [ifMadeOn] Set where it is past and nothing marks it as the expiry.
+ */
+
+/** @typedef {'printed' | 'remembered'} DateSource The pack prints it, or she recalls the day. */
+/** @typedef {Result<KnownDate | null> | (Failure & { choices: KnownDate[] })} DateReading */
+
+const LIKELY_MONTHS = 120;
+const PERIOD = /^\d{1,2} ?(m|mos?|mths?|months?|개월|[个個ヶケかカ]月)\.?$/;
+const DAY_IN_NO_MONTH = /-(0[1-9]|1[0-2])-(29|30|31)$/;
+const YEAR_ALONE = /^(19|20)\d\d$/;
+
+/** @param {DateSource} source */
+const notADate = (source) =>
+  fail(source === 'printed' ? strings.errors.notADate : strings.errors.notADay);
+
+/**
+ * Takes a reading unasked only where it is the one likely reading, and in a usual order.
+ * @param {Stamp} stamp
+ * @param {DateSource} source
+ * @param {Day} today
+ * @returns {DateReading}
+ */
+function judge(stamp, source, today) {
+  const isMadeOn = stamp.mark === 'made';
+  const isPast = isMadeOn || source === 'remembered';
+  const earliest = plusMonths(today, -LIKELY_MONTHS);
+  const latest = isPast ? today : plusMonths(today, LIKELY_MONTHS);
+
+  /** @param {Reading} reading */
+  const dayIn = ({ first, last }) => (isPast ? first : last);
+  /** @param {Reading} reading */
+  const isLikely = ({ first, last }) => last >= earliest && first <= latest;
+  /** @type {(reading: Reading) => KnownDate} */
+  const known = (reading) => ({
+    day: dayIn(reading),
+    ...(isMadeOn && { isMadeOn }),
+    ...(!isPast && !stamp.mark && reading.last < today && { ifMadeOn: reading.first }),
+  });
+  /** @param {Reading[]} readings */
+  const distinct = (readings) => [...new Map(readings.map((r) => [dayIn(r), known(r)])).values()];
+
+  const shapes = readingsOf(stamp);
+  const yearless = yearlessReadingsOf(stamp, today);
+  // From memory, "12/25" is as often a day as a month. A pack always prints the year.
+  const real = [...shapes, ...(source === 'remembered' ? yearless : [])].filter(({ last }) =>
+    isDay(last),
+  );
+  const likely = real.filter(isLikely);
+  const settled = likely.filter(({ isYearFirst }) => isYearFirst && stamp.saysYearFirst);
+  const candidates = settled.length > 0 ? settled : likely;
+  const choices = distinct(candidates);
+
+  const digits = stamp.parts.length === 1 ? (stamp.parts[0]?.digits ?? '') : '';
+  const mayBeBatchCode = digits.length === 4;
+  if (mayBeBatchCode && choices.length === 0) {
+    return YEAR_ALONE.test(digits) ? fail(strings.errors.monthMissing) : notADate(source);
+  }
+  if (mayBeBatchCode) return { ...fail(strings.errors.dateOrBatchCode), choices };
+  if (candidates.some(({ isUsual }) => isUsual)) {
+    return choices.length === 1
+      ? ok(choices[0] ?? null)
+      : { ...fail(strings.errors.dateAmbiguous), choices };
+  }
+
+  // The usual order gives no likely day. She is told why, and offered what else it could be.
+  const usual = real.filter(({ isUsual }) => isUsual);
+  const offered = distinct(
+    [...likely, ...usual].filter((reading) => !isPast || reading.first <= today),
+  );
+  /** @type {(message: string) => DateReading} */
+  const ask = (message) =>
+    offered.length > 0 ? { ...fail(message), choices: offered } : fail(message);
+
+  const isMisprint = shapes.some(
+    ({ isUsual, last }) => isUsual && !isDay(last) && DAY_IN_NO_MONTH.test(last),
+  );
+  if (isMisprint) return ask(strings.errors.noSuchDay);
+  if (isPast && usual.some(({ first }) => first > today)) return ask(strings.errors.dateInFuture);
+  if (yearless.length > 0) return ask(strings.errors.yearMissing);
+  if (likely.length > 0) return ask(strings.errors.dateUnsure);
+  if (usual.length > 0) return ask(strings.errors.dateFarOff);
+  // Eight digits are meant as a date. Fewer, with no separator, are more often a batch code.
+  const looksLikeDate = shapes.length > 0 && (!digits || digits.length === 8);
+  return looksLikeDate ? fail(strings.errors.noSuchDay) : notADate(source);
+}
+
+/**
+ * Reads a date as it is printed or recalled. The phone's locale has no say: packs come from
+ * everywhere.
+ * @param {string} typed
+ * @param {DateSource} source
+ * @param {Day} today
+ * @returns {DateReading}
+ */
+export function readDate(typed, source, today) {
+  const plain = plainForm(typed);
+  if (!plain) return ok(null);
+  if (plain.length > LIMITS.shortText) return notADate(source);
+  const text = foldLetters(plain);
+
+  const relative = readRelativeDate(text, today);
+  if (relative && relative < plusMonths(today, -LIKELY_MONTHS)) return notADate(source);
+  if (relative) return ok({ day: relative });
+  if (PERIOD.test(text)) return fail(strings.errors.periodAsDate);
+
+  const stamp = readStamp(text);
+  if (!stamp) return notADate(source);
+  if (source === 'remembered' && stamp.mark) return fail(strings.errors.packDate);
+  return judge(stamp, source, today);
+}

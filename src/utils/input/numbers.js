@@ -1,0 +1,59 @@
+import { LIMITS } from '@/utils/limits';
+import { strings } from '@/utils/locale/en';
+import { fail, ok } from '@/utils/result';
+import { plainForm } from '@/utils/text/cleaning';
+
+/** @import { Result } from '@/utils/result' */
+/** @import { VolumeUnit } from '@/utils/records/schema' */
+
+const NUMBER_AND_UNIT = /^(\d+(?:[.,]\d*)?|[.,]\d+) ?(\D*)$/;
+const MONTHS = /^(m|mos?|mths?|months?|개월|[个個ヶケかカ]?月)?\.?$/;
+const YEARS = /^(y|yrs?|years?|년|年)\.?$/;
+// One country's thousands separator is another's decimal mark.
+const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+/** @type {[VolumeUnit, RegExp][]} */
+const UNIT_WORDS = [
+  // Packs follow the amount with the estimated sign, ℮.
+  ['ml', /^(ml|millilit(re|er)s?|毫升)\.? ?[e℮]?$/],
+  ['g', /^(g|gr|grams?|克)\.? ?[e℮]?$/],
+  ['pcs', /^(pcs?|pieces?|ea|매|개|枚|片)\.?$/],
+];
+
+/** @param {string} text */
+function splitAmount(text) {
+  const [, digits, unit = ''] = NUMBER_AND_UNIT.exec(text) ?? [];
+  return digits ? { digits, amount: Number(digits.replace(',', '.')), unit } : null;
+}
+
+/**
+ * @param {string} typed
+ * @returns {Result<number | null>}
+ */
+export function readPaoMonths(typed) {
+  const text = plainForm(typed);
+  if (!text) return ok(null);
+  const { amount = NaN, unit = '' } = splitAmount(text) ?? {};
+  const months = YEARS.test(unit) ? amount * 12 : MONTHS.test(unit) ? amount : NaN;
+  return Number.isInteger(months) && months >= 1 && months <= LIMITS.paoMonths
+    ? ok(months)
+    : fail(strings.errors.pao(LIMITS.paoMonths));
+}
+
+/**
+ * @param {string} typed
+ * @returns {Result<{ amount: number, unit: VolumeUnit | null } | null>}
+ */
+export function readVolume(typed) {
+  const text = plainForm(typed);
+  if (!text) return ok(null);
+  const parts = splitAmount(text);
+  if (!parts || parts.amount <= 0 || parts.amount > LIMITS.volume) {
+    return fail(strings.errors.volume(LIMITS.volume));
+  }
+  if (THOUSANDS_OR_DECIMAL.test(parts.digits)) {
+    return fail(strings.errors.volumeAmbiguous(parts.digits));
+  }
+  const unit = UNIT_WORDS.find(([, words]) => words.test(parts.unit))?.[0] ?? null;
+  return parts.unit && !unit ? fail(strings.errors.volumeUnit) : ok({ amount: parts.amount, unit });
+}

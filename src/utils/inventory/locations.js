@@ -1,0 +1,54 @@
+import { LIMITS } from '@/utils/limits';
+import { strings } from '@/utils/locale/en';
+import { nextUpdatedAt } from '@/utils/records/decoding';
+import { FORMAT_VERSION } from '@/utils/records/schema';
+import { Refusal } from '@/utils/refusal';
+import { readShortText } from '@/utils/text/cleaning';
+import { nameKey } from '@/utils/text/folding';
+
+/** @import { Location, Product } from '@/utils/records/schema' */
+
+/** @param {string} typed */
+export const readLocationName = (typed) => readShortText(typed, LIMITS.locationName);
+
+/** @type {(locations: Location[], name: string) => Location | undefined} */
+export const findLocationNamed = (locations, name) =>
+  locations.find((location) => nameKey(location.name) === nameKey(name));
+
+/** @type {(products: Product[], location: Location) => number} */
+export const countStoredIn = (products, { id }) =>
+  products.filter((product) => product.locationId === id).length;
+
+/** @type {(typed: string, others: Location[]) => string} */
+function uniqueName(typed, others) {
+  const name = readLocationName(typed);
+  if (!name.ok) throw new Refusal(name.message);
+  if (!name.value) throw new Refusal(strings.errors.locationNameMissing);
+  const taken = findLocationNamed(others, name.value);
+  if (taken) throw new Refusal(strings.errors.locationTaken(taken.name));
+  return name.value;
+}
+
+/** @type {(id: string, typed: string, locations: Location[], now: Date) => Location} */
+export function newLocation(id, typed, locations, now) {
+  if (locations.length >= LIMITS.locations) {
+    throw new Refusal(strings.refusals.tooManyLocations(LIMITS.locations));
+  }
+  return {
+    v: FORMAT_VERSION,
+    id,
+    name: uniqueName(typed, locations),
+    sortOrder: Math.max(-1, ...locations.map(({ sortOrder }) => sortOrder)) + 1,
+    updatedAt: now.toISOString(),
+    deletedAt: null,
+  };
+}
+
+/** @type {(location: Location, typed: string, locations: Location[], now: Date) => Location} */
+export function renamed(location, typed, locations, now) {
+  const others = locations.filter(({ id }) => id !== location.id);
+  const name = uniqueName(typed, others);
+  return name === location.name
+    ? location
+    : { ...location, name, updatedAt: nextUpdatedAt(location, now) };
+}

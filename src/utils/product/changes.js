@@ -1,0 +1,103 @@
+import { dayOf } from '@/utils/calendar/days';
+import { strings } from '@/utils/locale/en';
+import { nextUpdatedAt } from '@/utils/records/decoding';
+import { FORMAT_VERSION } from '@/utils/records/schema';
+import { Refusal } from '@/utils/refusal';
+import { canMove, openingAfter } from './states';
+
+/** @import { Product, ProductFields } from '@/utils/records/schema' */
+/** @import { Move } from './states' */
+
+// A rule that has nothing to change returns the record that it was given, and nothing is written.
+
+/**
+ * @param {string} id
+ * @param {ProductFields} fields
+ * @param {Date} now
+ * @returns {Product}
+ */
+export function newProduct(id, fields, now) {
+  const at = now.toISOString();
+  return {
+    v: FORMAT_VERSION,
+    id,
+    ...fields,
+    ...openingAfter({ state: 'unopened', openedDate: null }, fields, dayOf(now)),
+    createdAt: at,
+    updatedAt: at,
+    history: [],
+  };
+}
+
+/**
+ * The fields of `after` that differ from `before`.
+ * @param {ProductFields} before
+ * @param {Partial<ProductFields>} after
+ * @returns {Partial<ProductFields>}
+ */
+export const changedFields = (before, after) =>
+  Object.fromEntries(
+    Object.entries(after).filter(
+      ([field, value]) => before[/** @type {keyof ProductFields} */ (field)] !== value,
+    ),
+  );
+
+/**
+ * An edit may correct the state to any other, and records that as an event.
+ * @param {Product} product
+ * @param {Partial<ProductFields>} change
+ * @param {string} eventId
+ * @param {Date} now
+ * @returns {Product}
+ */
+export function edited(product, change, eventId, now) {
+  const fields = changedFields(product, {
+    ...change,
+    ...openingAfter(product, change, dayOf(now)),
+  });
+  if (Object.keys(fields).length === 0) return product;
+
+  const at = now.toISOString();
+  const history = fields.state
+    ? [...product.history, { id: eventId, fromState: product.state, toState: fields.state, at }]
+    : product.history;
+  return { ...product, ...fields, history, updatedAt: nextUpdatedAt(product, now) };
+}
+
+/**
+ * @param {Product} product
+ * @param {Move} move
+ * @param {string} eventId
+ * @param {Date} now
+ */
+export function moved(product, move, eventId, now) {
+  if (product.state === move) return product;
+  if (!canMove(product, move)) throw new Refusal(strings.refusals.finished);
+  return edited(product, { state: move }, eventId, now);
+}
+
+/** @param {Product} product */
+export const liveEvents = (product) => product.history.filter((event) => !event.deletedAt);
+
+/**
+ * Takes back one event, provided that it is still the latest.
+ * @param {Product} product
+ * @param {{ eventId: string, wasOpened: boolean }} undo `wasOpened`: it had an opened date before.
+ * @param {Date} now
+ * @returns {Product}
+ */
+export function undone(product, { eventId, wasOpened }, now) {
+  const event = product.history.find(({ id }) => id === eventId);
+  if (event?.deletedAt) return product;
+  if (!event || event !== liveEvents(product).pop()) throw new Refusal(strings.refusals.staleUndo);
+
+  return {
+    ...product,
+    state: event.fromState,
+    openedDate: wasOpened ? product.openedDate : null,
+    history: product.history.map((other) =>
+      other === event ? { ...event, deletedAt: now.toISOString() } : other,
+    ),
+    updatedAt: nextUpdatedAt(product, now),
+  };
+}

@@ -1,0 +1,73 @@
+import { plusDays, plusMonths } from '@/utils/calendar/days';
+import { oncePerRecord } from '@/utils/records/oncePerRecord';
+import { isActive } from './states';
+
+/** @import { Day } from '@/utils/calendar/days' */
+/** @import { Product } from '@/utils/records/schema' */
+
+/** @typedef {Pick<Product, 'shelfLifeDate' | 'madeDate' | 'paoMonths' | 'openedDate'>} Dates */
+
+export const TIERS = /** @type {const} */ (['expired', 'nearExpiry', 'urgent', 'watch', 'safe']);
+
+/** @typedef {typeof TIERS[number] | 'undated'} Tier `undated` shows as "Set when opened". */
+
+/** The most days left that each tier holds. Beyond the last, a product is safe. */
+export const TIER_LIMITS = { nearExpiry: 7, urgent: 30, watch: 90 };
+
+/** @param {Dates} dates */
+export const paoEndOf = ({ openedDate, paoMonths }) =>
+  openedDate && paoMonths ? plusMonths(openedDate, paoMonths) : null;
+
+/** The shelf-life date or the end of the period after opening, whichever is first. */
+export const expiryOf = oncePerRecord((/** @type {Dates} */ dates) => {
+  const { shelfLifeDate } = dates;
+  const paoEnd = paoEndOf(dates);
+  return paoEnd && (!shelfLifeDate || paoEnd < shelfLifeDate) ? paoEnd : shelfLifeDate;
+});
+
+/**
+ * @param {Dates} dates
+ * @returns {'shelfLifeDate' | 'paoMonths' | null}
+ */
+export function decidingField(dates) {
+  const expiry = expiryOf(dates);
+  if (!expiry) return null;
+  return expiry === dates.shelfLifeDate ? 'shelfLifeDate' : 'paoMonths';
+}
+
+/** How long a sealed product is taken to keep from its made-on date, and what she can choose. */
+export const USUAL_SHELF_MONTHS = 36;
+export const SHELF_MONTHS = [24, 30, USUAL_SHELF_MONTHS];
+
+/**
+ * The months by which the shelf-life date was estimated. Undefined where it is a printed one.
+ * @param {Partial<Dates>} dates
+ */
+export const shelfMonthsOf = ({ madeDate, shelfLifeDate }) =>
+  madeDate
+    ? SHELF_MONTHS.find((months) => plusMonths(madeDate, months) === shelfLifeDate)
+    : undefined;
+
+/** @param {Dates} dates */
+export const isExpiryEstimated = (dates) =>
+  shelfMonthsOf(dates) !== undefined && decidingField(dates) === 'shelfLifeDate';
+
+/**
+ * Works out a day's tier boundaries once, so that rating a product is a string comparison.
+ * @param {Day} today
+ * @returns {(product: Product) => Tier | null} Null for a used up or discarded product.
+ */
+export function tiersOn(today) {
+  const nearExpiryEnd = plusDays(today, TIER_LIMITS.nearExpiry);
+  const urgentEnd = plusDays(today, TIER_LIMITS.urgent);
+  const watchEnd = plusDays(today, TIER_LIMITS.watch);
+  return (product) => {
+    if (!isActive(product)) return null;
+    const expiry = expiryOf(product);
+    if (!expiry) return 'undated';
+    if (expiry < today) return 'expired';
+    if (expiry <= nearExpiryEnd) return 'nearExpiry';
+    if (expiry <= urgentEnd) return 'urgent';
+    return expiry <= watchEnd ? 'watch' : 'safe';
+  };
+}

@@ -1,0 +1,27 @@
+import { cutToShortText } from '@/utils/text/cleaning';
+import { kindOf } from './decoding';
+
+/** @import { Entry, Kind } from './decoding' */
+
+/** @typedef {{ key: string, kind: Kind | null, name: string | null }} Unreadable */
+
+/** @type {(json: string, field: string) => string} */
+const legible = (json, field) => new RegExp(`"${field}" ?: ?"([^"\\\\]*)`).exec(json)?.[1] ?? '';
+
+/**
+ * What can still be made out of a record, so that she knows which one to enter again.
+ * @param {Entry} entry
+ * @returns {Unreadable}
+ */
+export function describeUnreadable([key, json]) {
+  const words =
+    typeof json === 'string' ? ['brand', 'name', 'shade'].map((field) => legible(json, field)) : [];
+  return { key, kind: kindOf(key), name: cutToShortText(words.join(' ')) };
+}
+
+/**
+ * A record that cannot be read, as the export lists it and as it is kept when it has to make way.
+ * @param {Entry} entry
+ */
+export const keptAsItIs = ([key, json]) =>
+  JSON.stringify({ key, value: typeof json === 'string' ? json : null });
