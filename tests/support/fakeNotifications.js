@@ -28,7 +28,7 @@ export const phone = {
         id: identifier,
         fireAt: trigger.date,
         title: content.title,
-        body: content.data.body,
+        body: content.body,
         productId: content.data.productId ?? null,
       }))
       .sort((a, b) => a.fireAt - b.fireAt || a.id.localeCompare(b.id)),

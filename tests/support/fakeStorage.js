@@ -40,6 +40,10 @@ export default {
   },
   getItem: async (key) => read(key),
   multiGet: async (keys) => keys.map((key) => [key, read(key)]),
-  setItem: async (...entry) => write(entry),
+  async multiSet(entries) {
+    const outcomes = await Promise.allSettled(entries.map(async (entry) => write(entry)));
+    const failure = outcomes.find(({ reason }) => reason);
+    if (failure) throw failure.reason;
+  },
   multiRemove: async (keys) => keys.forEach(remove),
 };

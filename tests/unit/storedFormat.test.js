@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
 import { edited } from '@/utils/product/changes';
-import { collect, withEntry } from '@/utils/records/collection';
-import { decode, tombstoneOf } from '@/utils/records/decoding';
+import { collect, withEntries } from '@/utils/records/collection';
+import { decode } from '@/utils/records/decoding';
+import { tombstoneOf } from '@/utils/records/versions';
 import { exportFileOf } from '@/utils/transfer/exportFile';
 import format1 from '../support/format1.json';
 import { product } from '../support/products';
@@ -46,6 +47,17 @@ test('a tombstone keeps only the version, id and times', () =>
   }));
 
 test.each([
+  [tombstone, tombstone.updatedAt],
+  [{ ...tombstone, updatedAt: '2037-01-01T00:00:00.000Z' }, '2037-01-01T00:00:00.000Z'],
+  [{ ...tombstone, updatedAt: undefined }, tombstone.deletedAt],
+])('a tombstone decodes with its times', (stored, updatedAt) =>
+  expect(decode([`product:${stored.id}`, JSON.stringify(stored)])).toEqual({
+    kind: 'deleted',
+    tombstone: { ...stored, updatedAt },
+  }),
+);
+
+test.each([
   ['cut off', JSON.stringify(full).slice(0, 90)],
   ['empty', ''],
   ['null', 'null'],
@@ -78,7 +90,7 @@ test('the export holds everything, with unreadable records as they are', () => {
   });
 });
 
-test('changing one key at a time gives what a fresh load gives', () => {
+test('changing one key at a time, or many at once, gives what a fresh load gives', () => {
   const fields = fc.record({
     name: fc.constantFrom('A', 'B'),
     shelfLifeDate: fc.option(anyDay(0, 3)),
@@ -94,8 +106,12 @@ test('changing one key at a time gives what a fresh load gives', () => {
         `product:${id}`,
         value?.name ? JSON.stringify(productRecord({ ...value, id })) : value,
       ]);
-      const stepwise = entries.reduce(withEntry, collect([]));
+      const stepwise = entries.reduce((before, entry) => withEntries(before, [entry]), collect([]));
+      const [first, rest] = [entries.slice(0, 10), entries.slice(10)].map((part) => [
+        ...new Map(part),
+      ]);
       const fresh = collect([...new Map(entries)]);
+      expect(withEntries(collect(first), rest).products).toEqual(fresh.products);
       expect(stepwise.products).toEqual(fresh.products);
       expect(new Set(stepwise.unreadable)).toEqual(new Set(fresh.unreadable));
     }),

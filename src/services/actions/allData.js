@@ -1,5 +1,5 @@
 import { loadCollection } from '@/services/data/loading';
-import { enqueue } from '@/services/data/write';
+import { enqueue } from '@/services/data/queue';
 import * as files from '@/services/device/files';
 import * as notifications from '@/services/device/notifications';
 import * as storage from '@/services/device/storage';
@@ -7,8 +7,8 @@ import { showOnly } from '@/services/state/inventoryQuery';
 import { useStore } from '@/services/state/store';
 import { reportFailure, showToast } from '@/services/state/toasts';
 import { strings } from '@/utils/locale/en';
-import { collect } from '@/utils/records/collection';
-import { kindOf, SETTINGS_KEY } from '@/utils/records/decoding';
+import { EMPTY_COLLECTION } from '@/utils/records/collection';
+import { kindOf, SETTINGS_KEY } from '@/utils/records/kinds';
 import { fail } from '@/utils/result';
 import { exportFileOf } from '@/utils/transfer/exportFile';
 
@@ -38,7 +38,7 @@ export async function deleteAllData() {
     // The settings go last: without them a failure would land on onboarding, with no way to retry.
     await storage.removeMany((await ownKeys()).filter((key) => key !== SETTINGS_KEY));
     await storage.removeMany([SETTINGS_KEY]);
-    useStore.setState(collect([]));
+    useStore.setState(EMPTY_COLLECTION);
     showOnly({});
   }, strings.refusals.deleteAllFailed);
 

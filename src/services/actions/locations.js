@@ -1,23 +1,19 @@
-import { existing, write } from '@/services/data/write';
+import { write } from '@/services/data/write';
 import { randomId } from '@/services/device/ids';
 import { useStore } from '@/services/state/store';
 import { reportFailure } from '@/services/state/toasts';
 import { findLocationNamed, newLocation, renamed } from '@/utils/inventory/locations';
-import { keyOf, tombstoneOf } from '@/utils/records/decoding';
-
-/** @import { Change } from '@/services/data/write' */
+import { changeOf, existing } from '@/utils/records/batch';
+import { tombstoneOf } from '@/utils/records/versions';
 
 const allLocations = () => useStore.getState().locations;
 
-/** @type {(id: string, rule: Change<'location'>['rule']) => Change} */
-const locationChange = (id, rule) => ({ key: keyOf('location', id), rule });
-
-/** @type {(id: string, name: string) => Change} */
+/** @type {(id: string, name: string) => import('@/utils/records/batch').Change} */
 const adding = (id, name) =>
-  locationChange(id, (_, now) => newLocation(id, name, allLocations(), now));
+  changeOf('location', id, (current, now) => current ?? newLocation(id, name, allLocations(), now));
 
 /** @param {string} name */
-export const addLocation = (name) => write(adding(randomId(), name));
+export const addLocation = (name) => write([adding(randomId(), name)]);
 
 /**
  * The id of the location with this name, and the change that adds it if it is new.
@@ -34,9 +30,11 @@ export function locationNamed(name) {
  * @param {string} name
  */
 export const renameLocation = (id, name) =>
-  write(
-    locationChange(id, (current, now) => renamed(existing(current), name, allLocations(), now)),
-  );
+  write([
+    changeOf('location', id, (current, now) =>
+      renamed(existing(current), name, allLocations(), now),
+    ),
+  ]);
 
 /**
  * Its products are not rewritten: the id of a deleted location reads as none. So this is one
@@ -44,6 +42,6 @@ export const renameLocation = (id, name) =>
  * @param {string} id
  */
 export const deleteLocation = (id) =>
-  write(locationChange(id, (current, now) => current && tombstoneOf(current, now))).then(
+  write([changeOf('location', id, (current, now) => current && tombstoneOf(current, now))]).then(
     reportFailure,
   );

@@ -5,7 +5,8 @@ import { useStore } from '@/services/state/store';
 import { strings } from '@/utils/locale/en';
 import { findByBarcode } from '@/utils/product/barcodes';
 import { readLookupReply, unescaped } from '@/utils/product/lookupReply';
-import { decode, keyOf } from '@/utils/records/decoding';
+import { decode } from '@/utils/records/decoding';
+import { keyOf } from '@/utils/records/kinds';
 
 /** @import { Product } from '@/utils/records/schema' */
 
@@ -46,6 +47,6 @@ export async function identifyBarcode(barcode, { exceptId, signal }) {
   if (!hit) return { kind: 'notFound', fields: {} };
   // One with no name is asked for again next time. One that cannot be cached is still a hit.
   if (hit.name)
-    await write({ key, rule: (_, now) => ({ barcode, ...hit, fetchedAt: now.toISOString() }) });
+    await write([{ key, rule: (_, now) => ({ barcode, ...hit, fetchedAt: now.toISOString() }) }]);
   return found(hit);
 }

@@ -1,52 +1,40 @@
-import { existing, write } from '@/services/data/write';
+import { write } from '@/services/data/write';
 import { randomId } from '@/services/device/ids';
-import { useStore } from '@/services/state/store';
 import { reportFailure, showToast, showUndo } from '@/services/state/toasts';
-import { LIMITS } from '@/utils/limits';
 import { strings } from '@/utils/locale/en';
 import { edited, moved, newProduct, undone } from '@/utils/product/changes';
-import { findById } from '@/utils/records/collection';
-import { keyOf, tombstoneOf } from '@/utils/records/decoding';
-import { Refusal } from '@/utils/refusal';
+import { changeOf, existing } from '@/utils/records/batch';
+import { tombstoneOf } from '@/utils/records/versions';
 
-/** @import { Product, ProductFields } from '@/utils/records/schema' */
 /** @import { Move } from '@/utils/product/states' */
-/** @import { Change } from '@/services/data/write' */
+/** @import { Change, Rule } from '@/utils/records/batch' */
+/** @import { Product, ProductFields } from '@/utils/records/schema' */
 
 /** A form takes its id when it opens, so that saving twice cannot add twice. */
 export const newProductId = randomId;
 
-/** @type {(id: string, rule: Change<'product'>['rule']) => Change} */
-const productChange = (id, rule) => ({ key: keyOf('product', id), rule });
+/**
+ * @param {string} id
+ * @param {Rule<'product'>} rule
+ * @param {Change[]} [needed] What the product refers to, to be stored first or not at all.
+ */
+const writeProduct = (id, rule, needed = []) => write([...needed, changeOf('product', id, rule)]);
 
 /**
  * @param {string} id
  * @param {ProductFields} fields
- * @param {Change[]} [needed] What the product refers to, to be stored first or not at all.
+ * @param {Change[]} [needed]
  */
-export const addProduct = (id, fields, needed = []) =>
-  write(
-    ...needed,
-    productChange(id, (current, now) => {
-      const { products } = useStore.getState();
-      if (findById(products, id)) return current;
-      if (products.length >= LIMITS.products) {
-        throw new Refusal(strings.refusals.tooManyProducts(LIMITS.products));
-      }
-      return newProduct(id, fields, now);
-    }),
-  );
+export const addProduct = (id, fields, needed) =>
+  writeProduct(id, (current, now) => current ?? newProduct(id, fields, now), needed);
 
 /**
  * @param {string} id
  * @param {Partial<ProductFields>} change Only what she changed, so that nothing newer is undone.
  * @param {Change[]} [needed]
  */
-export const editProduct = (id, change, needed = []) =>
-  write(
-    ...needed,
-    productChange(id, (current, now) => edited(existing(current), change, randomId(), now)),
-  );
+export const editProduct = (id, change, needed) =>
+  writeProduct(id, (current, now) => edited(existing(current), change, randomId(), now), needed);
 
 /**
  * Changes the state in one tap, and offers to take that back.
@@ -57,16 +45,14 @@ export async function markProduct(id, move) {
   const eventId = randomId();
   /** @type {Product | undefined} */
   let before;
-  const result = await write(
-    productChange(id, (current, now) => {
-      before = existing(current);
-      return moved(before, move, eventId, now);
-    }),
-  );
+  const result = await writeProduct(id, (current, now) => {
+    before = existing(current);
+    return moved(before, move, eventId, now);
+  });
   if (result.ok && before && before.state !== move) {
     const undo = { eventId, wasOpened: before.openedDate !== null };
     showUndo(`${strings.toasts.moved[move]}: ${before.name}`, () =>
-      write(productChange(id, (current, now) => undone(existing(current), undo, now))),
+      writeProduct(id, (current, now) => undone(existing(current), undo, now)),
     );
   }
   return reportFailure(result);
@@ -74,9 +60,7 @@ export async function markProduct(id, move) {
 
 /** @param {string} id */
 export async function deleteProduct(id) {
-  const result = await write(
-    productChange(id, (current, now) => current && tombstoneOf(current, now)),
-  );
+  const result = await writeProduct(id, (current, now) => current && tombstoneOf(current, now));
   if (result.ok) showToast(strings.toasts.productDeleted);
   return reportFailure(result);
 }

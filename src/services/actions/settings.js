@@ -1,7 +1,7 @@
 import { write } from '@/services/data/write';
 import { useStore } from '@/services/state/store';
 import { reportFailure } from '@/services/state/toasts';
-import { SETTINGS_KEY } from '@/utils/records/decoding';
+import { SETTINGS_KEY } from '@/utils/records/kinds';
 import { withSettings } from '@/utils/reminders/changeOfTime';
 import { askForReminders } from './reminders';
 
@@ -9,14 +9,16 @@ import { askForReminders } from './reminders';
 
 /** @param {Partial<Settings>} change */
 export const changeSettings = (change) =>
-  write({
-    key: SETTINGS_KEY,
-    replacesUnreadable: true,
-    rule(current, now) {
-      const { products, settings } = useStore.getState();
-      return withSettings({ products, settings: current ?? settings }, change, now);
+  write([
+    {
+      key: SETTINGS_KEY,
+      replacesUnreadable: true,
+      rule(current, now) {
+        const { products, settings } = useStore.getState();
+        return withSettings({ products, settings: current ?? settings }, change, now);
+      },
     },
-  }).then(reportFailure);
+  ]).then(reportFailure);
 
 /** The records stay as they are, and in the export. */
 export function dismissUnreadable() {

@@ -1,4 +1,4 @@
-import { enqueue } from '@/services/data/write';
+import { enqueue } from '@/services/data/queue';
 import { restartApp, systemTimeZone } from '@/services/device/timeZone';
 import { useToast } from '@/services/state/toasts';
 import { strings } from '@/utils/locale/en';

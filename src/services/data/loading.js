@@ -1,18 +1,8 @@
 import * as storage from '@/services/device/storage';
 import { useStore } from '@/services/state/store';
 import { strings } from '@/utils/locale/en';
-import { collect } from '@/utils/records/collection';
-import { kindOf } from '@/utils/records/decoding';
-import { enqueue, publish } from './write';
-
-/**
- * The lookup cache is read one barcode at a time, when it is needed.
- * @param {string} key
- */
-function isInCollection(key) {
-  const kind = kindOf(key);
-  return kind !== null && kind !== 'lookup' && kind !== 'setAside';
-}
+import { collect, isInCollection, withEntries } from '@/utils/records/collection';
+import { enqueue } from './queue';
 
 export async function loadCollection() {
   const loaded = await enqueue(async () => {
@@ -23,12 +13,20 @@ export async function loadCollection() {
 }
 
 /**
+ * Shows what storage now holds under these keys. For use inside the queue.
+ * @param {string[]} keys
+ */
+export async function publishStored(keys) {
+  const entries = await storage.readMany(keys);
+  const read = entries.filter(([, json]) => !(json instanceof Error));
+  useStore.setState((state) => withEntries(state, read));
+}
+
+/**
  * Takes in what another browser tab has written.
  * @param {string | null} key Null when all storage was cleared.
  */
 export async function reloadKey(key) {
   if (key === null) await loadCollection();
-  else if (isInCollection(key)) {
-    await enqueue(async () => publish([key, await storage.read(key)]), strings.app.loadFailed);
-  }
+  else if (isInCollection(key)) await enqueue(() => publishStored([key]), strings.app.loadFailed);
 }

@@ -34,8 +34,8 @@ export async function readMany(keys) {
   return entries;
 }
 
-/** @type {(key: string, json: string) => Promise<void>} */
-export const write = (key, json) => AsyncStorage.setItem(key, json);
+/** @param {[key: string, json: string][]} entries */
+export const writeMany = (entries) => AsyncStorage.multiSet(entries);
 
 /** @param {readonly string[]} keys */
 export const removeMany = (keys) => AsyncStorage.multiRemove(keys);

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { dayOf } from '@/utils/calendar/days';
-import { collect } from '@/utils/records/collection';
+import { EMPTY_COLLECTION } from '@/utils/records/collection';
 
 /** @import { Collection } from '@/utils/records/collection' */
 /** @import { Day } from '@/utils/calendar/days' */
@@ -18,7 +18,7 @@ import { collect } from '@/utils/records/collection';
 
 /** @returns {Collection & Status} */
 const initialState = () => ({
-  ...collect([]),
+  ...EMPTY_COLLECTION,
   status: 'loading',
   today: dayOf(new Date()),
   minute: Date.now(),

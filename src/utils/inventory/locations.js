@@ -1,7 +1,7 @@
 import { LIMITS } from '@/utils/limits';
 import { strings } from '@/utils/locale/en';
-import { nextUpdatedAt } from '@/utils/records/decoding';
 import { FORMAT_VERSION } from '@/utils/records/schema';
+import { nextUpdatedAt } from '@/utils/records/versions';
 import { Refusal } from '@/utils/refusal';
 import { readShortText } from '@/utils/text/cleaning';
 import { nameKey } from '@/utils/text/folding';
@@ -31,9 +31,6 @@ function uniqueName(typed, others) {
 
 /** @type {(id: string, typed: string, locations: Location[], now: Date) => Location} */
 export function newLocation(id, typed, locations, now) {
-  if (locations.length >= LIMITS.locations) {
-    throw new Refusal(strings.refusals.tooManyLocations(LIMITS.locations));
-  }
   return {
     v: FORMAT_VERSION,
     id,

@@ -1,9 +1,9 @@
 import { expiryOf } from '@/utils/product/expiry';
 import { isActive } from '@/utils/product/states';
 import { oncePerRecord } from '@/utils/records/oncePerRecord';
-import { alphabetical, sortedBy } from '@/utils/text/sorting';
+import { alphabetical, padNumbers, sortedBy } from '@/utils/text/sorting';
 
-/** @import { Product } from '@/utils/records/schema' */
+/** @import { Location, Product } from '@/utils/records/schema' */
 
 /** @typedef {'expiry' | 'name'} Sort */
 
@@ -23,3 +23,6 @@ const nameRankOf = oncePerRecord(
  */
 export const sortProducts = (products, sort) =>
   sort === 'name' ? sortedBy(products, nameRankOf) : products;
+
+/** @param {Location} location */
+export const placeOf = ({ sortOrder, id }) => `${padNumbers(String(sortOrder))} ${id}`;

@@ -373,8 +373,8 @@ export const strings = {
     finished: 'This product is finished. Correct its status under Edit.',
     staleUndo: 'It has changed again since. Correct its status under Edit.',
     /** @param {number} limit */
-    tooManyProducts: (limit) => `The limit is ${products(limit)}. Delete some to add more.`,
+    products: (limit) => `The limit is ${products(limit)}. Delete some to add more.`,
     /** @param {number} limit */
-    tooManyLocations: (limit) => `The limit is ${limit} locations. Delete one to add another.`,
+    locations: (limit) => `The limit is ${limit} locations. Delete one to add another.`,
   },
 };

@@ -1,7 +1,7 @@
 import { dayOf } from '@/utils/calendar/days';
 import { strings } from '@/utils/locale/en';
-import { nextUpdatedAt } from '@/utils/records/decoding';
 import { FORMAT_VERSION } from '@/utils/records/schema';
+import { nextUpdatedAt } from '@/utils/records/versions';
 import { Refusal } from '@/utils/refusal';
 import { canMove, openingAfter } from './states';
 

@@ -1,10 +1,10 @@
-import { rankOf } from '@/utils/inventory/sortOrders';
-import { padNumbers, replaceInOrder, sortedBy } from '@/utils/text/sorting';
-import { decode, idOf, kindOf, SETTINGS_KEY } from './decoding';
+import { merged, sortedBy } from '@/utils/text/sorting';
+import { decode } from './decoding';
+import { idOf, KIND_NAMES, kindOf, KINDS, SETTINGS_KEY } from './kinds';
 import { DEFAULT_SETTINGS } from './schema';
 import { describeUnreadable } from './unreadable';
 
-/** @import { Entry } from './decoding' */
+/** @import { Decoded, Entry } from './decoding' */
 /** @import { Location, Product, Settings } from './schema' */
 
 /**
@@ -16,58 +16,59 @@ import { describeUnreadable } from './unreadable';
  * @property {import('./unreadable').Unreadable[]} unreadable
  */
 
-/** @param {Location} location */
-const placeOf = ({ sortOrder, id }) => `${padNumbers(String(sortOrder))} ${id}`;
+/** @type {Collection} */
+export const EMPTY_COLLECTION = {
+  products: [],
+  locations: [],
+  settings: DEFAULT_SETTINGS,
+  unreadable: [],
+};
+
+/** @param {string} key */
+export function isInCollection(key) {
+  const kind = kindOf(key);
+  return kind !== null && Boolean(KINDS[kind].isLoaded);
+}
 
 /**
- * @param {readonly Entry[]} entries
+ * The collection after these keys have changed. Other records and lists keep their identity, so
+ * that their rows do not render again.
+ * @param {Collection} collection
+ * @param {readonly Entry[]} entries No key twice.
+ * @param {(entry: Entry) => Decoded} [read] For a caller that has decoded them already.
  * @returns {Collection}
  */
-export function collect(entries) {
-  /** @type {Collection} */
-  const found = { products: [], locations: [], settings: DEFAULT_SETTINGS, unreadable: [] };
-  for (const entry of entries) {
-    const record = decode(entry);
-    if (record.kind === 'product') found.products.push(record.value);
-    else if (record.kind === 'location') found.locations.push(record.value);
-    else if (record.kind === 'settings') found.settings = record.value;
-    else if (record.kind === 'unreadable') found.unreadable.push(describeUnreadable(entry));
+export function withEntries(collection, entries, read = decode) {
+  const keys = new Set(entries.map(([key]) => key));
+  const unreadable = collection.unreadable.filter(({ key }) => !keys.has(key));
+  /** @type {Record<string, any>} */
+  const next = { ...collection, unreadable };
+
+  for (const kind of KIND_NAMES) {
+    const { name, isLoaded, sortKey } = KINDS[kind];
+    const changed = isLoaded ? entries.filter(([key]) => kindOf(key) === kind) : [];
+    if (changed.length === 0) continue;
+    const found = [];
+    for (const entry of changed) {
+      const record = read(entry);
+      if ('value' in record) found.push(record.value);
+      else if (record.kind === 'unreadable') unreadable.push(describeUnreadable(entry));
+    }
+    if (sortKey) {
+      const ids = new Set(next[name].length > 0 ? changed.map(([key]) => idOf(key)) : []);
+      const kept = next[name].filter((/** @type {{ id: string }} */ { id }) => !ids.has(id));
+      next[name] = merged(kept, sortedBy(found, sortKey), sortKey);
+    } else next[name] = found[0] ?? EMPTY_COLLECTION[/** @type {keyof Collection} */ (name)];
   }
   // Only someone who is past onboarding has a settings record.
-  if (found.unreadable.some(({ key }) => key === SETTINGS_KEY)) {
-    found.settings = { ...DEFAULT_SETTINGS, onboarded: true };
+  if (keys.has(SETTINGS_KEY) && unreadable.some(({ key }) => key === SETTINGS_KEY)) {
+    next.settings = { ...DEFAULT_SETTINGS, onboarded: true };
   }
-  return {
-    ...found,
-    products: sortedBy(found.products, rankOf),
-    locations: sortedBy(found.locations, placeOf),
-  };
+  return /** @type {Collection} */ (next);
 }
 
-/**
- * The collection after one key has changed. Other records keep their identity, so that their rows
- * do not render again.
- * @param {Collection} collection
- * @param {Entry} entry
- * @returns {Collection}
- */
-export function withEntry({ products, locations, settings, unreadable }, entry) {
-  const [key] = entry;
-  const kind = kindOf(key);
-  const found = collect([entry]);
-  return {
-    products:
-      kind === 'product'
-        ? replaceInOrder(products, idOf(key), found.products[0], rankOf)
-        : products,
-    locations:
-      kind === 'location'
-        ? replaceInOrder(locations, idOf(key), found.locations[0], placeOf)
-        : locations,
-    settings: kind === 'settings' ? found.settings : settings,
-    unreadable: [...unreadable.filter((other) => other.key !== key), ...found.unreadable],
-  };
-}
+/** @param {readonly Entry[]} entries */
+export const collect = (entries) => withEntries(EMPTY_COLLECTION, entries);
 
 /** @type {<R extends { id: string }>(records: R[], id: string | null | undefined) => R | undefined} */
 export const findById = (records, id) =>

@@ -94,7 +94,12 @@ export const LookupSchema = v.looseObject({
 
 export const SetAsideSchema = v.looseObject({ key: requiredText, value: optionalText });
 
-export const TombstoneSchema = v.looseObject({ v: version, id: requiredText, deletedAt: instant });
+export const TombstoneSchema = v.looseObject({
+  v: version,
+  id: requiredText,
+  updatedAt: v.fallback(v.nullable(instant), null),
+  deletedAt: instant,
+});
 
 /**
  * A schema's output without the catch-all of a loose object, so that a mistyped field is an error.
@@ -109,8 +114,7 @@ export const TombstoneSchema = v.looseObject({ v: version, id: requiredText, del
 /** @typedef {Omit<Product, 'v' | 'id' | 'createdAt' | 'updatedAt' | 'history'>} ProductFields */
 /** @typedef {Known<typeof LocationSchema>} Location */
 /** @typedef {Known<typeof SettingsSchema>} Settings */
-/** @typedef {Known<typeof LookupSchema>} Lookup */
-/** @typedef {Known<typeof SetAsideSchema>} SetAside */
+/** @typedef {Known<typeof TombstoneSchema> & { updatedAt: string }} Tombstone */
 
 /** @type {Settings} */
 export const DEFAULT_SETTINGS = v.parse(SettingsSchema, { v: FORMAT_VERSION });

@@ -1,7 +1,8 @@
 import { cutToShortText } from '@/utils/text/cleaning';
-import { kindOf } from './decoding';
+import { kindOf } from './kinds';
 
-/** @import { Entry, Kind } from './decoding' */
+/** @import { Entry } from './decoding' */
+/** @import { Kind } from './kinds' */
 
 /** @typedef {{ key: string, kind: Kind | null, name: string | null }} Unreadable */
 

@@ -19,21 +19,18 @@ export function sortedBy(records, keyOf) {
 }
 
 /**
- * A sorted list with one record replaced, added or, with no replacement, removed.
- * @template {{ id: string }} R
- * @param {R[]} sorted
- * @param {string} id
- * @param {R | undefined} replacement
- * @param {SortKey<R>} keyOf
+ * Two sorted lists as one, in a single pass.
+ * @type {<R>(sorted: R[], added: R[], keyOf: SortKey<R>) => R[]}
  */
-export function replaceInOrder(sorted, id, replacement, keyOf) {
-  const records = sorted.filter((record) => record.id !== id);
-  if (replacement) {
-    const key = keyOf(replacement);
-    const place = records.findIndex((record) => key < keyOf(record));
-    records.splice(place < 0 ? records.length : place, 0, replacement);
+export function merged(sorted, added, keyOf) {
+  const records = [];
+  let next = 0;
+  for (const record of added) {
+    const key = keyOf(record);
+    while (next < sorted.length && keyOf(sorted[next]) < key) records.push(sorted[next++]);
+    records.push(record);
   }
-  return records;
+  return records.concat(sorted.slice(next));
 }
 
 /**

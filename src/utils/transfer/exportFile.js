@@ -1,9 +1,10 @@
 import { dayOf } from '@/utils/calendar/days';
-import { decode, kindOf } from '@/utils/records/decoding';
+import { decode } from '@/utils/records/decoding';
+import { KIND_NAMES, kindOf, KINDS } from '@/utils/records/kinds';
 import { DEFAULT_SETTINGS } from '@/utils/records/schema';
 import { keptAsItIs } from '@/utils/records/unreadable';
 
-/** @import { Entry, Kind } from '@/utils/records/decoding' */
+/** @import { Entry } from '@/utils/records/decoding' */
 
 const EXPORT_VERSION = 1;
 
@@ -17,8 +18,8 @@ const list = (items) => `[\n${items.join(',\n')}\n]`;
  * @param {Date} now
  */
 export function exportFileOf(entries, now) {
-  /** @type {Record<Kind, string[]>} */
-  const texts = { product: [], location: [], settings: [], lookup: [], setAside: [] };
+  /** @type {Record<string, string[]>} */
+  const texts = Object.fromEntries(KIND_NAMES.map((kind) => [kind, []]));
   for (const [key, json] of entries) {
     const kind = kindOf(key);
     if (kind === null || json === null) continue;
@@ -26,15 +27,16 @@ export function exportFileOf(entries, now) {
       texts[kind].push(json);
     else texts.setAside.push(keptAsItIs([key, json]));
   }
+  texts.settings[0] ??= JSON.stringify(DEFAULT_SETTINGS);
+  const sections = KIND_NAMES.map((kind) => {
+    const { name, isSingle } = KINDS[kind];
+    return `"${name}": ${isSingle ? (texts[kind][0] ?? null) : list(texts[kind])}`;
+  });
   const text = `{
 "format": "cosmetics-expiry-tracker",
 "version": ${EXPORT_VERSION},
 "exportedAt": "${now.toISOString()}",
-"settings": ${texts.settings[0] ?? JSON.stringify(DEFAULT_SETTINGS)},
-"locations": ${list(texts.location)},
-"products": ${list(texts.product)},
-"lookups": ${list(texts.lookup)},
-"unreadable": ${list(texts.setAside)}
+${sections.join(',\n')}
 }
 `;
   return { name: `cosmetics-${dayOf(now)}.json`, text };

@@ -1,0 +1,73 @@
+import { placeOf, rankOf } from '@/utils/inventory/sortOrders';
+import { LIMITS } from '@/utils/limits';
+import {
+  LocationSchema,
+  LookupSchema,
+  ProductSchema,
+  SetAsideSchema,
+  SettingsSchema,
+} from './schema';
+
+/** @import { Known } from './schema' */
+
+/**
+ * @typedef {object} RecordKind
+ * @property {import('valibot').GenericSchema} schema
+ * @property {string} name Its place in the export and, if it is loaded, in the collection.
+ * @property {boolean} [isLoaded] Read at launch. Any other is read by its key when it is needed.
+ * @property {boolean} [isSingle] There is one, and its key is the kind alone.
+ * @property {(record: any) => string} [sortKey] Set for a list of records that have an id. A deleted
+ *   one of those leaves a tombstone.
+ * @property {number} [limit]
+ */
+
+/** Everything that the app stores. Loading, writing, export and Delete all data go by this table. */
+const TABLE = /** @type {const} @satisfies {Record<string, RecordKind>} */ ({
+  settings: { schema: SettingsSchema, name: 'settings', isLoaded: true, isSingle: true },
+  location: {
+    schema: LocationSchema,
+    name: 'locations',
+    isLoaded: true,
+    sortKey: placeOf,
+    limit: LIMITS.locations,
+  },
+  product: {
+    schema: ProductSchema,
+    name: 'products',
+    isLoaded: true,
+    sortKey: rankOf,
+    limit: LIMITS.products,
+  },
+  lookup: { schema: LookupSchema, name: 'lookups' },
+  setAside: { schema: SetAsideSchema, name: 'unreadable' },
+});
+
+/** @typedef {keyof typeof TABLE} Kind */
+/** @typedef {{ [K in Kind]: Known<typeof TABLE[K]['schema']> }} Values */
+
+/** @type {Record<Kind, RecordKind>} */
+export const KINDS = TABLE;
+export const KIND_NAMES = /** @type {Kind[]} */ (Object.keys(KINDS));
+
+export const SETTINGS_KEY = 'settings';
+
+/** @type {(kind: Kind, id: string) => string} */
+export const keyOf = (kind, id) => `${kind}:${id}`;
+
+/** @param {string} key */
+export const idOf = (key) => key.slice(key.indexOf(':') + 1);
+
+const PREFIXES = KIND_NAMES.map((kind) => ({
+  kind,
+  prefix: KINDS[kind].isSingle ? null : `${kind}:`,
+}));
+
+/**
+ * Null for a key that is not this app's: a browser shares storage among all pages of one origin.
+ * @param {string} key
+ */
+export function kindOf(key) {
+  for (const { kind, prefix } of PREFIXES)
+    if (prefix ? key.startsWith(prefix) : key === kind) return kind;
+  return null;
+}
