@@ -15,6 +15,7 @@ const ALIASES = { '^@/(.*)$': '<rootDir>/src/$1', '^@package$': '<rootDir>/packa
 
 const shared = {
   moduleNameMapper: ALIASES,
+  setupFilesAfterEnv: ['<rootDir>/tests/support/log.js'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULES.join('|')}))`,
     '/node_modules/react-native-(reanimated|worklets)/plugin/',

@@ -10,7 +10,9 @@ import { LoadFailedScreen } from '@/components/screens/failure/LoadFailedScreen'
 import { KeyboardRoot } from '@/components/ui/FormPage';
 import { Fill } from '@/components/ui/layout';
 import { useDisplayFont } from '@/components/ui/useDisplayFont';
+import { LocaleContext } from '@/components/ui/useLocale';
 import { startApp } from '@/services/actions/lifecycle';
+import { useLocaleStore } from '@/services/state/locale';
 import { useStore } from '@/services/state/store';
 import { color, themes } from '@/styles/themes';
 
@@ -28,18 +30,21 @@ function Screens() {
 
 export function App() {
   const theme = useColorScheme() === 'dark' ? themes.dark : themes.light;
+  const locale = useLocaleStore();
   useEffect(() => startApp(), []);
   return (
     <ThemeProvider theme={theme}>
-      <SafeAreaProvider>
-        <KeyboardRoot>
-          <Ground>
-            <StatusBar style="auto" />
-            <Screens />
-            <FloatingToast />
-          </Ground>
-        </KeyboardRoot>
-      </SafeAreaProvider>
+      <LocaleContext value={locale}>
+        <SafeAreaProvider>
+          <KeyboardRoot>
+            <Ground>
+              <StatusBar style="auto" />
+              <Screens />
+              <FloatingToast />
+            </Ground>
+          </KeyboardRoot>
+        </SafeAreaProvider>
+      </LocaleContext>
     </ThemeProvider>
   );
 }

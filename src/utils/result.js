@@ -1,13 +1,34 @@
+/** @typedef {import('@/utils/locale/en').Words['messages']} Catalog */
+/** @typedef {keyof Catalog} Code */
+
 /**
- * A value, or the reason why there is none in words for the owner.
+ * @template {Code} C
+ * @typedef {Catalog[C] extends (...values: infer V) => string ? V : []} ValuesOf
+ */
+
+/** @typedef {{ code: Code, values: unknown[] }} Message Something to tell her, in no language yet. */
+/** @typedef {{ ok: false, message: Message }} Failure */
+
+/**
+ * A value, or the reason why there is none.
  * @template T
  * @typedef {{ ok: true, value: T } | Failure} Result
  */
 
-/** @typedef {{ ok: false, message: string }} Failure */
+/** @type {<C extends Code>(code: C, ...values: ValuesOf<C>) => Message} */
+export const message = (code, ...values) => ({ code, values });
 
 /** @type {<T>(value: T) => Result<T>} */
 export const ok = (value) => ({ ok: true, value });
 
-/** @type {(message: string) => Failure} */
-export const fail = (message) => ({ ok: false, message });
+/** @type {<C extends Code>(code: C, ...values: ValuesOf<C>) => Failure} */
+export const fail = (code, ...values) => ({ ok: false, message: { code, values } });
+
+/** A rule said no, for a reason that she is to be told. */
+export class Refusal extends Error {
+  /** @param {Failure} failure */
+  constructor(failure) {
+    super(failure.message.code);
+    this.failure = failure;
+  }
+}

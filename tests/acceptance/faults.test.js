@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import * as formats from '@/utils/locale/display';
 import {
   addProduct,
   field,
@@ -15,7 +14,9 @@ import {
   tap,
 } from '../support/app';
 import { productReminders } from '../support/device';
+import { format } from '../support/english';
 import { disk } from '../support/fakeStorage';
+import { logged } from '../support/log';
 import { dayAt } from '../support/property';
 import { locationRecord, productRecord } from '../support/records';
 
@@ -142,7 +143,7 @@ test('a screen that crashes shows a way back, with the data intact', async () =>
   await openTab('Settings');
   const spies = [
     jest.spyOn(console, 'error').mockImplementation(() => {}),
-    jest.spyOn(formats, 'formatMoment').mockImplementation(() => {
+    jest.spyOn(format, 'moment').mockImplementation(() => {
       throw new Error('A bug');
     }),
   ];
@@ -150,4 +151,33 @@ test('a screen that crashes shows a way back, with the data intact', async () =>
   spies.forEach((spy) => spy.mockRestore());
   await tap('Back to Home');
   expect(rowNames()).toEqual(['Toner']);
+});
+
+test('a tab that crashes is logged, and leaves the others usable', async () => {
+  await launchWith(TONER);
+  const bug = new Error('A bug');
+  const spies = [
+    jest.spyOn(console, 'error').mockImplementation(() => {}),
+    jest.spyOn(format, 'timeLeft').mockImplementation(() => {
+      throw bug;
+    }),
+  ];
+  await restart();
+  expect(screen.getByText('This screen ran into a problem')).toBeVisible();
+  await openTab('Settings');
+  spies.forEach((spy) => spy.mockRestore());
+  expect(screen.getByText('Delete all data')).toBeVisible();
+  expect(logged).toContainEqual(['Failed: drawing a screen', bug]);
+});
+
+test.each([
+  ['write', 'Could not save. Storage may be full: free some space and try again.', /disk is full/],
+  ['read', 'Could not save. Try again.', /Row too big/],
+])('a failed %s is logged with its cause, and says: %s', async (failing, words, cause) => {
+  await launchWith(TONER);
+  await openProduct('Toner');
+  disk.fails = (call) => call === failing;
+  await tap('Open');
+  expect(screen.getByText(words)).toBeVisible();
+  expect(logged[0][1].message).toMatch(cause);
 });

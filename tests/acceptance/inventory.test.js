@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import * as formats from '@/utils/locale/display';
 import {
   choose,
   launchWith,
@@ -11,6 +10,7 @@ import {
   type,
   wait,
 } from '../support/app';
+import { format } from '../support/english';
 import { disk } from '../support/fakeStorage';
 import { dayAt } from '../support/property';
 import { locationRecord, productRecord } from '../support/records';
@@ -123,7 +123,7 @@ test('with 2,000 products only a few screenfuls are drawn, and a change redraws 
   );
 
   await openProduct('Jar 3');
-  const drawn = jest.spyOn(formats, 'formatTimeLeft');
+  const drawn = jest.spyOn(format, 'timeLeft');
   await tap('Idle');
   expect(new Set(drawn.mock.calls.map(([{ shelfLifeDate }]) => shelfLifeDate))).toEqual(
     new Set([dayAt(3)]),

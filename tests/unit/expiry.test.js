@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 
 import { dayOf, daysBetween, instantOf, isDay, plusDays, plusMonths } from '@/utils/calendar/days';
 import { groupForHome } from '@/utils/inventory/homeGroups';
-import { formatTimeLeft } from '@/utils/locale/display';
 import { decidingField, expiryOf, tiersOn } from '@/utils/product/expiry';
+import { format } from '../support/english';
 import { collectionOf, product, TODAY } from '../support/products';
 import { anyDay, check, dayAt } from '../support/property';
 import { productRecord } from '../support/records';
@@ -40,13 +40,13 @@ test.each([
   [null, 'undated', 'Set when opened'],
 ])('an expiry of %s is %s: %s', (shelfLifeDate, tier, words) => {
   expect(tiersOn(TODAY)(product({ shelfLifeDate, paoMonths: 6 }))).toBe(tier);
-  expect(formatTimeLeft({ shelfLifeDate }, TODAY)).toBe(words);
+  expect(format.timeLeft({ shelfLifeDate }, TODAY)).toBe(words);
 });
 
 test('a change of the clocks loses no day', () => {
   setTimeZone('Europe/Berlin');
   expect(new Date(2027, 2, 27).getTimezoneOffset()).toBe(-60);
-  expect(formatTimeLeft({ shelfLifeDate: '2027-04-04' }, '2027-03-27')).toBe('8 days left');
+  expect(format.timeLeft({ shelfLifeDate: '2027-04-04' }, '2027-03-27')).toBe('8 days left');
   expect(tiersOn('2027-03-27')(product({ shelfLifeDate: '2027-04-04' }))).toBe('urgent');
 });
 

@@ -1,6 +1,12 @@
 import { composeDraft, draftOf, withChange } from '@/utils/form/draft';
-import { readDraft } from '@/utils/form/reading';
+import { readDraft as readCodes } from '@/utils/form/reading';
+import { worded } from '../support/english';
 import { product, TODAY } from '../support/products';
+
+function readDraft(...args) {
+  const { fields, errors, warnings } = readCodes(...args);
+  return { fields, errors: worded(errors), warnings: worded(warnings) };
+}
 
 const VALID = draftOf({ name: 'Serum', category: 'skincare', shelfLifeDate: '2030-01-01' });
 

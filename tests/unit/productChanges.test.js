@@ -55,7 +55,7 @@ test('Undo takes back its own event and no later one', () => {
   });
   expect(liveEvents(back)).toEqual([]);
   expect(undone(back, undo, NOW)).toBe(back);
-  expect(() => undone(moved(opened, 'idle', 'later', NOW), undo, NOW)).toThrow(/changed again/);
+  expect(() => undone(moved(opened, 'idle', 'later', NOW), undo, NOW)).toThrow('staleUndo');
 });
 
 test('updatedAt does not run backwards with the clock', () =>

@@ -1,12 +1,16 @@
 import { dayOf, timeOf } from '@/utils/calendar/days';
 import { planReminders } from '@/utils/reminders/plan';
+import { format } from '../support/english';
 import { collectionOf } from '../support/products';
 import { dayAt } from '../support/property';
 import { productRecord } from '../support/records';
 import { setTimeZone } from '../support/timeZone';
 
 const plan = (products, now = '2027-01-05T10:00', settings = {}) =>
-  planReminders(collectionOf({ products: products.map(productRecord), settings }), new Date(now));
+  planReminders(
+    collectionOf({ products: products.map(productRecord), settings }),
+    new Date(now),
+  ).map(format.reminder);
 const ofKind = (kind, reminders) => reminders.filter(({ id }) => id.startsWith(kind));
 const when = ({ fireAt }) => `${dayOf(new Date(fireAt))} ${timeOf(new Date(fireAt))}`;
 const times = (...args) => ofKind('reminder', plan(...args)).map(when);

@@ -2,15 +2,20 @@ import * as fc from 'fast-check';
 
 import { isDay } from '@/utils/calendar/days';
 import { readDate } from '@/utils/input/date';
-import { formatDay } from '@/utils/locale/display';
+import { format } from '../support/english';
 import { TODAY } from '../support/products';
 import { anyDay, check } from '../support/property';
 import { setTimeZone, ZONES } from '../support/timeZone';
 
 /** The reading with its days alone. */
 function read(text, source) {
-  const { value, choices, ...rest } = readDate(text, source, TODAY);
-  return { ...rest, value: value?.day, choices: choices?.map(({ day }) => day) };
+  const { ok, value, choices, message } = readDate(text, source, TODAY);
+  return {
+    ok,
+    message: message && format.message(message),
+    value: value?.day,
+    choices: choices?.map(({ day }) => day),
+  };
 }
 const shelfLife = (text) => read(text, 'printed');
 const opened = (text) => read(text, 'remembered');
@@ -202,11 +207,11 @@ describe.each(ZONES)('in %s', (zone) => {
         anyDay(-3652, 3653),
         anyFormat('ymd', 'dmy', 'mdy'),
         anyWording,
-        (day, format, wording) => {
+        (day, style, wording) => {
           // "MAR1528" is printed by no one: its digits do not say where the day ends.
-          fc.pre(!(format.months && format.order === 'mdy' && !format.separator));
-          expect(offered(shelfLife(wording.replace('#', print(day, format))))).toContain(day);
-          expect(shelfLife(formatDay(day)).value).toBe(day);
+          fc.pre(!(style.months && style.order === 'mdy' && !style.separator));
+          expect(offered(shelfLife(wording.replace('#', print(day, style))))).toContain(day);
+          expect(shelfLife(format.day(day)).value).toBe(day);
         },
       ),
       500,
@@ -214,22 +219,17 @@ describe.each(ZONES)('in %s', (zone) => {
 
   test('a month within 10 years is read as its last day, or offered', () =>
     check(
-      fc.property(
-        anyDay(-3652, 3653),
-        anyFormat('my', 'ym'),
-        anyWording,
-        (day, format, wording) => {
-          const [year, month] = day.split('-');
-          const last = new Date(Date.UTC(year, month, 0)).toISOString().slice(0, 10);
-          expect(offered(shelfLife(wording.replace('#', print(day, format))))).toContain(last);
-        },
-      ),
+      fc.property(anyDay(-3652, 3653), anyFormat('my', 'ym'), anyWording, (day, style, wording) => {
+        const [year, month] = day.split('-');
+        const last = new Date(Date.UTC(year, month, 0)).toISOString().slice(0, 10);
+        expect(offered(shelfLife(wording.replace('#', print(day, style))))).toContain(last);
+      }),
     ));
 
   test('a past day is read as itself or offered, as an opened date too', () =>
     check(
-      fc.property(anyDay(-3652, 0), anyFormat('ymd', 'dmy'), (day, format) => {
-        expect(offered(opened(print(day, format)))).toContain(day);
+      fc.property(anyDay(-3652, 0), anyFormat('ymd', 'dmy'), (day, style) => {
+        expect(offered(opened(print(day, style)))).toContain(day);
       }),
     ));
 });

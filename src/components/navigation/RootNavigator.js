@@ -6,25 +6,23 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, useMemo, useState } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { useTheme } from 'styled-components/native';
 
-import { CrashScreen } from '@/components/screens/failure/CrashScreen';
 import { OnboardingScreen } from '@/components/screens/onboarding/OnboardingScreen';
 import { IconButton } from '@/components/ui/Button';
+import { useLocale } from '@/components/ui/useLocale';
 import { onReminderTapped } from '@/services/actions/reminders';
 import { useStore } from '@/services/state/store';
 import { type } from '@/styles/tokens';
-import { strings } from '@/utils/locale/en';
 import { findById } from '@/utils/records/collection';
 import { linking } from './browserHistory';
-import { preloadScreens, screens } from './deferredScreens';
+import { preloadScreens } from './deferred';
+import { ALL_ROUTES, STACK_ROUTES } from './routes';
+import { ScreenBoundary } from './ScreenBoundary';
 import { Tabs } from './Tabs';
 
 /** @type {ReturnType<typeof createNativeStackNavigator<import('./routes').StackParams>>} */
 const Stack = createNativeStackNavigator();
-
-const DOCUMENT_TITLE = { formatter: () => strings.appName };
 
 function useNavigationTheme() {
   const { colors, isDark } = useTheme();
@@ -46,11 +44,12 @@ function useNavigationTheme() {
 }
 
 export function RootNavigator() {
+  const { words } = useLocale();
   const isOnboarded = useStore((state) => state.settings.onboarded);
   const navigation = useNavigationContainerRef();
   const [isReady, setReady] = useState(false);
 
-  useEffect(() => preloadScreens(), []);
+  useEffect(() => preloadScreens(ALL_ROUTES), []);
 
   useEffect(() => {
     if (!isReady || !isOnboarded) return;
@@ -66,13 +65,11 @@ export function RootNavigator() {
       ref={navigation}
       theme={useNavigationTheme()}
       linking={linking}
-      documentTitle={DOCUMENT_TITLE}
+      documentTitle={{ formatter: () => words.appName }}
       onReady={() => setReady(true)}
     >
       <Stack.Navigator
-        screenLayout={({ children }) => (
-          <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
-        )}
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
         screenOptions={({ navigation: { goBack } }) => ({
           headerShadowVisible: false,
           headerTitleAlign: 'center',
@@ -81,7 +78,7 @@ export function RootNavigator() {
             <IconButton
               glyph={ChevronLeft}
               color="text"
-              label={strings.actions.back}
+              label={words.actions.back}
               onPress={() => goBack()}
             />
           ),
@@ -89,36 +86,20 @@ export function RootNavigator() {
       >
         {isOnboarded ? (
           <>
-            <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
             <Stack.Screen
-              name="Product"
-              component={screens.Product}
-              // Another product is another screen, and inherits nothing of this one.
-              getId={({ params }) => params.id}
-              options={{ title: strings.detail.title }}
+              name="Tabs"
+              component={Tabs}
+              options={{ headerShown: false, title: words.appName }}
             />
-            <Stack.Screen
-              name="Form"
-              component={screens.Form}
-              options={({ route }) => ({
-                title: route.params?.id ? strings.form.editTitle : strings.form.addTitle,
-              })}
-            />
-            <Stack.Screen
-              name="Scan"
-              component={screens.Scan}
-              options={{ title: strings.actions.scan }}
-            />
-            <Stack.Screen
-              name="Locations"
-              component={screens.Locations}
-              options={{ title: strings.locations.title }}
-            />
-            <Stack.Screen
-              name="Upcoming"
-              component={screens.Upcoming}
-              options={{ title: strings.reminders.upcoming }}
-            />
+            {STACK_ROUTES.map(({ name, screen, title, getId }) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={screen}
+                getId={getId}
+                options={({ route }) => ({ title: title(words, route.params) })}
+              />
+            ))}
           </>
         ) : (
           <Stack.Screen

@@ -1,16 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 
 import { Toast, ToastBubble } from '@/components/ui/Toast';
-import { dismissToast, dockActions, useToast } from '@/services/state/toasts';
+import { dismissToast, dockUndo, useToast } from '@/services/state/toasts';
 
 export function FloatingToast() {
-  const toast = useToast(({ toast, docks }) => (toast?.action && docks > 0 ? null : toast));
+  const toast = useToast(({ toast, docks }) => (toast?.onUndo && docks > 0 ? null : toast));
   return toast && <Toast key={toast.id} {...toast} onDismiss={dismissToast} />;
 }
 
-/** Gives a toast with an action a place in a form's footer. Afloat, it would cover a field. */
+/** Gives Undo a place in a form's footer. Afloat, it would cover a field. */
 export function DockedToast() {
   const toast = useToast((state) => state.toast);
-  useFocusEffect(dockActions);
-  return toast?.action && <ToastBubble {...toast} onDismiss={dismissToast} />;
+  useFocusEffect(dockUndo);
+  return toast?.onUndo && <ToastBubble {...toast} onDismiss={dismissToast} />;
 }

@@ -1,7 +1,12 @@
 import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 
+import { STACK_ROUTES, TAB_ROUTES } from './routes';
+
 // The screen goes after "?", as in /?/product/1, so that a reload works on any static server.
 const MARK = '/?';
+
+/** @param {typeof TAB_ROUTES} routes */
+const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
 /** @type {typeof import('./browserHistory').linking} */
 export const linking = {
@@ -10,14 +15,8 @@ export const linking = {
     initialRouteName: 'Tabs',
     screens: {
       Onboarding: 'welcome',
-      Tabs: {
-        screens: { Home: '', Inventory: 'inventory', Add: 'add', Settings: 'settings' },
-      },
-      Product: 'product/:id',
-      Form: 'form',
-      Scan: 'scan',
-      Locations: 'locations',
-      Upcoming: 'upcoming',
+      Tabs: { screens: pathsOf(TAB_ROUTES) },
+      ...pathsOf(STACK_ROUTES),
     },
   },
   getPathFromState(state, config) {

@@ -25,3 +25,17 @@ export function deferred(load) {
   }
   return Object.assign(Deferred, { preload });
 }
+
+const AFTER_FIRST_SCREEN_MS = 300;
+
+/**
+ * Loads the deferred screens once the first one shows. Returns the function that calls this off.
+ * @param {import('./routes').Route[]} routes
+ */
+export function preloadScreens(routes) {
+  const timer = setTimeout(async () => {
+    // One that fails here is tried again, and reported, when it is opened.
+    for (const { screen } of routes) await screen.preload?.().catch(() => {});
+  }, AFTER_FIRST_SCREEN_MS);
+  return () => clearTimeout(timer);
+}

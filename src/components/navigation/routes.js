@@ -1,3 +1,12 @@
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Settings from 'lucide-react-native/icons/settings-2';
+
+import { AddScreen } from '@/components/screens/add/AddScreen';
+import { HomeScreen } from '@/components/screens/home/HomeScreen';
+import { deferred } from './deferred';
+
 /** @typedef {{ Home: undefined, Inventory: undefined, Add: undefined, Settings: undefined }} TabParams */
 
 /**
@@ -25,4 +34,76 @@
  * >} TabProps
  */
 
-export {};
+/**
+ * @typedef {object} Route
+ * @property {string} path Its address in a browser.
+ * @property {import('react').ComponentType<any> & { preload?: () => Promise<unknown> }} screen
+ * @property {import('@/components/ui/Icon').Glyph} [glyph] Makes it a tab. The rest stack above.
+ * @property {(words: import('@/utils/locale/en').Words, params: any) => string} title
+ * @property {(route: { params: any }) => string} [getId] Another id is another screen, which
+ *   inherits nothing of this one.
+ */
+
+/**
+ * Every screen past onboarding. They are preloaded in this order, which is also that of the tabs.
+ * @type {Record<keyof TabParams | Exclude<keyof StackParams, 'Tabs' | 'Onboarding'>, Route>}
+ */
+const ROUTES = {
+  Form: {
+    path: 'form',
+    title: (words, params) => (params?.id ? words.form.editTitle : words.form.addTitle),
+    screen: deferred(async () => (await import('@/components/screens/form/FormScreen')).FormScreen),
+  },
+  Product: {
+    path: 'product/:id',
+    title: (words) => words.detail.title,
+    getId: ({ params }) => params.id,
+    screen: deferred(
+      async () => (await import('@/components/screens/product/ProductScreen')).ProductScreen,
+    ),
+  },
+  Home: { path: '', glyph: House, title: (words) => words.tabs.Home, screen: HomeScreen },
+  Inventory: {
+    path: 'inventory',
+    glyph: LayoutGrid,
+    title: (words) => words.tabs.Inventory,
+    screen: deferred(
+      async () => (await import('@/components/screens/inventory/InventoryScreen')).InventoryScreen,
+    ),
+  },
+  Add: { path: 'add', glyph: CirclePlus, title: (words) => words.tabs.Add, screen: AddScreen },
+  Scan: {
+    path: 'scan',
+    title: (words) => words.actions.scan,
+    screen: deferred(async () => (await import('@/components/screens/scan/ScanScreen')).ScanScreen),
+  },
+  Settings: {
+    path: 'settings',
+    glyph: Settings,
+    title: (words) => words.tabs.Settings,
+    screen: deferred(
+      async () => (await import('@/components/screens/settings/SettingsScreen')).SettingsScreen,
+    ),
+  },
+  Locations: {
+    path: 'locations',
+    title: (words) => words.locations.title,
+    screen: deferred(
+      async () => (await import('@/components/screens/settings/LocationsScreen')).LocationsScreen,
+    ),
+  },
+  Upcoming: {
+    path: 'upcoming',
+    title: (words) => words.reminders.upcoming,
+    screen: deferred(
+      async () => (await import('@/components/screens/settings/UpcomingScreen')).UpcomingScreen,
+    ),
+  },
+};
+
+export const ALL_ROUTES = Object.entries(ROUTES).map(([name, route]) => ({
+  ...route,
+  name: /** @type {any} */ (name),
+}));
+export const TAB_ROUTES = ALL_ROUTES.filter(({ glyph }) => glyph);
+export const STACK_ROUTES = ALL_ROUTES.filter(({ glyph }) => !glyph);

@@ -8,9 +8,9 @@ import { styled, useTheme } from 'styled-components/native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
 import { TONES } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
-import { strings } from '@/utils/locale/en';
 
 const LOOKS = /** @type {const} */ ({
   inUse: { glyph: PackageOpen, tone: 'accent' },
@@ -37,6 +37,7 @@ const Tile = styled(Tappable)`
  * @param {{ move: import('@/utils/product/states').Move, onPress?: () => void }} props
  */
 export function MoveTile({ move, onPress }) {
+  const { words } = useLocale();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { glyph, tone } = LOOKS[move];
@@ -54,7 +55,7 @@ export function MoveTile({ move, onPress }) {
     >
       <Icon glyph={glyph} color={ink} size={22} />
       <Text preset="label" color={ink} align="center" maxFontSizeMultiplier={MOST_SCALE}>
-        {onPress ? strings.moves[move] : strings.detail.now(strings.states[move])}
+        {onPress ? words.moves[move] : words.detail.now(words.states[move])}
       </Text>
     </Tile>
   );

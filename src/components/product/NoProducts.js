@@ -4,19 +4,24 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
-import { strings } from '@/utils/locale/en';
+import { useLocale } from '@/components/ui/useLocale';
 import { Shelf } from './Shelf';
 
 /** @param {{ title?: string, message?: string }} props */
-export function NoProducts({ title = strings.home.emptyTitle, message = strings.home.empty }) {
+export function NoProducts({ title, message }) {
+  const { words } = useLocale();
   const { navigate } = useNavigation();
   return (
-    <Message picture={<Shelf />} title={title} message={message}>
-      <Button glyph={ScanBarcode} label={strings.actions.scan} onPress={() => navigate('Scan')} />
+    <Message
+      picture={<Shelf />}
+      title={title ?? words.home.emptyTitle}
+      message={message ?? words.home.empty}
+    >
+      <Button glyph={ScanBarcode} label={words.actions.scan} onPress={() => navigate('Scan')} />
       <Button
         preset="secondary"
         glyph={PenLine}
-        label={strings.actions.addManually}
+        label={words.actions.addManually}
         onPress={() => navigate('Form')}
       />
     </Message>

@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
-import { strings } from '@/utils/locale/en';
+import { useLocale } from '@/components/ui/useLocale';
 
 /** For an old address, or a product that another browser tab has deleted. */
 export function ProductGone() {
+  const { words } = useLocale();
   const { navigate } = useNavigation();
   return (
-    <Message title={strings.detail.goneTitle} message={strings.detail.gone}>
+    <Message title={words.detail.goneTitle} message={words.detail.gone}>
       <Button
-        label={strings.actions.backToHome}
+        label={words.actions.backToHome}
         onPress={() => navigate('Tabs', { screen: 'Home' }, { pop: true })}
       />
     </Message>

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
-import { dotted, formatTimeLeft, markIfEstimated } from '@/utils/locale/display';
-import { strings } from '@/utils/locale/en';
+import { dotted } from '@/utils/locale/display';
 import { tiersOn } from '@/utils/product/expiry';
 import { CategoryIcon } from './CategoryIcon';
 import { TierBadge } from './TierBadge';
@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
 
 /** @param {{ product: import('@/utils/records/schema').Product }} props */
 export function ProductSummary({ product }) {
+  const { words, format } = useLocale();
   const today = useStore((state) => state.today);
   const tier = tiersOn(today)(product);
   return (
@@ -34,14 +35,14 @@ export function ProductSummary({ product }) {
           {product.name}
         </Text>
         <Text preset="small" color="muted" numberOfLines={2}>
-          {dotted(product.brand, product.shade, strings.states[product.state])}
+          {dotted(product.brand, product.shade, words.states[product.state])}
         </Text>
         {tier && (
           <View style={styles.status}>
             <TierBadge tier={tier} />
             {tier !== 'undated' && (
               <Text preset="small" color={tier === 'expired' ? 'red' : 'text'}>
-                {markIfEstimated(formatTimeLeft(product, today), product)}
+                {format.ifEstimated(format.timeLeft(product, today), product)}
               </Text>
             )}
           </View>

@@ -1,5 +1,5 @@
 import { Badge } from '@/components/ui/Badge';
-import { strings } from '@/utils/locale/en';
+import { useLocale } from '@/components/ui/useLocale';
 
 /** @import { Tier } from '@/utils/product/expiry' */
 
@@ -15,5 +15,6 @@ export const TIER_TONES = {
 
 /** @param {{ tier: Tier }} props */
 export function TierBadge({ tier }) {
-  return <Badge label={strings.tiers[tier]} tone={TIER_TONES[tier]} />;
+  const { words } = useLocale();
+  return <Badge label={words.tiers[tier]} tone={TIER_TONES[tier]} />;
 }

@@ -6,10 +6,10 @@ import { styled } from 'styled-components/native';
 
 import { color } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
-import { strings } from '@/utils/locale/en';
 import { Button } from './Button';
 import { Fill, Stack } from './layout';
 import { Text } from './Text';
+import { useLocale } from './useLocale';
 
 const Scrim = styled(Fill)`
   align-items: center;
@@ -37,6 +37,7 @@ const { content } = StyleSheet.create({ content: { padding: space.xl, gap: space
  * }} props
  */
 export function Dialog({ title, message, children, confirm, cancelLabel, onCancel }) {
+  const { words } = useLocale();
   const { top, bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
   useEffect(() => navigation.addListener('blur', onCancel), [navigation, onCancel]);
@@ -61,11 +62,7 @@ export function Dialog({ title, message, children, confirm, cancelLabel, onCance
               preset={confirm.isDestructive ? 'danger' : 'primary'}
               onPress={confirm.onPress}
             />
-            <Button
-              label={cancelLabel ?? strings.actions.cancel}
-              preset="plain"
-              onPress={onCancel}
-            />
+            <Button label={cancelLabel ?? words.actions.cancel} preset="plain" onPress={onCancel} />
           </Stack>
         </Sheet>
       </Scrim>

@@ -5,10 +5,10 @@ import { styled, useTheme } from 'styled-components/native';
 
 import { space } from '@/styles/tokens';
 import { dayOf, instantOf, makeDay, timeOf } from '@/utils/calendar/days';
-import { strings } from '@/utils/locale/en';
 import { Dialog } from './Dialog';
 import { Stack } from './layout';
 import { Tappable } from './Tappable';
+import { useLocale } from './useLocale';
 
 // A time needs some day to stand on. No country changes its clocks on this one. It is of this year
 // because Hermes gives every date today's offset, while the picker knows each zone's history.
@@ -32,6 +32,7 @@ const Centred = styled(Stack)`
  * }} props `value` is a Day or a Time, and `latest` a Day.
  */
 export function PickerButton({ mode, label, value, latest, onPick, children }) {
+  const { words } = useLocale();
   const { colors, isDark } = useTheme();
   const [pending, setPending] = useState(/** @type {Date | null} */ (null));
   const maximumDate = latest ? instantOf(latest, '23:59') : undefined;
@@ -67,7 +68,7 @@ export function PickerButton({ mode, label, value, latest, onPick, children }) {
       {pending && (
         <Dialog
           title={label}
-          confirm={{ label: strings.actions.done, onPress: () => finish(pending) }}
+          confirm={{ label: words.actions.done, onPress: () => finish(pending) }}
           onCancel={() => setPending(null)}
         >
           <Centred>

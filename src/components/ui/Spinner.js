@@ -1,12 +1,13 @@
 import { ActivityIndicator } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
-import { strings } from '@/utils/locale/en';
+import { useLocale } from './useLocale';
 
 const Centred = styled(ActivityIndicator)`
   flex: 1;
 `;
 
 export function Spinner() {
-  return <Centred aria-label={strings.app.loading} color={useTheme().colors.accent} />;
+  const { words } = useLocale();
+  return <Centred aria-label={words.app.loading} color={useTheme().colors.accent} />;
 }

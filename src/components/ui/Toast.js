@@ -7,10 +7,10 @@ import { styled } from 'styled-components/native';
 
 import { color } from '@/styles/themes';
 import { radius, size, space } from '@/styles/tokens';
-import { strings } from '@/utils/locale/en';
 import { Button, IconButton } from './Button';
 import { Row } from './layout';
 import { Text } from './Text';
+import { useLocale } from './useLocale';
 
 const Bubble = styled(Row)`
   min-height: ${size.touch}px;
@@ -28,19 +28,20 @@ const SLIDE = { toValue: 0, speed: 30, bounciness: 0, useNativeDriver: false };
 
 /**
  * @typedef {{
- *   message: string, action?: { label: string, onPress: () => void }, onDismiss: () => void,
+ *   message: import('@/utils/result').Message, onUndo?: () => void, onDismiss: () => void,
  * }} ToastProps
  */
 
 /** @param {ToastProps} props */
-export function ToastBubble({ message, action, onDismiss }) {
+export function ToastBubble({ message, onUndo, onDismiss }) {
+  const { words, format } = useLocale();
   return (
     <Bubble role="alert">
-      <Words preset="label" color="onInverse" numberOfLines={action ? 2 : undefined}>
-        {message}
+      <Words preset="label" color="onInverse" numberOfLines={onUndo ? 2 : undefined}>
+        {format.message(message)}
       </Words>
-      {action && <Button preset="onInverse" label={action.label} onPress={action.onPress} />}
-      <IconButton glyph={X} color="onInverse" label={strings.actions.dismiss} onPress={onDismiss} />
+      {onUndo && <Button preset="onInverse" label={words.actions.undo} onPress={onUndo} />}
+      <IconButton glyph={X} color="onInverse" label={words.actions.dismiss} onPress={onDismiss} />
     </Bubble>
   );
 }
@@ -50,22 +51,24 @@ export function ToastBubble({ message, action, onDismiss }) {
  * an instance of its own.
  * @param {ToastProps} props
  */
-export function Toast({ message, action, onDismiss }) {
+export function Toast({ message, onUndo, onDismiss }) {
+  const { format } = useLocale();
   const insets = useSafeAreaInsets();
+  const text = format.message(message);
   const slideIn = useRef(/** @type {((data: { interval: number }) => unknown) | null} */ (null));
 
   useEffect(() => {
     slideIn.current?.({ interval: 0 });
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
 
-  // The window does not shrink for the keyboard, which would lie over the action.
+  // The window does not shrink for the keyboard, which would lie over Undo.
   useEffect(() => {
-    if (action) Keyboard.dismiss();
-  }, [action]);
+    if (onUndo) Keyboard.dismiss();
+  }, [onUndo]);
 
-  // An action belongs under the thumb. A plain message stays clear of the keyboard, and of Back.
-  const place = action
+  // Undo belongs under the thumb. A plain message stays clear of the keyboard, and of Back.
+  const place = onUndo
     ? { bottom: insets.bottom + size.tabBar + space.lg, left: space.md, right: space.md }
     : { top: insets.top + space.sm, left: size.control + space.sm, right: space.md };
 
@@ -74,13 +77,13 @@ export function Toast({ message, action, onDismiss }) {
       alert={(show) => {
         slideIn.current = show;
       }}
-      alertPosition={action ? 'bottom' : 'top'}
+      alertPosition={onUndo ? 'bottom' : 'top'}
       animatedViewStyle={place}
       springAnimationConfig={{ ...SLIDE }}
       panResponderEnabled={false}
       updateStatusBar={false}
     >
-      <ToastBubble message={message} action={action} onDismiss={onDismiss} />
+      <ToastBubble message={message} onUndo={onUndo} onDismiss={onDismiss} />
     </DropdownAlert>
   );
 }

@@ -1,3 +1,4 @@
+import { attempt } from '@/services/data/failures';
 import { loadCollection } from '@/services/data/loading';
 import { enqueue } from '@/services/data/queue';
 import * as files from '@/services/device/files';
@@ -6,23 +7,20 @@ import * as storage from '@/services/device/storage';
 import { showOnly } from '@/services/state/inventoryQuery';
 import { useStore } from '@/services/state/store';
 import { reportFailure, showToast } from '@/services/state/toasts';
-import { strings } from '@/utils/locale/en';
 import { EMPTY_COLLECTION } from '@/utils/records/collection';
 import { kindOf, SETTINGS_KEY } from '@/utils/records/kinds';
-import { fail } from '@/utils/result';
+import { message } from '@/utils/result';
 import { exportFileOf } from '@/utils/transfer/exportFile';
 
 const ownKeys = async () => (await storage.allKeys()).filter(kindOf);
 
 async function shareExport() {
-  const { exportFailed } = strings.refusals;
   const file = await enqueue(
     async () => exportFileOf(await storage.readMany(await ownKeys()), new Date()),
-    exportFailed,
+    'exportFailed',
   );
-  if (!file.ok) return void reportFailure(file);
   // Outside the queue: the share sheet stays open for as long as she likes.
-  await files.share(file.value).catch(() => reportFailure(fail(exportFailed)));
+  reportFailure(file.ok ? await attempt(() => files.share(file.value), 'exportFailed') : file);
 }
 
 /** @type {Promise<void> | null} */
@@ -40,9 +38,9 @@ export async function deleteAllData() {
     await storage.removeMany([SETTINGS_KEY]);
     useStore.setState(EMPTY_COLLECTION);
     showOnly({});
-  }, strings.refusals.deleteAllFailed);
+  }, 'deleteAllFailed');
 
-  if (result.ok) showToast(strings.toasts.allDeleted);
+  if (result.ok) showToast(message('allDeleted'));
   else await loadCollection();
   reportFailure(result);
 }

@@ -1,8 +1,9 @@
 import { write } from '@/services/data/write';
+import { logFailure } from '@/services/device/log';
 import { fetchProduct } from '@/services/device/openBeautyFacts';
 import * as storage from '@/services/device/storage';
+import { useLocaleStore } from '@/services/state/locale';
 import { useStore } from '@/services/state/store';
-import { strings } from '@/utils/locale/en';
 import { findByBarcode } from '@/utils/product/barcodes';
 import { readLookupReply, unescaped } from '@/utils/product/lookupReply';
 import { decode } from '@/utils/records/decoding';
@@ -40,8 +41,12 @@ export async function identifyBarcode(barcode, { exceptId, signal }) {
 
   let hit;
   try {
-    hit = readLookupReply(await fetchProduct(barcode, signal), strings.language);
-  } catch {
+    hit = readLookupReply(
+      await fetchProduct(barcode, signal),
+      useLocaleStore.getState().words.language,
+    );
+  } catch (cause) {
+    if (!signal.aborted) logFailure('lookup', cause);
     return { kind: 'failed', fields: {} };
   }
   if (!hit) return { kind: 'notFound', fields: {} };

@@ -1,10 +1,10 @@
 import { write } from '@/services/data/write';
 import { randomId } from '@/services/device/ids';
 import { reportFailure, showToast, showUndo } from '@/services/state/toasts';
-import { strings } from '@/utils/locale/en';
 import { edited, moved, newProduct, undone } from '@/utils/product/changes';
 import { changeOf, existing } from '@/utils/records/batch';
 import { tombstoneOf } from '@/utils/records/versions';
+import { message } from '@/utils/result';
 
 /** @import { Move } from '@/utils/product/states' */
 /** @import { Change, Rule } from '@/utils/records/batch' */
@@ -51,7 +51,7 @@ export async function markProduct(id, move) {
   });
   if (result.ok && before && before.state !== move) {
     const undo = { eventId, wasOpened: before.openedDate !== null };
-    showUndo(`${strings.toasts.moved[move]}: ${before.name}`, () =>
+    showUndo(message('moved', move, before.name), () =>
       writeProduct(id, (current, now) => undone(existing(current), undo, now)),
     );
   }
@@ -61,6 +61,6 @@ export async function markProduct(id, move) {
 /** @param {string} id */
 export async function deleteProduct(id) {
   const result = await writeProduct(id, (current, now) => current && tombstoneOf(current, now));
-  if (result.ok) showToast(strings.toasts.productDeleted);
+  if (result.ok) showToast(message('productDeleted'));
   return reportFailure(result);
 }

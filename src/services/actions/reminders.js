@@ -1,6 +1,8 @@
 import pLimit from 'p-limit';
 
+import { logFailure } from '@/services/device/log';
 import * as notifications from '@/services/device/notifications';
+import { useLocaleStore } from '@/services/state/locale';
 import { useStore } from '@/services/state/store';
 import { reminderChanges } from '@/utils/reminders/difference';
 
@@ -13,18 +15,24 @@ const queue = pLimit(1);
 let mustReissue = false;
 
 /** @param {Promise<unknown>[]} calls */
-const allSucceed = async (calls) =>
-  (await Promise.allSettled(calls)).every(({ status }) => status === 'fulfilled');
+async function allSucceed(calls) {
+  const failure = (await Promise.allSettled(calls)).find((call) => call.status === 'rejected');
+  if (failure) logFailure('reminders', failure.reason);
+  return !failure;
+}
+
+const channelName = () => useLocaleStore.getState().words.notifications.channel;
 
 /** @returns {Promise<boolean>} Whether every call succeeded. */
 async function applyPlan() {
-  const reminderPermission = await notifications.getPermission();
+  const reminderPermission = await notifications.getPermission(channelName());
   useStore.setState({ reminderPermission });
 
   const pending = await notifications.getPending();
   const { cancel, schedule } = reminderChanges(useStore.getState(), pending, {
     now: new Date(),
     reissue: mustReissue,
+    word: useLocaleStore.getState().format.reminder,
   });
   mustReissue = false;
   // Making room comes first: past 64, iOS drops notifications without a word.
@@ -50,7 +58,7 @@ export function refreshReminders({ reissue = false } = {}) {
   mustReissue ||= reissue;
   waiting ??= queue(async () => {
     waiting = null;
-    const succeeded = await applyPlan().catch(() => false);
+    const succeeded = await applyPlan().catch((cause) => logFailure('reminders', cause));
     useStore.setState({ remindersFailed: !succeeded });
   });
   return waiting;
@@ -66,6 +74,6 @@ export const followCollection = () =>
 
 /** Shows the system's question. A failure to ask counts as a no, which Home then shows. */
 export async function askForReminders() {
-  await notifications.requestPermission().catch(() => {});
+  await allSucceed([notifications.requestPermission(channelName())]);
   await refreshReminders();
 }

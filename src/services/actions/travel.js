@@ -1,7 +1,6 @@
 import { enqueue } from '@/services/data/queue';
 import { restartApp, systemTimeZone } from '@/services/device/timeZone';
 import { useToast } from '@/services/state/toasts';
-import { strings } from '@/utils/locale/en';
 
 /** @type {string | null} */
 let zoneAtLaunch = null;
@@ -13,9 +12,9 @@ export function noteTimeZone() {
 
 /** Only a restart brings Hermes's clock to a new zone. It waits for a moment that loses nothing. */
 export function restartIfTravelled() {
-  if (holds > 0 || useToast.getState().toast?.action || systemTimeZone() === zoneAtLaunch) return;
+  if (holds > 0 || useToast.getState().toast?.onUndo || systemTimeZone() === zoneAtLaunch) return;
   noteTimeZone();
-  enqueue(restartApp, strings.app.loadFailed);
+  enqueue(restartApp, 'loadFailed');
 }
 
 /** For as long as there is input that a restart would lose. Returns the function that lets go. */

@@ -1,6 +1,5 @@
 import * as storage from '@/services/device/storage';
 import { useStore } from '@/services/state/store';
-import { strings } from '@/utils/locale/en';
 import { collect, isInCollection, withEntries } from '@/utils/records/collection';
 import { enqueue } from './queue';
 
@@ -8,7 +7,7 @@ export async function loadCollection() {
   const loaded = await enqueue(async () => {
     const entries = await storage.readMany((await storage.allKeys()).filter(isInCollection));
     useStore.setState({ ...collect(entries), status: 'ready' });
-  }, strings.app.loadFailed);
+  }, 'loadFailed');
   if (!loaded.ok) useStore.setState({ status: 'failed' });
 }
 
@@ -28,5 +27,5 @@ export async function publishStored(keys) {
  */
 export async function reloadKey(key) {
   if (key === null) await loadCollection();
-  else if (isInCollection(key)) await enqueue(() => publishStored([key]), strings.app.loadFailed);
+  else if (isInCollection(key)) await enqueue(() => publishStored([key]), 'loadFailed');
 }

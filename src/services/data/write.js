@@ -1,6 +1,5 @@
 import * as storage from '@/services/device/storage';
 import { useStore } from '@/services/state/store';
-import { strings } from '@/utils/locale/en';
 import { applyBatch } from '@/utils/records/batch';
 import { withEntries } from '@/utils/records/collection';
 import { decode } from '@/utils/records/decoding';
@@ -42,4 +41,4 @@ export const write = (changes) =>
     useStore.setState((state) =>
       withEntries(state, entries, (entry) => records.get(entry[0]) ?? decode(entry)),
     );
-  }, strings.refusals.writeFailed);
+  }, 'writeFailed');

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { strings } from '@/utils/locale/en';
+import { logFailure } from './log';
 
 /** @import { Reminder } from '@/utils/reminders/plan' */
 
@@ -23,14 +23,18 @@ Notifications.setNotificationHandler({
 
 /**
  * Android needs the channel before it asks. In Expo Go it cannot be made, and a default one serves.
+ * @param {string} name
  * @returns {Promise<Notifications.NotificationChannel | null>}
  */
-async function ensureChannel() {
+async function ensureChannel(name) {
   if (Platform.OS !== 'android') return null;
   return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: strings.notifications.channel,
+    name,
     importance: Notifications.AndroidImportance.DEFAULT,
-  }).catch(() => null);
+  }).catch((cause) => {
+    logFailure('making the channel', cause);
+    return null;
+  });
 }
 
 /**
@@ -39,10 +43,13 @@ async function ensureChannel() {
  */
 const shown = (body) => (Platform.OS === 'ios' ? body.replace(/%/g, '％') : body);
 
-/** @returns {Promise<Permission>} */
-export async function getPermission() {
+/**
+ * @param {string} channelName
+ * @returns {Promise<Permission>}
+ */
+export async function getPermission(channelName) {
   // A phone restored from a backup skips onboarding, and has no channel yet.
-  const channel = await ensureChannel();
+  const channel = await ensureChannel(channelName);
   if (channel?.importance === Notifications.AndroidImportance.NONE) return 'blocked';
   // On Android `granted` can stay true with notifications switched off. `status` does not.
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();
@@ -50,8 +57,9 @@ export async function getPermission() {
   return canAskAgain ? 'askable' : 'blocked';
 }
 
-export async function requestPermission() {
-  await ensureChannel();
+/** @param {string} channelName */
+export async function requestPermission(channelName) {
+  await ensureChannel(channelName);
   await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
 }
 

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { logFailure } from './log';
+
 /** @import { Entry } from '@/utils/records/decoding' */
 
 // On phones multiGet compares each key with all those before it, which for 5,000 keys is 12 million
@@ -10,7 +12,10 @@ export const allKeys = () => AsyncStorage.getAllKeys();
 
 /** @type {(key: string) => Promise<Entry[1]>} */
 export const read = (key) =>
-  AsyncStorage.getItem(key).catch((cause) => new Error(`Cannot read ${key}`, { cause }));
+  AsyncStorage.getItem(key).catch((cause) => {
+    logFailure(`reading ${key}`, cause);
+    return new Error(`Cannot read ${key}`);
+  });
 
 /**
  * One key that throws, as an oversized row does on Android, fails the whole of a multiGet.

@@ -1,14 +1,12 @@
 import { create } from 'zustand';
 
-import { strings } from '@/utils/locale/en';
-
-/** @import { Result } from '@/utils/result' */
+/** @import { Message, Result } from '@/utils/result' */
 
 /**
  * @typedef {object} Toast
  * @property {number} id
- * @property {string} message
- * @property {{ label: string, onPress: () => void }} [action]
+ * @property {Message} message
+ * @property {() => void} [onUndo]
  */
 
 const MESSAGE_MS = 4000;
@@ -17,8 +15,8 @@ const UNDO_MS = 10_000;
 
 export const useToast = create(() => ({ toast: /** @type {Toast | null} */ (null), docks: 0 }));
 
-/** Says that the screen in view shows toasts with an action itself. Returns the way to unsay it. */
-export function dockActions() {
+/** Says that the screen in view shows toasts with Undo itself. Returns the way to unsay it. */
+export function dockUndo() {
   useToast.setState(({ docks }) => ({ docks: docks + 1 }));
   return () => useToast.setState(({ docks }) => ({ docks: docks - 1 }));
 }
@@ -43,7 +41,7 @@ function show(toast, duration) {
   useToast.setState({ toast: { ...toast, id: lastId } });
 }
 
-/** @param {string} message */
+/** @param {Message} message */
 export const showToast = (message) => show({ message }, MESSAGE_MS);
 
 /**
@@ -55,11 +53,11 @@ export const reportFailure = (result) => {
   return result;
 };
 
-/** @type {(message: string, undo: () => Promise<Result<unknown>>) => void} */
+/** @type {(message: Message, undo: () => Promise<Result<unknown>>) => void} */
 export function showUndo(message, undo) {
-  const onPress = async () => {
+  const onUndo = async () => {
     dismissToast();
     reportFailure(await undo());
   };
-  show({ message, action: { label: strings.actions.undo, onPress } }, UNDO_MS);
+  show({ message, onUndo }, UNDO_MS);
 }

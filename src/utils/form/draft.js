@@ -2,53 +2,27 @@ import { readVolume } from '@/utils/input/numbers';
 import { shelfMonthsOf, USUAL_SHELF_MONTHS } from '@/utils/product/expiry';
 import { openingAfter } from '@/utils/product/states';
 import { oneLine } from '@/utils/text/cleaning';
+import { FIELDS, fieldsWith } from './fields';
 
+/** @import { FieldWith } from './fields' */
 /** @import { Day } from '@/utils/calendar/days' */
-/** @import { Category, ProductFields, State, VolumeUnit } from '@/utils/records/schema' */
+/** @import { Category, ProductFields } from '@/utils/records/schema' */
 /** @import { KnownDate } from '@/utils/input/date' */
 
-/**
- * @typedef {'name' | 'paoMonths' | 'brand' | 'shade' | 'texture' | 'volume' | 'newLocation'
- *   | 'barcode' | 'notes'} TextField
- */
-/** @typedef {'shelfLifeDate' | 'openedDate'} DateField */
+/** @typedef {FieldWith<'read'> | 'newLocation'} TextField */
+/** @typedef {FieldWith<'source'>} DateField */
 /** @typedef {TextField | DateField} TypedField */
 
 /** @typedef {string | KnownDate} DateEntry Text as typed, or a day that is never read again. */
 
 /**
  * The form as it stands: text as typed, and what is picked.
- * @typedef {Record<TextField, string> & Record<DateField, DateEntry> & {
- *   category: Category | null, state: State, volumeUnit: VolumeUnit, locationId: string | null,
- *   shelfMonths: number,
- * }} Draft
+ * @typedef {Record<TextField, string> & Record<DateField, DateEntry>
+ *   & Omit<Pick<ProductFields, FieldWith<'blank'>>, 'category'>
+ *   & { category: Category | null, shelfMonths: number }} Draft
  */
 
 /** @typedef {Partial<Draft>} Edits What she has set herself. */
-
-/** The fields under "More details". */
-export const DETAIL_FIELDS = /** @type {const} */ ([
-  'brand',
-  'shade',
-  'texture',
-  'volume',
-  'locationId',
-  'newLocation',
-  'barcode',
-  'notes',
-]);
-
-/** What a barcode tells. Dates and state belong to one jar, and are never copied. */
-const PREFILLED_FIELDS = /** @type {const} */ ([
-  'brand',
-  'name',
-  'category',
-  'shade',
-  'texture',
-  'volume',
-  'volumeUnit',
-  'paoMonths',
-]);
 
 /** @type {(day: Day | null | undefined) => DateEntry} */
 const entryOf = (day) => (day ? { day } : '');
@@ -63,27 +37,19 @@ export const isSameEntry = (a, b) => a === b || JSON.stringify(a) === JSON.strin
  * @param {Partial<ProductFields>} product
  * @returns {Draft}
  */
-export const draftOf = (product) => ({
-  name: product.name ?? '',
-  category: product.category ?? null,
-  shelfLifeDate:
-    product.madeDate && shelfMonthsOf(product)
-      ? { day: product.madeDate, isMadeOn: true }
-      : entryOf(product.shelfLifeDate),
-  shelfMonths: shelfMonthsOf(product) ?? USUAL_SHELF_MONTHS,
-  paoMonths: String(product.paoMonths ?? ''),
-  openedDate: entryOf(product.openedDate),
-  state: product.state ?? 'unopened',
-  brand: product.brand ?? '',
-  shade: product.shade ?? '',
-  texture: product.texture ?? '',
-  volume: String(product.volume ?? ''),
-  volumeUnit: product.volumeUnit ?? 'ml',
-  locationId: product.locationId ?? null,
-  newLocation: '',
-  barcode: product.barcode ?? '',
-  notes: product.notes ?? '',
-});
+export function draftOf(product) {
+  const shelfMonths = shelfMonthsOf(product);
+  return /** @type {Draft} */ ({
+    ...Object.fromEntries([
+      ...fieldsWith('read').map((field) => [field, String(product[field] ?? '')]),
+      ...fieldsWith('source').map((field) => [field, entryOf(product[field])]),
+      ...fieldsWith('blank').map((field) => [field, product[field] ?? FIELDS[field].blank]),
+    ]),
+    ...(shelfMonths && { shelfLifeDate: { day: product.madeDate, isMadeOn: true } }),
+    shelfMonths: shelfMonths ?? USUAL_SHELF_MONTHS,
+    newLocation: '',
+  });
+}
 
 /** @type {(a: Draft, b: Draft) => (keyof Draft)[]} */
 export const differingFields = (a, b) =>
@@ -126,7 +92,9 @@ export function composeDraft({ stored, found, edits }, today) {
   const isGap = (/** @type {keyof Draft} */ field) =>
     field === 'volumeUnit' ? !stored.volume && edits.volume === undefined : !stored[field];
   const filled = Object.fromEntries(
-    PREFILLED_FIELDS.filter(isGap).map((field) => [field, told[field]]),
+    fieldsWith('isOnBarcode')
+      .filter(isGap)
+      .map((field) => [field, told[field]]),
   );
 
   // Unopened hides a date that she has typed, which is back if she taps another state.

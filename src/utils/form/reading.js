@@ -1,31 +1,57 @@
 import { plusMonths } from '@/utils/calendar/days';
 import { readDate } from '@/utils/input/date';
-import { readPaoMonths, readVolume } from '@/utils/input/numbers';
 import { readLocationName } from '@/utils/inventory/locations';
-import { strings } from '@/utils/locale/en';
-import { hasValidCheckDigit, readBarcode } from '@/utils/product/barcodes';
-import { fail, ok } from '@/utils/result';
-import { readNotes, readShortText } from '@/utils/text/cleaning';
+import { hasValidCheckDigit } from '@/utils/product/barcodes';
+import { fail, message, ok } from '@/utils/result';
 import { draftOf, isSameEntry } from './draft';
+import { FIELDS, fieldsWith } from './fields';
 
 /** @import { Day } from '@/utils/calendar/days' */
-/** @import { Dates } from '@/utils/product/expiry' */
-/** @import { DateField, Draft, TextField } from './draft' */
-/** @import { Result } from '@/utils/result' */
+/** @import { DateReading, KnownDate } from '@/utils/input/date' */
 /** @import { ProductFields } from '@/utils/records/schema' */
-/** @import { DateSource, KnownDate } from '@/utils/input/date' */
+/** @import { Message, Result } from '@/utils/result' */
+/** @import { DateField, Draft } from './draft' */
 
-/** @typedef {Partial<Record<keyof Draft, string>>} Messages */
+/** @typedef {Partial<Record<keyof Draft, Message>>} Messages */
 
 /**
  * @typedef {object} DraftReading
  * @property {ProductFields | null} fields Null while there is any error.
- * @property {Dates} dates Those that can be read so far.
+ * @property {ProductFields} values What can be read so far, and null for the rest.
  * @property {Messages} errors
  * @property {Messages} warnings These never block saving.
+ * @property {Partial<Record<DateField, KnownDate>>} known
  * @property {Partial<Record<DateField, KnownDate[]>>} choices What a date that is in doubt may be.
- * @property {Record<DateField, KnownDate | null>} known
  */
+
+/** @type {(field: DateField, draft: Draft, stored: Draft, today: Day) => DateReading} */
+function readDateField(field, draft, stored, today) {
+  const entry = draft[field];
+  const { source = 'printed' } = FIELDS[field];
+  if (typeof entry === 'string') return readDate(entry, source, today);
+  // A browser's calendar lets any day be typed. A stored day is not judged again, so that an opened
+  // date which is "tomorrow" after a flight west blocks no edit.
+  const isTooLate =
+    source === 'remembered' && entry.day > today && !isSameEntry(entry, stored[field]);
+  return isTooLate ? fail('dateInFuture') : ok(entry);
+}
+
+/** @type {(values: ProductFields, errors: Messages) => Messages} */
+const missingIn = ({ name, category, shelfLifeDate, paoMonths }, errors) => ({
+  ...(name ? {} : { name: message('nameMissing') }),
+  ...(category ? {} : { category: message('categoryMissing') }),
+  ...(!shelfLifeDate &&
+    !paoMonths &&
+    !errors.paoMonths && { shelfLifeDate: message('expiryMissing') }),
+});
+
+/** @type {(values: ProductFields) => Messages} */
+const warningsOf = ({ openedDate, shelfLifeDate, barcode }) => ({
+  ...(!!openedDate &&
+    !!shelfLifeDate &&
+    openedDate > shelfLifeDate && { openedDate: message('openedAfterShelfLife') }),
+  ...(!!barcode && !hasValidCheckDigit(barcode) && { barcode: message('checkDigit') }),
+});
 
 /**
  * @param {Draft} draft
@@ -34,92 +60,39 @@ import { draftOf, isSameEntry } from './draft';
  * @returns {DraftReading}
  */
 export function readDraft(draft, saved, today) {
-  const savedDraft = draftOf(saved ?? {});
-  /** @type {Pick<DraftReading, 'errors' | 'warnings' | 'choices'>} */
-  const { errors, warnings, choices } = { errors: {}, warnings: {}, choices: {} };
+  const stored = draftOf(saved ?? {});
+  /** @type {Pick<DraftReading, 'errors' | 'known' | 'choices'>} */
+  const { errors: unread, known, choices } = { errors: {}, known: {}, choices: {} };
 
-  /**
-   * Text that she has not changed keeps its stored value unjudged.
-   * @template T
-   * @param {TextField} field
-   * @param {T | null | undefined} stored
-   * @param {(text: string) => Result<T | null>} reader
-   */
-  function read(field, stored, reader) {
-    if (draft[field] === savedDraft[field]) return stored ?? null;
-    const result = reader(draft[field]);
+  /** @type {<T>(field: keyof Draft, result: Result<T>) => T | null} */
+  function valueOf(field, result) {
     if (result.ok) return result.value;
-    errors[field] = result.message;
+    unread[field] = result.message;
     return null;
   }
 
-  /** @type {(field: DateField, source: DateSource) => KnownDate | null} */
-  function date(field, source) {
-    const entry = draft[field];
-    const result =
-      typeof entry === 'string' ? readDate(entry, source, today) : held(field, entry, source);
-    if (result.ok) return result.value;
-    errors[field] = result.message;
+  /** @type {Record<string, unknown>} */
+  const read = {};
+  for (const field of fieldsWith('blank')) read[field] = draft[field];
+  for (const field of fieldsWith('read')) {
+    // Text that she has not changed keeps its stored value unjudged.
+    const result = draft[field] === stored[field] ? undefined : FIELDS[field].read?.(draft[field]);
+    read[field] = result ? valueOf(field, result) : (saved?.[field] ?? null);
+  }
+  for (const field of fieldsWith('source')) {
+    const result = readDateField(field, draft, stored, today);
     if ('choices' in result) choices[field] = result.choices;
-    return null;
+    known[field] = valueOf(field, result) ?? undefined;
+    read[field] = known[field]?.day ?? null;
   }
+  valueOf('newLocation', readLocationName(draft.newLocation));
 
-  /**
-   * A browser's calendar lets any day be typed. A stored day is not judged again, so that an opened
-   * date which is "tomorrow" after a flight west blocks no edit.
-   * @type {(field: DateField, entry: KnownDate, source: DateSource) => ReturnType<typeof readDate>}
-   */
-  const held = (field, entry, source) =>
-    source === 'remembered' && entry.day > today && !isSameEntry(entry, savedDraft[field])
-      ? fail(strings.errors.dateInFuture)
-      : ok(entry);
+  const values = /** @type {ProductFields} */ (read);
+  values.madeDate = known.shelfLifeDate?.isMadeOn ? known.shelfLifeDate.day : null;
+  if (values.madeDate) values.shelfLifeDate = plusMonths(values.madeDate, draft.shelfMonths);
+  if (values.volume === null) values.volumeUnit = null;
 
-  /** @param {'name' | 'brand' | 'shade' | 'texture'} field */
-  const shortText = (field) => read(field, saved?.[field], readShortText);
-
-  const name = shortText('name');
-  const known = {
-    shelfLifeDate: date('shelfLifeDate', 'printed'),
-    openedDate: date('openedDate', 'remembered'),
-  };
-  const printed = known.shelfLifeDate;
-  const madeDate = printed?.isMadeOn ? printed.day : null;
-  const dates = {
-    shelfLifeDate: madeDate ? plusMonths(madeDate, draft.shelfMonths) : (printed?.day ?? null),
-    madeDate,
-    paoMonths: read('paoMonths', saved?.paoMonths, readPaoMonths),
-    openedDate: known.openedDate?.day ?? null,
-  };
-  const volume = read('volume', saved?.volume, (text) => {
-    const result = readVolume(text);
-    return result.ok ? ok(result.value?.amount ?? null) : result;
-  });
-  const details = {
-    brand: shortText('brand'),
-    shade: shortText('shade'),
-    texture: shortText('texture'),
-    volume,
-    volumeUnit: volume === null ? null : draft.volumeUnit,
-    locationId: draft.locationId,
-    barcode: read('barcode', saved?.barcode, readBarcode),
-    notes: read('notes', saved?.notes, readNotes),
-  };
-  read('newLocation', null, readLocationName);
-
-  const { category } = draft;
-  if (!name) errors.name ??= strings.errors.nameMissing;
-  if (!category) errors.category = strings.errors.categoryMissing;
-  if (!dates.shelfLifeDate && !dates.paoMonths && !errors.paoMonths) {
-    errors.shelfLifeDate ??= strings.errors.expiryMissing;
-  }
-  if (dates.openedDate && dates.shelfLifeDate && dates.openedDate > dates.shelfLifeDate) {
-    warnings.openedDate = strings.warnings.openedAfterShelfLife;
-  }
-  if (details.barcode && !hasValidCheckDigit(details.barcode)) {
-    warnings.barcode = strings.warnings.checkDigit;
-  }
-
-  const isValid = name && category && Object.keys(errors).length === 0;
-  const fields = isValid ? { name, category, state: draft.state, ...dates, ...details } : null;
-  return { fields, dates, errors, warnings, choices, known };
+  const errors = { ...missingIn(values, unread), ...unread };
+  const fields = Object.keys(errors).length === 0 ? values : null;
+  return { fields, values, errors, warnings: warningsOf(values), known, choices };
 }

@@ -1,6 +1,5 @@
 import { isDay, plusMonths } from '@/utils/calendar/days';
 import { LIMITS } from '@/utils/limits';
-import { strings } from '@/utils/locale/en';
 import { fail, ok } from '@/utils/result';
 import { plainForm } from '@/utils/text/cleaning';
 import { foldLetters } from '@/utils/text/folding';
@@ -30,8 +29,7 @@ const DAY_IN_NO_MONTH = /-(0[1-9]|1[0-2])-(29|30|31)$/;
 const YEAR_ALONE = /^(19|20)\d\d$/;
 
 /** @param {DateSource} source */
-const notADate = (source) =>
-  fail(source === 'printed' ? strings.errors.notADate : strings.errors.notADay);
+const notADate = (source) => fail(source === 'printed' ? 'notADate' : 'notADay');
 
 /**
  * Takes a reading unasked only where it is the one likely reading, and in a usual order.
@@ -73,13 +71,11 @@ function judge(stamp, source, today) {
   const digits = stamp.parts.length === 1 ? (stamp.parts[0]?.digits ?? '') : '';
   const mayBeBatchCode = digits.length === 4;
   if (mayBeBatchCode && choices.length === 0) {
-    return YEAR_ALONE.test(digits) ? fail(strings.errors.monthMissing) : notADate(source);
+    return YEAR_ALONE.test(digits) ? fail('monthMissing') : notADate(source);
   }
-  if (mayBeBatchCode) return { ...fail(strings.errors.dateOrBatchCode), choices };
+  if (mayBeBatchCode) return { ...fail('dateOrBatchCode'), choices };
   if (candidates.some(({ isUsual }) => isUsual)) {
-    return choices.length === 1
-      ? ok(choices[0] ?? null)
-      : { ...fail(strings.errors.dateAmbiguous), choices };
+    return choices.length === 1 ? ok(choices[0] ?? null) : { ...fail('dateAmbiguous'), choices };
   }
 
   // The usual order gives no likely day. She is told why, and offered what else it could be.
@@ -87,21 +83,20 @@ function judge(stamp, source, today) {
   const offered = distinct(
     [...likely, ...usual].filter((reading) => !isPast || reading.first <= today),
   );
-  /** @type {(message: string) => DateReading} */
-  const ask = (message) =>
-    offered.length > 0 ? { ...fail(message), choices: offered } : fail(message);
+  /** @type {(code: import('@/utils/result').Code) => DateReading} */
+  const ask = (code) => (offered.length > 0 ? { ...fail(code), choices: offered } : fail(code));
 
   const isMisprint = shapes.some(
     ({ isUsual, last }) => isUsual && !isDay(last) && DAY_IN_NO_MONTH.test(last),
   );
-  if (isMisprint) return ask(strings.errors.noSuchDay);
-  if (isPast && usual.some(({ first }) => first > today)) return ask(strings.errors.dateInFuture);
-  if (yearless.length > 0) return ask(strings.errors.yearMissing);
-  if (likely.length > 0) return ask(strings.errors.dateUnsure);
-  if (usual.length > 0) return ask(strings.errors.dateFarOff);
+  if (isMisprint) return ask('noSuchDay');
+  if (isPast && usual.some(({ first }) => first > today)) return ask('dateInFuture');
+  if (yearless.length > 0) return ask('yearMissing');
+  if (likely.length > 0) return ask('dateUnsure');
+  if (usual.length > 0) return ask('dateFarOff');
   // Eight digits are meant as a date. Fewer, with no separator, are more often a batch code.
   const looksLikeDate = shapes.length > 0 && (!digits || digits.length === 8);
-  return looksLikeDate ? fail(strings.errors.noSuchDay) : notADate(source);
+  return looksLikeDate ? fail('noSuchDay') : notADate(source);
 }
 
 /**
@@ -121,10 +116,10 @@ export function readDate(typed, source, today) {
   const relative = readRelativeDate(text, today);
   if (relative && relative < plusMonths(today, -LIKELY_MONTHS)) return notADate(source);
   if (relative) return ok({ day: relative });
-  if (PERIOD.test(text)) return fail(strings.errors.periodAsDate);
+  if (PERIOD.test(text)) return fail('periodAsDate');
 
   const stamp = readStamp(text);
   if (!stamp) return notADate(source);
-  if (source === 'remembered' && stamp.mark) return fail(strings.errors.packDate);
+  if (source === 'remembered' && stamp.mark) return fail('packDate');
   return judge(stamp, source, today);
 }

@@ -1,5 +1,4 @@
 import { LIMITS } from '@/utils/limits';
-import { strings } from '@/utils/locale/en';
 import { fail, ok } from '@/utils/result';
 import { plainForm } from '@/utils/text/cleaning';
 
@@ -37,7 +36,7 @@ export function readPaoMonths(typed) {
   const months = YEARS.test(unit) ? amount * 12 : MONTHS.test(unit) ? amount : NaN;
   return Number.isInteger(months) && months >= 1 && months <= LIMITS.paoMonths
     ? ok(months)
-    : fail(strings.errors.pao(LIMITS.paoMonths));
+    : fail('pao', LIMITS.paoMonths);
 }
 
 /**
@@ -49,11 +48,11 @@ export function readVolume(typed) {
   if (!text) return ok(null);
   const parts = splitAmount(text);
   if (!parts || parts.amount <= 0 || parts.amount > LIMITS.volume) {
-    return fail(strings.errors.volume(LIMITS.volume));
+    return fail('volume', LIMITS.volume);
   }
   if (THOUSANDS_OR_DECIMAL.test(parts.digits)) {
-    return fail(strings.errors.volumeAmbiguous(parts.digits));
+    return fail('volumeAmbiguous', parts.digits);
   }
   const unit = UNIT_WORDS.find(([, words]) => words.test(parts.unit))?.[0] ?? null;
-  return parts.unit && !unit ? fail(strings.errors.volumeUnit) : ok({ amount: parts.amount, unit });
+  return parts.unit && !unit ? fail('volumeUnit') : ok({ amount: parts.amount, unit });
 }

@@ -1,8 +1,7 @@
 import { LIMITS } from '@/utils/limits';
-import { strings } from '@/utils/locale/en';
 import { FORMAT_VERSION } from '@/utils/records/schema';
 import { nextUpdatedAt } from '@/utils/records/versions';
-import { Refusal } from '@/utils/refusal';
+import { fail, Refusal } from '@/utils/result';
 import { readShortText } from '@/utils/text/cleaning';
 import { nameKey } from '@/utils/text/folding';
 
@@ -22,10 +21,10 @@ export const countStoredIn = (products, { id }) =>
 /** @type {(typed: string, others: Location[]) => string} */
 function uniqueName(typed, others) {
   const name = readLocationName(typed);
-  if (!name.ok) throw new Refusal(name.message);
-  if (!name.value) throw new Refusal(strings.errors.locationNameMissing);
+  if (!name.ok) throw new Refusal(name);
+  if (!name.value) throw new Refusal(fail('locationNameMissing'));
   const taken = findLocationNamed(others, name.value);
-  if (taken) throw new Refusal(strings.errors.locationTaken(taken.name));
+  if (taken) throw new Refusal(fail('locationTaken', taken.name));
   return name.value;
 }
 

@@ -1,66 +1,119 @@
 import { dayOf, daysBetween, partsOf, timeOf } from '@/utils/calendar/days';
 import { expiryOf, isExpiryEstimated, shelfMonthsOf } from '@/utils/product/expiry';
-import { strings } from './en';
 
 /** @import { Day } from '@/utils/calendar/days' */
+/** @import { DateEntry } from '@/utils/form/draft' */
 /** @import { Dates } from '@/utils/product/expiry' */
 /** @import { Product } from '@/utils/records/schema' */
+/** @import { Planned, Reminder } from '@/utils/reminders/plan' */
+/** @import { Message } from '@/utils/result' */
+/** @import { Words } from './en' */
 
-/**
- * "15 March 2028", which reads the same in every country and back into a date field.
- * @param {Day} day
- */
-export function formatDay(day) {
-  const { year, month, date } = partsOf(day);
-  return `${date} ${strings.months[month - 1]} ${year}`;
-}
+/** @typedef {{ words: Words, format: ReturnType<typeof formatsIn> }} Locale */
 
-/** @param {import('@/utils/form/draft').DateEntry} entry */
-export function formatEntry(entry) {
-  if (typeof entry === 'string') return entry;
-  return entry.isMadeOn ? strings.form.madeOn(formatDay(entry.day)) : formatDay(entry.day);
-}
-
-/** @param {Date} instant */
-export const formatMoment = (instant) =>
-  `${strings.weekdays[instant.getDay()]} ${formatDay(dayOf(instant))}, ${timeOf(instant)}`;
-
-/** @type {(text: string, dates: Dates) => string} */
-export const markIfEstimated = (text, dates) =>
-  isExpiryEstimated(dates) ? strings.estimated(text) : text;
-
-/** @type {(dates: Dates, today: Day) => string} */
-export function formatTimeLeft(dates, today) {
-  const expiry = expiryOf(dates);
-  return expiry ? strings.timeLeft(daysBetween(today, expiry)) : strings.tiers.undated;
-}
-
-/** @type {(dates: Dates, today: Day) => string} */
-export function formatExpiry(dates, today) {
-  const expiry = expiryOf(dates);
-  return expiry
-    ? markIfEstimated(strings.detail.expiry(formatDay(expiry), expiry < today), dates)
-    : strings.form.startsWhenOpened;
-}
-
-/** @param {Dates} dates */
-export function formatShelfLife(dates) {
-  const day = dates.shelfLifeDate && formatDay(dates.shelfLifeDate);
-  return day && shelfMonthsOf(dates) ? strings.estimated(day) : day;
-}
+const MOST_NAMES_IN_A_LINE = 10;
 
 /** @type {(...parts: (string | false | null | undefined)[]) => string} */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
-
-/** @param {Product} product */
-export const formatVolume = ({ volume, volumeUnit }) =>
-  volume === null ? null : `${volume} ${volumeUnit ?? ''}`.trim();
 
 /**
  * Enough to tell a product from its siblings in a line of text.
  * @param {Product} product
  */
-export function formatFullName({ brand, name, shade }) {
+export function fullName({ brand, name, shade }) {
   const branded = brand ? `${brand} ${name}` : name;
   return shade ? `${branded} (${shade})` : branded;
 }
+
+/**
+ * How values and codes read in one language.
+ * @param {Words} words
+ */
+function formatsIn(words) {
+  /**
+   * "15 March 2028", which reads the same in every country and back into a date field.
+   * @param {Day} value
+   */
+  function day(value) {
+    const { year, month, date } = partsOf(value);
+    return `${date} ${words.months[month - 1]} ${year}`;
+  }
+
+  /** @type {(text: string, dates: Dates) => string} */
+  const ifEstimated = (text, dates) => (isExpiryEstimated(dates) ? words.estimated(text) : text);
+
+  /** @param {Planned} planned */
+  function notification(planned) {
+    const { title, line, summaryTitle, summary, notice } = words.notifications;
+    if (planned.kind === 'notice') return notice;
+    if (planned.kind === 'summary') {
+      return { title: summaryTitle, body: summary(planned.expiring, planned.expired) };
+    }
+    const named = planned.lines.flatMap(({ products }) => products);
+    const lines = planned.lines.map(({ daysLeft, products }) => {
+      const names = products
+        .slice(0, MOST_NAMES_IN_A_LINE)
+        .map((product) => ifEstimated(fullName(product), product));
+      return line(daysLeft, names, products.length - names.length);
+    });
+    return {
+      title: title(named.length),
+      body: lines.join('\n'),
+      ...(named.length === 1 && { productId: named[0].id }),
+    };
+  }
+
+  return {
+    day,
+    ifEstimated,
+
+    /** @param {Message} message */
+    message({ code, values }) {
+      const text = /** @type {string | ((...values: unknown[]) => string)} */ (
+        words.messages[code]
+      );
+      return typeof text === 'string' ? text : text(...values);
+    },
+
+    /** @param {DateEntry} entry */
+    entry(entry) {
+      if (typeof entry === 'string') return entry;
+      return entry.isMadeOn ? words.form.madeOn(day(entry.day)) : day(entry.day);
+    },
+
+    /** @param {Date} instant */
+    moment: (instant) =>
+      `${words.weekdays[instant.getDay()]} ${day(dayOf(instant))}, ${timeOf(instant)}`,
+
+    /** @type {(dates: Dates, today: Day) => string} */
+    timeLeft(dates, today) {
+      const expiry = expiryOf(dates);
+      return expiry ? words.timeLeft(daysBetween(today, expiry)) : words.tiers.undated;
+    },
+
+    /** @type {(dates: Dates, today: Day) => string} */
+    expiry(dates, today) {
+      const expiry = expiryOf(dates);
+      return expiry
+        ? ifEstimated(words.detail.expiry(day(expiry), expiry < today), dates)
+        : words.form.startsWhenOpened;
+    },
+
+    /** @param {Dates} dates */
+    shelfLife(dates) {
+      const text = dates.shelfLifeDate && day(dates.shelfLifeDate);
+      return text && shelfMonthsOf(dates) ? words.estimated(text) : text;
+    },
+
+    /** @type {(planned: Planned) => Reminder} */
+    reminder: (planned) => ({
+      id: planned.id,
+      fireAt: planned.fireAt,
+      productId: null,
+      ...notification(planned),
+    }),
+  };
+}
+
+/** @type {(words: Words) => Locale} */
+export const localeOf = (words) => ({ words, format: formatsIn(words) });

@@ -17,8 +17,12 @@ function timeLeft(days) {
 /** @type {(text: string, shade: string | null) => string} */
 const withShade = (text, shade) => (shade ? `${text} (shade ${shade})` : text);
 
+const MOVED = { inUse: 'Opened', idle: 'Marked idle', usedUp: 'Used up', discarded: 'Discarded' };
+
+/** @typedef {typeof en} Words */
+
 /** Every word that the app shows or speaks. */
-export const strings = {
+export const en = {
   language: 'en',
   appName: 'Cosmetics Expiry Tracker',
   months:
@@ -92,7 +96,6 @@ export const strings = {
   app: {
     loading: 'Loading',
     loadFailedTitle: 'Your products could not be loaded',
-    loadFailed: 'Nothing has been changed or lost. Try again.',
     crashTitle: 'This screen ran into a problem',
     crash: 'Everything that you have saved is safe.',
   },
@@ -210,7 +213,6 @@ export const strings = {
       notFound: 'Not in Open Beauty Facts',
       failed: 'Could not check this barcode online',
     },
-    notFound: 'Not found, enter details',
     mayOwn: 'You may already own this',
     /** @param {number} count */
     onShelf: (count) => `${grouped(count)} on your shelf`,
@@ -223,7 +225,7 @@ export const strings = {
   form: {
     addTitle: 'New product',
     editTitle: 'Edit product',
-    moreDetails: 'More details',
+    sections: { details: 'More details' },
     shelfLifeHint: 'As the pack prints it, such as 03/2028.',
     openedHint: 'Leave empty if it is still sealed.',
     paoHint: 'The months on the open-jar symbol.',
@@ -242,8 +244,8 @@ export const strings = {
     locationExample: 'Such as Bathroom',
     calendar: { shelfLifeDate: 'Shelf life calendar', openedDate: 'Opening calendar' },
     startsWhenOpened: 'The countdown starts when you open it.',
-    /** @param {string} fields */
-    check: (fields) => `Not saved yet. Check: ${fields}.`,
+    /** @param {string[]} fields */
+    check: (fields) => `Not saved yet. Check: ${fields.join(', ')}.`,
     /** @type {(field: string, cause: string) => string} */
     whichDay: (field, cause) => `Not saved yet. ${field}: ${cause}`,
     duplicateTitle: 'Duplicate shade',
@@ -280,12 +282,6 @@ export const strings = {
       `${name} will go, with its history and reminders. This cannot be undone.`,
     goneTitle: 'This product is gone',
     gone: 'It has been deleted.',
-  },
-
-  toasts: {
-    moved: { inUse: 'Opened', idle: 'Marked idle', usedUp: 'Used up', discarded: 'Discarded' },
-    productDeleted: 'Product deleted',
-    allDeleted: 'All data deleted',
   },
 
   settings: {
@@ -327,7 +323,14 @@ export const strings = {
         : `${products(count)} will lose this location and stay in your inventory.`,
   },
 
-  errors: {
+  /** What rules and services have to tell her, by code. */
+  messages: {
+    /** @type {(move: keyof typeof MOVED, name: string) => string} */
+    moved: (move, name) => `${MOVED[move]}: ${name}`,
+    productDeleted: 'Product deleted',
+    allDeleted: 'All data deleted',
+    notFound: 'Not found, enter details',
+
     nameMissing: 'Enter a name.',
     categoryMissing: 'Choose a category.',
     expiryMissing: 'Enter a shelf-life date, or choose a period after opening.',
@@ -357,24 +360,23 @@ export const strings = {
     locationNameMissing: 'Enter a name for the location.',
     /** @param {string} name */
     locationTaken: (name) => `You already have a location called ${name}.`,
-  },
 
-  warnings: {
     openedAfterShelfLife: 'Opened after its shelf-life date. You can still save.',
     checkDigit: 'The check digit does not match, so a digit may be wrong. You can still save.',
-  },
 
-  refusals: {
-    writeFailed: 'Could not save. Storage may be full: free some space and try again.',
-    exportFailed: 'Could not export. Free some space and try again.',
+    storageFull: 'Could not save. Storage may be full: free some space and try again.',
+    writeFailed: 'Could not save. Try again.',
+    loadFailed: 'Nothing has been changed or lost. Try again.',
+    exportFailed: 'Could not export. Try again.',
+    noRoomToExport: 'Could not export. Free some space and try again.',
     deleteAllFailed: 'Could not delete everything. Try again.',
     unreadable: 'The stored record cannot be read, so it is left as it is.',
     gone: 'Not saved: it has been deleted.',
     finished: 'This product is finished. Correct its status under Edit.',
     staleUndo: 'It has changed again since. Correct its status under Edit.',
     /** @param {number} limit */
-    products: (limit) => `The limit is ${products(limit)}. Delete some to add more.`,
+    tooManyProducts: (limit) => `The limit is ${products(limit)}. Delete some to add more.`,
     /** @param {number} limit */
-    locations: (limit) => `The limit is ${limit} locations. Delete one to add another.`,
+    tooManyLocations: (limit) => `The limit is ${limit} locations. Delete one to add another.`,
   },
 };

@@ -1,4 +1,3 @@
-import { strings } from '@/utils/locale/en';
 import { fail, ok } from '@/utils/result';
 import { plainForm } from '@/utils/text/cleaning';
 import { isActive } from './states';
@@ -15,7 +14,7 @@ import { isActive } from './states';
 export function readBarcode(typed) {
   const digits = plainForm(typed).replace(/[ \-‐-―−]/g, '');
   if (!digits) return ok(null);
-  if (!/^\d{8,14}$/.test(digits)) return fail(strings.errors.barcode);
+  if (!/^\d{8,14}$/.test(digits)) return fail('barcode');
   if (digits.length === 12) return ok(`0${digits}`);
   return ok(digits.length === 14 && digits.startsWith('0') ? digits.slice(1) : digits);
 }

@@ -1,8 +1,7 @@
 import { dayOf } from '@/utils/calendar/days';
-import { strings } from '@/utils/locale/en';
 import { FORMAT_VERSION } from '@/utils/records/schema';
 import { nextUpdatedAt } from '@/utils/records/versions';
-import { Refusal } from '@/utils/refusal';
+import { fail, Refusal } from '@/utils/result';
 import { canMove, openingAfter } from './states';
 
 /** @import { Product, ProductFields } from '@/utils/records/schema' */
@@ -72,7 +71,7 @@ export function edited(product, change, eventId, now) {
  */
 export function moved(product, move, eventId, now) {
   if (product.state === move) return product;
-  if (!canMove(product, move)) throw new Refusal(strings.refusals.finished);
+  if (!canMove(product, move)) throw new Refusal(fail('finished'));
   return edited(product, { state: move }, eventId, now);
 }
 
@@ -89,7 +88,7 @@ export const liveEvents = (product) => product.history.filter((event) => !event.
 export function undone(product, { eventId, wasOpened }, now) {
   const event = product.history.find(({ id }) => id === eventId);
   if (event?.deletedAt) return product;
-  if (!event || event !== liveEvents(product).pop()) throw new Refusal(strings.refusals.staleUndo);
+  if (!event || event !== liveEvents(product).pop()) throw new Refusal(fail('staleUndo'));
 
   return {
     ...product,

@@ -1,5 +1,4 @@
-import { strings } from '@/utils/locale/en';
-import { Refusal } from '@/utils/refusal';
+import { fail, Refusal } from '@/utils/result';
 import { decode } from './decoding';
 import { KIND_NAMES, keyOf, kindOf, KINDS } from './kinds';
 import { keptAsItIs } from './unreadable';
@@ -33,7 +32,7 @@ export const changeOf = (kind, id, rule) => ({ key: keyOf(kind, id), rule });
  * @type {<R>(record: R | null) => R}
  */
 export const existing = (record) => {
-  if (!record) throw new Refusal(strings.refusals.gone);
+  if (!record) throw new Refusal(fail('gone'));
   return record;
 };
 
@@ -61,7 +60,7 @@ export function applyBatch(changes, entries, collection, now) {
       // A read that fails this once is no reason to take the record for damaged.
       if (text instanceof Error && !collection.unreadable.some((known) => known.key === key))
         throw text;
-      if (!replacesUnreadable) throw new Refusal(strings.refusals.unreadable);
+      if (!replacesUnreadable) throw new Refusal(fail('unreadable'));
       writes.set(keyOf('setAside', now.toISOString()), keptAsItIs([key, text]));
     }
     const current = 'value' in before ? before.value : null;
@@ -85,7 +84,8 @@ export function applyBatch(changes, entries, collection, now) {
     const added = growth.get(kind) ?? 0;
     if (!limit || added <= 0) continue;
     const list = /** @type {'products' | 'locations'} */ (name);
-    if (collection[list].length + added > limit) throw new Refusal(strings.refusals[list](limit));
+    if (collection[list].length + added > limit.most)
+      throw new Refusal(fail(limit.code, limit.most));
   }
   return { writes, records };
 }

@@ -18,7 +18,7 @@ import {
  * @property {boolean} [isSingle] There is one, and its key is the kind alone.
  * @property {(record: any) => string} [sortKey] Set for a list of records that have an id. A deleted
  *   one of those leaves a tombstone.
- * @property {number} [limit]
+ * @property {{ most: number, code: 'tooManyProducts' | 'tooManyLocations' }} [limit]
  */
 
 /** Everything that the app stores. Loading, writing, export and Delete all data go by this table. */
@@ -29,14 +29,14 @@ const TABLE = /** @type {const} @satisfies {Record<string, RecordKind>} */ ({
     name: 'locations',
     isLoaded: true,
     sortKey: placeOf,
-    limit: LIMITS.locations,
+    limit: { most: LIMITS.locations, code: 'tooManyLocations' },
   },
   product: {
     schema: ProductSchema,
     name: 'products',
     isLoaded: true,
     sortKey: rankOf,
-    limit: LIMITS.products,
+    limit: { most: LIMITS.products, code: 'tooManyProducts' },
   },
   lookup: { schema: LookupSchema, name: 'lookups' },
   setAside: { schema: SetAsideSchema, name: 'unreadable' },

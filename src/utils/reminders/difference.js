@@ -1,6 +1,6 @@
 import { planReminders } from './plan';
 
-/** @import { Reminder } from './plan' */
+/** @import { Planned, Reminder } from './plan' */
 /** @import { Product, Settings } from '@/utils/records/schema' */
 
 // Android may deliver about an hour late. Twice that is given up for lost.
@@ -22,14 +22,17 @@ const holds = (list, { id, fireAt, title, body, productId }) =>
  * left alone, since the system may be about to deliver it.
  * @param {{ products: Product[], settings: Settings }} collection
  * @param {Reminder[]} pending
- * @param {{ now: Date, reissue: boolean }} options `reissue` schedules the unchanged ones again too.
+ * @param {{ now: Date, reissue: boolean, word: (planned: Planned) => Reminder }} options
+ *   `reissue` schedules the unchanged ones again too.
  */
-export function reminderChanges(collection, pending, { now, reissue }) {
-  const plan = planReminders(collection, now);
-  /** @param {Reminder} reminder */
+export function reminderChanges(collection, pending, { now, reissue, word }) {
+  const plan = planReminders(collection, now).map(word);
+  /** @param {{ fireAt: number }} reminder */
   const isOverdue = ({ fireAt }) => fireAt <= now.getTime();
   const onTheirWay = pending.some(isOverdue)
-    ? planReminders(collection, new Date(now.getTime() - LATE_DELIVERY_MS)).filter(isOverdue)
+    ? planReminders(collection, new Date(now.getTime() - LATE_DELIVERY_MS))
+        .filter(isOverdue)
+        .map(word)
     : [];
   return {
     cancel: pending.filter((reminder) => !holds(plan, reminder) && !holds(onTheirWay, reminder)),

@@ -1,6 +1,4 @@
 import { dayOf, daysBetween, instantOf, plusDays, weekdayOf } from '@/utils/calendar/days';
-import { formatFullName, markIfEstimated } from '@/utils/locale/display';
-import { strings } from '@/utils/locale/en';
 import { expiryOf, TIER_LIMITS } from '@/utils/product/expiry';
 import { isActive } from '@/utils/product/states';
 
@@ -8,12 +6,19 @@ import { isActive } from '@/utils/product/states';
 /** @import { Product, Settings } from '@/utils/records/schema' */
 
 /**
- * @typedef {object} Reminder
- * @property {string} id Stable, so that scheduling it again replaces it.
- * @property {number} fireAt Milliseconds since 1970.
- * @property {string} title
- * @property {string} body
- * @property {string | null} productId Set when it names exactly one product.
+ * @typedef {{ kind: 'reminder', lines: { daysLeft: number, products: Product[] }[] }
+ *   | { kind: 'summary', expiring: number, expired: number }
+ *   | { kind: 'notice' }} Content
+ */
+
+/**
+ * `id` is stable, so that scheduling it again replaces it. `fireAt` is in milliseconds since 1970.
+ * @typedef {{ id: string, fireAt: number } & Content} Planned
+ */
+
+/**
+ * A planned notification in words. `productId` is set when it names exactly one product.
+ * @typedef {{ id: string, fireAt: number, title: string, body: string, productId: string | null }} Reminder
  */
 
 /** @typedef {Map<number, Product[]>} ByDaysLeft */
@@ -23,7 +28,6 @@ const MOST_PENDING = 60;
 const SUMMARIES = 8;
 const MOST_REMINDER_DAYS = MOST_PENDING - SUMMARIES - 1;
 const DAYS_BEFORE_EXPIRY = [7, 14, 30];
-const MOST_NAMES_IN_A_LINE = 10;
 const NOTICE_LEAD_MS = 60_000;
 
 /** @type {(products: Product[], today: Day) => ByDaysLeft} */
@@ -40,27 +44,16 @@ function groupByDaysLeft(products, today) {
   return new Map([...byExpiry].map(([expiry, group]) => [daysBetween(today, expiry), group]));
 }
 
-/** @type {(byDaysLeft: ByDaysLeft, daysAhead: number) => Omit<Reminder, 'id' | 'fireAt'>} */
+/** @type {(byDaysLeft: ByDaysLeft, daysAhead: number) => Content} */
 function productReminder(byDaysLeft, daysAhead) {
   const lines = DAYS_BEFORE_EXPIRY.flatMap((daysLeft) => {
     const products = byDaysLeft.get(daysAhead + daysLeft);
     return products ? { daysLeft, products } : [];
   });
-  const named = lines.flatMap((line) => line.products);
-  const body = lines.map(({ daysLeft, products }) => {
-    const names = products
-      .slice(0, MOST_NAMES_IN_A_LINE)
-      .map((product) => markIfEstimated(formatFullName(product), product));
-    return strings.notifications.line(daysLeft, names, products.length - names.length);
-  });
-  return {
-    title: strings.notifications.title(named.length),
-    body: body.join('\n'),
-    productId: (named.length === 1 && named[0]?.id) || null,
-  };
+  return { kind: 'reminder', lines };
 }
 
-/** @type {(byDaysLeft: ByDaysLeft, daysAhead: number) => Omit<Reminder, 'id' | 'fireAt'>} */
+/** @type {(byDaysLeft: ByDaysLeft, daysAhead: number) => Content} */
 function weeklySummary(byDaysLeft, daysAhead) {
   let expiring = 0;
   let expired = 0;
@@ -68,16 +61,15 @@ function weeklySummary(byDaysLeft, daysAhead) {
     if (daysLeft < daysAhead) expired += products.length;
     else if (daysLeft <= daysAhead + TIER_LIMITS.urgent) expiring += products.length;
   }
-  const { summaryTitle, summary } = strings.notifications;
-  return { title: summaryTitle, body: summary(expiring, expired), productId: null };
+  return { kind: 'summary', expiring, expired };
 }
 
 /**
- * Every notification that should be pending now, soonest first. Each is dated and worded for its
+ * Every notification that should be pending now, soonest first. Each is dated and counted for its
  * own day, because the app may stay closed until then.
  * @param {{ products: Product[], settings: Settings }} collection
  * @param {Date} now
- * @returns {Reminder[]}
+ * @returns {Planned[]}
  */
 export function planReminders({ products, settings }, now) {
   if (!settings.onboarded) return [];
@@ -87,9 +79,9 @@ export function planReminders({ products, settings }, now) {
   /**
    * The first `room` of these days that are still to come, and when the one after them is due.
    * @param {{ kind: string, days: number[], time: string, heldAt: string | null, room: number }} series
-   * @param {typeof weeklySummary} word
+   * @param {typeof weeklySummary} contentOf
    */
-  function fit({ kind, days, time, heldAt, room }, word) {
+  function fit({ kind, days, time, heldAt, room }, contentOf) {
     const held = heldAt ? new Date(heldAt) : null;
     const slots = days
       // Two spare: today's may be over, and one more tells when the notice is due.
@@ -103,7 +95,7 @@ export function planReminders({ products, settings }, now) {
     return {
       planned: slots
         .slice(0, room)
-        .map(({ daysAhead, ...slot }) => ({ ...slot, ...word(byDaysLeft, daysAhead) })),
+        .map(({ daysAhead, ...slot }) => ({ ...slot, ...contentOf(byDaysLeft, daysAhead) })),
       firstLeftOut: slots[room]?.fireAt ?? Infinity,
     };
   }
@@ -134,11 +126,11 @@ export function planReminders({ products, settings }, now) {
     weeklySummary,
   );
 
+  /** @type {Planned} */
   const notice = {
     id: 'notice',
     fireAt: Math.min(reminders.firstLeftOut, summaries.firstLeftOut) - NOTICE_LEAD_MS,
-    ...strings.notifications.notice,
-    productId: null,
+    kind: 'notice',
   };
   return [...reminders.planned, ...summaries.planned, notice].sort((a, b) => a.fireAt - b.fireAt);
 }

@@ -1,5 +1,4 @@
 import { LIMITS } from '@/utils/limits';
-import { strings } from '@/utils/locale/en';
 import { fail, ok } from '@/utils/result';
 
 /** @import { Result } from '@/utils/result' */
@@ -34,8 +33,7 @@ export const plainForm = (text) => oneLine(text).normalize('NFKC').toLowerCase()
 const exceeds = (text, limit) => text.length > 2 * limit || [...text].length > limit;
 
 /** @type {(text: string, limit: number) => Result<string | null>} */
-const within = (text, limit) =>
-  exceeds(text, limit) ? fail(strings.errors.tooLong(limit)) : ok(text || null);
+const within = (text, limit) => (exceeds(text, limit) ? fail('tooLong', limit) : ok(text || null));
 
 /**
  * @param {string} text

@@ -8,26 +8,26 @@ import { Feature } from '@/components/ui/Feature';
 import { Card, Stack } from '@/components/ui/layout';
 import { Page, PageTitle } from '@/components/ui/Page';
 import { Tappable } from '@/components/ui/Tappable';
-import { strings } from '@/utils/locale/en';
-
-const WAYS = /** @type {const} */ ([
-  { screen: 'Scan', glyph: ScanBarcode, title: strings.actions.scan, message: strings.add.scan },
-  {
-    screen: 'Form',
-    glyph: PenLine,
-    title: strings.actions.addManually,
-    message: strings.add.manual,
-  },
-]);
+import { useLocale } from '@/components/ui/useLocale';
 
 /** @param {import('@/components/navigation/routes').TabProps<'Add'>} props */
 export function AddScreen({ navigation }) {
+  const { words } = useLocale();
+  const ways = /** @type {const} */ ([
+    { screen: 'Scan', glyph: ScanBarcode, title: words.actions.scan, message: words.add.scan },
+    {
+      screen: 'Form',
+      glyph: PenLine,
+      title: words.actions.addManually,
+      message: words.add.manual,
+    },
+  ]);
   return (
     <Page>
-      <PageTitle title={strings.add.title} />
+      <PageTitle title={words.add.title} />
       <Shelf />
       <Stack gap="md">
-        {WAYS.map(({ screen, ...way }) => (
+        {ways.map(({ screen, ...way }) => (
           <Tappable
             key={screen}
             aria-label={way.title}
@@ -40,7 +40,7 @@ export function AddScreen({ navigation }) {
           </Tappable>
         ))}
       </Stack>
-      <Banner glyph={Info} tone="neutral" title={strings.add.paoTitle} message={strings.add.pao} />
+      <Banner glyph={Info} tone="neutral" title={words.add.paoTitle} message={words.add.pao} />
     </Page>
   );
 }

@@ -1,14 +1,15 @@
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { Page } from '@/components/ui/Page';
+import { useLocale } from '@/components/ui/useLocale';
 import { loadCollection } from '@/services/data/loading';
-import { strings } from '@/utils/locale/en';
 
 export function LoadFailedScreen() {
+  const { words } = useLocale();
   return (
     <Page>
-      <Message title={strings.app.loadFailedTitle} message={strings.app.loadFailed}>
-        <Button label={strings.actions.retry} onPress={loadCollection} />
+      <Message title={words.app.loadFailedTitle} message={words.messages.loadFailed}>
+        <Button label={words.actions.retry} onPress={loadCollection} />
       </Message>
     </Page>
   );

@@ -1,6 +1,6 @@
 import { Chip } from '@/components/ui/Chips';
 import { Wrap } from '@/components/ui/layout';
-import { formatEntry } from '@/utils/locale/display';
+import { useLocale } from '@/components/ui/useLocale';
 
 /**
  * A button for each day that the typed text may mean.
@@ -9,12 +9,13 @@ import { formatEntry } from '@/utils/locale/display';
  * }} props
  */
 export function DateChoices({ form, field }) {
+  const { format } = useLocale();
   return (
     <Wrap gap="sm">
       {form.reading.choices[field]?.map((choice) => (
         <Chip
           key={choice.day}
-          label={formatEntry(choice)}
+          label={format.entry(choice)}
           onPress={() => form.change({ [field]: choice })}
         />
       ))}

@@ -6,8 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Stack } from '@/components/ui/layout';
 import { PickerButton } from '@/components/ui/PickerButton';
 import { TextField } from '@/components/ui/TextField';
-import { formatEntry } from '@/utils/locale/display';
-import { strings } from '@/utils/locale/en';
+import { useLocale } from '@/components/ui/useLocale';
+import { FIELDS } from '@/utils/form/fields';
 import { DateChoices } from './DateChoices';
 
 const Centred = styled(Stack)`
@@ -22,12 +22,13 @@ const Centred = styled(Stack)`
  * }} props
  */
 export function DateField({ form, field, hint, children }) {
+  const { words, format } = useLocale();
   const { draft, reading, today } = form;
   const known = reading.known[field];
-  const inWords = known && formatEntry(known);
-  const echo = inWords === formatEntry(draft[field]) ? null : inWords;
+  const inWords = known && format.entry(known);
+  const echo = inWords === format.entry(draft[field]) ? null : inWords;
   const choices = reading.choices[field];
-  const isPast = field !== 'shelfLifeDate';
+  const isPast = FIELDS[field].source === 'remembered';
 
   /** @param {import('@/utils/input/date').KnownDate} picked */
   const pick = (picked) => form.change({ [field]: picked });
@@ -35,12 +36,12 @@ export function DateField({ form, field, hint, children }) {
   const buttons = (
     <>
       {field === 'openedDate' && !draft[field] && (
-        <Button preset="plain" label={strings.form.today} onPress={() => pick({ day: today })} />
+        <Button preset="plain" label={words.form.today} onPress={() => pick({ day: today })} />
       )}
       <PickerButton
         mode="date"
-        label={strings.form.calendar[field]}
-        value={reading.dates[field] ?? today}
+        label={words.form.calendar[field]}
+        value={reading.values[field] ?? today}
         latest={isPast ? today : undefined}
         onPick={(day) => pick({ day })}
       >
@@ -55,7 +56,7 @@ export function DateField({ form, field, hint, children }) {
     <Stack gap="sm">
       <TextField
         {...form.textProps(field)}
-        hint={choices ? reading.errors[field] : (echo ?? hint)}
+        hint={choices ? form.causeOf(field) : (echo ?? hint)}
         autoCapitalize="none"
         keyboardType="numbers-and-punctuation"
         after={buttons}

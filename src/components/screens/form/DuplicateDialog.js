@@ -3,7 +3,7 @@ import { useLocationName } from '@/components/product/useLocationName';
 import { Dialog } from '@/components/ui/Dialog';
 import { Card } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
-import { strings } from '@/utils/locale/en';
+import { useLocale } from '@/components/ui/useLocale';
 
 /**
  * @param {{
@@ -11,17 +11,18 @@ import { strings } from '@/utils/locale/en';
  * }} props
  */
 export function DuplicateDialog({ match: { product, isSame }, onSave, onCancel }) {
+  const { words } = useLocale();
   const location = useLocationName(product);
   return (
     <Dialog
-      title={isSame ? strings.form.duplicateTitle : strings.form.lookalikeTitle}
-      message={isSame ? strings.form.duplicate : strings.form.lookalike}
-      confirm={{ label: strings.actions.saveAnyway, onPress: onSave }}
+      title={isSame ? words.form.duplicateTitle : words.form.lookalikeTitle}
+      message={isSame ? words.form.duplicate : words.form.lookalike}
+      confirm={{ label: words.actions.saveAnyway, onPress: onSave }}
       onCancel={onCancel}
     >
       <Card gap="md">
         <ProductSummary product={product} />
-        {location ? <Text preset="label">{strings.form.keptIn(location)}</Text> : null}
+        {location ? <Text preset="label">{words.form.keptIn(location)}</Text> : null}
       </Card>
     </Dialog>
   );

@@ -2,37 +2,37 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useMemo } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
-import { strings } from '@/utils/locale/en';
 import { findOwned } from '@/utils/product/duplicates';
 import { OwnedBanner } from './OwnedBanner';
 
 /**
  * It stays after a miss too, so that the form does not jump under her finger.
- * @param {{
- *   status: NonNullable<import('./useBarcodeLookup').LookupStatus>, ownId: string,
- *   onRetry: () => void,
- * }} props
+ * @param {{ form: import('./useProductForm').Form }} props
  */
-export function LookupBanner({ status: { kind, barcode, fields }, ownId, onRetry }) {
+export function LookupBanner({ form: { id: ownId, lookup } }) {
+  const { words } = useLocale();
   const products = useStore((state) => state.products);
-  const { brand, name } = fields;
+  const { kind, barcode, fields: { brand, name } = {} } = lookup.status ?? {};
   const owned = useMemo(
     () =>
-      findOwned(
-        products.filter(({ id }) => id !== ownId),
-        { barcode, brand, name },
-      ),
+      barcode
+        ? findOwned(
+            products.filter(({ id }) => id !== ownId),
+            { barcode, brand, name },
+          )
+        : [],
     [products, ownId, barcode, brand, name],
   );
   if (owned.length > 0) return <OwnedBanner matches={owned} />;
-  if (kind === 'owned') return null;
+  if (!kind || kind === 'owned') return null;
   return (
     <Banner
       glyph={ScanBarcode}
       tone={kind === 'found' ? 'good' : 'neutral'}
-      title={strings.scan.status[kind]}
-      actions={[kind === 'failed' && { label: strings.actions.retry, onPress: onRetry }]}
+      title={words.scan.status[kind]}
+      actions={[kind === 'failed' && { label: words.actions.retry, onPress: lookup.retry }]}
     />
   );
 }

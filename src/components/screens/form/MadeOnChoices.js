@@ -1,8 +1,7 @@
 import { Chip, Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { Wrap } from '@/components/ui/layout';
-import { formatShelfLife } from '@/utils/locale/display';
-import { strings } from '@/utils/locale/en';
+import { useLocale } from '@/components/ui/useLocale';
 import { SHELF_MONTHS } from '@/utils/product/expiry';
 
 /**
@@ -10,12 +9,13 @@ import { SHELF_MONTHS } from '@/utils/product/expiry';
  * @param {{ form: import('./useProductForm').Form }} props
  */
 export function MadeOnChoices({ form: { draft, reading, change } }) {
+  const { words, format } = useLocale();
   const { ifMadeOn, isMadeOn } = reading.known.shelfLifeDate ?? {};
   if (ifMadeOn) {
     return (
       <Wrap>
         <Chip
-          label={strings.form.isMadeOn}
+          label={words.form.isMadeOn}
           onPress={() => change({ shelfLifeDate: { day: ifMadeOn, isMadeOn: true } })}
         />
       </Wrap>
@@ -23,13 +23,13 @@ export function MadeOnChoices({ form: { draft, reading, change } }) {
   }
   if (!isMadeOn) return null;
   return (
-    <Field label={strings.form.keepsFor} hint={formatShelfLife(reading.dates) ?? undefined}>
+    <Field label={words.form.keepsFor} hint={format.shelfLife(reading.values) ?? undefined}>
       <Chips
-        label={strings.form.keepsFor}
+        label={words.form.keepsFor}
         options={SHELF_MONTHS.map((value) => ({
           value,
-          label: strings.form.months(value),
-          spokenLabel: strings.form.monthsSealed(value),
+          label: words.form.months(value),
+          spokenLabel: words.form.monthsSealed(value),
         }))}
         value={draft.shelfMonths}
         onChange={(shelfMonths) => change({ shelfMonths })}

@@ -2,21 +2,21 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
 import { Banner } from '@/components/ui/Banner';
+import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
-import { dotted, formatFullName, formatTimeLeft, markIfEstimated } from '@/utils/locale/display';
-import { strings } from '@/utils/locale/en';
+import { dotted, fullName } from '@/utils/locale/display';
 import { expiryOf } from '@/utils/product/expiry';
 import { isActive } from '@/utils/product/states';
 import { findById } from '@/utils/records/collection';
 
 /** @import { Match } from '@/utils/product/duplicates' */
 
-/** @param {Match[]} listed */
-function titleOf(listed) {
+/** @type {(listed: Match[], words: import('@/utils/locale/en').Words) => string} */
+function titleOf(listed, words) {
   const sure = listed.filter(({ isSame }) => isSame).map(({ product }) => product);
   const shades = [...new Set(sure.flatMap(({ shade }) => shade ?? []))].join(', ');
-  if (!listed.some(({ product }) => isActive(product))) return strings.scan.ownedBefore(shades);
-  return sure.length > 0 ? strings.scan.owned(shades) : strings.scan.mayOwn;
+  if (!listed.some(({ product }) => isActive(product))) return words.scan.ownedBefore(shades);
+  return sure.length > 0 ? words.scan.owned(shades) : words.scan.mayOwn;
 }
 
 /**
@@ -24,6 +24,7 @@ function titleOf(listed) {
  * @param {{ matches: Match[] }} props
  */
 export function OwnedBanner({ matches }) {
+  const { words, format } = useLocale();
   const { dispatch } = useNavigation();
   const today = useStore((state) => state.today);
   const locations = useStore((state) => state.locations);
@@ -36,12 +37,12 @@ export function OwnedBanner({ matches }) {
     return {
       key: product.id,
       label: dotted(
-        isSame ? listed.length > 1 && product.shade : formatFullName(product),
-        strings.states[product.state],
+        isSame ? listed.length > 1 && product.shade : fullName(product),
+        words.states[product.state],
         isActive(product) &&
           expiryOf(product) &&
-          markIfEstimated(formatTimeLeft(product, today), product),
-        location && strings.form.keptIn(location.name),
+          format.ifEstimated(format.timeLeft(product, today), product),
+        location && words.form.keptIn(location.name),
       ),
       onPress: () => dispatch(StackActions.push('Product', { id: product.id })),
     };
@@ -51,8 +52,8 @@ export function OwnedBanner({ matches }) {
     <Banner
       glyph={CircleCheck}
       tone={active.length > 0 ? 'accent' : 'neutral'}
-      title={titleOf(listed)}
-      message={active.length > 1 ? strings.scan.onShelf(active.length) : undefined}
+      title={titleOf(listed, words)}
+      message={active.length > 1 ? words.scan.onShelf(active.length) : undefined}
       actions={listed.map(linkTo)}
     />
   );

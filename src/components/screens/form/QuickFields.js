@@ -5,66 +5,58 @@ import { Chips, optionsOf } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { Stack } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
-import { formatExpiry, formatTimeLeft } from '@/utils/locale/display';
-import { strings } from '@/utils/locale/en';
+import { useLocale } from '@/components/ui/useLocale';
 import { expiryOf } from '@/utils/product/expiry';
 import { CATEGORIES, STATES } from '@/utils/records/schema';
 import { DateField } from './DateField';
 import { MadeOnChoices } from './MadeOnChoices';
 
-const CATEGORY_OPTIONS = optionsOf(CATEGORIES, strings.categories);
-const STATE_OPTIONS = optionsOf(STATES, strings.states);
-const PAO_OPTIONS = [3, 6, 12, 18, 24, 36].map((months) => ({
-  value: months,
-  label: strings.form.paoChip(months),
-  spokenLabel: strings.form.months(months),
-}));
+const USUAL_PERIODS = [3, 6, 12, 18, 24, 36];
 
 /** @param {{ form: import('./useProductForm').Form, isEditing: boolean }} props */
 export function QuickFields({ form, isEditing }) {
+  const { words, format } = useLocale();
   const { draft, reading, today, change } = form;
-  const { fields } = strings;
-  const { paoMonths } = reading.dates;
-  const expiry = expiryOf(reading.dates);
+  const { fields } = words;
+  const { paoMonths } = reading.values;
+  const expiry = expiryOf(reading.values);
   return (
     <Stack gap="lg">
-      <TextField
-        {...form.textProps('name')}
-        autoFocus={!isEditing}
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
+      <TextField {...form.textProps('name')} autoFocus={!isEditing} returnKeyType="done" />
       <Field label={fields.category} error={form.errorOf('category')}>
         <Chips
           label={fields.category}
-          options={CATEGORY_OPTIONS}
+          options={optionsOf(CATEGORIES, words.categories)}
           value={draft.category}
           onChange={(category) => change({ category })}
         />
       </Field>
-      <DateField form={form} field="shelfLifeDate" hint={strings.form.shelfLifeHint}>
+      <DateField form={form} field="shelfLifeDate" hint={words.form.shelfLifeHint}>
         <MadeOnChoices form={form} />
       </DateField>
       <TextField
         {...form.textProps('paoMonths')}
-        hint={paoMonths ? strings.form.months(paoMonths) : strings.form.paoHint}
-        placeholder={strings.form.paoOther}
-        inputMode="numeric"
+        hint={paoMonths ? words.form.months(paoMonths) : words.form.paoHint}
+        placeholder={words.form.paoOther}
         above={
           <Chips
-            options={PAO_OPTIONS}
+            options={USUAL_PERIODS.map((months) => ({
+              value: months,
+              label: words.form.paoChip(months),
+              spokenLabel: words.form.months(months),
+            }))}
             value={paoMonths}
             onChange={(months) => change({ paoMonths: String(months) })}
             onClear={() => change({ paoMonths: '' })}
           />
         }
       />
-      <DateField form={form} field="openedDate" hint={strings.form.openedHint} />
+      <DateField form={form} field="openedDate" hint={words.form.openedHint} />
       {isEditing && (
         <Field label={fields.state}>
           <Chips
             label={fields.state}
-            options={STATE_OPTIONS}
+            options={optionsOf(STATES, words.states)}
             value={draft.state}
             onChange={(state) => change({ state })}
           />
@@ -74,8 +66,8 @@ export function QuickFields({ form, isEditing }) {
         <Banner
           glyph={Clock}
           tone={expiry < today ? 'danger' : 'neutral'}
-          title={formatExpiry(reading.dates, today)}
-          message={formatTimeLeft(reading.dates, today)}
+          title={format.expiry(reading.values, today)}
+          message={format.timeLeft(reading.values, today)}
         />
       )}
     </Stack>

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { identifyBarcode } from '@/services/actions/lookup';
 import { showToast } from '@/services/state/toasts';
-import { strings } from '@/utils/locale/en';
 import { hasValidCheckDigit, readBarcode } from '@/utils/product/barcodes';
+import { message } from '@/utils/result';
 
 /** @import { Identification } from '@/services/actions/lookup' */
 /** @import { Product } from '@/utils/records/schema' */
@@ -53,7 +53,7 @@ export function useBarcodeLookup({ id, saved, text, isTyping }) {
       if (request.signal.aborted) return;
       setAnswer({ ...found, barcode });
       if (found.kind === 'owned') setSibling({ ...found.fields, shade: null });
-      if (found.kind === 'notFound' || found.kind === 'failed') showToast(strings.scan.notFound);
+      if (found.kind === 'notFound' || found.kind === 'failed') showToast(message('notFound'));
     });
     return () => request.abort();
   }, [barcode, id, isAnswered]);

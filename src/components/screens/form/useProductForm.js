@@ -1,10 +1,10 @@
 import { useMemo, useRef, useState } from 'react';
 
+import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 import { composeDraft, differingFields, draftOf, withChange } from '@/utils/form/draft';
+import { FIELDS, inFormOrder } from '@/utils/form/fields';
 import { readDraft } from '@/utils/form/reading';
-import { formatEntry } from '@/utils/locale/display';
-import { strings } from '@/utils/locale/en';
 import { useBarcodeLookup } from './useBarcodeLookup';
 
 /** @import { TextInput } from 'react-native' */
@@ -13,11 +13,20 @@ import { useBarcodeLookup } from './useBarcodeLookup';
 
 /** @typedef {ReturnType<typeof useProductForm>} Form */
 
+const KEYBOARDS = /** @type {const} */ ({
+  plain: {},
+  words: { autoCapitalize: 'words' },
+  decimal: { inputMode: 'decimal' },
+  digits: { inputMode: 'numeric' },
+  prose: { multiline: true, autoCorrect: true },
+});
+
 /**
  * The form's text, what it reads as, and which of its errors are due to be shown.
  * @param {{ id: string, saved: Product | undefined, scanned: string | undefined }} product
  */
 export function useProductForm({ id, saved, scanned }) {
+  const { words, format } = useLocale();
   const today = useStore((state) => state.today);
   const stored = useMemo(() => draftOf(saved ?? { barcode: scanned }), [saved, scanned]);
   const [edits, setEdits] = useState(/** @type {Edits} */ ({}));
@@ -37,19 +46,26 @@ export function useProductForm({ id, saved, scanned }) {
   /** @param {Edits} values */
   const change = (values) => setEdits((current) => withChange(current, values, draft));
 
+  /** @param {import('@/utils/result').Message | undefined} message */
+  const worded = (message) => message && format.message(message);
+
+  /** @param {keyof Draft} field */
+  const causeOf = (field) => worded(reading.errors[field]);
+
   /**
    * Until Save, a field is judged only when she has typed in it and moved on.
    * @param {keyof Draft} field
    */
   const errorOf = (field) =>
-    wasSubmitted || (draft[field] && field !== focused) ? reading.errors[field] : undefined;
+    wasSubmitted || (draft[field] && field !== focused) ? causeOf(field) : undefined;
 
   /** @param {TypedField} field */
   const textProps = (field) => ({
-    label: strings.fields[field],
-    value: formatEntry(draft[field]),
+    ...KEYBOARDS[(field !== 'newLocation' && FIELDS[field].keyboard) || 'plain'],
+    label: words.fields[field],
+    value: format.entry(draft[field]),
     error: errorOf(field),
-    warning: field === focused ? undefined : reading.warnings[field],
+    warning: field === focused ? undefined : worded(reading.warnings[field]),
     onChangeText: (/** @type {string} */ text) => change({ [field]: text }),
     onFocus: () => setFocused(field),
     onBlur: () => setFocused((current) => (current === field ? null : current)),
@@ -63,6 +79,9 @@ export function useProductForm({ id, saved, scanned }) {
   return {
     /** The date that Save is waiting for her to pick. */
     question: wasSubmitted ? inDoubt[0] : undefined,
+    invalid: inFormOrder(/** @type {(TypedField | 'category')[]} */ (Object.keys(reading.errors))),
+    id,
+    isScanned: draft.barcode === scanned,
     draft,
     reading,
     today,
@@ -71,6 +90,7 @@ export function useProductForm({ id, saved, scanned }) {
     hasUnsavedText: differingFields(draft, stored).some((field) => field in edits),
     hasChosenState: 'state' in edits,
     change,
+    causeOf,
     errorOf,
     textProps,
     showErrors: () => setSubmitted(true),

@@ -15,7 +15,9 @@ export function useSave(onSaved) {
   const [warning, setWarning] = useState(
     /** @type {{ duplicate: Match, submission: Submission } | null} */ (null),
   );
-  const [failure, setFailure] = useState(/** @type {string | null} */ (null));
+  const [failure, setFailure] = useState(
+    /** @type {import('@/utils/result').Message | null} */ (null),
+  );
   // A ref, because the second half of a double tap can come before the next render.
   const isBusy = useRef(false);
 

@@ -12,11 +12,11 @@ import { Inset, Spread } from '@/components/ui/layout';
 import { renderListScroll } from '@/components/ui/listScroll';
 import { PageTitle, TOAST_CLEARANCE } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
 import { showOnly } from '@/services/state/inventoryQuery';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
 import { groupForHome } from '@/utils/inventory/homeGroups';
-import { strings } from '@/utils/locale/en';
 import { Notices } from './Notices';
 import { TierCounts } from './TierCounts';
 
@@ -47,20 +47,29 @@ const styles = StyleSheet.create({
   filled: { paddingTop: space.lg, paddingBottom: TOAST_CLEARANCE },
 });
 
-/** @param {{ section: { key: import('@/utils/inventory/homeGroups').Group, data: readonly Product[] } }} info */
-const renderGroupTitle = ({ section: { key, data } }) => (
-  <GroupTitle gap="sm">
-    <Text role="heading" aria-level={2} preset="heading" color={key === 'expired' ? 'red' : 'text'}>
-      {strings.home.groups[key]}
-    </Text>
-    <Text preset="small" color="muted">
-      {strings.products(data.length)}
-    </Text>
-  </GroupTitle>
-);
+/** @param {{ group: import('@/utils/inventory/homeGroups').Group, count: number }} props */
+function GroupHeading({ group, count }) {
+  const { words } = useLocale();
+  return (
+    <GroupTitle gap="sm">
+      <Text
+        role="heading"
+        aria-level={2}
+        preset="heading"
+        color={group === 'expired' ? 'red' : 'text'}
+      >
+        {words.home.groups[group]}
+      </Text>
+      <Text preset="small" color="muted">
+        {words.products(count)}
+      </Text>
+    </GroupTitle>
+  );
+}
 
 /** @param {import('@/components/navigation/routes').TabProps<'Home'>} props */
 export function HomeScreen({ navigation: { navigate } }) {
+  const { words } = useLocale();
   const products = useStore((state) => state.products);
   const today = useStore((state) => state.today);
   const { byTier, groups } = useMemo(() => groupForHome(products, today), [products, today]);
@@ -70,20 +79,20 @@ export function HomeScreen({ navigation: { navigate } }) {
 
   const header = (
     <Inset gap="md">
-      <PageTitle title={strings.home.title}>
+      <PageTitle title={words.home.title}>
         {!isEmpty && (
           <>
             <IconButton
               glyph={ScanBarcode}
               fill="accentSoft"
-              label={strings.actions.scan}
+              label={words.actions.scan}
               onPress={() => navigate('Scan')}
             />
             <IconButton
               glyph={Plus}
               color="onAccent"
               fill="accent"
-              label={strings.actions.addManually}
+              label={words.actions.addManually}
               onPress={() => navigate('Form')}
             />
           </>
@@ -109,13 +118,15 @@ export function HomeScreen({ navigation: { navigate } }) {
         </View>
       )}
       renderScrollComponent={renderListScroll}
-      renderSectionHeader={renderGroupTitle}
+      renderSectionHeader={({ section }) => (
+        <GroupHeading group={section.key} count={section.data.length} />
+      )}
       ListHeaderComponent={header}
       ListEmptyComponent={
         products.length === 0 ? (
           <NoProducts />
         ) : (
-          <NoProducts title={strings.home.finishedTitle} message={strings.home.finished} />
+          <NoProducts title={words.home.finishedTitle} message={words.home.finished} />
         )
       }
       contentContainerStyle={isEmpty ? styles.empty : styles.filled}

@@ -2,37 +2,37 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { ReminderNotice } from '@/components/reminders/ReminderNotice';
 import { Banner } from '@/components/ui/Banner';
+import { useLocale } from '@/components/ui/useLocale';
 import { exportData } from '@/services/actions/allData';
 import { dismissUnreadable } from '@/services/actions/settings';
 import { useStore } from '@/services/state/store';
-import { strings } from '@/utils/locale/en';
 
 const MOST_NAMED = 5;
 
 function UnreadableNotice() {
+  const { words } = useLocale();
   const unreadable = useStore((state) => state.unreadable);
   const dismissedKeys = useStore((state) => state.settings.dismissedKeys);
   const records = unreadable.filter(({ key }) => !dismissedKeys.includes(key));
   if (records.length === 0) return null;
-  const words = strings.home;
   const lines = records
     .slice(0, MOST_NAMED)
     .map(({ kind, name }) =>
       kind === 'settings'
-        ? words.unreadableSettings
+        ? words.home.unreadableSettings
         : kind === 'location'
-          ? words.unreadableLocation(name)
-          : words.unreadableProduct(name),
+          ? words.home.unreadableLocation(name)
+          : words.home.unreadableProduct(name),
     );
   return (
     <Banner
       glyph={TriangleAlert}
       tone="danger"
-      title={words.unreadableTitle(records.length)}
-      message={[...lines, words.unreadable].join('\n')}
+      title={words.home.unreadableTitle(records.length)}
+      message={[...lines, words.home.unreadable].join('\n')}
       actions={[
-        { label: strings.actions.exportData, onPress: exportData },
-        { label: strings.actions.dismiss, onPress: dismissUnreadable },
+        { label: words.actions.exportData, onPress: exportData },
+        { label: words.actions.dismiss, onPress: dismissUnreadable },
       ]}
     />
   );

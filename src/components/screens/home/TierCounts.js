@@ -4,9 +4,9 @@ import { TIER_TONES } from '@/components/product/TierBadge';
 import { Wrap } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
 import { color, TONES } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
-import { strings } from '@/utils/locale/en';
 import { TIERS } from '@/utils/product/expiry';
 
 /** @import { Tier } from '@/utils/product/expiry' */
@@ -24,6 +24,7 @@ const Count = styled(Tappable)`
 
 /** @param {{ byTier: Record<Tier, unknown[]>, onOpen: (tier: Tier) => void }} props */
 export function TierCounts({ byTier, onOpen }) {
+  const { words } = useLocale();
   return (
     <Counts>
       {TIERS.map((tier) => {
@@ -32,14 +33,14 @@ export function TierCounts({ byTier, onOpen }) {
         return (
           <Count
             key={tier}
-            aria-label={strings.home.tierCount(strings.tiers[tier], count)}
+            aria-label={words.home.tierCount(words.tiers[tier], count)}
             onPress={() => onOpen(tier)}
           >
             <Text preset="title" color={ink} align="center">
               {count}
             </Text>
             <Text preset="tag" color={ink} align="center">
-              {strings.tiers[tier]}
+              {words.tiers[tier]}
             </Text>
           </Count>
         );

@@ -8,16 +8,14 @@ import { useShallow } from 'zustand/react/shallow';
 import { IconButton } from '@/components/ui/Button';
 import { Chip, Chips, optionsOf } from '@/components/ui/Chips';
 import { Row } from '@/components/ui/layout';
+import { useLocale } from '@/components/ui/useLocale';
 import { changeQuery, NO_FILTERS, useInventoryQuery } from '@/services/state/inventoryQuery';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
-import { strings } from '@/utils/locale/en';
 import { TIERS } from '@/utils/product/expiry';
 import { CATEGORIES, STATES } from '@/utils/records/schema';
 
 /** @typedef {keyof import('@/utils/inventory/query').Filters} Filter */
-
-const words = strings.inventory;
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.lg, gap: space.sm },
@@ -28,11 +26,12 @@ const styles = StyleSheet.create({
 
 /** @returns {{ filter: Filter, options: import('@/components/ui/Chips').Option<string>[] }[]} */
 function useFilterOptions() {
+  const { words } = useLocale();
   const locations = useStore((state) => state.locations);
   return [
-    { filter: 'category', options: optionsOf(CATEGORIES, strings.categories) },
-    { filter: 'state', options: optionsOf(STATES, strings.states) },
-    { filter: 'tier', options: optionsOf([...TIERS, 'undated'], strings.tiers) },
+    { filter: 'category', options: optionsOf(CATEGORIES, words.categories) },
+    { filter: 'state', options: optionsOf(STATES, words.states) },
+    { filter: 'tier', options: optionsOf([...TIERS, 'undated'], words.tiers) },
     {
       filter: 'locationId',
       options: locations.map(({ id, name }) => ({ value: id, label: name })),
@@ -41,6 +40,7 @@ function useFilterOptions() {
 }
 
 export function FilterBar() {
+  const { words } = useLocale();
   const query = useInventoryQuery(useShallow(({ search, sort, ...rest }) => rest));
   const [open, setOpen] = useState(/** @type {Filter | null} */ (null));
   const filters = useFilterOptions().filter(({ options }) => options.length > 0);
@@ -62,7 +62,7 @@ export function FilterBar() {
           contentContainerStyle={styles.bar}
         >
           {filters.map(({ filter, options }) => {
-            const name = words.filters[filter];
+            const name = words.inventory.filters[filter];
             const chosen = options.find(({ value }) => value === query[filter])?.label;
             return (
               <Chip
@@ -82,7 +82,7 @@ export function FilterBar() {
             <IconButton
               glyph={X}
               fill="accentSoft"
-              label={words.clear}
+              label={words.inventory.clear}
               onPress={() => apply(NO_FILTERS)}
             />
           </Row>
@@ -91,7 +91,7 @@ export function FilterBar() {
       {opened && (
         <ScrollView style={styles.options} keyboardShouldPersistTaps="handled">
           <Chips
-            label={words.filters[opened.filter]}
+            label={words.inventory.filters[opened.filter]}
             options={opened.options}
             value={query[opened.filter]}
             onChange={(value) => apply({ [opened.filter]: value })}

@@ -4,9 +4,9 @@ import { styled } from 'styled-components/native';
 import { NoProducts } from '@/components/product/NoProducts';
 import { Inset, Stack } from '@/components/ui/layout';
 import { Page, PageTitle } from '@/components/ui/Page';
+import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
-import { strings } from '@/utils/locale/en';
 import { FilterBar } from './FilterBar';
 import { ProductList } from './ProductList';
 import { SearchField } from './SearchField';
@@ -17,11 +17,12 @@ const Header = styled(Stack)`
 `;
 
 export function InventoryScreen() {
+  const { words } = useLocale();
   const isEmpty = useStore((state) => state.products.length === 0);
   if (isEmpty) {
     return (
       <Page>
-        <PageTitle title={strings.tabs.Inventory} />
+        <PageTitle title={words.tabs.Inventory} />
         <NoProducts />
       </Page>
     );
@@ -30,7 +31,7 @@ export function InventoryScreen() {
     <GestureHandlerRootView>
       <Header gap="sm">
         <Inset gap="md">
-          <PageTitle title={strings.tabs.Inventory}>
+          <PageTitle title={words.tabs.Inventory}>
             <SortButton />
           </PageTitle>
           <SearchField />

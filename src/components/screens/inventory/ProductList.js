@@ -8,12 +8,12 @@ import { renderListScroll } from '@/components/ui/listScroll';
 import { TOAST_CLEARANCE } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useLocale } from '@/components/ui/useLocale';
 import { useInventoryQuery } from '@/services/state/inventoryQuery';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
 import { filterProducts } from '@/utils/inventory/query';
 import { sortProducts } from '@/utils/inventory/sortOrders';
-import { strings } from '@/utils/locale/en';
 import { MoreMatches, NoMatches } from './ResultNotes';
 import { SwipeRow } from './SwipeRow';
 
@@ -32,6 +32,7 @@ const Count = styled(Text)`
 
 /** The products that match. Rows are recycled, so that scrolling sets up no new gestures. */
 export function ProductList() {
+  const { words } = useLocale();
   const products = useStore((state) => state.products);
   const today = useStore((state) => state.today);
   const query = useInventoryQuery();
@@ -43,8 +44,8 @@ export function ProductList() {
 
   const count =
     isExact || shown.length === 0
-      ? strings.inventory.count(shown.length, products.length)
-      : strings.inventory.closeMatches(shown.length);
+      ? words.inventory.count(shown.length, products.length)
+      : words.inventory.closeMatches(shown.length);
   // The whole count changes with each product that is added, which is no news.
   useAnnouncement(shown.length < products.length || query.search ? count : null);
 

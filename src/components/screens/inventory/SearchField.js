@@ -1,17 +1,18 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { styled } from 'styled-components/native';
 
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Input } from '@/components/ui/Input';
 import { Stack } from '@/components/ui/layout';
+import { useLocale } from '@/components/ui/useLocale';
 import { changeQuery, useInventoryQuery } from '@/services/state/inventoryQuery';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
 import { prepareSearch } from '@/utils/inventory/search';
 import { LIMITS } from '@/utils/limits';
-import { strings } from '@/utils/locale/en';
 
 const Leading = styled(Stack)`
   padding-left: ${space.md}px;
@@ -20,27 +21,31 @@ const Leading = styled(Stack)`
 /** @param {string} search */
 const setSearch = (search) => changeQuery({ search });
 
-// Made once, so that a key does not draw them again.
+// Made once, so that a key does not draw it again.
 const lens = (
   <Leading>
     <Icon glyph={Search} color="muted" />
   </Leading>
 );
-const clear = (
-  <IconButton
-    glyph={X}
-    color="muted"
-    label={strings.inventory.clearSearch}
-    onPress={() => setSearch('')}
-  />
-);
+const ClearButton = memo(function ClearButton() {
+  const { words } = useLocale();
+  return (
+    <IconButton
+      glyph={X}
+      color="muted"
+      label={words.inventory.clearSearch}
+      onPress={() => setSearch('')}
+    />
+  );
+});
 
 export function SearchField() {
+  const { words } = useLocale();
   const search = useInventoryQuery((query) => query.search);
   return (
     <Input
-      aria-label={strings.inventory.search}
-      placeholder={strings.inventory.searchHint}
+      aria-label={words.inventory.search}
+      placeholder={words.inventory.searchHint}
       value={search}
       maxLength={LIMITS.shortText}
       onChangeText={setSearch}
@@ -48,7 +53,7 @@ export function SearchField() {
       autoCapitalize="none"
       returnKeyType="search"
       before={lens}
-      after={search ? clear : null}
+      after={search ? <ClearButton /> : null}
     />
   );
 }

@@ -1,16 +1,17 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 
 import { Chip } from '@/components/ui/Chips';
+import { useLocale } from '@/components/ui/useLocale';
 import { changeQuery, useInventoryQuery } from '@/services/state/inventoryQuery';
-import { strings } from '@/utils/locale/en';
 
 export function SortButton() {
+  const { words } = useLocale();
   const sort = useInventoryQuery((query) => query.sort);
-  const label = strings.inventory.sorts[sort];
+  const label = words.inventory.sorts[sort];
   return (
     <Chip
       label={label}
-      aria-label={strings.inventory.sortedBy(label)}
+      aria-label={words.inventory.sortedBy(label)}
       glyph={ArrowUpDown}
       onPress={() => changeQuery({ sort: sort === 'name' ? 'expiry' : 'name' })}
     />

@@ -4,9 +4,9 @@ import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeabl
 
 import { MoveTile } from '@/components/product/MoveTile';
 import { ProductRow, rowStyles } from '@/components/product/ProductRow';
+import { useLocale } from '@/components/ui/useLocale';
 import { markProduct } from '@/services/actions/products';
 import { space } from '@/styles/tokens';
-import { strings } from '@/utils/locale/en';
 import { canMove } from '@/utils/product/states';
 
 /** @import { ReactNode, Ref } from 'react' */
@@ -43,6 +43,7 @@ const Swipeable = memo(
 
 /** @param {{ product: Product, onOpen: (id: string) => void }} props */
 export function SwipeRow({ product, onOpen }) {
+  const { words } = useLocale();
   const swipeable = useRef(/** @type {SwipeableMethods | null} */ (null));
   const [swipe, setSwipe] = useState(/** @type {{ product?: Product } | null} */ (null));
   const reveal = useCallback(() => setSwipe({}), []);
@@ -67,7 +68,7 @@ export function SwipeRow({ product, onOpen }) {
       product={product}
       // With a mouse, the end of a swipe is also a click.
       onOpen={isRevealed ? () => {} : onOpen}
-      accessibilityActions={moves.map((move) => ({ name: move, label: strings.moves[move] }))}
+      accessibilityActions={moves.map((move) => ({ name: move, label: words.moves[move] }))}
       onAccessibilityAction={({ nativeEvent }) => {
         const move = moves.find((name) => name === nativeEvent.actionName);
         if (move) markProduct(product.id, move);

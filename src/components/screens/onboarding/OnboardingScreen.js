@@ -9,20 +9,20 @@ import { FormPage } from '@/components/ui/FormPage';
 import { Card, Stack } from '@/components/ui/layout';
 import { BelowStatusBar } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
 import { canDeliverReminders } from '@/services/actions/reminders';
 import { finishOnboarding } from '@/services/actions/settings';
-import { strings } from '@/utils/locale/en';
 
-const words = strings.onboarding;
 const CENTRED = /** @type {const} */ ({ flexGrow: 1, justifyContent: 'center' });
 
 export function OnboardingScreen() {
+  const { words } = useLocale();
   const footer = (
     <>
       <Text preset="small" color="muted" align="center">
-        {canDeliverReminders ? words.permission : strings.reminders.phoneOnly}
+        {canDeliverReminders ? words.onboarding.permission : words.reminders.phoneOnly}
       </Text>
-      <Button label={words.continue} onPress={finishOnboarding} />
+      <Button label={words.onboarding.continue} onPress={finishOnboarding} />
     </>
   );
   return (
@@ -32,16 +32,28 @@ export function OnboardingScreen() {
           <Shelf />
           <Stack gap="sm">
             <Text role="heading" preset="display" align="center">
-              {words.title}
+              {words.onboarding.title}
             </Text>
             <Text color="muted" align="center">
-              {words.intro}
+              {words.onboarding.intro}
             </Text>
           </Stack>
           <Card gap="lg">
-            <Feature glyph={Bell} title={words.remindersTitle} message={words.reminders} />
-            <Feature glyph={CalendarDays} title={words.summaryTitle} message={words.summary} />
-            <Feature glyph={Lock} title={words.privateTitle} message={words.private} />
+            <Feature
+              glyph={Bell}
+              title={words.onboarding.remindersTitle}
+              message={words.onboarding.reminders}
+            />
+            <Feature
+              glyph={CalendarDays}
+              title={words.onboarding.summaryTitle}
+              message={words.onboarding.summary}
+            />
+            <Feature
+              glyph={Lock}
+              title={words.onboarding.privateTitle}
+              message={words.onboarding.private}
+            />
           </Card>
         </Stack>
       </FormPage>

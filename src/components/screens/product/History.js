@@ -3,10 +3,9 @@ import { styled } from 'styled-components/native';
 
 import { Card, Fill, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
 import { color } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
-import { formatDay } from '@/utils/locale/display';
-import { strings } from '@/utils/locale/en';
 import { timelineOf } from '@/utils/product/timeline';
 
 const Step = styled(Row)`
@@ -37,6 +36,7 @@ const Line = styled(View)`
  * @param {{ product: import('@/utils/records/schema').Product }} props
  */
 export function History({ product }) {
+  const { words, format } = useLocale();
   const steps = timelineOf(product).reverse();
   return (
     <Card role="list" gap="md">
@@ -49,11 +49,11 @@ export function History({ product }) {
           <Fill>
             <Text>
               {move
-                ? strings.detail.event(strings.states[move.fromState], strings.states[move.toState])
-                : strings.detail.added}
+                ? words.detail.event(words.states[move.fromState], words.states[move.toState])
+                : words.detail.added}
             </Text>
             <Text preset="small" color="muted">
-              {formatDay(day)}
+              {format.day(day)}
             </Text>
           </Fill>
         </Step>

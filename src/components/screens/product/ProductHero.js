@@ -3,14 +3,15 @@ import { TIER_TONES, TierBadge } from '@/components/product/TierBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Card, Divider, Fill, Row, Spread, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 import { TONES } from '@/styles/themes';
-import { dotted, formatExpiry, formatTimeLeft } from '@/utils/locale/display';
-import { strings } from '@/utils/locale/en';
+import { dotted } from '@/utils/locale/display';
 import { tiersOn } from '@/utils/product/expiry';
 
 /** @param {{ product: import('@/utils/records/schema').Product }} props */
 export function ProductHero({ product }) {
+  const { words, format } = useLocale();
   const today = useStore((state) => state.today);
   const tier = tiersOn(today)(product);
   const byline = dotted(product.brand, product.shade);
@@ -25,7 +26,7 @@ export function ProductHero({ product }) {
           {byline ? <Text color="muted">{byline}</Text> : null}
           {tier && (
             <Row>
-              <Badge label={strings.states[product.state]} tone="neutral" />
+              <Badge label={words.states[product.state]} tone="neutral" />
             </Row>
           )}
         </Fill>
@@ -34,13 +35,13 @@ export function ProductHero({ product }) {
       <Stack gap="xs">
         <Spread gap="sm">
           <Text preset="title" color={TONES[TIER_TONES[tier ?? 'undated']].ink}>
-            {tier ? formatTimeLeft(product, today) : strings.states[product.state]}
+            {tier ? format.timeLeft(product, today) : words.states[product.state]}
           </Text>
           {tier && tier !== 'undated' && <TierBadge tier={tier} />}
         </Spread>
         {tier && (
           <Text preset="small" color="muted">
-            {formatExpiry(product, today)}
+            {format.expiry(product, today)}
           </Text>
         )}
       </Stack>

@@ -5,10 +5,10 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Stack } from '@/components/ui/layout';
 import { Page, Section, TOAST_CLEARANCE } from '@/components/ui/Page';
+import { useLocale } from '@/components/ui/useLocale';
 import { deleteProduct } from '@/services/actions/products';
 import { useStore } from '@/services/state/store';
 import { size } from '@/styles/tokens';
-import { strings } from '@/utils/locale/en';
 import { findById } from '@/utils/records/collection';
 import { History } from './History';
 import { ProductFacts } from './ProductFacts';
@@ -17,6 +17,7 @@ import { StateButtons } from './StateButtons';
 
 /** @param {import('@/components/navigation/routes').ScreenProps<'Product'>} props */
 export function ProductScreen({ route, navigation }) {
+  const { words } = useLocale();
   const { id } = route.params;
   const stored = useStore((state) => findById(state.products, id));
   // Stays on screen while the screen slides away after Delete.
@@ -31,12 +32,12 @@ export function ProductScreen({ route, navigation }) {
         exists && (
           <Button
             preset="plain"
-            label={strings.actions.edit}
+            label={words.actions.edit}
             onPress={() => navigation.navigate('Form', { id })}
           />
         ),
     });
-  }, [navigation, id, exists]);
+  }, [navigation, id, exists, words]);
 
   if (!product) return <ProductGone />;
 
@@ -52,16 +53,17 @@ export function ProductScreen({ route, navigation }) {
         <ProductHero product={product} />
         <StateButtons product={product} />
       </Stack>
-      <ProductFacts product={product} />
-      <Section title={strings.detail.history}>
+      <ProductFacts product={product} card="dates" />
+      <ProductFacts product={product} card="details" />
+      <Section title={words.detail.history}>
         <History product={product} />
       </Section>
-      <Button preset="danger" label={strings.actions.delete} onPress={() => setConfirming(true)} />
+      <Button preset="danger" label={words.actions.delete} onPress={() => setConfirming(true)} />
       {isConfirming && (
         <Dialog
-          title={strings.detail.deleteTitle}
-          message={strings.detail.deleteMessage(product.name)}
-          confirm={{ label: strings.actions.delete, isDestructive: true, onPress: confirmDelete }}
+          title={words.detail.deleteTitle}
+          message={words.detail.deleteMessage(product.name)}
+          confirm={{ label: words.actions.delete, isDestructive: true, onPress: confirmDelete }}
           onCancel={() => setConfirming(false)}
         />
       )}

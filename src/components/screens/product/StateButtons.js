@@ -3,8 +3,8 @@ import { styled } from 'styled-components/native';
 import { MoveTile } from '@/components/product/MoveTile';
 import { Wrap } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
 import { markProduct } from '@/services/actions/products';
-import { strings } from '@/utils/locale/en';
 import { canMove, isActive, MOVES } from '@/utils/product/states';
 
 const Tiles = styled(Wrap)`
@@ -16,10 +16,11 @@ const Tiles = styled(Wrap)`
  * @param {{ product: import('@/utils/records/schema').Product }} props
  */
 export function StateButtons({ product }) {
+  const { words } = useLocale();
   if (!isActive(product)) {
     return (
       <Text preset="small" color="muted" align="center">
-        {strings.detail.finished}
+        {words.detail.finished}
       </Text>
     );
   }

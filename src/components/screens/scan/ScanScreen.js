@@ -8,13 +8,14 @@ import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { Page } from '@/components/ui/Page';
 import { Spinner } from '@/components/ui/Spinner';
+import { useLocale } from '@/components/ui/useLocale';
 import { onForeground } from '@/services/actions/lifecycle';
-import { strings } from '@/utils/locale/en';
 import { readBarcode } from '@/utils/product/barcodes';
 import { Viewfinder } from './Viewfinder';
 
 /** @param {import('@/components/navigation/routes').ScreenProps<'Scan'>} props */
 export function ScanScreen({ navigation }) {
+  const { words } = useLocale();
   const [permission, , refreshPermission] = useCameraPermissions({ request: true });
   const [isMissing, setMissing] = useState(false);
   const isFocused = useIsFocused();
@@ -39,7 +40,7 @@ export function ScanScreen({ navigation }) {
     if (barcode.ok && barcode.value) openForm(barcode.value);
   }
 
-  const enterManually = <Button label={strings.actions.enterManually} onPress={() => openForm()} />;
+  const enterManually = <Button label={words.actions.enterManually} onPress={() => openForm()} />;
 
   // A browser's question can stay open for as long as she likes.
   if (!permission || !isFocused)
@@ -56,19 +57,18 @@ export function ScanScreen({ navigation }) {
       </Viewfinder>
     );
   }
-  const words = strings.scan;
   return (
     <Page>
       <Message
         picture={<Shelf />}
-        title={isMissing ? words.missingTitle : words.deniedTitle}
-        message={isMissing ? words.missing : words.denied}
+        title={isMissing ? words.scan.missingTitle : words.scan.deniedTitle}
+        message={isMissing ? words.scan.missing : words.scan.denied}
       >
         {enterManually}
         {openSystemSettings && (
           <Button
             preset="secondary"
-            label={strings.actions.openSettings}
+            label={words.actions.openSettings}
             onPress={openSystemSettings}
           />
         )}

@@ -6,9 +6,9 @@ import { styled, useTheme } from 'styled-components/native';
 
 import { Fill } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
 import { color } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
-import { strings } from '@/utils/locale/en';
 import { prepareDecoder } from './barcodeDecoder';
 import { holdCamera } from './cameraRelease';
 
@@ -46,6 +46,7 @@ const Frame = styled(View)`
  * }} props
  */
 export function Viewfinder({ onScanned, onFailed, children }) {
+  const { words } = useLocale();
   const { bottom } = useSafeAreaInsets();
   const { colors } = useTheme();
   const [canDecode, setCanDecode] = useState(false);
@@ -74,7 +75,7 @@ export function Viewfinder({ onScanned, onFailed, children }) {
         <Frame testID="frame" style={{ boxShadow: `0 0 0 ${PAST_EVERY_EDGE}px ${colors.scrim}` }} />
       </Lens>
       <Text color="muted" align="center">
-        {strings.scan.guide}
+        {words.scan.guide}
       </Text>
       {children}
     </Fill>

@@ -9,20 +9,19 @@ import { FormPage } from '@/components/ui/FormPage';
 import { Card, Fill, Row, Stack } from '@/components/ui/layout';
 import { Message } from '@/components/ui/Message';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
 import { addLocation, deleteLocation, renameLocation } from '@/services/actions/locations';
 import { holdRestart } from '@/services/actions/travel';
 import { useStore } from '@/services/state/store';
 import { countStoredIn } from '@/utils/inventory/locations';
-import { strings } from '@/utils/locale/en';
 import { findById } from '@/utils/records/collection';
 import { NameEditor } from './NameEditor';
 
 /** @import { Location } from '@/utils/records/schema' */
 
-const words = strings.locations;
-
 /** @param {{ location: Location, onRename: () => void }} props */
 function LocationCard({ location, onRename }) {
+  const { words } = useLocale();
   const count = useStore((state) => countStoredIn(state.products, location));
   const [isConfirming, setConfirming] = useState(false);
 
@@ -37,22 +36,26 @@ function LocationCard({ location, onRename }) {
         <Fill>
           <Text preset="strong">{location.name}</Text>
           <Text preset="small" color="muted">
-            {strings.products(count)}
+            {words.products(count)}
           </Text>
         </Fill>
-        <IconButton glyph={Pencil} label={words.rename(location.name)} onPress={onRename} />
+        <IconButton
+          glyph={Pencil}
+          label={words.locations.rename(location.name)}
+          onPress={onRename}
+        />
         <IconButton
           glyph={Trash}
           color="red"
-          label={words.delete(location.name)}
+          label={words.locations.delete(location.name)}
           onPress={() => setConfirming(true)}
         />
       </Row>
       {isConfirming && (
         <Dialog
-          title={words.deleteTitle(location.name)}
-          message={words.deleteMessage(count)}
-          confirm={{ label: strings.actions.delete, isDestructive: true, onPress: confirmDelete }}
+          title={words.locations.deleteTitle(location.name)}
+          message={words.locations.deleteMessage(count)}
+          confirm={{ label: words.actions.delete, isDestructive: true, onPress: confirmDelete }}
           onCancel={() => setConfirming(false)}
         />
       )}
@@ -61,6 +64,7 @@ function LocationCard({ location, onRename }) {
 }
 
 export function LocationsScreen() {
+  const { words } = useLocale();
   const locations = useStore((state) => state.locations);
   const [renamingId, setRenamingId] = useState(/** @type {string | null} */ (null));
   const renaming = findById(locations, renamingId);
@@ -78,20 +82,28 @@ export function LocationsScreen() {
   const footer = renaming ? (
     <NameEditor
       key={renaming.id}
-      label={words.name}
-      action={strings.actions.save}
+      label={words.locations.name}
+      action={words.actions.save}
       initial={renaming.name}
       onSubmit={(name) => renameLocation(renaming.id, name)}
       onClose={() => setRenamingId(null)}
     />
   ) : (
-    <NameEditor label={strings.fields.newLocation} action={words.add} onSubmit={addLocation} />
+    <NameEditor
+      label={words.fields.newLocation}
+      action={words.locations.add}
+      onSubmit={addLocation}
+    />
   );
 
   return (
     <FormPage footer={footer} scrollRef={scroll}>
       {locations.length === 0 && (
-        <Message picture={<Shelf />} title={words.emptyTitle} message={words.empty} />
+        <Message
+          picture={<Shelf />}
+          title={words.locations.emptyTitle}
+          message={words.locations.empty}
+        />
       )}
       <Stack gap="sm" onLayout={showNewest}>
         {locations.map((location) => (

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import { strings } from '@/utils/locale/en';
+import { useLocale } from '@/components/ui/useLocale';
 
 /**
  * One name to add or change. A refused name stays in the field, with the reason beside it.
@@ -12,8 +12,11 @@ import { strings } from '@/utils/locale/en';
  * }} props
  */
 export function NameEditor({ label, action, initial = '', onSubmit, onClose }) {
+  const { words, format } = useLocale();
   const [name, setName] = useState(initial);
-  const [error, setError] = useState(/** @type {string | undefined} */ (undefined));
+  const [error, setError] = useState(
+    /** @type {import('@/utils/result').Message | undefined} */ (undefined),
+  );
   const isBusy = useRef(false);
 
   async function submit() {
@@ -32,7 +35,7 @@ export function NameEditor({ label, action, initial = '', onSubmit, onClose }) {
       <TextField
         label={label}
         value={name}
-        error={error}
+        error={error && format.message(error)}
         autoFocus={Boolean(initial)}
         returnKeyType="done"
         onChangeText={(text) => {
@@ -42,7 +45,7 @@ export function NameEditor({ label, action, initial = '', onSubmit, onClose }) {
         onSubmitEditing={submit}
       />
       <Button label={action} onPress={submit} />
-      {onClose && <Button preset="plain" label={strings.actions.cancel} onPress={onClose} />}
+      {onClose && <Button preset="plain" label={words.actions.cancel} onPress={onClose} />}
     </>
   );
 }

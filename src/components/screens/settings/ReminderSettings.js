@@ -10,42 +10,41 @@ import { Divider } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Page';
 import { PickerButton } from '@/components/ui/PickerButton';
 import { Tappable } from '@/components/ui/Tappable';
+import { useLocale } from '@/components/ui/useLocale';
 import { canDeliverReminders } from '@/services/actions/reminders';
 import { changeSettings } from '@/services/actions/settings';
 import { useStore } from '@/services/state/store';
-import { strings } from '@/utils/locale/en';
 import { SettingRow, SettingsCard } from './SettingRow';
-
-const words = strings.settings;
-const DAY_OPTIONS = strings.weekdays.map((label, value) => ({ value, label }));
 
 /** @param {{ setting: 'reminderTime' | 'weeklyTime' }} props */
 function TimeSetting({ setting }) {
+  const { words } = useLocale();
   const time = useStore((state) => state.settings[setting]);
   return (
     <PickerButton
       mode="time"
-      label={words[setting]}
+      label={words.settings[setting]}
       value={time}
       onPick={(picked) => changeSettings({ [setting]: picked })}
     >
-      <SettingRow label={words[setting]} value={time} />
+      <SettingRow label={words.settings[setting]} value={time} />
     </PickerButton>
   );
 }
 
 function WeekdaySetting() {
+  const { words } = useLocale();
   const day = useStore((state) => state.settings.weeklyDay);
   const [isOpen, setOpen] = useState(false);
   return (
     <>
       <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)}>
-        <SettingRow label={words.weeklyDay} value={strings.weekdays[day]} />
+        <SettingRow label={words.settings.weeklyDay} value={words.weekdays[day]} />
       </Tappable>
       {isOpen && (
         <Chips
-          label={words.weeklyDay}
-          options={DAY_OPTIONS}
+          label={words.settings.weeklyDay}
+          options={words.weekdays.map((label, value) => ({ value, label }))}
           value={day}
           onChange={(weeklyDay) => {
             setOpen(false);
@@ -58,13 +57,14 @@ function WeekdaySetting() {
 }
 
 export function ReminderSettings() {
+  const { words } = useLocale();
   const { navigate } = useNavigation();
   return (
-    <Section title={words.reminders}>
+    <Section title={words.settings.reminders}>
       {canDeliverReminders ? (
         <ReminderNotice />
       ) : (
-        <Banner glyph={Info} tone="neutral" message={strings.reminders.phoneOnly} />
+        <Banner glyph={Info} tone="neutral" message={words.reminders.phoneOnly} />
       )}
       <SettingsCard>
         <TimeSetting setting="reminderTime" />
@@ -74,7 +74,7 @@ export function ReminderSettings() {
         <TimeSetting setting="weeklyTime" />
         <Divider />
         <Tappable onPress={() => navigate('Upcoming')}>
-          <SettingRow label={strings.reminders.upcoming} glyph={ChevronRight} />
+          <SettingRow label={words.reminders.upcoming} glyph={ChevronRight} />
         </Tappable>
       </SettingsCard>
     </Section>

@@ -10,18 +10,17 @@ import { Card, Divider } from '@/components/ui/layout';
 import { Page, PageTitle, Section } from '@/components/ui/Page';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
 import { deleteAllData, exportData } from '@/services/actions/allData';
 import { useStore } from '@/services/state/store';
-import { strings } from '@/utils/locale/en';
 import { LOOKUP_HOME_PAGE } from '@/utils/product/lookupService';
 import { version } from '@package';
 import { ReminderSettings } from './ReminderSettings';
 import { SettingRow, SettingsCard } from './SettingRow';
 
-const words = strings.settings;
-
 /** @param {{ onClose: () => void }} props */
 function DeleteAllDialog({ onClose }) {
+  const { words } = useLocale();
   const count = useStore((state) => state.products.length);
   function confirm() {
     onClose();
@@ -29,9 +28,9 @@ function DeleteAllDialog({ onClose }) {
   }
   return (
     <Dialog
-      title={words.deleteAllTitle}
-      message={words.deleteAll(count)}
-      confirm={{ label: words.deleteAllAction, isDestructive: true, onPress: confirm }}
+      title={words.settings.deleteAllTitle}
+      message={words.settings.deleteAll(count)}
+      confirm={{ label: words.settings.deleteAllAction, isDestructive: true, onPress: confirm }}
       onCancel={onClose}
     />
   );
@@ -39,35 +38,36 @@ function DeleteAllDialog({ onClose }) {
 
 /** @param {import('@/components/navigation/routes').TabProps<'Settings'>} props */
 export function SettingsScreen({ navigation }) {
+  const { words } = useLocale();
   const [isConfirming, setConfirming] = useState(false);
   return (
     <Page>
-      <PageTitle title={strings.tabs.Settings} />
+      <PageTitle title={words.tabs.Settings} />
       <ReminderSettings />
-      <Section title={words.data}>
+      <Section title={words.settings.data}>
         <SettingsCard>
           <Tappable onPress={() => navigation.navigate('Locations')}>
-            <SettingRow label={strings.locations.title} glyph={ChevronRight} />
+            <SettingRow label={words.locations.title} glyph={ChevronRight} />
           </Tappable>
           <Divider />
           <Tappable onPress={exportData}>
-            <SettingRow label={strings.actions.exportData} glyph={Share} />
+            <SettingRow label={words.actions.exportData} glyph={Share} />
           </Tappable>
           <Divider />
           <Tappable onPress={() => setConfirming(true)}>
-            <SettingRow label={strings.actions.deleteAll} glyph={Trash} isDestructive />
+            <SettingRow label={words.actions.deleteAll} glyph={Trash} isDestructive />
           </Tappable>
         </SettingsCard>
       </Section>
-      <Section title={words.about}>
+      <Section title={words.settings.about}>
         <Card gap="md">
-          <Text preset="small">{words.privacy}</Text>
-          <Text preset="small">{words.credit}</Text>
+          <Text preset="small">{words.settings.privacy}</Text>
+          <Text preset="small">{words.settings.credit}</Text>
           <Tappable role="link" onPress={() => Linking.openURL(LOOKUP_HOME_PAGE)}>
-            <SettingRow label={words.creditLink} glyph={ExternalLink} />
+            <SettingRow label={words.settings.creditLink} glyph={ExternalLink} />
           </Tappable>
           <Text preset="small" color="muted">
-            {words.version(version)}
+            {words.settings.version(version)}
           </Text>
         </Card>
       </Section>

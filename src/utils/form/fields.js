@@ -1,0 +1,148 @@
+import { readPaoMonths, readVolume } from '@/utils/input/numbers';
+import { readBarcode } from '@/utils/product/barcodes';
+import { paoEndOf } from '@/utils/product/expiry';
+import { findById } from '@/utils/records/collection';
+import { ok } from '@/utils/result';
+import { readNotes, readShortText } from '@/utils/text/cleaning';
+
+/** @import { DateSource } from '@/utils/input/date' */
+/** @import { Locale } from '@/utils/locale/display' */
+/** @import { Location, Product, ProductFields } from '@/utils/records/schema' */
+/** @import { Result } from '@/utils/result' */
+
+/** @typedef {'quick' | 'details'} Section */
+/** @typedef {'dates' | 'details'} Card */
+
+/**
+ * A field is typed text (`read`), a date (`source`), or picked (`blank`).
+ * @typedef {object} Field
+ * @property {Section} section Its part of the form.
+ * @property {(text: string) => Result<unknown>} [read]
+ * @property {DateSource} [source]
+ * @property {unknown} [blank] What is picked in an empty form.
+ * @property {'words' | 'decimal' | 'digits' | 'prose'} [keyboard]
+ * @property {boolean} [isOnBarcode] The same for every jar, so that a barcode can tell it.
+ * @property {Card} [card] Its part of the product page, below the heading.
+ * @property {(product: Product, context: Locale & { locations: Location[] }) => string | null | undefined} [show]
+ *   Without this, it shows as stored.
+ */
+
+/** @param {string} text */
+function readAmount(text) {
+  const volume = readVolume(text);
+  return volume.ok ? ok(volume.value?.amount ?? null) : volume;
+}
+
+/** @type {(field: 'madeDate' | 'openedDate') => Field['show']} */
+const asDay =
+  (field) =>
+  (product, { format }) =>
+    product[field] && format.day(product[field]);
+
+/** @type {NonNullable<Field['show']>} */
+function showPao(product, { words, format }) {
+  if (!product.paoMonths) return null;
+  const months = words.form.months(product.paoMonths);
+  const end = paoEndOf(product);
+  return end ? words.detail.paoUntil(months, format.day(end)) : months;
+}
+
+/** Every field of a product, in the order of the form and of the product page. */
+const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} */ ({
+  name: { section: 'quick', read: readShortText, keyboard: 'words', isOnBarcode: true },
+  category: {
+    section: 'quick',
+    blank: null,
+    isOnBarcode: true,
+    card: 'details',
+    show: ({ category }, { words }) => words.categories[category],
+  },
+  shelfLifeDate: {
+    section: 'quick',
+    source: 'printed',
+    card: 'dates',
+    show: (product, { format }) => format.shelfLife(product),
+  },
+  // Entered through the shelf-life date.
+  madeDate: { section: 'quick', card: 'dates', show: asDay('madeDate') },
+  paoMonths: {
+    section: 'quick',
+    read: readPaoMonths,
+    keyboard: 'digits',
+    isOnBarcode: true,
+    card: 'dates',
+    show: showPao,
+  },
+  openedDate: { section: 'quick', source: 'remembered', card: 'dates', show: asDay('openedDate') },
+  state: { section: 'quick', blank: 'unopened' },
+
+  brand: { section: 'details', read: readShortText, keyboard: 'words', isOnBarcode: true },
+  shade: { section: 'details', read: readShortText, keyboard: 'words', isOnBarcode: true },
+  texture: { section: 'details', read: readShortText, isOnBarcode: true, card: 'details' },
+  volume: {
+    section: 'details',
+    read: readAmount,
+    keyboard: 'decimal',
+    isOnBarcode: true,
+    card: 'details',
+    show: ({ volume, volumeUnit }, { words }) =>
+      volume === null ? null : `${volume} ${volumeUnit ? words.units[volumeUnit] : ''}`.trim(),
+  },
+  volumeUnit: { section: 'details', blank: 'ml', isOnBarcode: true },
+  locationId: {
+    section: 'details',
+    blank: null,
+    card: 'details',
+    show: ({ locationId }, { locations }) => findById(locations, locationId)?.name,
+  },
+  barcode: { section: 'details', read: readBarcode, keyboard: 'digits', card: 'details' },
+  notes: { section: 'details', read: readNotes, keyboard: 'prose', card: 'details' },
+});
+
+/** @typedef {keyof typeof TABLE} FieldName */
+
+/**
+ * @template {keyof Field} Property
+ * @typedef {{ [F in FieldName]: Property extends keyof typeof TABLE[F] ? F : never }[FieldName]} FieldWith
+ */
+
+/** @type {Record<FieldName, Field>} */
+export const FIELDS = TABLE;
+export const FIELD_NAMES = /** @type {FieldName[]} */ (Object.keys(FIELDS));
+
+/** @type {<P extends keyof Field>(property: P) => FieldWith<P>[]} */
+export const fieldsWith = (property) =>
+  /** @type {any[]} */ (FIELD_NAMES.filter((field) => property in FIELDS[field]));
+
+/**
+ * The form's own entries, and the field whose control holds each.
+ * @type {Record<string, FieldName>}
+ */
+const HOSTS = { newLocation: 'locationId', shelfMonths: 'shelfLifeDate' };
+
+/** @type {(entry: string) => FieldName} */
+const hostOf = (entry) => HOSTS[entry] ?? entry;
+
+/** @param {string} entry */
+export const sectionOf = (entry) => FIELDS[hostOf(entry)].section;
+
+/** @type {<E extends string>(entries: E[]) => E[]} */
+export const inFormOrder = (entries) =>
+  FIELD_NAMES.flatMap((field) => entries.filter((entry) => hostOf(entry) === field));
+
+/** @param {Section} section */
+export const fieldsIn = (section) =>
+  FIELD_NAMES.filter((field) => FIELDS[field].section === section);
+
+/**
+ * The filled fields on one card of the product page.
+ * @param {Card} card
+ * @param {Product} product
+ * @param {Locale & { locations: Location[] }} context
+ */
+export const factsOn = (card, product, context) =>
+  FIELD_NAMES.filter((field) => FIELDS[field].card === card).flatMap((field) => {
+    const { show } = FIELDS[field];
+    const text = show ? show(product, context) : product[field];
+    return text ? { field, text: String(text) } : [];
+  });
