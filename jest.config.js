@@ -49,6 +49,7 @@ module.exports = {
       displayName: 'unit',
       testMatch: ['<rootDir>/tests/unit/*.test.js'],
     },
+    { ...shared, displayName: 'hermes', testMatch: ['<rootDir>/tests/hermes/*.test.js'] },
     phone('ios'),
     phone('android'),
   ],

@@ -1,0 +1,65 @@
+// Work for every rule and for each library that rules use. It runs in Node and in Hermes, and must
+// give the same in both. Add a probe with each new library.
+import { composeDraft, draftOf } from '@/utils/form/draft';
+import { readDraft } from '@/utils/form/reading';
+import { readDate } from '@/utils/input/date';
+import { groupForHome } from '@/utils/inventory/homeGroups';
+import { searchProducts } from '@/utils/inventory/search';
+import { sortProducts } from '@/utils/inventory/sortOrders';
+import { localeOf } from '@/utils/locale/display';
+import { en } from '@/utils/locale/en';
+import { moved } from '@/utils/product/changes';
+import { findDuplicate } from '@/utils/product/duplicates';
+import { readLookupReply } from '@/utils/product/lookupReply';
+import { timelineOf } from '@/utils/product/timeline';
+import { applyBatch, changeOf } from '@/utils/records/batch';
+import { collect } from '@/utils/records/collection';
+import { withSettings } from '@/utils/reminders/changeOfTime';
+import { planReminders } from '@/utils/reminders/plan';
+import { exportFileOf } from '@/utils/transfer/exportFile';
+
+const TODAY = '2027-01-05';
+const NOW = new Date('2027-01-05T07:30:00Z');
+const DATES = [
+  'EXP 31/12/21',
+  'Mfd 03/26 Exp 03/28 LOT A83',
+  '7 février 2028',
+  '２０２８年３月１５日',
+  '2025.11.20 제조',
+  '3 months ago',
+];
+const TYPED = [
+  { name: '\u3164' },
+  { name: 'Cre\u0300me 💄', volume: '3,5 g', barcode: '04252614' },
+];
+
+const ids = (products) => products.map(({ id }) => id);
+
+export function probe(entries) {
+  const collection = collect(entries);
+  const { products } = collection;
+  const { format } = localeOf(en);
+  const [first] = products;
+  const finishing = changeOf('product', first.id, (current, now) =>
+    moved(current, 'usedUp', 'e', now),
+  );
+  return {
+    collection,
+    dates: DATES.map((text) => readDate(text, 'printed', TODAY)),
+    drafts: TYPED.map((edits) =>
+      readDraft(composeDraft({ stored: draftOf(first), found: {}, edits }, TODAY), first, TODAY),
+    ),
+    home: groupForHome(products, TODAY).groups.map(({ data }) => ids(data)),
+    byName: ids(sortProducts(products, 'name')),
+    searches: ['loreal', 'CRÈME', '설화', 'lipstik', '06'].map((text) =>
+      ids(searchProducts(products, text).matches),
+    ),
+    duplicate: findDuplicate(products, { ...first, id: 'new' })?.product.id,
+    timelines: products.map(timelineOf),
+    lookup: readLookupReply({ status: 1, product: { brands: 'Dolce &amp; Gabbana' } }, 'en'),
+    reminders: planReminders(collection, NOW).map(format.reminder),
+    settings: withSettings(collection, { reminderTime: '08:00' }, NOW),
+    writes: [...applyBatch([finishing], entries, collection, NOW).writes],
+    exported: exportFileOf(entries, NOW),
+  };
+}

@@ -1,0 +1,36 @@
+import { execFileSync } from 'node:child_process';
+import { transformSync } from '@babel/core';
+import { buildSync } from 'esbuild';
+
+const BINARY = {
+  linux: 'linux64-bin/hermes',
+  darwin: 'osx-bin/hermes',
+  win32: 'win64-bin/hermes.exe',
+}[process.platform];
+
+/** Runs a module in the Hermes VM, and returns the JSON that it prints. */
+export function runInHermes(source, timeZone) {
+  const { outputFiles } = buildSync({
+    stdin: { contents: source, resolveDir: process.cwd() },
+    bundle: true,
+    write: false,
+    mainFields: ['react-native', 'browser', 'module', 'main'],
+    conditions: ['react-native'],
+  });
+  const { code } = transformSync(outputFiles[0].text, {
+    filename: 'bundle.js',
+    configFile: false,
+    compact: false,
+    sourceType: 'script',
+    // This VM is older than the app's, and lacks classes and block scope.
+    presets: [
+      ['babel-preset-expo', { enableBabelRuntime: false, unstable_transformProfile: 'default' }],
+    ],
+  });
+  const output = execFileSync(`node_modules/hermes-engine-cli/${BINARY}`, ['-w', '-'], {
+    input: code,
+    env: { TZ: timeZone, LANG: 'C.UTF-8' },
+    maxBuffer: 2 ** 26,
+  });
+  return JSON.parse(output);
+}
