@@ -44,6 +44,9 @@ const layer = ([folder, allowed]) => ({
   },
 });
 
+// A key typed into Search draws a screenful of these, and styled-components would slow it.
+const ROW_PARTS = ['**/product/{ProductRow,ProductSummary}.js', '**/ui/{Badge,Tappable,Text}.js'];
+
 const NOT_IN_HERMES = [
   ...['toSorted', 'toReversed', 'toSpliced', 'localeCompare'].map((property) => ({ property })),
   ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({
@@ -90,6 +93,19 @@ module.exports = defineConfig([
     },
   },
   ...Object.entries(LAYERS).map(layer),
+  {
+    files: ['src/components/**'],
+    ignores: ROW_PARTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "MemberExpression[object.name='StyleSheet'][property.name='create']",
+          message: 'Style with styled-components.',
+        },
+      ],
+    },
+  },
   {
     files: ['src/utils/**'],
     rules: {

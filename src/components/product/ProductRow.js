@@ -1,15 +1,18 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { Tappable } from '@/components/ui/Tappable';
 import { radius, space } from '@/styles/tokens';
 import { ProductSummary } from './ProductSummary';
 
-export const rowStyles = StyleSheet.create({
+const styles = StyleSheet.create({
   card: { padding: space.md, borderRadius: radius.lg },
   slot: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 });
+
+/** @param {{ children: import('react').ReactNode }} props The space around a row in a list. */
+export const RowSlot = ({ children }) => <View style={styles.slot}>{children}</View>;
 
 export const ProductRow = memo(
   /**
@@ -22,7 +25,7 @@ export const ProductRow = memo(
     return (
       <Tappable
         testID="product-row"
-        style={[rowStyles.card, { backgroundColor: colors.surface }]}
+        style={[styles.card, { backgroundColor: colors.surface }]}
         onPress={() => onOpen(product.id)}
         {...props}
       >

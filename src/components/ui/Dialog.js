@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
@@ -26,7 +26,7 @@ const Sheet = styled(ScrollView)`
   background-color: ${color('background')};
 `;
 
-const { content } = StyleSheet.create({ content: { padding: space.xl, gap: space.lg } });
+const CONTENT = { padding: space.xl, gap: space.lg };
 
 /**
  * Shows for as long as it is rendered. Leaving its screen, as a tapped reminder does, cancels it.
@@ -50,7 +50,7 @@ export function Dialog({ title, message, children, confirm, cancelLabel, onCance
       onRequestClose={onCancel}
     >
       <Scrim style={{ paddingTop: top + space.lg, paddingBottom: bottom + space.lg }}>
-        <Sheet contentContainerStyle={content} keyboardShouldPersistTaps="handled">
+        <Sheet contentContainerStyle={CONTENT} keyboardShouldPersistTaps="handled">
           <Text role="heading" preset="title">
             {title}
           </Text>

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/styles/tokens';
 import { FormFooter } from './FormFooter';
 import { Fill } from './layout';
-import { pageStyles } from './Page';
+import { PAGE_CONTENT } from './Page';
 
 // Leaves the message under the focused field in view too.
 const BELOW_FIELD = 2 * space.xxl;
@@ -35,7 +35,7 @@ export function FormPage({ footer, scrollRef, children }) {
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerHeight - bottom + BELOW_FIELD}
-        contentContainerStyle={pageStyles.content}
+        contentContainerStyle={PAGE_CONTENT}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
       >

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { FormFooter } from './FormFooter';
 import { Fill } from './layout';
-import { pageStyles } from './Page';
+import { PAGE_CONTENT } from './Page';
 
 // A browser makes room for its keyboard by itself.
 
@@ -15,7 +15,7 @@ export function FormPage({ footer, scrollRef, children }) {
   return (
     <Fill>
       {/* Focusable, so that a keyboard can scroll a page that has no field. */}
-      <ScrollView tabIndex={0} ref={scrollRef} contentContainerStyle={pageStyles.content}>
+      <ScrollView tabIndex={0} ref={scrollRef} contentContainerStyle={PAGE_CONTENT}>
         {children}
       </ScrollView>
       <FormFooter>{footer}</FormFooter>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Platform, StyleSheet, TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { color } from '@/styles/themes';
@@ -12,19 +12,17 @@ const Box = styled(Row)`
   background-color: ${color('surface')};
 `;
 
-const styles = StyleSheet.create({
-  text: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: size.control - 2,
-    padding: space.md,
-    fontSize: type.body.fontSize,
-    // The box shows the focus instead.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-  multiline: { minHeight: 2 * size.control, textAlignVertical: 'top' },
-});
+// The box shows the focus, in place of a browser's outline.
+const Typed = styled(TextInput)`
+  flex: 1;
+  min-width: 0;
+  min-height: ${({ multiline }) => (multiline ? 2 * size.control : size.control - 2)}px;
+  padding: ${space.md}px;
+  font-size: ${type.body.fontSize}px;
+  color: ${color('text')};
+  outline-style: solid;
+  outline-width: 0;
+`;
 
 /**
  * @typedef {import('react-native').TextInputProps & {
@@ -42,7 +40,7 @@ export function Input({ before, after, isInvalid = false, onFocus, onBlur, ...pr
   return (
     <Box style={{ borderColor, boxShadow: isFocused ? `0 0 0 1px ${borderColor}` : undefined }}>
       {before}
-      <TextInput
+      <Typed
         autoComplete="off"
         // Brand and shade names are in no dictionary.
         autoCorrect={false}
@@ -52,8 +50,8 @@ export function Input({ before, after, isInvalid = false, onFocus, onBlur, ...pr
         // iOS takes the caret from this. Android paints it over the selected text as it is.
         selectionColor={Platform.OS === 'android' ? `${colors.accent}55` : colors.accent}
         aria-invalid={isInvalid}
+        textAlignVertical={props.multiline ? 'top' : undefined}
         {...props}
-        style={[styles.text, props.multiline && styles.multiline, { color: colors.text }]}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

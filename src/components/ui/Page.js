@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
@@ -9,9 +9,7 @@ import { Text } from './Text';
 /** Space after a screen's last item, so that it can be scrolled clear of the Undo toast. */
 export const TOAST_CLEARANCE = size.control + 2 * space.xl;
 
-export const pageStyles = StyleSheet.create({
-  content: { flexGrow: 1, padding: space.lg, gap: space.xl },
-});
+export const PAGE_CONTENT = { flexGrow: 1, padding: space.lg, gap: space.xl };
 
 /**
  * A scrolling screen whose end stays clear of the home bar.
@@ -20,7 +18,7 @@ export const pageStyles = StyleSheet.create({
 export function Page({ clearance = space.lg, children }) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView contentContainerStyle={[pageStyles.content, { paddingBottom: bottom + clearance }]}>
+    <ScrollView contentContainerStyle={[PAGE_CONTENT, { paddingBottom: bottom + clearance }]}>
       {children}
     </ScrollView>
   );

@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useMemo } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { NoProducts } from '@/components/product/NoProducts';
-import { ProductRow, rowStyles } from '@/components/product/ProductRow';
+import { ProductRow, RowSlot } from '@/components/product/ProductRow';
 import { useOpenProduct } from '@/components/product/useOpenProduct';
 import { IconButton } from '@/components/ui/Button';
 import { Inset, Spread } from '@/components/ui/layout';
@@ -42,10 +42,10 @@ const GroupTitle = styled(Spread)`
   padding: ${space.lg}px ${space.lg}px ${space.sm}px;
 `;
 
-const styles = StyleSheet.create({
+const CONTENT = {
   empty: { flexGrow: 1, paddingTop: space.lg },
   filled: { paddingTop: space.lg, paddingBottom: TOAST_CLEARANCE },
-});
+};
 
 /** @param {{ group: import('@/utils/inventory/homeGroups').Group, count: number }} props */
 function GroupHeading({ group, count }) {
@@ -113,9 +113,9 @@ export function HomeScreen({ navigation: { navigate } }) {
     <SectionList
       sections={groups}
       renderItem={({ item }) => (
-        <View style={rowStyles.slot}>
+        <RowSlot>
           <ProductRow product={item} onOpen={openProduct} />
-        </View>
+        </RowSlot>
       )}
       renderScrollComponent={renderListScroll}
       renderSectionHeader={({ section }) => (
@@ -129,7 +129,7 @@ export function HomeScreen({ navigation: { navigate } }) {
           <NoProducts title={words.home.finishedTitle} message={words.home.finished} />
         )
       }
-      contentContainerStyle={isEmpty ? styles.empty : styles.filled}
+      contentContainerStyle={isEmpty ? CONTENT.empty : CONTENT.filled}
       stickySectionHeadersEnabled={false}
       initialNumToRender={firstScreenCells(groups)}
       windowSize={5}

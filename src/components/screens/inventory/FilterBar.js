@@ -2,7 +2,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
+import { styled } from 'styled-components/native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { IconButton } from '@/components/ui/Button';
@@ -17,12 +18,17 @@ import { CATEGORIES, STATES } from '@/utils/records/schema';
 
 /** @typedef {keyof import('@/utils/inventory/query').Filters} Filter */
 
-const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.lg, gap: space.sm },
-  clear: { paddingRight: space.lg },
-  // A hundred locations must not push the list off the screen.
-  options: { maxHeight: 160, paddingHorizontal: space.lg },
-});
+const BAR = { paddingHorizontal: space.lg, gap: space.sm };
+
+const Clear = styled(Row)`
+  padding-right: ${space.lg}px;
+`;
+
+// A hundred locations must not push the list off the screen.
+const Options = styled(ScrollView)`
+  max-height: 160px;
+  padding: 0 ${space.lg}px;
+`;
 
 /** @returns {{ filter: Filter, options: import('@/components/ui/Chips').Option<string>[] }[]} */
 function useFilterOptions() {
@@ -59,7 +65,7 @@ export function FilterBar() {
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.bar}
+          contentContainerStyle={BAR}
         >
           {filters.map(({ filter, options }) => {
             const name = words.inventory.filters[filter];
@@ -78,18 +84,18 @@ export function FilterBar() {
           })}
         </ScrollView>
         {filters.some(({ filter }) => query[filter]) && (
-          <Row style={styles.clear}>
+          <Clear>
             <IconButton
               glyph={X}
               fill="accentSoft"
               label={words.inventory.clear}
               onPress={() => apply(NO_FILTERS)}
             />
-          </Row>
+          </Clear>
         )}
       </Row>
       {opened && (
-        <ScrollView style={styles.options} keyboardShouldPersistTaps="handled">
+        <Options keyboardShouldPersistTaps="handled">
           <Chips
             label={words.inventory.filters[opened.filter]}
             options={opened.options}
@@ -97,7 +103,7 @@ export function FilterBar() {
             onChange={(value) => apply({ [opened.filter]: value })}
             onClear={() => apply({ [opened.filter]: null })}
           />
-        </ScrollView>
+        </Options>
       )}
     </>
   );
