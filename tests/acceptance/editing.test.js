@@ -59,3 +59,19 @@ test('a typed opened date does not bring back a product that was discarded elsew
   await tap('Save');
   expect(toner()).toMatchObject({ state: 'discarded', openedDate: '2026-12-01' });
 });
+
+test('an edit that makes a product another’s twin warns first', async () => {
+  await openToner();
+  await tap('Edit');
+  await tap('More details');
+  for (const [label, text] of Object.entries({ Brand: 'MAC', Name: 'Lipstick', Shade: '2' }))
+    await type(label, text);
+  await tap('Save');
+  expect(screen.getByText('Duplicate shade')).toBeVisible();
+  expect(toner()).toEqual(TONER);
+  await tap('Save anyway');
+  await tap('Edit');
+  await type('Notes', 'The spare');
+  await tap('Save');
+  expect(toner()).toMatchObject({ name: 'Lipstick', notes: 'The spare' });
+});

@@ -3,6 +3,7 @@
 import * as fc from 'fast-check';
 
 import { startApp } from '@/services/actions/lifecycle';
+import { renameLocation } from '@/services/actions/locations';
 import { addProduct, deleteProduct, editProduct, markProduct } from '@/services/actions/products';
 import { changeSettings } from '@/services/actions/settings';
 import { useStore } from '@/services/state/store';
@@ -17,7 +18,7 @@ import { format } from '../support/english';
 import { phone } from '../support/fakeNotifications';
 import { disk } from '../support/fakeStorage';
 import { anyDay, check, dayAt } from '../support/property';
-import { entriesOf, productRecord } from '../support/records';
+import { entriesOf, locationRecord, productRecord } from '../support/records';
 import { setTimeZone, ZONES } from '../support/timeZone';
 
 const settle = () => jest.advanceTimersByTimeAsync(1);
@@ -33,6 +34,8 @@ const anyAction = fc.oneof(
     arbitrary: step('mark', { target, move: fc.constantFrom(...MOVES), undo: fc.boolean() }),
   },
   step('remove', { target }),
+  step('rename', { name: fc.constantFrom('Bag', 'Tote', 'Fridge') }),
+  step('setClock', { hours: fc.integer({ min: -48, max: 0 }) }),
   step('settings', {
     reminderTime: fc.constantFrom('00:00', '02:30', '09:00', '23:59'),
     weeklyDay: fc.nat(6),
@@ -59,7 +62,7 @@ function createOwner(count) {
       paoMonths: 2,
     }),
   );
-  disk.reset(entriesOf({ products }));
+  disk.reset(entriesOf({ products, locations: [locationRecord('bag', 'Bag')] }));
   const told = new Map(
     products.map(({ id, state, shelfLifeDate }) => [id, { state, shelfLifeDate, events: 0 }]),
   );
@@ -95,6 +98,11 @@ function createOwner(count) {
       if ((await deleteProduct(`${target}`)).ok) told.delete(`${target}`);
     },
     settings: ({ reminderTime, weeklyDay }) => changeSettings({ reminderTime, weeklyDay }),
+    rename: ({ name }) => renameLocation('bag', name),
+    setClock({ hours }) {
+      jest.setSystemTime(Date.now() + hours * HOUR_MS);
+      returnToForeground();
+    },
     pass({ hours }) {
       jest.setSystemTime(Date.now() + hours * HOUR_MS);
       phone.deliverDue();
@@ -178,4 +186,12 @@ test('what is pending is the plan, which holds every reminder due before the not
       }),
     );
     expect(missing).toEqual([]);
+  }));
+
+test('every version of a product or location has a greater updatedAt than the last', () =>
+  afterEveryStep(() => {
+    const notLater = disk.overwrites
+      .filter(({ key }) => /^(product|location):/.test(key))
+      .filter(({ before, after }) => !(JSON.parse(after).updatedAt > JSON.parse(before).updatedAt));
+    expect(notLater).toEqual([]);
   }));

@@ -151,3 +151,12 @@ test('a location’s error goes when a retry works', async () => {
   await tap('Add location');
   expect(screen.queryByText(/Could not save/)).toBeNull();
 });
+
+test('Delete all data leaves nothing on screen, without a restart', async () => {
+  await openSettings();
+  await tap('Delete all data');
+  await tap('Delete everything');
+  await tap('Continue');
+  expect(screen.getByText('No products yet')).toBeVisible();
+  expect(reminderTimes()).toEqual([]);
+});

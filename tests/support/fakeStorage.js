@@ -2,7 +2,7 @@
 
 export const disk = {
   reset(entries = []) {
-    Object.assign(disk, { items: new Map(entries), writes: 0, fails: () => false });
+    Object.assign(disk, { items: new Map(entries), writes: 0, overwrites: [], fails: () => false });
   },
   read: (key) => JSON.parse(disk.items.get(key)),
   all: (kind) => [...disk.items.keys()].filter((key) => key.startsWith(`${kind}:`)).map(disk.read),
@@ -24,6 +24,7 @@ function read(key) {
 function write([key, json]) {
   attempt('write', key);
   disk.writes += 1;
+  if (disk.items.has(key)) disk.overwrites.push({ key, before: disk.items.get(key), after: json });
   disk.items.set(key, json);
 }
 

@@ -85,6 +85,15 @@ test('each of the eight summaries counts as of its own date', () =>
     ]),
   ]));
 
+test.each([
+  ['2027-01-09', '0 expiring within 30 days, 1 expired'],
+  ['2027-01-10', '1 expiring within 30 days, 0 expired'],
+  ['2027-02-09', '1 expiring within 30 days, 0 expired'],
+  ['2027-02-10', 'All good'],
+])('the summary of 10 January counts an expiry on %s as: %s', (shelfLifeDate, body) =>
+  expect(ofKind('summary', plan([{ shelfLifeDate }]))[0].body).toBe(body),
+);
+
 test('the notice comes just before the ninth summary when every reminder fits', () =>
   expect(ofKind('notice', plan([{ shelfLifeDate: dayAt(400) }])).map(when)).toEqual([
     '2027-03-07 19:59',
