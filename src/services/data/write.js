@@ -1,5 +1,6 @@
 import * as storage from '@/services/device/storage';
 import { useStore } from '@/services/state/store';
+import { groupBy } from '@/utils/groupBy';
 import { applyBatch } from '@/utils/records/batch';
 import { withEntries } from '@/utils/records/collection';
 import { decode } from '@/utils/records/decoding';
@@ -15,10 +16,8 @@ import { enqueue } from './queue';
  * @param {Map<string, string>} writes
  */
 async function storeByKind(writes) {
-  const entries = [...writes];
-  for (const kind of new Set(entries.map(([key]) => kindOf(key)))) {
-    await storage.writeMany(entries.filter(([key]) => kindOf(key) === kind));
-  }
+  for (const entries of groupBy(writes, ([key]) => kindOf(key)).values())
+    await storage.writeMany(entries);
 }
 
 /**

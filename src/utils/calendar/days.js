@@ -37,8 +37,9 @@ const fitsMonth = (year, month, date) => date <= SHORTEST_MONTH || date <= lastD
 /** @param {string} text */
 export function isDay(text) {
   if (!DAY_SHAPE.test(text)) return false;
+  if (Number(text.slice(8)) <= SHORTEST_MONTH) return true;
   const { year, month, date } = partsOf(text);
-  return fitsMonth(year, month, date);
+  return date <= lastDateOf(year, month);
 }
 
 /** @type {(instant: Date) => Day} */

@@ -1,6 +1,7 @@
+import { groupBy } from '@/utils/groupBy';
 import { merged, sortedBy } from '@/utils/text/sorting';
 import { decode } from './decoding';
-import { idOf, KIND_NAMES, kindOf, KINDS, SETTINGS_KEY } from './kinds';
+import { idOf, kindOf, KINDS, SETTINGS_KEY } from './kinds';
 import { DEFAULT_SETTINGS } from './schema';
 import { describeUnreadable } from './unreadable';
 
@@ -39,15 +40,16 @@ export function isInCollection(key) {
  * @returns {Collection}
  */
 export function withEntries(collection, entries, read = decode) {
-  const keys = new Set(entries.map(([key]) => key));
-  const unreadable = collection.unreadable.filter(({ key }) => !keys.has(key));
+  const byKind = groupBy(entries, ([key]) => kindOf(key));
+  const unreadable = collection.unreadable.filter(
+    ({ key }) => !entries.some(([changed]) => changed === key),
+  );
   /** @type {Record<string, any>} */
   const next = { ...collection, unreadable };
 
-  for (const kind of KIND_NAMES) {
-    const { name, isLoaded, sortKey } = KINDS[kind];
-    const changed = isLoaded ? entries.filter(([key]) => kindOf(key) === kind) : [];
-    if (changed.length === 0) continue;
+  for (const [kind, changed] of byKind) {
+    if (!kind || !KINDS[kind].isLoaded) continue;
+    const { name, sortKey } = KINDS[kind];
     const found = [];
     for (const entry of changed) {
       const record = read(entry);
@@ -61,7 +63,7 @@ export function withEntries(collection, entries, read = decode) {
     } else next[name] = found[0] ?? EMPTY_COLLECTION[/** @type {keyof Collection} */ (name)];
   }
   // Only someone who is past onboarding has a settings record.
-  if (keys.has(SETTINGS_KEY) && unreadable.some(({ key }) => key === SETTINGS_KEY)) {
+  if (byKind.has('settings') && unreadable.some(({ key }) => key === SETTINGS_KEY)) {
     next.settings = { ...DEFAULT_SETTINGS, onboarded: true };
   }
   return /** @type {Collection} */ (next);

@@ -57,17 +57,13 @@ export const keyOf = (kind, id) => `${kind}:${id}`;
 /** @param {string} key */
 export const idOf = (key) => key.slice(key.indexOf(':') + 1);
 
-const PREFIXES = KIND_NAMES.map((kind) => ({
-  kind,
-  prefix: KINDS[kind].isSingle ? null : `${kind}:`,
-}));
+/** By a key's start, up to and with its colon. */
+const BY_PREFIX = new Map(
+  KIND_NAMES.map((kind) => [KINDS[kind].isSingle ? kind : `${kind}:`, kind]),
+);
 
 /**
  * Null for a key that is not this app's: a browser shares storage among all pages of one origin.
  * @param {string} key
  */
-export function kindOf(key) {
-  for (const { kind, prefix } of PREFIXES)
-    if (prefix ? key.startsWith(prefix) : key === kind) return kind;
-  return null;
-}
+export const kindOf = (key) => BY_PREFIX.get(key.slice(0, key.indexOf(':') + 1) || key) ?? null;

@@ -1,4 +1,5 @@
 import { dayOf, daysBetween, instantOf, plusDays, weekdayOf } from '@/utils/calendar/days';
+import { groupBy } from '@/utils/groupBy';
 import { expiryOf, TIER_LIMITS } from '@/utils/product/expiry';
 import { isActive } from '@/utils/product/states';
 
@@ -32,16 +33,12 @@ const NOTICE_LEAD_MS = 60_000;
 
 /** @type {(products: Product[], today: Day) => ByDaysLeft} */
 function groupByDaysLeft(products, today) {
-  /** @type {Map<Day, Product[]>} */
-  const byExpiry = new Map();
-  for (const product of products) {
-    const expiry = isActive(product) && expiryOf(product);
-    if (!expiry) continue;
-    const group = byExpiry.get(expiry) ?? [];
-    byExpiry.set(expiry, group);
-    group.push(product);
-  }
-  return new Map([...byExpiry].map(([expiry, group]) => [daysBetween(today, expiry), group]));
+  const byExpiry = groupBy(products.filter(isActive), expiryOf);
+  return new Map(
+    [...byExpiry].flatMap(([expiry, group]) =>
+      expiry ? [[daysBetween(today, expiry), group]] : [],
+    ),
+  );
 }
 
 /** @type {(byDaysLeft: ByDaysLeft, daysAhead: number) => Content} */

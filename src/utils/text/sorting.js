@@ -23,6 +23,7 @@ export function sortedBy(records, keyOf) {
  * @type {<R>(sorted: R[], added: R[], keyOf: SortKey<R>) => R[]}
  */
 export function merged(sorted, added, keyOf) {
+  if (sorted.length === 0) return added;
   const records = [];
   let next = 0;
   for (const record of added) {
