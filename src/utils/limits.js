@@ -6,4 +6,5 @@ export const LIMITS = Object.freeze({
   notes: 2000,
   paoMonths: 60,
   volume: 100_000,
+  price: 999_999_999,
 });

@@ -1,7 +1,8 @@
 // The system's settings. Like Hermes, the clock under test does not follow a change of this zone.
 
 export const system = {
-  reset: () => Object.assign(system, { timeZone: 'UTC' }),
+  reset: () => Object.assign(system, { timeZone: 'UTC', currencyCode: 'EUR' }),
 };
 
+export const getLocales = () => [{ currencyCode: system.currencyCode }];
 export const getCalendars = () => [{ timeZone: system.timeZone }];

@@ -32,7 +32,7 @@ const CONTENT = { padding: space.xl, gap: space.lg };
  * Shows for as long as it is rendered. Leaving its screen, as a tapped reminder does, cancels it.
  * @param {{
  *   title: string, message?: string, children?: import('react').ReactNode,
- *   confirm: { label: string, onPress: () => void, isDestructive?: boolean },
+ *   confirm?: { label: string, onPress: () => void, isDestructive?: boolean },
  *   cancelLabel?: string, onCancel: () => void,
  * }} props
  */
@@ -57,11 +57,13 @@ export function Dialog({ title, message, children, confirm, cancelLabel, onCance
           {message ? <Text color="muted">{message}</Text> : null}
           {children}
           <Stack gap="xs">
-            <Button
-              label={confirm.label}
-              preset={confirm.isDestructive ? 'danger' : 'primary'}
-              onPress={confirm.onPress}
-            />
+            {confirm && (
+              <Button
+                label={confirm.label}
+                preset={confirm.isDestructive ? 'danger' : 'primary'}
+                onPress={confirm.onPress}
+              />
+            )}
             <Button label={cancelLabel ?? words.actions.cancel} preset="plain" onPress={onCancel} />
           </Stack>
         </Sheet>

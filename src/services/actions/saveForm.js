@@ -20,6 +20,9 @@ export function saveForm({ id, saved, hasChosenState, fields, newLocation }) {
   const placed = location ? { ...fields, locationId: location.id } : fields;
   if (!saved) return addProduct(id, placed, location?.changes);
   const { state, ...change } = changedFields(saved, placed);
+  // An amount means nothing without its currency, which another tab may have changed.
+  if (change.price || change.currency)
+    Object.assign(change, { price: fields.price, currency: fields.currency });
   return editProduct(
     id,
     hasChosenState && state ? { ...change, state } : change,

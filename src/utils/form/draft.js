@@ -1,4 +1,5 @@
 import { readVolume } from '@/utils/input/numbers';
+import { inCurrency, readPrice } from '@/utils/input/price';
 import { shelfMonthsOf, USUAL_SHELF_MONTHS } from '@/utils/product/expiry';
 import { openingAfter } from '@/utils/product/states';
 import { oneLine } from '@/utils/text/cleaning';
@@ -75,6 +76,7 @@ export function withChange(edits, change, shown) {
     if (change.volumeUnit) next.volume = String(volume.value.amount);
     else next.volumeUnit = volume.value.unit;
   }
+  if (change.currency) next.price = inCurrency(shown.price, change.currency);
   if (change.newLocation) next.locationId = null;
   if (change.locationId) next.newLocation = '';
   return next;
@@ -104,5 +106,7 @@ export function composeDraft({ stored, found, edits }, today) {
     { state: edits.state, openedDate: typed === undefined ? undefined : unlessBlank(typed) },
     entryOf(today),
   );
-  return { ...stored, ...filled, ...edits, state, openedDate: openedDate ?? typed ?? '' };
+  const draft = { ...stored, ...filled, ...edits, state, openedDate: openedDate ?? typed ?? '' };
+  const paid = readPrice(draft.price, draft.currency ?? '');
+  return paid.ok && paid.value ? { ...draft, currency: paid.value.currency } : draft;
 }

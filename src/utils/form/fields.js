@@ -1,4 +1,6 @@
 import { readPaoMonths, readVolume } from '@/utils/input/numbers';
+import { readPrice } from '@/utils/input/price';
+import { priceOf } from '@/utils/money/price';
 import { readBarcode } from '@/utils/product/barcodes';
 import { paoEndOf } from '@/utils/product/expiry';
 import { findById } from '@/utils/records/collection';
@@ -10,17 +12,17 @@ import { readNotes, readShortText } from '@/utils/text/cleaning';
 /** @import { Location, Product, ProductFields } from '@/utils/records/schema' */
 /** @import { Result } from '@/utils/result' */
 
-/** @typedef {'quick' | 'details'} Section */
-/** @typedef {'dates' | 'details'} Card */
+/** @typedef {'quick' | 'details' | 'purchase'} Section */
+/** @typedef {'dates' | 'details' | 'purchase'} Card */
 
 /**
  * A field is typed text (`read`), a date (`source`), or picked (`blank`).
  * @typedef {object} Field
  * @property {Section} section Its part of the form.
- * @property {(text: string) => Result<unknown>} [read]
+ * @property {(text: string, picked: Pick<ProductFields, 'currency'>) => Result<unknown>} [read]
  * @property {DateSource} [source]
  * @property {unknown} [blank] What is picked in an empty form.
- * @property {'words' | 'decimal' | 'digits' | 'prose'} [keyboard]
+ * @property {'words' | 'decimal' | 'digits' | 'code' | 'price' | 'prose'} [keyboard]
  * @property {boolean} [isOnBarcode] The same for every jar, so that a barcode can tell it.
  * @property {Card} [card] Its part of the product page, below the heading.
  * @property {(product: Product, context: Locale & { locations: Location[] }) => string | null | undefined} [show]
@@ -33,7 +35,13 @@ function readAmount(text) {
   return volume.ok ? ok(volume.value?.amount ?? null) : volume;
 }
 
-/** @type {(field: 'madeDate' | 'openedDate') => Field['show']} */
+/** @type {NonNullable<Field['read']>} */
+function readAmountPaid(text, { currency }) {
+  const paid = readPrice(text, currency ?? '');
+  return paid.ok ? ok(paid.value?.price ?? null) : paid;
+}
+
+/** @type {(field: 'madeDate' | 'openedDate' | 'purchaseDate') => Field['show']} */
 const asDay =
   (field) =>
   (product, { format }) =>
@@ -45,6 +53,12 @@ function showPao(product, { words, format }) {
   const months = words.form.months(product.paoMonths);
   const end = paoEndOf(product);
   return end ? words.detail.paoUntil(months, format.day(end)) : months;
+}
+
+/** @type {NonNullable<Field['show']>} */
+function showPrice(product, { format }) {
+  const price = priceOf(product);
+  return price && format.money(price);
 }
 
 /** Every field of a product, in the order of the form and of the product page. */
@@ -97,6 +111,23 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
   },
   barcode: { section: 'details', read: readBarcode, keyboard: 'digits', card: 'details' },
   notes: { section: 'details', read: readNotes, keyboard: 'prose', card: 'details' },
+
+  price: {
+    section: 'purchase',
+    read: readAmountPaid,
+    keyboard: 'price',
+    card: 'purchase',
+    show: showPrice,
+  },
+  currency: { section: 'purchase', blank: null },
+  purchaseDate: {
+    section: 'purchase',
+    source: 'remembered',
+    card: 'purchase',
+    show: asDay('purchaseDate'),
+  },
+  channel: { section: 'purchase', read: readShortText, keyboard: 'words', card: 'purchase' },
+  orderNumber: { section: 'purchase', read: readShortText, keyboard: 'code', card: 'purchase' },
 });
 
 /** @typedef {keyof typeof TABLE} FieldName */

@@ -1,5 +1,6 @@
 import { plusMonths } from '@/utils/calendar/days';
 import { readDate } from '@/utils/input/date';
+import { readPrice } from '@/utils/input/price';
 import { readLocationName } from '@/utils/inventory/locations';
 import { hasValidCheckDigit } from '@/utils/product/barcodes';
 import { fail, message, ok } from '@/utils/result';
@@ -10,9 +11,11 @@ import { FIELDS, fieldsWith } from './fields';
 /** @import { DateReading, KnownDate } from '@/utils/input/date' */
 /** @import { ProductFields } from '@/utils/records/schema' */
 /** @import { Message, Result } from '@/utils/result' */
-/** @import { DateField, Draft } from './draft' */
+/** @import { DateEntry, DateField, Draft, TypedField } from './draft' */
 
 /** @typedef {Partial<Record<keyof Draft, Message>>} Messages */
+
+/** @typedef {{ field: keyof Draft, entry: DateEntry }} Choice What to set, to settle a doubt. */
 
 /**
  * @typedef {object} DraftReading
@@ -21,8 +24,15 @@ import { FIELDS, fieldsWith } from './fields';
  * @property {Messages} errors
  * @property {Messages} warnings These never block saving.
  * @property {Partial<Record<DateField, KnownDate>>} known
- * @property {Partial<Record<DateField, KnownDate[]>>} choices What a date that is in doubt may be.
+ * @property {Partial<Record<TypedField, Choice[]>>} choices For text that is in doubt.
  */
+
+/**
+ * Such text keeps its stored value unjudged. 12.50 is no price in yen, so a currency counts with it.
+ * @type {(field: keyof Draft, draft: Draft, stored: Draft) => boolean}
+ */
+const isAsStored = (field, draft, stored) =>
+  draft[field] === stored[field] && (field !== 'price' || draft.currency === stored.currency);
 
 /** @type {(field: DateField, draft: Draft, stored: Draft, today: Day) => DateReading} */
 function readDateField(field, draft, stored, today) {
@@ -75,22 +85,27 @@ export function readDraft(draft, saved, today) {
   const read = {};
   for (const field of fieldsWith('blank')) read[field] = draft[field];
   for (const field of fieldsWith('read')) {
-    // Text that she has not changed keeps its stored value unjudged.
-    const result = draft[field] === stored[field] ? undefined : FIELDS[field].read?.(draft[field]);
+    const result = isAsStored(field, draft, stored)
+      ? undefined
+      : FIELDS[field].read?.(draft[field], draft);
     read[field] = result ? valueOf(field, result) : (saved?.[field] ?? null);
   }
   for (const field of fieldsWith('source')) {
     const result = readDateField(field, draft, stored, today);
-    if ('choices' in result) choices[field] = result.choices;
+    if ('choices' in result) choices[field] = result.choices.map((entry) => ({ field, entry }));
     known[field] = valueOf(field, result) ?? undefined;
     read[field] = known[field]?.day ?? null;
   }
+  const paid = readPrice(draft.price, draft.currency ?? '');
+  if ('currencies' in paid)
+    choices.price = paid.currencies.map((entry) => ({ field: 'currency', entry }));
   valueOf('newLocation', readLocationName(draft.newLocation));
 
   const values = /** @type {ProductFields} */ (read);
   values.madeDate = known.shelfLifeDate?.isMadeOn ? known.shelfLifeDate.day : null;
   if (values.madeDate) values.shelfLifeDate = plusMonths(values.madeDate, draft.shelfMonths);
   if (values.volume === null) values.volumeUnit = null;
+  if (values.price === null) values.currency = null;
 
   const errors = { ...missingIn(values, unread), ...unread };
   const fields = Object.keys(errors).length === 0 ? values : null;

@@ -2,13 +2,13 @@ import { LIMITS } from '@/utils/limits';
 import { FORMAT_VERSION } from '@/utils/records/schema';
 import { nextUpdatedAt } from '@/utils/records/versions';
 import { fail, Refusal } from '@/utils/result';
-import { readShortText } from '@/utils/text/cleaning';
+import { readLine } from '@/utils/text/cleaning';
 import { nameKey } from '@/utils/text/folding';
 
 /** @import { Location, Product } from '@/utils/records/schema' */
 
 /** @param {string} typed */
-export const readLocationName = (typed) => readShortText(typed, LIMITS.locationName);
+export const readLocationName = (typed) => readLine(typed, LIMITS.locationName);
 
 /** @type {(locations: Location[], name: string) => Location | undefined} */
 export const findLocationNamed = (locations, name) =>

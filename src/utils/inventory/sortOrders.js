@@ -5,7 +5,9 @@ import { alphabetical, padNumbers, sortedBy } from '@/utils/text/sorting';
 
 /** @import { Location, Product } from '@/utils/records/schema' */
 
-/** @typedef {'expiry' | 'name'} Sort */
+export const SORTS = /** @type {const} */ (['expiry', 'name', 'purchaseDate']);
+
+/** @typedef {typeof SORTS[number]} Sort */
 
 /** Sorts the soonest expiry first, then products with none yet, then finished ones. */
 export const rankOf = oncePerRecord((/** @type {Product} */ product) => {
@@ -17,12 +19,20 @@ const nameRankOf = oncePerRecord(
   (/** @type {Product} */ product) => `${alphabetical(product.name)} ${rankOf(product)}`,
 );
 
+/** The latest purchase first, then products with no purchase date. */
+const purchaseRankOf = oncePerRecord((/** @type {Product} */ product) => {
+  const backwards = product.purchaseDate?.replace(/\d/g, (digit) => String(9 - Number(digit)));
+  return `${backwards ?? 'A'}${rankOf(product)}`;
+});
+
+const RANKS = { name: nameRankOf, purchaseDate: purchaseRankOf };
+
 /**
  * @param {Product[]} products In use-first order.
  * @param {Sort} sort
  */
 export const sortProducts = (products, sort) =>
-  sort === 'name' ? sortedBy(products, nameRankOf) : products;
+  sort === 'expiry' ? products : sortedBy(products, RANKS[sort]);
 
 /** @param {Location} location */
 export const placeOf = ({ sortOrder, id }) => `${padNumbers(String(sortOrder))} ${id}`;

@@ -1,8 +1,11 @@
 import { dayOf, daysBetween, partsOf, timeOf } from '@/utils/calendar/days';
+import { decimalsOf } from '@/utils/money/currencies';
+import { majorOf } from '@/utils/money/price';
 import { expiryOf, isExpiryEstimated, shelfMonthsOf } from '@/utils/product/expiry';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { DateEntry } from '@/utils/form/draft' */
+/** @import { Money } from '@/utils/money/price' */
 /** @import { Dates } from '@/utils/product/expiry' */
 /** @import { Product } from '@/utils/records/schema' */
 /** @import { Planned, Reminder } from '@/utils/reminders/plan' */
@@ -63,7 +66,28 @@ function formatsIn(words) {
     };
   }
 
+  /** @type {Map<string, Intl.NumberFormat>} */
+  const moneyFormats = new Map();
+
+  /** @param {Money} value */
+  function money(value) {
+    const { currency } = value;
+    const decimals = decimalsOf(currency);
+    // Making a formatter is slow on Hermes.
+    const formatter =
+      moneyFormats.get(currency) ??
+      new Intl.NumberFormat(words.language, {
+        style: 'currency',
+        currency,
+        minimumFractionDigits: decimals,
+        maximumFractionDigits: decimals,
+      });
+    moneyFormats.set(currency, formatter);
+    return formatter.format(majorOf(value));
+  }
+
   return {
+    money,
     day,
     ifEstimated,
 

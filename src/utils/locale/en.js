@@ -71,6 +71,11 @@ export const en = {
     newLocation: 'New location',
     barcode: 'Barcode',
     notes: 'Notes',
+    price: 'Price',
+    currency: 'Currency',
+    purchaseDate: 'Purchase date',
+    channel: 'Channel',
+    orderNumber: 'Order number',
   },
 
   actions: {
@@ -174,7 +179,7 @@ export const en = {
     clearSearch: 'Clear search',
     filters: { category: 'Category', state: 'State', tier: 'Tier', locationId: 'Location' },
     clear: 'Clear filters',
-    sorts: { expiry: 'Expiry', name: 'Name' },
+    sorts: { expiry: 'Expiry', name: 'Name', purchaseDate: 'Purchase date' },
     /** @param {string} sort */
     sortedBy: (sort) => `Sort: ${sort}`,
     /** @type {(shown: number, all: number) => string} */
@@ -225,7 +230,7 @@ export const en = {
   form: {
     addTitle: 'New product',
     editTitle: 'Edit product',
-    sections: { details: 'More details' },
+    sections: { details: 'More details', purchase: 'Purchase' },
     shelfLifeHint: 'As the pack prints it, such as 03/2028.',
     openedHint: 'Leave empty if it is still sealed.',
     paoHint: 'The months on the open-jar symbol.',
@@ -237,12 +242,20 @@ export const en = {
     /** @param {number} months */
     monthsSealed: (months) => `${counted(months, 'month')} sealed`,
     today: 'Today',
+    boughtToday: 'Bought today',
+    priceHint: 'Such as 12.50. Enter 0 for a gift.',
+    purchaseHint: 'Left empty, spending counts on the day that you add it.',
+    channelExample: 'The shop or site',
     /** @param {string} day */
     madeOn: (day) => `Made ${day}`,
     isMadeOn: 'It’s a made-on date',
     keepsFor: 'Sealed, it keeps for',
     locationExample: 'Such as Bathroom',
-    calendar: { shelfLifeDate: 'Shelf life calendar', openedDate: 'Opening calendar' },
+    calendar: {
+      shelfLifeDate: 'Shelf life calendar',
+      openedDate: 'Opening calendar',
+      purchaseDate: 'Purchase calendar',
+    },
     startsWhenOpened: 'The countdown starts when you open it.',
     /** @param {string[]} fields */
     check: (fields) => `Not saved yet. Check: ${fields.join(', ')}.`,
@@ -260,6 +273,15 @@ export const en = {
     keepEditing: 'Keep editing',
   },
 
+  currencies: {
+    /** @param {string} code */
+    chosen: (code) => `Currency: ${code}`,
+    search: 'Other currency',
+    searchHint: 'Type its code, such as SEK.',
+    none: 'No currency has this code.',
+    defaultNote: 'For new prices. Those that you have saved stay as they are.',
+  },
+
   detail: {
     title: 'Product',
     /** @type {(day: string, isPast: boolean) => string} */
@@ -271,6 +293,7 @@ export const en = {
     /** @type {(months: string, day: string) => string} */
     paoUntil: (months, day) => `${months}, until ${day}`,
     details: 'Details',
+    purchase: 'Purchase',
     history: 'History',
     added: 'Added',
     /** @type {(from: string, to: string) => string} */
@@ -356,6 +379,18 @@ export const en = {
     volumeAmbiguous: (typed) =>
       `${typed} could be thousands or a decimal. Leave out the separator, or use at most two decimals.`,
     volumeUnit: 'Use ml, g or pcs.',
+    notAPrice: 'That is not a price. A price looks like 12.50 or 1,299.',
+    priceNegative: 'A price cannot be below 0.',
+    /** @param {number} most */
+    priceTooHigh: (most) => `The highest price is ${grouped(most)}.`,
+    /** @type {(currency: string, decimals: number) => string} */
+    priceDecimals: (currency, decimals) =>
+      `A price in ${currency} has ${decimals ? `at most ${decimals}` : 'no'} decimals.`,
+    /** @param {string} typed */
+    priceAmbiguous: (typed) =>
+      `${typed} could be thousands or a decimal. Leave out the separator, or add a 0 at the end.`,
+    unknownCurrency: 'That currency is not known. Type the number alone, and choose one beside it.',
+    whichCurrency: 'Several currencies have this sign. Which is it?',
     barcode: 'A barcode has 8 to 14 digits.',
     locationNameMissing: 'Enter a name for the location.',
     /** @param {string} name */

@@ -35,11 +35,11 @@ const exceeds = (text, limit) => text.length > 2 * limit || [...text].length > l
 /** @type {(text: string, limit: number) => Result<string | null>} */
 const within = (text, limit) => (exceeds(text, limit) ? fail('tooLong', limit) : ok(text || null));
 
-/**
- * @param {string} text
- * @param {number} [limit]
- */
-export const readShortText = (text, limit = LIMITS.shortText) => within(oneLine(text), limit);
+/** @type {(text: string, limit: number) => Result<string | null>} */
+export const readLine = (text, limit) => within(oneLine(text), limit);
+
+/** @param {string} text */
+export const readShortText = (text) => readLine(text, LIMITS.shortText);
 
 /** @param {string} text */
 export const readNotes = (text) =>

@@ -8,7 +8,7 @@ import { PickerButton } from '@/components/ui/PickerButton';
 import { TextField } from '@/components/ui/TextField';
 import { useLocale } from '@/components/ui/useLocale';
 import { FIELDS } from '@/utils/form/fields';
-import { DateChoices } from './DateChoices';
+import { Choices } from './Choices';
 
 const Centred = styled(Stack)`
   align-items: center;
@@ -35,8 +35,13 @@ export function DateField({ form, field, hint, children }) {
 
   const buttons = (
     <>
-      {field === 'openedDate' && !draft[field] && (
-        <Button preset="plain" label={words.form.today} onPress={() => pick({ day: today })} />
+      {isPast && !draft[field] && (
+        <Button
+          preset="plain"
+          label={words.form.today}
+          aria-label={field === 'purchaseDate' ? words.form.boughtToday : undefined}
+          onPress={() => pick({ day: today })}
+        />
       )}
       <PickerButton
         mode="date"
@@ -61,7 +66,7 @@ export function DateField({ form, field, hint, children }) {
         keyboardType="numbers-and-punctuation"
         after={buttons}
       />
-      {choices && form.question !== field && <DateChoices form={form} field={field} />}
+      {form.question !== field && <Choices form={form} field={field} />}
       {children}
     </Stack>
   );

@@ -1,12 +1,17 @@
-import { Chips, optionsOf } from '@/components/ui/Chips';
+import { useState } from 'react';
+
+import { Chip, Chips, optionsOf } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
-import { Stack } from '@/components/ui/layout';
+import { Stack, Wrap } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 import { fieldsWith } from '@/utils/form/fields';
+import { earlierValues, suggestionsFor } from '@/utils/form/suggestions';
 import { VOLUME_UNITS } from '@/utils/records/schema';
+import { DateField } from './DateField';
 import { LookupBanner } from './LookupBanner';
+import { PriceControl } from './PriceControl';
 
 /** @import { FieldName } from '@/utils/form/fields' */
 
@@ -60,11 +65,43 @@ function BarcodeControl({ form }) {
   );
 }
 
+/** @param {ControlProps} props */
+function PurchaseDateControl({ form }) {
+  const { words } = useLocale();
+  return <DateField form={form} field="purchaseDate" hint={words.form.purchaseHint} />;
+}
+
+/** @param {ControlProps} props */
+function ChannelControl({ form }) {
+  const { words } = useLocale();
+  const [earlier] = useState(() => earlierValues(useStore.getState().products, 'channel'));
+  const suggestions = suggestionsFor(earlier, form.draft.channel);
+  return (
+    <Stack gap="sm">
+      <TextField {...form.textProps('channel')} placeholder={words.form.channelExample} />
+      {suggestions.length > 0 && (
+        <Wrap gap="sm">
+          {suggestions.map((channel) => (
+            <Chip key={channel} label={channel} onPress={() => form.change({ channel })} />
+          ))}
+        </Wrap>
+      )}
+    </Stack>
+  );
+}
+
 /**
  * The fields that need more than a text box.
  * @type {Partial<Record<FieldName, import('react').ComponentType<ControlProps>>>}
  */
-const CONTROLS = { volume: VolumeControl, locationId: LocationControl, barcode: BarcodeControl };
+const CONTROLS = {
+  volume: VolumeControl,
+  locationId: LocationControl,
+  barcode: BarcodeControl,
+  price: PriceControl,
+  purchaseDate: PurchaseDateControl,
+  channel: ChannelControl,
+};
 
 /**
  * Nothing for a picked field that is part of another's control.

@@ -31,7 +31,7 @@ export function ProductForm({ saved, scanned, onSaved }) {
     guard.release();
     onSaved(id);
   });
-  const sections = useSections(form.draft);
+  const sections = useSections(form.start);
   const scroll = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
 
   useEffect(() => holdRestart(), []);
@@ -70,6 +70,7 @@ export function ProductForm({ saved, scanned, onSaved }) {
         {form.isScanned && <LookupBanner form={form} />}
         <QuickFields form={form} isEditing={Boolean(saved)} />
         <FormSection form={form} section="details" {...sections.propsOf('details')} />
+        <FormSection form={form} section="purchase" {...sections.propsOf('purchase')} />
       </FormPage>
       {saving.duplicate && (
         <DuplicateDialog

@@ -2,7 +2,7 @@ import { DockedToast } from '@/components/navigation/Toasts';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
-import { DateChoices } from './DateChoices';
+import { Choices } from './Choices';
 
 /**
  * Save, and above it what stands in its way.
@@ -27,7 +27,7 @@ export function SaveFooter({ form, failure, onSave }) {
         </Text>
       ) : null}
       {/* Beside Save, neither the footer nor the keyboard can cover the choices. */}
-      {question && <DateChoices form={form} field={question} />}
+      {question && <Choices form={form} field={question} />}
       <Button label={words.actions.save} onPress={onSave} />
     </>
   );

@@ -1,6 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 
 import { useLocale } from '@/components/ui/useLocale';
+import { useDefaultCurrency } from '@/services/actions/currency';
 import { useStore } from '@/services/state/store';
 import { composeDraft, differingFields, draftOf, withChange } from '@/utils/form/draft';
 import { FIELDS, inFormOrder } from '@/utils/form/fields';
@@ -8,7 +9,7 @@ import { readDraft } from '@/utils/form/reading';
 import { useBarcodeLookup } from './useBarcodeLookup';
 
 /** @import { TextInput } from 'react-native' */
-/** @import { DateField, Draft, Edits, TypedField } from '@/utils/form/draft' */
+/** @import { Draft, Edits, TypedField } from '@/utils/form/draft' */
 /** @import { Product } from '@/utils/records/schema' */
 
 /** @typedef {ReturnType<typeof useProductForm>} Form */
@@ -18,6 +19,9 @@ const KEYBOARDS = /** @type {const} */ ({
   words: { autoCapitalize: 'words' },
   decimal: { inputMode: 'decimal' },
   digits: { inputMode: 'numeric' },
+  code: { autoCapitalize: 'characters' },
+  // A number pad has no currency signs, and only one decimal mark.
+  price: { keyboardType: 'numbers-and-punctuation', autoCapitalize: 'none' },
   prose: { multiline: true, autoCorrect: true },
 });
 
@@ -28,7 +32,9 @@ const KEYBOARDS = /** @type {const} */ ({
 export function useProductForm({ id, saved, scanned }) {
   const { words, format } = useLocale();
   const today = useStore((state) => state.today);
-  const stored = useMemo(() => draftOf(saved ?? { barcode: scanned }), [saved, scanned]);
+  const currency = useDefaultCurrency();
+  const start = useMemo(() => draftOf(saved ?? { barcode: scanned }), [saved, scanned]);
+  const stored = { ...start, currency: start.currency ?? currency };
   const [edits, setEdits] = useState(/** @type {Edits} */ ({}));
   const [focused, setFocused] = useState(/** @type {TypedField | null} */ (null));
   const [wasSubmitted, setSubmitted] = useState(false);
@@ -74,12 +80,13 @@ export function useProductForm({ id, saved, scanned }) {
     },
   });
 
-  const inDoubt = /** @type {DateField[]} */ (Object.keys(reading.choices));
+  const inDoubt = /** @type {TypedField[]} */ (Object.keys(reading.choices));
 
   return {
-    /** The date that Save is waiting for her to pick. */
+    /** The field whose choices Save is waiting for her to pick from. */
     question: wasSubmitted ? inDoubt[0] : undefined,
     invalid: inFormOrder(/** @type {(TypedField | 'category')[]} */ (Object.keys(reading.errors))),
+    start,
     id,
     isScanned: draft.barcode === scanned,
     draft,

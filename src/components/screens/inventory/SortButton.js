@@ -3,6 +3,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { Chip } from '@/components/ui/Chips';
 import { useLocale } from '@/components/ui/useLocale';
 import { changeQuery, useInventoryQuery } from '@/services/state/inventoryQuery';
+import { SORTS } from '@/utils/inventory/sortOrders';
 
 export function SortButton() {
   const { words } = useLocale();
@@ -13,7 +14,7 @@ export function SortButton() {
       label={label}
       aria-label={words.inventory.sortedBy(label)}
       glyph={ArrowUpDown}
-      onPress={() => changeQuery({ sort: sort === 'name' ? 'expiry' : 'name' })}
+      onPress={() => changeQuery({ sort: SORTS[(SORTS.indexOf(sort) + 1) % SORTS.length] })}
     />
   );
 }

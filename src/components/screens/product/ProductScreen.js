@@ -55,6 +55,7 @@ export function ProductScreen({ route, navigation }) {
       </Stack>
       <ProductFacts product={product} card="dates" />
       <ProductFacts product={product} card="details" />
+      <ProductFacts product={product} card="purchase" />
       <Section title={words.detail.history}>
         <History product={product} />
       </Section>

@@ -15,6 +15,7 @@ import { deleteAllData, exportData } from '@/services/actions/allData';
 import { useStore } from '@/services/state/store';
 import { LOOKUP_HOME_PAGE } from '@/utils/product/lookupService';
 import { version } from '@package';
+import { CurrencySetting } from './CurrencySetting';
 import { ReminderSettings } from './ReminderSettings';
 import { SettingRow, SettingsCard } from './SettingRow';
 
@@ -46,6 +47,8 @@ export function SettingsScreen({ navigation }) {
       <ReminderSettings />
       <Section title={words.settings.data}>
         <SettingsCard>
+          <CurrencySetting />
+          <Divider />
           <Tappable onPress={() => navigation.navigate('Locations')}>
             <SettingRow label={words.locations.title} glyph={ChevronRight} />
           </Tappable>

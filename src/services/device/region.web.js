@@ -1,0 +1,13 @@
+import currencies from 'country-to-currency';
+import { getLocales } from 'expo-localization';
+
+/**
+ * A browser tells only its region, and only where its language names one.
+ * @type {typeof import('./region').deviceCurrency}
+ */
+export const deviceCurrency = () =>
+  currencies[
+    /** @type {keyof typeof currencies} */ (
+      getLocales().find(({ regionCode }) => regionCode)?.regionCode
+    )
+  ] ?? null;

@@ -1,0 +1,120 @@
+import { LIMITS } from '@/utils/limits';
+import { decimalsOf, isCurrency } from '@/utils/money/currencies';
+import { fail, ok } from '@/utils/result';
+import { plainForm } from '@/utils/text/cleaning';
+
+/** @import { Failure, Result } from '@/utils/result' */
+
+/** @typedef {Result<{ price: string, currency: string } | null> | (Failure & { currencies: string[] })} PriceReading */
+
+/**
+ * How prices are marked, in lower case, and the currencies that each mark can mean. She is offered
+ * the first few.
+ */
+const MARKS = new Map(
+  Object.entries({
+    '$ dollar dollars': 'USD CAD AUD NZD SGD HKD TWD MXN ARS CLP COP UYU BRL',
+    '¥': 'JPY CNY',
+    '元 块': 'CNY TWD HKD',
+    kr: 'SEK NOK DKK ISK',
+    rs: 'INR PKR LKR NPR',
+    '€ euro euros': 'EUR',
+    '£ £gb pound pounds': 'GBP',
+    '₩ 원 won': 'KRW',
+    '円 yen jp¥': 'JPY',
+    'rmb yuan cn¥': 'CNY',
+    'us$ $us': 'USD',
+    'c$ ca$ $ca': 'CAD',
+    'a$ au$': 'AUD',
+    nz$: 'NZD',
+    's$ sg$': 'SGD',
+    hk$: 'HKD',
+    nt$: 'TWD',
+    mx$: 'MXN',
+    r$: 'BRL',
+    'fr sfr': 'CHF',
+    '₹': 'INR',
+    '₽ руб': 'RUB',
+    '₺ tl': 'TRY',
+    '₴ грн': 'UAH',
+    '₪': 'ILS',
+    '₱': 'PHP',
+    '฿': 'THB',
+    '₫ đ': 'VND',
+    'zł zl': 'PLN',
+    'kč kc': 'CZK',
+    ft: 'HUF',
+    lei: 'RON',
+    rp: 'IDR',
+    rm: 'MYR',
+  }).flatMap(([marks, codes]) => marks.split(' ').map((mark) => [mark, codes.split(' ')])),
+);
+const MOST_OFFERED = 8;
+
+// A mark, the number, the ",-" of a round price, and a mark.
+const PRICE = /^([a-z]+\.|[^\d\s.,]+)? ?([.,]?\d[\d.,'’ ]*?)(?:[.,][-–]?)? ?([^\d\s.,][^\d\s]*)?$/;
+// India groups by two before the last three.
+const GROUPED = /^[1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\1)*\d{3}$/;
+
+/** @param {string} typed */
+function split(typed) {
+  const text = plainForm(typed);
+  const [, before, digits, after] = (text.length <= LIMITS.shortText && PRICE.exec(text)) || [];
+  const marks = [before, after].flatMap((mark) => mark?.replace(/\.$/, '') ?? []);
+  return { text, digits, marks };
+}
+
+/** @param {string} mark */
+const meaningsOf = (mark) => MARKS.get(mark) ?? [mark.toUpperCase()].filter(isCurrency);
+
+/** @type {(digits: string, currency: string) => Result<string>} */
+function readAmount(digits, currency) {
+  const decimals = decimalsOf(currency);
+  const isGrouped = GROUPED.test(digits);
+  if (isGrouped && decimals === 3 && /^\d+[.,]\d+$/.test(digits))
+    return fail('priceAmbiguous', digits);
+
+  const [, units = digits, mark = '', fraction = ''] =
+    (!isGrouped && /^(.*)([.,])(\d+)$/.exec(digits)) || [];
+  if (!/^\d*$/.test(units) && (!GROUPED.test(units) || (mark && units.includes(mark))))
+    return fail('notAPrice');
+  if (/[^0]/.test(fraction.slice(decimals))) return fail('priceDecimals', currency, decimals);
+
+  const whole = Number(units.replace(/\D/g, ''));
+  if (whole > LIMITS.price) return fail('priceTooHigh', LIMITS.price);
+  return ok(
+    decimals ? `${whole}.${fraction.slice(0, decimals).padEnd(decimals, '0')}` : `${whole}`,
+  );
+}
+
+/**
+ * Reads a price as it is written anywhere. A symbol or a code in it sets the currency.
+ * @param {string} typed
+ * @param {string} hers The currency that the form shows.
+ * @returns {PriceReading}
+ */
+export function readPrice(typed, hers) {
+  const { text, digits, marks } = split(typed);
+  if (!text) return ok(null);
+  if (/^\D*[-−–]\D*\d/.test(text)) return fail('priceNegative');
+  if (!digits) return fail('notAPrice');
+
+  const [first = [hers], second = first] = marks.map(meaningsOf);
+  const fitting = first.filter((code) => second.includes(code));
+  if (fitting.length === 0) return fail('unknownCurrency');
+  if (fitting.length > 1 && !fitting.includes(hers)) {
+    return { ...fail('whichCurrency'), currencies: fitting.slice(0, MOST_OFFERED) };
+  }
+  const currency = fitting.length > 1 ? hers : fitting[0];
+  const amount = readAmount(digits, currency);
+  return amount.ok ? ok({ price: amount.value, currency }) : amount;
+}
+
+/**
+ * The text without a mark that contradicts the currency which she has now picked.
+ * @type {(typed: string, currency: string) => string}
+ */
+export function inCurrency(typed, currency) {
+  const { digits, marks } = split(typed);
+  return !digits || marks.every((mark) => meaningsOf(mark).includes(currency)) ? typed : digits;
+}
