@@ -1,5 +1,6 @@
 const {
   AndroidConfig,
+  withAndroidManifest,
   withAndroidStyles,
   withEntitlementsPlist,
   withGradleProperties,
@@ -12,6 +13,10 @@ const LIGHT_BACKGROUND = '#FBF6F1';
 const DARK_BACKGROUND = '#1C1219';
 const PLUM = '#3A1730';
 const ROSE = '#B0365F';
+const CAMERA_USE =
+  'The camera reads barcodes, and takes the photos that you add of a product or its receipt.';
+const LIBRARY_USE =
+  'The app keeps a copy of the picture that you choose for a product or its receipt.';
 
 /** AsyncStorage's default of 6 MB is tight for 5,000 products. Android backs up at most 25. */
 const withRoomForProducts = (config) =>
@@ -29,6 +34,24 @@ const withoutPush = (config) =>
   withEntitlementsPlist(config, (entitlements) => {
     delete entitlements.modResults['aps-environment'];
     return entitlements;
+  });
+
+/** Up to Android 9, the picker opens the camera only with this permission. Later ones never get it. */
+const withStorageForOldCameras = (config) =>
+  withAndroidManifest(config, (android) => {
+    const name = 'android.permission.WRITE_EXTERNAL_STORAGE';
+    const { manifest } = android.modResults;
+    manifest['uses-permission'] = [
+      ...manifest['uses-permission'].filter(({ $ }) => $['android:name'] !== name),
+      {
+        $: {
+          'android:name': name,
+          'android:maxSdkVersion': '28',
+          'tools:replace': 'android:maxSdkVersion',
+        },
+      },
+    ];
+    return android;
   });
 
 const rose = { light: ROSE, dark: ROSE };
@@ -78,7 +101,6 @@ module.exports = () => ({
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'com.google.android.c2dm.permission.RECEIVE',
     ],
@@ -87,14 +109,20 @@ module.exports = () => ({
   plugins: [
     // The first plugin has the last word.
     withoutPush,
+    withStorageForOldCameras,
     [
       'expo-camera',
       {
-        cameraPermission: 'The camera reads a product’s barcode. No picture is kept.',
+        cameraPermission: CAMERA_USE,
         microphonePermission: false,
         recordAudioAndroid: false,
       },
     ],
+    [
+      'expo-image-picker',
+      { cameraPermission: CAMERA_USE, photosPermission: LIBRARY_USE, microphonePermission: false },
+    ],
+    './plugins/withPhotoBackupRules',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ROSE }],
     [
       'expo-splash-screen',

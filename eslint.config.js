@@ -120,7 +120,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.js', 'scripts/**', 'bench/**', 'tests/**'],
+    files: ['*.js', 'plugins/**', 'scripts/**', 'bench/**', 'tests/**'],
     languageOptions: { globals: globals.node },
   },
   {

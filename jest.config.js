@@ -3,6 +3,7 @@ const ES_MODULES = [
   '@react-native',
   '@react-navigation',
   '@shopify',
+  'gifted-charts-core',
   '@?expo',
   'lucide-react-native',
   'p-limit',

@@ -6,5 +6,6 @@ export const LIMITS = Object.freeze({
   notes: 2000,
   paoMonths: 60,
   volume: 100_000,
+  photoMegabytes: 25,
   price: 999_999_999,
 });

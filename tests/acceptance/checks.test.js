@@ -19,6 +19,7 @@ import {
 } from '../support/app';
 import { productReminders, reminderTimes } from '../support/device';
 import { camera } from '../support/fakeCamera';
+import { photoNames, storePhoto } from '../support/fakePhotos';
 import { disk } from '../support/fakeStorage';
 import { dayAt } from '../support/property';
 import { productRecord } from '../support/records';
@@ -124,10 +125,11 @@ test('9. the same brand, name and shade warns before saving', async () => {
   expect(disk.all('product')).toHaveLength(2);
 });
 
-test('12. a deleted product leaves every list, and its reminders are cancelled', async () => {
+test('12. a deleted product leaves every list, with its receipt photo and its reminders', async () => {
+  storePhoto('receipt.jpg');
   await launchWith({
     products: [
-      productRecord({ name: 'Toner', shelfLifeDate: dayAt(40) }),
+      productRecord({ name: 'Toner', shelfLifeDate: dayAt(40), receiptPhotoPath: 'receipt.jpg' }),
       productRecord({ name: 'Kept', paoMonths: 6 }),
     ],
   });
@@ -140,4 +142,5 @@ test('12. a deleted product leaves every list, and its reminders are cancelled',
   expect(rowNames()).toEqual(['Kept']);
   expect(productReminders()).toEqual([]);
   expect([...disk.items.values()].join()).not.toContain('Toner');
+  expect(photoNames()).toEqual([]);
 });

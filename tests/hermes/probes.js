@@ -1,8 +1,11 @@
 // Work for every rule and for each library that rules use. It runs in Node and in Hermes, and must
 // give the same in both. Add a probe with each new library.
+import { strFromU8, unzipSync } from 'fflate';
+
 import { composeDraft, draftOf } from '@/utils/form/draft';
 import { readDraft } from '@/utils/form/reading';
 import { readDate } from '@/utils/input/date';
+import { readPrice } from '@/utils/input/price';
 import { groupForHome } from '@/utils/inventory/homeGroups';
 import { searchProducts } from '@/utils/inventory/search';
 import { sortProducts } from '@/utils/inventory/sortOrders';
@@ -16,6 +19,7 @@ import { applyBatch, changeOf } from '@/utils/records/batch';
 import { collect } from '@/utils/records/collection';
 import { withSettings } from '@/utils/reminders/changeOfTime';
 import { planReminders } from '@/utils/reminders/plan';
+import { writeArchive } from '@/utils/transfer/archive';
 import { exportFileOf } from '@/utils/transfer/exportFile';
 
 const TODAY = '2027-01-05';
@@ -35,7 +39,20 @@ const TYPED = [
 
 const ids = (products) => products.map(({ id }) => id);
 
-export function probe(entries) {
+async function archiveOf(exportFile) {
+  const pieces = [];
+  await writeArchive(
+    exportFile,
+    { names: ['a.jpg'], read: async () => Uint8Array.of(1, 2, 3) },
+    (bytes) => pieces.push(...bytes),
+  );
+  return Object.entries(unzipSync(Uint8Array.from(pieces))).map(([name, bytes]) => [
+    name,
+    strFromU8(bytes),
+  ]);
+}
+
+export async function probe(entries) {
   const collection = collect(entries);
   const { products } = collection;
   const { format } = localeOf(en);
@@ -60,6 +77,8 @@ export function probe(entries) {
     reminders: planReminders(collection, NOW).map(format.reminder),
     settings: withSettings(collection, { reminderTime: '08:00' }, NOW),
     writes: [...applyBatch([finishing], entries, collection, NOW).writes],
+    prices: ['€1.299,50', '18,000원', '¥1,980'].map((text) => readPrice(text, 'EUR')),
+    archive: await archiveOf(exportFileOf(entries, NOW)),
     exported: exportFileOf(entries, NOW),
   };
 }

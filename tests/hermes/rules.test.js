@@ -17,17 +17,17 @@ test('every rule, with its libraries, loads in Hermes', () => {
 
 test.each(['Europe/Berlin', 'America/Los_Angeles'])(
   'in %s the rules give what they give in Node',
-  (zone) => {
+  async (zone) => {
     setTimeZone(zone);
     jest.useFakeTimers({ now: new Date('2027-01-05T10:00:00Z') });
     const entries = generateCollection(300, 7);
     jest.useRealTimers();
     const inHermes = runInHermes(
       `import { probe } from './tests/hermes/probes';
-    print(JSON.stringify(probe(${JSON.stringify(entries)})));`,
+    probe(${JSON.stringify(entries)}).then((result) => print(JSON.stringify(result)), (error) => print(error.stack));`,
       zone,
     );
     expect(inHermes.collection.products).toHaveLength(300);
-    expect(inHermes).toEqual(JSON.parse(JSON.stringify(probe(entries))));
+    expect(inHermes).toEqual(JSON.parse(JSON.stringify(await probe(entries))));
   },
 );

@@ -1,13 +1,15 @@
 import { get } from 'axios';
 import { AppState } from 'react-native';
 
+import { staged } from '@/services/data/photos';
 import { useInventoryQuery } from '@/services/state/inventoryQuery';
 import { useStore } from '@/services/state/store';
 import { dismissToast } from '@/services/state/toasts';
 import { camera } from './fakeCamera';
-import { files } from './fakeFiles';
+import { files, volume } from './fakeFiles';
 import { system } from './fakeLocalization';
 import { phone } from './fakeNotifications';
+import { gallery } from './fakePhotos';
 import { sheet } from './fakeSharing';
 import { disk } from './fakeStorage';
 import './timeZone';
@@ -21,6 +23,7 @@ export const returnToForeground = () => appStateListeners.forEach((listener) => 
 /** What closing the app does. Storage and pending notifications stay. */
 export function forgetMemory() {
   dismissToast();
+  staged.clear();
   useStore.setState(useStore.getInitialState(), true);
   useInventoryQuery.setState(useInventoryQuery.getInitialState(), true);
 }
@@ -33,6 +36,8 @@ export function resetDevice() {
   disk.reset();
   phone.reset();
   files.clear();
+  volume.isFull = false;
+  gallery.reset();
   system.reset();
   Object.assign(sheet, { staysOpen: false, isOpen: false });
   camera.isAllowed = true;

@@ -1,15 +1,23 @@
 // The part of expo-file-system that the app uses. Like the real one, it throws when asked to create
-// what exists, to delete what does not, or to create a file in a missing folder.
+// or copy over what exists, to read or delete what does not, or to create a file in a missing folder.
 
 /** Contents by address. A folder's is null. */
 export const files = new Map();
 
-export const Paths = { cache: { uri: 'file:///cache' } };
+export const volume = { isFull: false };
+
+export const Paths = { cache: { uri: 'file:///cache' }, document: { uri: 'file:///documents' } };
+
+export function store(uri, content) {
+  if (volume.isFull) throw new Error('write failed: ENOSPC (No space left on device)');
+  files.set(uri, content);
+}
 
 class Item {
   constructor(parent, name) {
     this.parent = parent;
-    this.uri = `${parent.uri}/${name}`;
+    this.uri = name ? `${parent.uri}/${name}` : parent;
+    this.name = this.uri.split('/').at(-1);
   }
   get exists() {
     return files.has(this.uri);
@@ -24,10 +32,31 @@ class Item {
   }
 }
 
-export class Directory extends Item {}
-
 export class File extends Item {
-  write(text) {
-    files.set(this.uri, text);
+  write(content, { append } = {}) {
+    const kept = (append && files.get(this.uri)) || [];
+    store(this.uri, Buffer.concat([Buffer.from(kept), Buffer.from(content)]));
+  }
+  async bytes() {
+    if (!this.exists) throw new Error(`Cannot read ${this.uri}`);
+    return new Uint8Array(files.get(this.uri));
+  }
+  async text() {
+    return Buffer.from(await this.bytes()).toString();
+  }
+  /** A copy that runs out of room leaves its beginning behind. */
+  async copy(target) {
+    const bytes = await this.bytes();
+    target.create();
+    target.write(bytes);
+  }
+}
+
+export class Directory extends Item {
+  list() {
+    if (!this.exists) throw new Error(`Cannot list ${this.uri}`);
+    return [...files.keys()]
+      .filter((uri) => uri.startsWith(`${this.uri}/`))
+      .map((uri) => new File(uri));
   }
 }

@@ -10,6 +10,8 @@ jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   reloadAppAsync: jest.fn(async () => {}),
 }));
+jest.mock('expo-image-picker', () => require('./fakePhotos').picker);
+jest.mock('expo-image-manipulator', () => require('./fakePhotos').manipulator);
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));

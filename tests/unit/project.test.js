@@ -1,5 +1,9 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import withPhotoBackupRules from '../../plugins/withPhotoBackupRules';
 
 const node = (args, options) =>
   execFileSync(process.execPath, args, {
@@ -26,15 +30,37 @@ describe('what a phone build gets', () => {
     expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
     const application = android.manifest.manifest.application[0].$;
     expect(application['android:allowBackup']).toBe('true');
-    expect(application).not.toHaveProperty('android:fullBackupContent');
-    expect(application).not.toHaveProperty('android:dataExtractionRules');
+    expect(application).toMatchObject({
+      'android:fullBackupContent': '@xml/full_backup_content',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    });
   });
 
-  test('iOS asks for the camera alone, and says why', () => {
-    expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
-      'NSCameraUsageDescription',
-    ]);
-    expect(ios.infoPlist.NSCameraUsageDescription).toMatch(/barcode/);
+  test('Android’s rules keep photos out of the cloud, and in a transfer', async () => {
+    const platformProjectRoot = mkdtempSync(join(tmpdir(), 'backup-rules-'));
+    await withPhotoBackupRules({}).mods.android.dangerous({ modRequest: { platformProjectRoot } });
+    const rules = (name) =>
+      readFileSync(join(platformProjectRoot, `app/src/main/res/xml/${name}.xml`), 'utf8').replace(
+        />\s+/g,
+        '>',
+      );
+    expect(rules('data_extraction_rules')).toContain(
+      '<cloud-backup><exclude domain="file" path="photos"/></cloud-backup><device-transfer/>',
+    );
+    expect(rules('full_backup_content')).toContain('<include domain="database" path="."/>');
+    expect(rules('full_backup_content')).toContain(
+      'path="photos" requireFlags="deviceToDeviceTransfer"',
+    );
+    rmSync(platformProjectRoot, { recursive: true });
+  });
+
+  test('iOS asks for the camera and photos alone, and says why', () => {
+    expect(
+      Object.keys(ios.infoPlist)
+        .filter((key) => key.endsWith('UsageDescription'))
+        .sort(),
+    ).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+    expect(ios.infoPlist.NSCameraUsageDescription).toMatch(/barcode.*receipt/);
     expect(ios.entitlements).toEqual({});
   });
 
@@ -43,14 +69,17 @@ describe('what a phone build gets', () => {
       android.manifest.manifest['uses-permission']
         .filter(({ $ }) => ($['tools:node'] === 'remove') === isRemoved)
         .map(({ $ }) => $['android:name'].split('.').at(-1));
-    expect(named(false).sort()).toEqual(['CAMERA', 'INTERNET', 'VIBRATE']);
+    expect(named(false).sort()).toEqual([
+      'CAMERA',
+      'INTERNET',
+      'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+    expect(JSON.stringify(android.manifest)).toContain(
+      'WRITE_EXTERNAL_STORAGE","android:maxSdkVersion":"28"',
+    );
     expect(named(true)).toEqual(
-      expect.arrayContaining([
-        'RECORD_AUDIO',
-        'READ_EXTERNAL_STORAGE',
-        'WRITE_EXTERNAL_STORAGE',
-        'SYSTEM_ALERT_WINDOW',
-      ]),
+      expect.arrayContaining(['RECORD_AUDIO', 'READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW']),
     );
   });
 

@@ -11,6 +11,7 @@ import { useTheme } from 'styled-components/native';
 import { OnboardingScreen } from '@/components/screens/onboarding/OnboardingScreen';
 import { IconButton } from '@/components/ui/Button';
 import { useLocale } from '@/components/ui/useLocale';
+import { takeInterruptedForm } from '@/services/actions/interruptedForm';
 import { onReminderTapped } from '@/services/actions/reminders';
 import { useStore } from '@/services/state/store';
 import { type } from '@/styles/tokens';
@@ -58,6 +59,13 @@ export function RootNavigator() {
       if (product) navigation.navigate('Product', { id: product.id });
       else navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     });
+  }, [isReady, isOnboarded, navigation]);
+
+  useEffect(() => {
+    if (!isReady || !isOnboarded) return;
+    takeInterruptedForm().then(
+      (resumed) => resumed && navigation.navigate('Form', { ...resumed.params, resumed }),
+    );
   }, [isReady, isOnboarded, navigation]);
 
   return (

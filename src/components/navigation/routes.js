@@ -14,7 +14,8 @@ import { deferred } from './deferred';
  *   Onboarding: undefined,
  *   Tabs: import('@react-navigation/native').NavigatorScreenParams<TabParams> | undefined,
  *   Product: { id: string },
- *   Form: { id?: string, barcode?: string } | undefined,
+ *   Form: { id?: string, barcode?: string, resumed?: import('@/services/actions/interruptedForm').InterruptedForm } | undefined,
+ *   Photo: { id: string, field: import('@/utils/product/photos').PhotoField },
  *   Scan: undefined,
  *   Locations: undefined,
  *   Upcoming: undefined,
@@ -67,9 +68,7 @@ const ROUTES = {
     path: 'inventory',
     glyph: LayoutGrid,
     title: (words) => words.tabs.Inventory,
-    screen: deferred(
-      async () => (await import('@/components/screens/inventory/InventoryScreen')).InventoryScreen,
-    ),
+    screen: deferred(async () => (await import('./gestureScreens')).InventoryScreen),
   },
   Add: { path: 'add', glyph: CirclePlus, title: (words) => words.tabs.Add, screen: AddScreen },
   Scan: {
@@ -84,6 +83,12 @@ const ROUTES = {
     screen: deferred(
       async () => (await import('@/components/screens/settings/SettingsScreen')).SettingsScreen,
     ),
+  },
+  Photo: {
+    path: 'photo/:id/:field',
+    title: (words, { field }) =>
+      field === 'photoPath' ? words.fields.photoPath : words.fields.receiptPhotoPath,
+    screen: deferred(async () => (await import('./gestureScreens')).PhotoScreen),
   },
   Locations: {
     path: 'locations',

@@ -6,7 +6,7 @@ import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
 import { dotted } from '@/utils/locale/display';
 import { tiersOn } from '@/utils/product/expiry';
-import { CategoryIcon } from './CategoryIcon';
+import { ProductPicture } from './ProductPicture';
 import { TierBadge } from './TierBadge';
 
 // Plain styles: a list renders a screenful of these for every key typed into Search.
@@ -29,7 +29,7 @@ export function ProductSummary({ product }) {
   const tier = tiersOn(today)(product);
   return (
     <View style={styles.summary}>
-      <CategoryIcon category={product.category} />
+      <ProductPicture product={product} />
       <View style={styles.words}>
         <Text preset="strong" color={tier ? 'text' : 'muted'} numberOfLines={2}>
           {product.name}

@@ -11,19 +11,20 @@ const styles = StyleSheet.create({
 /**
  * @typedef {Omit<import('react-native').PressableProps, 'style'> & {
  *   style?: import('react-native').StyleProp<import('react-native').ViewStyle>,
+ *   repeats?: boolean,
  * }} TappableProps
  */
 
 /**
  * The base of everything that can be tapped: big enough for a thumb, and dimmed while pressed.
- * @param {TappableProps} props
+ * @param {TappableProps} props `repeats` is for a stepper, where each of a run of taps counts.
  */
-export function Tappable({ style, onPress, ...props }) {
+export function Tappable({ style, onPress, repeats = false, ...props }) {
   return (
     <Pressable
       role="button"
       {...props}
-      onPress={(event) => isSecondTap(event) || onPress?.(event)}
+      onPress={(event) => (isSecondTap(event) && !repeats) || onPress?.(event)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

@@ -3,6 +3,7 @@ import { loadCollection } from '@/services/data/loading';
 import { enqueue } from '@/services/data/queue';
 import * as files from '@/services/device/files';
 import * as notifications from '@/services/device/notifications';
+import * as photoFiles from '@/services/device/photoFiles';
 import * as storage from '@/services/device/storage';
 import { showOnly } from '@/services/state/inventoryQuery';
 import { useStore } from '@/services/state/store';
@@ -11,30 +12,39 @@ import { EMPTY_COLLECTION } from '@/utils/records/collection';
 import { kindOf, SETTINGS_KEY } from '@/utils/records/kinds';
 import { message } from '@/utils/result';
 import { exportFileOf } from '@/utils/transfer/exportFile';
+import { oneAtATime } from './oneAtATime';
 
 const ownKeys = async () => (await storage.allKeys()).filter(kindOf);
 
-async function shareExport() {
+/**
+ * The JSON file alone or, once there are photos, in a ZIP with them.
+ * @param {{ name: string, text: string }} file
+ */
+async function shareExport(file) {
+  const names = await photoFiles.list();
+  if (names.length === 0) return files.share(file.name, (append) => append(file.text));
+  const { writeArchive } = await import('@/utils/transfer/archive');
+  return files.share(file.name.replace(/json$/, 'zip'), (append) =>
+    writeArchive(file, { names, read: photoFiles.read }, append),
+  );
+}
+
+export const exportData = oneAtATime(async () => {
   const file = await enqueue(
     async () => exportFileOf(await storage.readMany(await ownKeys()), new Date()),
     'exportFailed',
   );
   // Outside the queue: the share sheet stays open for as long as she likes.
-  reportFailure(file.ok ? await attempt(() => files.share(file.value), 'exportFailed') : file);
-}
-
-/** @type {Promise<void> | null} */
-let exporting = null;
-
-/** A second tap joins the first: the system refuses a share while another is open. */
-export const exportData = () => (exporting ??= shareExport().finally(() => (exporting = null)));
+  reportFailure(file.ok ? await attempt(() => shareExport(file.value), 'exportFailed') : file);
+});
 
 export async function deleteAllData() {
   const result = await enqueue(async () => {
     files.deleteShared();
     await notifications.clearAll();
-    // The settings go last: without them a failure would land on onboarding, with no way to retry.
     await storage.removeMany((await ownKeys()).filter((key) => key !== SETTINGS_KEY));
+    await photoFiles.removeAll();
+    // The settings go last: without them a failure would land on onboarding, with no way to retry.
     await storage.removeMany([SETTINGS_KEY]);
     useStore.setState(EMPTY_COLLECTION);
     showOnly({});

@@ -1,6 +1,8 @@
 import { AppState } from 'react-native';
 
+import { attempt } from '@/services/data/failures';
 import { loadCollection, reloadKey } from '@/services/data/loading';
+import { sweepPhotos } from '@/services/data/photos';
 import { onChangedElsewhere } from '@/services/device/storageEvents';
 import { useStore } from '@/services/state/store';
 import { dayOf } from '@/utils/calendar/days';
@@ -9,6 +11,9 @@ import { noteTimeZone, restartIfTravelled } from './travel';
 
 // One long timer would miss a clock that is set, a change of time zone and a laptop's sleep.
 const MINUTE_MS = 60_000;
+
+// Well clear of the launch and of the screens that load after it.
+const SWEEP_AFTER_MS = 30_000;
 
 /** @param {() => void} listener */
 export function onForeground(listener) {
@@ -56,5 +61,7 @@ export function startApp() {
     }),
   ];
   loadCollection();
+  const sweep = setTimeout(() => attempt(sweepPhotos, 'loadFailed'), SWEEP_AFTER_MS);
+  stops.push(() => clearTimeout(sweep));
   return () => stops.forEach((stop) => stop());
 }

@@ -1,7 +1,9 @@
+import { releasePhotos } from '@/services/data/photos';
 import { write } from '@/services/data/write';
 import { randomId } from '@/services/device/ids';
 import { reportFailure, showToast, showUndo } from '@/services/state/toasts';
 import { edited, moved, newProduct, undone } from '@/utils/product/changes';
+import { photosOf } from '@/utils/product/photos';
 import { changeOf, existing } from '@/utils/records/batch';
 import { tombstoneOf } from '@/utils/records/versions';
 import { message } from '@/utils/result';
@@ -14,11 +16,26 @@ import { message } from '@/utils/result';
 export const newProductId = randomId;
 
 /**
+ * Writes the product, and then deletes the photos that it no longer names.
  * @param {string} id
  * @param {Rule<'product'>} rule
  * @param {Change[]} [needed] What the product refers to, to be stored first or not at all.
  */
-const writeProduct = (id, rule, needed = []) => write([...needed, changeOf('product', id, rule)]);
+async function writeProduct(id, rule, needed = []) {
+  /** @type {string[]} */
+  let photos = [];
+  const result = await write([
+    ...needed,
+    changeOf('product', id, (current, now, tombstone) => {
+      const next = rule(current, now, tombstone);
+      const kept = photosOf(next ?? {});
+      photos = photosOf(current ?? {}).filter((name) => !kept.includes(name));
+      return next;
+    }),
+  ]);
+  if (result.ok) await releasePhotos(photos);
+  return result;
+}
 
 /**
  * @param {string} id

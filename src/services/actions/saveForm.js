@@ -1,4 +1,7 @@
+import { attempt } from '@/services/data/failures';
+import { keepStaged, releasePhotos, staged } from '@/services/data/photos';
 import { changedFields } from '@/utils/product/changes';
+import { photosOf } from '@/utils/product/photos';
 import { oneLine } from '@/utils/text/cleaning';
 import { locationNamed } from './locations';
 import { addProduct, editProduct } from './products';
@@ -15,7 +18,7 @@ import { addProduct, editProduct } from './products';
  */
 
 /** @param {Submission} submission */
-export function saveForm({ id, saved, hasChosenState, fields, newLocation }) {
+function writeForm({ id, saved, hasChosenState, fields, newLocation }) {
   const location = oneLine(newLocation) ? locationNamed(newLocation) : null;
   const placed = location ? { ...fields, locationId: location.id } : fields;
   if (!saved) return addProduct(id, placed, location?.changes);
@@ -28,4 +31,16 @@ export function saveForm({ id, saved, hasChosenState, fields, newLocation }) {
     hasChosenState && state ? { ...change, state } : change,
     location?.changes,
   );
+}
+
+/**
+ * A photo's file is written before the record that names it, and taken back if that fails.
+ * @param {Submission} submission
+ */
+export async function saveForm(submission) {
+  const photos = photosOf(submission.fields).filter((name) => staged.has(name));
+  const kept = await attempt(() => keepStaged(photos), 'writeFailed');
+  const result = kept.ok ? await writeForm(submission) : kept;
+  if (!result.ok) await releasePhotos(photos);
+  return result;
 }

@@ -7,7 +7,12 @@ import { fail, ok, Refusal } from '@/utils/result';
 const NO_ROOM = /quota|disk is full|ENOSPC|no space left|out of space|enough space/i;
 
 /** @type {Partial<Record<Code, Code>>} */
-const WITHOUT_ROOM = { writeFailed: 'storageFull', exportFailed: 'noRoomToExport' };
+const WITHOUT_ROOM = {
+  writeFailed: 'storageFull',
+  exportFailed: 'noRoomToExport',
+  notAPicture: 'noRoomForPhoto',
+  cameraFailed: 'noRoomForPhoto',
+};
 
 /**
  * Logs the cause of anything but a Refusal, and gives the reason to tell her.

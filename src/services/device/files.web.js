@@ -1,3 +1,5 @@
+import { download } from './download';
+
 /** @import * as Phone from './files' */
 
 /** @type {string | null} */
@@ -10,8 +12,12 @@ export function deleteShared() {
 }
 
 /** @type {typeof Phone.share} */
-export async function share({ name, text }) {
+export async function share(name, produce) {
   deleteShared();
-  sharedUrl = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
-  Object.assign(document.createElement('a'), { href: sharedUrl, download: name }).click();
+  /** @type {Blob[]} */
+  const pieces = [];
+  // As blobs, which a browser may keep on disk.
+  await produce((piece) => pieces.push(new Blob([/** @type {BlobPart} */ (piece)])));
+  sharedUrl = URL.createObjectURL(new Blob(pieces, { type: 'application/octet-stream' }));
+  download(sharedUrl, name);
 }

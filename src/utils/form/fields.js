@@ -92,6 +92,7 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
 
   brand: { section: 'details', read: readShortText, keyboard: 'words', isOnBarcode: true },
   shade: { section: 'details', read: readShortText, keyboard: 'words', isOnBarcode: true },
+  photoPath: { section: 'details', blank: null },
   texture: { section: 'details', read: readShortText, isOnBarcode: true, card: 'details' },
   volume: {
     section: 'details',
@@ -128,6 +129,7 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
   },
   channel: { section: 'purchase', read: readShortText, keyboard: 'words', card: 'purchase' },
   orderNumber: { section: 'purchase', read: readShortText, keyboard: 'code', card: 'purchase' },
+  receiptPhotoPath: { section: 'purchase', blank: null },
 });
 
 /** @typedef {keyof typeof TABLE} FieldName */

@@ -76,6 +76,8 @@ export const en = {
     purchaseDate: 'Purchase date',
     channel: 'Channel',
     orderNumber: 'Order number',
+    photoPath: 'Photo',
+    receiptPhotoPath: 'Receipt photo',
   },
 
   actions: {
@@ -209,7 +211,7 @@ export const en = {
     guide: 'Hold the barcode inside the frame. If it blurs, move further away.',
     deniedTitle: 'Scanning needs the camera',
     denied:
-      'The camera is switched off for this app, or there is none. It only reads the barcode, and no picture is kept.',
+      'The camera is switched off for this app, or there is none. Scanning only reads the barcode, and keeps no picture.',
     missingTitle: 'No camera available',
     missing: 'Scanning needs a camera to read the barcode. You can type the product in instead.',
     status: {
@@ -282,6 +284,28 @@ export const en = {
     defaultNote: 'For new prices. Those that you have saved stay as they are.',
   },
 
+  photos: {
+    sources: { camera: 'Camera', library: 'Library' },
+    photoPath: {
+      camera: 'Take a photo',
+      library: 'Choose a photo',
+      remove: 'Remove photo',
+      view: 'View photo',
+    },
+    receiptPhotoPath: {
+      camera: 'Take a receipt photo',
+      library: 'Choose a receipt photo',
+      remove: 'Remove receipt photo',
+      view: 'View receipt photo',
+    },
+    preparing: 'Preparing the photo…',
+    share: 'Share',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    missingTitle: 'This photo is not on this device',
+    missing: 'A phone’s backup may leave photos out. You can add it again under Edit.',
+  },
+
   detail: {
     title: 'Product',
     /** @type {(day: string, isPast: boolean) => string} */
@@ -302,7 +326,7 @@ export const en = {
     deleteTitle: 'Delete this product?',
     /** @param {string} name */
     deleteMessage: (name) =>
-      `${name} will go, with its history and reminders. This cannot be undone.`,
+      `${name} will go, with its history, photos and reminders. This cannot be undone.`,
     goneTitle: 'This product is gone',
     gone: 'It has been deleted.',
   },
@@ -316,11 +340,11 @@ export const en = {
     deleteAllTitle: 'Delete all data?',
     /** @param {number} count */
     deleteAll: (count) =>
-      `This removes ${products(count)} and all history, locations, settings and reminders. It cannot be undone.`,
+      `This removes ${products(count)} and all history, photos, locations, settings and reminders. It cannot be undone.`,
     deleteAllAction: 'Delete everything',
     about: 'About',
     privacy:
-      'The only thing that the app sends anywhere is a barcode that you scan or type, to Open Beauty Facts. Your products stay on this device and in your phone’s own backup.',
+      'The only thing that the app sends anywhere is a barcode that you scan or type, to Open Beauty Facts. On Android, Google’s ML Kit reads the barcode. Your products and the photos that you add stay on this device and in your phone’s own backup; Android’s cloud backup leaves photos out. Photos are saved without their location data.',
     credit: 'Product names come from Open Beauty Facts, under the Open Database License (ODbL).',
     creditLink: 'Open Beauty Facts',
     /** @param {string} version */
@@ -404,6 +428,14 @@ export const en = {
     loadFailed: 'Nothing has been changed or lost. Try again.',
     exportFailed: 'Could not export. Try again.',
     noRoomToExport: 'Could not export. Free some space and try again.',
+    cameraDenied:
+      'The camera is switched off for this app. Allow it in Settings, or choose from the library.',
+    cameraFailed: 'The camera gave no picture. Try again, or choose from the library.',
+    notAPicture: 'That file could not be read as a picture. Try a JPEG or a PNG.',
+    /** @param {number} megabytes */
+    photoTooLarge: (megabytes) => `That picture is too large: the limit is ${megabytes} MB.`,
+    noRoomForPhoto: 'Storage is too full for the photo. Free some space and try again.',
+    shareFailed: 'Could not share the photo. Try again.',
     deleteAllFailed: 'Could not delete everything. Try again.',
     unreadable: 'The stored record cannot be read, so it is left as it is.',
     gone: 'Not saved: it has been deleted.',

@@ -65,6 +65,8 @@ export const ProductSchema = v.looseObject({
   purchaseDate: optionalDay,
   channel: optionalText,
   orderNumber: optionalText,
+  receiptPhotoPath: optionalText,
+  photoPath: optionalText,
   createdAt: instant,
   updatedAt: instant,
   history: v.nullish(v.array(UsageEventSchema), () => []),

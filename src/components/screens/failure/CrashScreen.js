@@ -17,7 +17,7 @@ export function CrashScreen() {
           label={words.actions.backToHome}
           onPress={() => reset({ index: 0, routes: [{ name: 'Tabs' }] })}
         />
-        <Button preset="plain" label={words.actions.exportData} onPress={exportData} />
+        <Button preset="plain" label={words.actions.exportData} onPress={() => exportData()} />
       </Message>
     </Page>
   );

@@ -11,6 +11,7 @@ import { earlierValues, suggestionsFor } from '@/utils/form/suggestions';
 import { VOLUME_UNITS } from '@/utils/records/schema';
 import { DateField } from './DateField';
 import { LookupBanner } from './LookupBanner';
+import { PhotoControl } from './PhotoControl';
 import { PriceControl } from './PriceControl';
 
 /** @import { FieldName } from '@/utils/form/fields' */
@@ -101,6 +102,8 @@ const CONTROLS = {
   price: PriceControl,
   purchaseDate: PurchaseDateControl,
   channel: ChannelControl,
+  photoPath: ({ form }) => <PhotoControl form={form} field="photoPath" />,
+  receiptPhotoPath: ({ form }) => <PhotoControl form={form} field="receiptPhotoPath" />,
 };
 
 /**

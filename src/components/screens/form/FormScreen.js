@@ -7,7 +7,7 @@ import { ProductForm } from './ProductForm';
 
 /** @param {import('@/components/navigation/routes').ScreenProps<'Form'>} props */
 export function FormScreen({ route, navigation }) {
-  const { id, barcode } = route.params ?? {};
+  const { id, barcode, resumed } = route.params ?? {};
   const stored = useStore((state) => findById(state.products, id));
   // The form follows the stored product, and outlives it: if it is deleted, her text stays.
   const [saved, setSaved] = useState(stored);
@@ -16,6 +16,7 @@ export function FormScreen({ route, navigation }) {
   return (
     <ProductForm
       saved={saved}
+      resumed={resumed}
       scanned={barcode}
       onSaved={(savedId) =>
         saved ? navigation.goBack() : navigation.replace('Product', { id: savedId })

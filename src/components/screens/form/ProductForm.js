@@ -19,19 +19,20 @@ import { useSections } from './useSections';
 /**
  * @param {{
  *   saved: import('@/utils/records/schema').Product | undefined, scanned: string | undefined,
+ *   resumed: import('@/services/actions/interruptedForm').InterruptedForm | undefined,
  *   onSaved: (id: string) => void,
  * }} props
  */
-export function ProductForm({ saved, scanned, onSaved }) {
+export function ProductForm({ saved, scanned, resumed, onSaved }) {
   const { words } = useLocale();
   const [id] = useState(() => saved?.id ?? newProductId());
-  const form = useProductForm({ id, saved, scanned });
+  const form = useProductForm({ id, saved, scanned, resumed });
   const guard = useLeaveGuard(form.hasUnsavedText);
   const saving = useSave(() => {
     guard.release();
     onSaved(id);
   });
-  const sections = useSections(form.start);
+  const sections = useSections(form.start, resumed?.field);
   const scroll = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
 
   useEffect(() => holdRestart(), []);
@@ -42,6 +43,7 @@ export function ProductForm({ saved, scanned, onSaved }) {
   } = form;
 
   function save() {
+    if (form.photos.busyField) return;
     form.showErrors();
     if (fields) {
       Keyboard.dismiss();

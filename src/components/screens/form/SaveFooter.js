@@ -28,7 +28,10 @@ export function SaveFooter({ form, failure, onSave }) {
       ) : null}
       {/* Beside Save, neither the footer nor the keyboard can cover the choices. */}
       {question && <Choices form={form} field={question} />}
-      <Button label={words.actions.save} onPress={onSave} />
+      <Button
+        label={form.photos.busyField ? words.photos.preparing : words.actions.save}
+        onPress={onSave}
+      />
     </>
   );
 }

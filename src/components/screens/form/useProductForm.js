@@ -7,6 +7,7 @@ import { composeDraft, differingFields, draftOf, withChange } from '@/utils/form
 import { FIELDS, inFormOrder } from '@/utils/form/fields';
 import { readDraft } from '@/utils/form/reading';
 import { useBarcodeLookup } from './useBarcodeLookup';
+import { usePhotoPicker } from './usePhotoPicker';
 
 /** @import { TextInput } from 'react-native' */
 /** @import { Draft, Edits, TypedField } from '@/utils/form/draft' */
@@ -27,15 +28,16 @@ const KEYBOARDS = /** @type {const} */ ({
 
 /**
  * The form's text, what it reads as, and which of its errors are due to be shown.
- * @param {{ id: string, saved: Product | undefined, scanned: string | undefined }} product
+ * @param {{ id: string, saved: Product | undefined, scanned: string | undefined,
+ *   resumed: import('@/services/actions/interruptedForm').InterruptedForm | undefined }} product
  */
-export function useProductForm({ id, saved, scanned }) {
+export function useProductForm({ id, saved, scanned, resumed }) {
   const { words, format } = useLocale();
   const today = useStore((state) => state.today);
   const currency = useDefaultCurrency();
   const start = useMemo(() => draftOf(saved ?? { barcode: scanned }), [saved, scanned]);
   const stored = { ...start, currency: start.currency ?? currency };
-  const [edits, setEdits] = useState(/** @type {Edits} */ ({}));
+  const [edits, setEdits] = useState(resumed?.edits ?? {});
   const [focused, setFocused] = useState(/** @type {TypedField | null} */ (null));
   const [wasSubmitted, setSubmitted] = useState(false);
   const inputs = useRef(/** @type {Partial<Record<string, TextInput | null>>} */ ({}));
@@ -51,6 +53,13 @@ export function useProductForm({ id, saved, scanned }) {
 
   /** @param {Edits} values */
   const change = (values) => setEdits((current) => withChange(current, values, draft));
+
+  const photos = usePhotoPicker({
+    params: { id: saved?.id, barcode: scanned },
+    edits,
+    awaited: resumed?.field,
+    change,
+  });
 
   /** @param {import('@/utils/result').Message | undefined} message */
   const worded = (message) => message && format.message(message);
@@ -93,6 +102,7 @@ export function useProductForm({ id, saved, scanned }) {
     reading,
     today,
     lookup,
+    photos,
     wasSubmitted,
     hasUnsavedText: differingFields(draft, stored).some((field) => field in edits),
     hasChosenState: 'state' in edits,

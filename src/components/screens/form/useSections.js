@@ -9,9 +9,14 @@ import { sectionOf } from '@/utils/form/fields';
 /**
  * Which of the form's optional sections are unfolded: at first, those that hold something.
  * @param {Draft} draft
+ * @param {keyof Draft} [awaited] A field that is about to be filled.
  */
-export function useSections(draft) {
-  const [open, setOpen] = useState(() => differingFields(draft, draftOf({})).map(sectionOf));
+export function useSections(draft, awaited) {
+  const [open, setOpen] = useState(() =>
+    differingFields(draft, draftOf({}))
+      .concat(awaited ?? [])
+      .map(sectionOf),
+  );
   return {
     /** @param {Section} section */
     propsOf: (section) => ({

@@ -9,13 +9,13 @@ import { decidingField } from '@/utils/product/expiry';
 
 /**
  * One card of a product's filled fields.
- * @param {{ product: import('@/utils/records/schema').Product, card: import('@/utils/form/fields').Card }} props
+ * @param {{ product: import('@/utils/records/schema').Product, card: import('@/utils/form/fields').Card, children?: import('react').ReactNode }} props
  */
-export function ProductFacts({ product, card }) {
+export function ProductFacts({ product, card, children }) {
   const { words, format } = useLocale();
   const locations = useStore((state) => state.locations);
   const facts = factsOn(card, product, { words, format, locations });
-  if (facts.length === 0) return null;
+  if (facts.length === 0 && !children) return null;
   return (
     <Section title={words.detail[card]}>
       <Card gap="md">
@@ -32,6 +32,7 @@ export function ProductFacts({ product, card }) {
             <Text selectable>{text}</Text>
           </Stack>
         ))}
+        {children}
       </Card>
     </Section>
   );

@@ -1,4 +1,4 @@
-import { CategoryIcon } from '@/components/product/CategoryIcon';
+import { ProductPicture } from '@/components/product/ProductPicture';
 import { TIER_TONES, TierBadge } from '@/components/product/TierBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Card, Divider, Fill, Row, Spread, Stack } from '@/components/ui/layout';
@@ -8,6 +8,8 @@ import { useStore } from '@/services/state/store';
 import { TONES } from '@/styles/themes';
 import { dotted } from '@/utils/locale/display';
 import { tiersOn } from '@/utils/product/expiry';
+import { photoIn } from '@/utils/product/photos';
+import { PhotoLink } from './PhotoLink';
 
 /** @param {{ product: import('@/utils/records/schema').Product }} props */
 export function ProductHero({ product }) {
@@ -18,7 +20,13 @@ export function ProductHero({ product }) {
   return (
     <Card gap="lg">
       <Row gap="lg">
-        <CategoryIcon category={product.category} size={64} />
+        {photoIn(product, 'photoPath') ? (
+          <PhotoLink id={product.id} field="photoPath">
+            <ProductPicture product={product} size={96} />
+          </PhotoLink>
+        ) : (
+          <ProductPicture product={product} size={64} />
+        )}
         <Fill gap="xs">
           <Text role="heading" preset="title" selectable>
             {product.name}

@@ -9,10 +9,12 @@ import { useLocale } from '@/components/ui/useLocale';
 import { deleteProduct } from '@/services/actions/products';
 import { useStore } from '@/services/state/store';
 import { size } from '@/styles/tokens';
+import { photoIn } from '@/utils/product/photos';
 import { findById } from '@/utils/records/collection';
 import { History } from './History';
 import { ProductFacts } from './ProductFacts';
 import { ProductHero } from './ProductHero';
+import { Receipt } from './Receipt';
 import { StateButtons } from './StateButtons';
 
 /** @param {import('@/components/navigation/routes').ScreenProps<'Product'>} props */
@@ -41,6 +43,8 @@ export function ProductScreen({ route, navigation }) {
 
   if (!product) return <ProductGone />;
 
+  const receipt = photoIn(product, 'receiptPhotoPath');
+
   async function confirmDelete() {
     setConfirming(false);
     setDeleted(product);
@@ -55,7 +59,9 @@ export function ProductScreen({ route, navigation }) {
       </Stack>
       <ProductFacts product={product} card="dates" />
       <ProductFacts product={product} card="details" />
-      <ProductFacts product={product} card="purchase" />
+      <ProductFacts product={product} card="purchase">
+        {receipt && <Receipt id={id} name={receipt} />}
+      </ProductFacts>
       <Section title={words.detail.history}>
         <History product={product} />
       </Section>

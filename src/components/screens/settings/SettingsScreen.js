@@ -53,7 +53,7 @@ export function SettingsScreen({ navigation }) {
             <SettingRow label={words.locations.title} glyph={ChevronRight} />
           </Tappable>
           <Divider />
-          <Tappable onPress={exportData}>
+          <Tappable onPress={() => exportData()}>
             <SettingRow label={words.actions.exportData} glyph={Share} />
           </Tappable>
           <Divider />

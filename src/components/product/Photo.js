@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { Image } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import { usePhotoUri } from '@/services/actions/photos';
+
+const CORNER = 0.28;
+
+/**
+ * A square thumbnail, which is decoration: the control around it carries the name.
+ * @param {{ name: string, stagedUri?: string, size: number, placeholder: import('react').ReactNode }} props The
+ *   placeholder stands in for a file that is missing or damaged.
+ */
+export function Photo({ name, stagedUri, size, placeholder }) {
+  const { colors } = useTheme();
+  const uri = usePhotoUri(name, stagedUri);
+  const [failedUri, setFailedUri] = useState(/** @type {string | undefined} */ (undefined));
+  if (uri === null || (uri && uri === failedUri)) return placeholder;
+  return (
+    <Image
+      aria-hidden
+      testID="photo"
+      source={uri ? { uri } : undefined}
+      // Android then decodes it at this size.
+      resizeMethod="resize"
+      onError={() => setFailedUri(uri)}
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size * CORNER,
+        backgroundColor: colors.sunken,
+      }}
+    />
+  );
+}

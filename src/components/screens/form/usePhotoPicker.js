@@ -1,0 +1,58 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { discardPhotos, pickPhoto, recoverPhoto } from '@/services/actions/pickPhoto';
+import { photosOf } from '@/utils/product/photos';
+
+/** @import { InterruptedForm } from '@/services/actions/interruptedForm' */
+/** @import { Edits } from '@/utils/form/draft' */
+/** @import { PhotoField } from '@/utils/product/photos' */
+/** @import { Message, Result } from '@/utils/result' */
+
+/**
+ * Picks a form's photos, and deletes their temporary files when it closes.
+ * @param {Omit<InterruptedForm, 'field'> & { awaited: PhotoField | undefined, change: (edits: Edits) => void }} form
+ *   `awaited` is the photo that she was picking when Android closed the app.
+ */
+export function usePhotoPicker({ params, edits, awaited, change }) {
+  const [busyField, setBusyField] = useState(awaited);
+  const [failure, setFailure] = useState(
+    /** @type {{ field: PhotoField, message: Message } | null} */ (null),
+  );
+  const own = useRef({ names: photosOf(/** @type {object} */ (edits)), isClosed: false });
+
+  /** @type {(field: PhotoField, result: Result<string | null>) => void} */
+  function finish(field, result) {
+    setBusyField(undefined);
+    if (!result.ok) return setFailure({ field, message: result.message });
+    if (!result.value) return;
+    if (own.current.isClosed) return discardPhotos([result.value]);
+    own.current.names.push(result.value);
+    change({ [field]: result.value });
+  }
+
+  const finishRecovery = useEffectEvent(finish);
+  useEffect(() => {
+    if (awaited) recoverPhoto(awaited).then((result) => finishRecovery(awaited, result));
+  }, [awaited]);
+
+  useEffect(() => {
+    const photos = own.current;
+    photos.isClosed = false;
+    return () => {
+      photos.isClosed = true;
+      discardPhotos(photos.names);
+    };
+  }, []);
+
+  return {
+    busyField,
+    failure,
+    /** @type {(field: PhotoField, source: 'camera' | 'library') => Promise<void>} */
+    async pick(field, source) {
+      if (busyField) return;
+      setBusyField(field);
+      setFailure(null);
+      finish(field, await pickPhoto(source, { params, edits, field }));
+    },
+  };
+}

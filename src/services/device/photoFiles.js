@@ -1,0 +1,60 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { mimeTypeOf } from '@/utils/product/photos';
+
+// Records hold bare names, because iOS moves the documents folder on each update.
+// plugins/withPhotoBackupRules.js names this folder too.
+const folder = () => new Directory(Paths.document, 'photos');
+
+/** @param {string} name */
+const fileOf = (name) => new File(folder(), name);
+
+/** @param {File | Directory} item */
+function remove(item) {
+  if (item.exists) item.delete();
+}
+
+/** @type {(name: string) => string | undefined} Where the address is known without waiting. */
+export const knownUri = (name) => fileOf(name).uri;
+
+/** @type {(name: string) => Promise<string | null>} */
+export const findUri = async (name) => (fileOf(name).exists ? fileOf(name).uri : null);
+
+/** @type {(name: string, temporaryUri: string) => Promise<void>} */
+export async function keep(name, temporaryUri) {
+  if (!folder().exists) folder().create();
+  remove(fileOf(name));
+  await new File(temporaryUri).copy(fileOf(name));
+}
+
+/** @type {(name: string) => Promise<Uint8Array | null>} */
+export const read = async (name) => (fileOf(name).exists ? fileOf(name).bytes() : null);
+
+/** @returns {Promise<string[]>} */
+export const list = async () =>
+  folder().exists
+    ? folder()
+        .list()
+        .map(({ name }) => name)
+    : [];
+
+/** @param {string[]} names */
+export const removeMany = async (names) => names.map(fileOf).forEach(remove);
+
+/** With the copies that the picker and the encoder may have left. */
+export async function removeAll() {
+  remove(folder());
+  for (const name of ['ImagePicker', 'ImageManipulator']) remove(new Directory(Paths.cache, name));
+}
+
+/**
+ * Only a copy in the app's cache is deleted, never the original in her library.
+ * @param {string} uri
+ */
+export function removeTemporary(uri) {
+  if (uri.startsWith(Paths.cache.uri)) remove(new File(uri));
+}
+
+/** @param {string} name */
+export const share = (name) => shareAsync(fileOf(name).uri, { mimeType: mimeTypeOf(name) });
