@@ -25,6 +25,12 @@ const lightColors = {
   violetSoft: '#ECEAF8',
   green: '#2C6749',
   greenSoft: '#E1F0E6',
+
+  chartRose: '#C9557C',
+  chartSage: '#5E9C7D',
+  chartLilac: '#8C82CF',
+  chartHoney: '#BF8A26',
+  chartQuiet: '#EBC3D0',
 };
 
 /** @type {typeof lightColors} */
@@ -55,6 +61,12 @@ const darkColors = {
   violetSoft: '#322C52',
   green: '#97D6B0',
   greenSoft: '#1F3A2E',
+
+  chartRose: '#F29AB5',
+  chartSage: '#86C4A2',
+  chartLilac: '#ADA5EE',
+  chartHoney: '#E3BF6A',
+  chartQuiet: '#6E4156',
 };
 
 export const themes = {

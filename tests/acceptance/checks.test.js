@@ -1,4 +1,4 @@
-// The product's numbered acceptance checks. 10 and 11 belong to later releases.
+// The product's numbered acceptance checks. 11 is Pro's, which is not built yet.
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
@@ -6,6 +6,7 @@ import {
   button,
   choose,
   field,
+  fillForm,
   homeList,
   launch,
   launchWith,
@@ -123,6 +124,26 @@ test('9. the same brand, name and shade warns before saving', async () => {
   expect(disk.all('product')).toHaveLength(1);
   await tap('Save anyway');
   expect(disk.all('product')).toHaveLength(2);
+});
+
+test('10. of 100 and 50 bought this month, with the 50 discarded, 150 is spent and 50 wasted', async () => {
+  await launchWith();
+  for (const [Name, price] of [
+    ['Serum', '100'],
+    ['Toner', '50'],
+  ]) {
+    await restart();
+    await fillForm({ Name, 'Period after opening': '12' });
+    await tap('Purchase');
+    await type('Price', price);
+    await tap('Bought today');
+    await tap('Save');
+  }
+  await tap('Discard');
+  await restart();
+  await openTab('Insights');
+  expect(screen.getByTestId('spent')).toHaveTextContent('€150.00');
+  expect(screen.getByTestId('waste')).toHaveTextContent('€50.001 product');
 });
 
 test('12. a deleted product leaves every list, with its receipt photo and its reminders', async () => {

@@ -30,13 +30,16 @@ test.each([
   [
     'the tabs',
     async () => {
-      for (const tab of ['Inventory', 'Add', 'Settings']) await openTab(tab);
+      for (const tab of ['Inventory', 'Add', 'Insights', 'Settings']) await openTab(tab);
     },
   ],
   ['a product and its Undo', () => openProduct('TONER').then(() => tap('Open'))],
   [
     'the form and its errors',
-    () => fillForm({ Volume: '-1', 'Shelf-life date': '03/04/28' }).then(() => tap('Save')),
+    () =>
+      fillForm({ Volume: '-1', 'Shelf-life date': '03/04/28' })
+        .then(() => tap('Purchase'))
+        .then(() => tap('Save')),
   ],
   ['Upcoming reminders', () => openTab('Settings').then(() => tap('Upcoming reminders'))],
   [
@@ -47,7 +50,17 @@ test.each([
         .then(() => tap('Add location')),
   ],
 ])('every word of %s is looked up as it renders', async (_, open) => {
-  await launchWith({ products: [productRecord({ name: 'TONER', shelfLifeDate: '2027-02-14' })] });
+  await launchWith({
+    products: [
+      productRecord({
+        name: 'TONER',
+        price: '5.00',
+        currency: 'EUR',
+        purchaseDate: '2027-01-02',
+        shelfLifeDate: '2027-02-14',
+      }),
+    ],
+  });
   await open();
   await act(async () => useLocaleStore.setState(localeOf(shouted(en))));
   await wait();

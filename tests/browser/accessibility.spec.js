@@ -7,7 +7,17 @@ const SHELF = {
   locations: [locationRecord('bag', 'Handbag')],
   products: ['2027-01-01', '2027-01-08', '2027-01-25', '2027-03-01', '2030-01-01', null].map(
     (shelfLifeDate, index) =>
-      productRecord({ name: `Jar ${index}`, shelfLifeDate, paoMonths: 6, locationId: 'bag' }),
+      productRecord({
+        name: `Jar ${index}`,
+        shelfLifeDate,
+        paoMonths: 6,
+        locationId: 'bag',
+        price: '12.50',
+        currency: 'EUR',
+        purchaseDate: '2027-01-02',
+        photoPath: `${index}.jpg`,
+        receiptPhotoPath: 'receipt.jpg',
+      }),
   ),
   raw: { 'product:cut': '{' },
 };
@@ -51,6 +61,9 @@ for (const [colorScheme, viewport] of [
       await app.openWith(SHELF);
       await see('Home', app.heading('Expired'));
       await app.openProduct('Jar 1');
+      await app.tap('View receipt photo');
+      await see('Photo', app.button('Share'));
+      await app.tap('Back');
       await app.tap('Open');
       await see('Product', app.button('Undo'));
       await app.tap('Delete');
@@ -60,6 +73,9 @@ for (const [colorScheme, viewport] of [
       await app.field('Shelf-life date').fill('03/04/2028');
       await app.tap('Save');
       await see('Form', app.button('4 March 2028'));
+      await app.tap('Currency: EUR');
+      await see('Currency', app.radio('JPY'));
+      await app.tap('Cancel');
       await app.tap('Back');
       await app.tap('Leave');
       await app.tap('Back');
@@ -73,6 +89,13 @@ for (const [colorScheme, viewport] of [
       await see('Add', app.heading('Add a product'));
       await app.tap('Scan');
       await see('Scan', app.button('Enter manually'));
+      await app.tap('Back');
+
+      await app.openTab('Insights');
+      await app.radio('Year').click();
+      await see('Insights', app.button('Spent: €75.00'));
+      await app.tap('Spent: €75.00');
+      await see('Figure', app.heading('2027'));
       await app.tap('Back');
 
       await app.openTab('Settings');

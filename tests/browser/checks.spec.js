@@ -72,3 +72,59 @@ test('9. the same brand, name and shade warns before saving', async ({ app }) =>
   await expect(app.heading('B')).toBeVisible();
   expect(await app.stored('product')).toHaveLength(2);
 });
+
+test('10. of 100 and 50 bought this month, with the 50 discarded, 150 is spent and 50 wasted', async ({
+  app,
+  page,
+}) => {
+  await app.openWith({ settings: { currency: 'EUR' } });
+  for (const [Name, price] of [
+    ['Serum', '100'],
+    ['Toner', '50'],
+  ]) {
+    await page.goto(app.url);
+    await app.fillForm({ Name, 'Period after opening': '12' });
+    await app.tap('Purchase');
+    await app.field('Price').fill(price);
+    await app.tap('Bought today');
+    await app.tap('Save');
+    await expect(app.heading(Name)).toBeVisible();
+  }
+  await app.tap('Discard');
+  await app.tap('Back');
+  await app.openTab('Insights');
+  await expect(app.button('Spent: €150.00')).toBeVisible();
+  await app.tap('Waste: €50.00, 1 product');
+  await page.reload();
+  await expect(app.rows()).toHaveText([/Toner.*€50.00/]);
+});
+
+test('12. a deleted product leaves every list, with its receipt photo and its reminders', async ({
+  app,
+  page,
+}) => {
+  await app.openWith({
+    products: [
+      productRecord({
+        name: 'Toner',
+        shelfLifeDate: '2027-02-14',
+        receiptPhotoPath: 'receipt.jpg',
+      }),
+    ],
+  });
+  await app.openProduct('Toner');
+  await expect(app.button('View receipt photo').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    640,
+  );
+  await app.tap('Delete');
+  await app.tap('Delete');
+  await expect(app.heading('No products yet')).toBeVisible();
+  await expect.poll(app.photos).toEqual({});
+  await app.openTab('Inventory');
+  await expect(app.heading('No products yet')).toBeVisible();
+  await app.openTab('Settings');
+  await app.tap('Upcoming reminders');
+  await expect(page.getByTestId('reminder').first()).toBeVisible();
+  await expect(page.getByTestId('reminder').filter({ hasText: 'Toner' })).toHaveCount(0);
+});

@@ -6,6 +6,8 @@ import { composeDraft, draftOf } from '@/utils/form/draft';
 import { readDraft } from '@/utils/form/reading';
 import { readDate } from '@/utils/input/date';
 import { readPrice } from '@/utils/input/price';
+import { tallyOf } from '@/utils/insights/figures';
+import { ledgerOf } from '@/utils/insights/ledger';
 import { groupForHome } from '@/utils/inventory/homeGroups';
 import { searchProducts } from '@/utils/inventory/search';
 import { sortProducts } from '@/utils/inventory/sortOrders';
@@ -78,6 +80,9 @@ export async function probe(entries) {
     settings: withSettings(collection, { reminderTime: '08:00' }, NOW),
     writes: [...applyBatch([finishing], entries, collection, NOW).writes],
     prices: ['€1.299,50', '18,000원', '¥1,980'].map((text) => readPrice(text, 'EUR')),
+    insights: ['spent', 'waste', 'finished', 'duplicates'].map((measure) =>
+      tallyOf(ledgerOf(products, TODAY), { measure, period: '2026' }),
+    ),
     archive: await archiveOf(exportFileOf(entries, NOW)),
     exported: exportFileOf(entries, NOW),
   };

@@ -3,6 +3,7 @@ const base = require('@playwright/test');
 const { serveBuild } = require('../../scripts/serve');
 const { entriesOf } = require('./records');
 const { seedBrowser } = require('./seedBrowser');
+const { seedPhotos } = require('./seedPhotos');
 
 const LOOKUP_HOST = 'world.openbeautyfacts.org';
 
@@ -30,9 +31,39 @@ function appIn(page, url) {
         `${kind}:`,
       ),
 
+    /** The stored photos' bytes, by name. */
+    async photos() {
+      const stored = await page.evaluate(async () => {
+        const done = (request) =>
+          new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+        if ((await indexedDB.databases()).length === 0) return [];
+        const store = (await done(indexedDB.open('cosmetics-photos')))
+          .transaction('photos')
+          .objectStore('photos');
+        const [names, blobs] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
+        return Promise.all(
+          blobs.map(async (blob, index) => [
+            names[index],
+            [...new Uint8Array(await blob.arrayBuffer())],
+          ]),
+        );
+      });
+      return Object.fromEntries(stored.map(([name, bytes]) => [name, Buffer.from(bytes)]));
+    },
+
+    async pickFile(name, file) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(name)]);
+      await chooser.setFiles(file);
+      await app.button('Save').waitFor();
+    },
+
     /** Opens the app for someone past onboarding who has stored these records. */
     async openWith(stored) {
       await seedBrowser(page, url, entriesOf(stored));
+      const photos = (stored?.products ?? []).flatMap(({ photoPath, receiptPhotoPath }) =>
+        [photoPath, receiptPhotoPath].filter(Boolean),
+      );
+      if (photos.length > 0) await seedPhotos(page, photos);
       await page.goto(url);
     },
 

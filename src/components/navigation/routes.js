@@ -1,3 +1,4 @@
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -7,7 +8,7 @@ import { AddScreen } from '@/components/screens/add/AddScreen';
 import { HomeScreen } from '@/components/screens/home/HomeScreen';
 import { deferred } from './deferred';
 
-/** @typedef {{ Home: undefined, Inventory: undefined, Add: undefined, Settings: undefined }} TabParams */
+/** @typedef {{ Home: undefined, Inventory: undefined, Add: undefined, Insights: undefined, Settings: undefined }} TabParams */
 
 /**
  * @typedef {{
@@ -16,6 +17,7 @@ import { deferred } from './deferred';
  *   Product: { id: string },
  *   Form: { id?: string, barcode?: string, resumed?: import('@/services/actions/interruptedForm').InterruptedForm } | undefined,
  *   Photo: { id: string, field: import('@/utils/product/photos').PhotoField },
+ *   Figure: import('@/utils/insights/figures').Figure,
  *   Scan: undefined,
  *   Locations: undefined,
  *   Upcoming: undefined,
@@ -75,6 +77,22 @@ const ROUTES = {
     path: 'scan',
     title: (words) => words.actions.scan,
     screen: deferred(async () => (await import('@/components/screens/scan/ScanScreen')).ScanScreen),
+  },
+  Insights: {
+    path: 'insights',
+    glyph: ChartPie,
+    title: (words) => words.tabs.Insights,
+    screen: deferred(
+      async () => (await import('@/components/screens/insights/screens')).InsightsScreen,
+    ),
+  },
+  Figure: {
+    path: 'figure/:measure',
+    title: (words, /** @type {StackParams['Figure']} */ { measure }) =>
+      words.insights.measures[measure],
+    screen: deferred(
+      async () => (await import('@/components/screens/insights/screens')).FigureScreen,
+    ),
   },
   Settings: {
     path: 'settings',

@@ -17,10 +17,10 @@ export const RowSlot = ({ children }) => <View style={styles.slot}>{children}</V
 export const ProductRow = memo(
   /**
    * @param {import('@/components/ui/Tappable').TappableProps & {
-   *   product: import('@/utils/records/schema').Product, onOpen: (id: string) => void,
+   *   product: import('@/utils/records/schema').Product, onOpen: (id: string) => void, aside?: string | null,
    * }} props
    */
-  function ProductRow({ product, onOpen, ...props }) {
+  function ProductRow({ product, aside, onOpen, ...props }) {
     const { colors } = useTheme();
     return (
       <Tappable
@@ -29,7 +29,7 @@ export const ProductRow = memo(
         onPress={() => onOpen(product.id)}
         {...props}
       >
-        <ProductSummary product={product} />
+        <ProductSummary product={product} aside={aside} />
       </Tappable>
     );
   },

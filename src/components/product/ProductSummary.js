@@ -22,8 +22,8 @@ const styles = StyleSheet.create({
   },
 });
 
-/** @param {{ product: import('@/utils/records/schema').Product }} props */
-export function ProductSummary({ product }) {
+/** @param {{ product: import('@/utils/records/schema').Product, aside?: string | null }} props */
+export function ProductSummary({ product, aside }) {
   const { words, format } = useLocale();
   const today = useStore((state) => state.today);
   const tier = tiersOn(today)(product);
@@ -48,6 +48,7 @@ export function ProductSummary({ product }) {
           </View>
         )}
       </View>
+      {aside ? <Text preset="label">{aside}</Text> : null}
     </View>
   );
 }

@@ -88,6 +88,13 @@ function formatsIn(words) {
 
   return {
     money,
+
+    /** @param {import('@/utils/insights/periods').Period} period */
+    period: (period) =>
+      period.length > 4
+        ? words.insights.month(words.months[Number(period.slice(5)) - 1], period.slice(0, 4))
+        : period,
+
     day,
     ifEstimated,
 

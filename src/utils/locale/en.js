@@ -29,13 +29,21 @@ export const en = {
     'January February March April May June July August September October November December'.split(
       ' ',
     ),
+  shortMonths: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' '),
+  monthInitials: [...'JFMAMJJASOND'],
   weekdays: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' '),
   products,
   timeLeft,
   /** @param {string} text */
   estimated: (text) => `${text} (estimated)`,
 
-  tabs: { Home: 'Home', Inventory: 'Inventory', Add: 'Add', Settings: 'Settings' },
+  tabs: {
+    Home: 'Home',
+    Inventory: 'Inventory',
+    Add: 'Add',
+    Insights: 'Insights',
+    Settings: 'Settings',
+  },
   categories: { skincare: 'Skincare', makeup: 'Makeup', fragrance: 'Fragrance', tool: 'Tool' },
   states: {
     unopened: 'Unopened',
@@ -282,6 +290,51 @@ export const en = {
     searchHint: 'Type its code, such as SEK.',
     none: 'No currency has this code.',
     defaultNote: 'For new prices. Those that you have saved stay as they are.',
+  },
+
+  insights: {
+    units: { month: 'Month', year: 'Year' },
+    previous: { month: 'Previous month', year: 'Previous year' },
+    next: { month: 'Next month', year: 'Next year' },
+    /** @type {(month: string, year: string) => string} */
+    month: (month, year) => `${month} ${year}`,
+    measures: {
+      spent: 'Spent',
+      spentUndated: 'No purchase date',
+      bought: 'Bought',
+      finished: 'Finished',
+      waste: 'Waste',
+      discarded: 'Discarded',
+      expired: 'Expired, still owned',
+      recorded: 'By state',
+      owned: 'On your shelf',
+      duplicates: 'Duplicate shades',
+    },
+    /** @type {(label: string, values: string[]) => string} */
+    spoken: (label, values) => `${label}: ${values.join(', ')}`,
+    /** @param {number} count */
+    undated: (count) =>
+      count === 1
+        ? '1 has no purchase date, and counts on the day it was added'
+        : `${grouped(count)} have no purchase date, and count on the day they were added`,
+    /** @type {(count: number, unpriced: number) => string} */
+    withUnpriced: (count, unpriced) =>
+      unpriced > 0 ? `${products(count)}, ${grouped(unpriced)} with no price` : products(count),
+    noPricesTitle: 'Add prices to see spending',
+    noPrices: 'A price goes under Purchase, when you add or edit a product.',
+    chartCurrency: 'Currency of the charts',
+    byCategory: 'Where it went',
+    /** @type {(share: number, count: number) => string} */
+    share: (share, count) => `${Math.round(share * 100)}% · ${products(count)}`,
+    noWaste: 'Nothing wasted',
+    flow: 'In and out',
+    /** @param {number} count */
+    times: (count) => `× ${grouped(count)}`,
+    noDuplicates: 'You have no shade twice.',
+    /** @param {number} count */
+    allDuplicates: (count) => `Show all ${grouped(count)}`,
+    nothingTitle: 'No products',
+    nothing: 'Nothing counts towards this figure.',
   },
 
   photos: {

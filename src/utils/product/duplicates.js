@@ -1,3 +1,4 @@
+import { groupBy } from '@/utils/groupBy';
 import { oncePerRecord } from '@/utils/records/oncePerRecord';
 import { joinWords, nameKey, tellingWordsOf } from '@/utils/text/folding';
 import { isOneSlipApart } from '@/utils/text/slips';
@@ -126,3 +127,19 @@ export function findOwned(products, { barcode, brand = null, name }) {
       .map((product) => ({ product, isSame: !product.barcode && isSameLine(product, named) }))
   );
 }
+
+/** @type {(groups: Product[][], nameIn: (product: Product) => Name) => Product[][]} */
+const splitBy = (groups, nameIn) =>
+  groups
+    .flatMap((group) => [...groupBy(group, (product) => nameIn(product).key).values()])
+    .filter((group) => group.length > 1);
+
+/**
+ * The active products of which she has the same more than once, the largest group first. Only those
+ * that share a name have their brand and shade compared.
+ */
+export const duplicateGroups = oncePerRecord((/** @type {Product[]} */ products) =>
+  [nameIn, brandIn, shadeIn]
+    .reduce(splitBy, [products.filter(isActive)])
+    .sort((a, b) => b.length - a.length),
+);

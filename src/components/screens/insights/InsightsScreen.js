@@ -1,0 +1,68 @@
+import Tag from 'lucide-react-native/icons/tag';
+import { useMemo, useState } from 'react';
+
+import { optionsOf } from '@/components/ui/Chips';
+import { Feature } from '@/components/ui/Feature';
+import { Card, Stack } from '@/components/ui/layout';
+import { Page, PageTitle, TOAST_CLEARANCE } from '@/components/ui/Page';
+import { Segments } from '@/components/ui/Segments';
+import { useLocale } from '@/components/ui/useLocale';
+import { useStore } from '@/services/state/store';
+import { hasPrices, ledgerOf, spanOf } from '@/utils/insights/ledger';
+import { periodOf, UNITS } from '@/utils/insights/periods';
+import { CountBars } from './CountBars';
+import { Overview } from './Overview';
+import { PeriodStepper } from './PeriodStepper';
+import { Spending } from './Spending';
+import { Waste } from './Waste';
+
+/** @import { Period, Unit } from '@/utils/insights/periods' */
+
+/** @typedef {{ ledger: import('@/utils/insights/ledger').Ledger, period: Period }} CardProps */
+
+export function InsightsScreen() {
+  const { words } = useLocale();
+  const products = useStore((state) => state.products);
+  const today = useStore((state) => state.today);
+  const ledger = useMemo(() => ledgerOf(products, today), [products, today]);
+
+  const [unit, setUnit] = useState(/** @type {Unit} */ ('month'));
+  // Until she steps, each follows today.
+  const [stepped, setStepped] = useState(/** @type {Partial<Record<Unit, Period>>} */ ({}));
+  const period = stepped[unit] ?? periodOf(today, unit);
+  const { measures, flow, noPricesTitle, noPrices, units } = words.insights;
+
+  return (
+    <Page clearance={TOAST_CLEARANCE}>
+      <Stack gap="sm">
+        <PageTitle title={words.tabs.Insights}>
+          <Segments options={optionsOf(UNITS, units)} value={unit} onChange={setUnit} />
+        </PageTitle>
+        <PeriodStepper
+          period={period}
+          span={spanOf(ledger, today)}
+          onChange={(next) => setStepped({ ...stepped, [unit]: next })}
+        />
+        <Stack gap="xl">
+          {hasPrices(ledger) ? (
+            <Spending ledger={ledger} period={period} />
+          ) : (
+            <Card>
+              <Feature glyph={Tag} title={noPricesTitle} message={noPrices} />
+            </Card>
+          )}
+        </Stack>
+      </Stack>
+      <Waste ledger={ledger} period={period} />
+      <CountBars
+        title={flow}
+        ledger={ledger}
+        rows={[
+          { label: measures.bought, figure: { measure: 'bought', period }, fill: 'chartRose' },
+          { label: measures.finished, figure: { measure: 'finished', period }, fill: 'chartSage' },
+        ]}
+      />
+      <Overview ledger={ledger} />
+    </Page>
+  );
+}

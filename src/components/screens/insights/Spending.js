@@ -1,0 +1,83 @@
+import { useState } from 'react';
+
+import { Chips } from '@/components/ui/Chips';
+import { Card, Stack } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
+import { useDefaultCurrency } from '@/services/actions/currency';
+import { productsBehind, tallyOf, totalsOf } from '@/utils/insights/figures';
+import { chartedMonths } from '@/utils/insights/periods';
+import { CategorySplit } from './CategorySplit';
+import { FigureLink } from './FigureLink';
+import { MonthChart } from './MonthChart';
+
+/**
+ * A total for each currency, and charts for one at a time.
+ * @param {import('./InsightsScreen').CardProps} props
+ */
+export function Spending({ ledger, period }) {
+  const { words, format } = useLocale();
+  const hers = useDefaultCurrency();
+  const [picked, setPicked] = useState(hers);
+
+  const months = chartedMonths(period);
+  const spent = tallyOf(ledger, { measure: 'spent', period });
+  const undated = tallyOf(ledger, { measure: 'spentUndated', period });
+  const charted = totalsOf(
+    months.flatMap((month) => productsBehind(ledger, { measure: 'spent', period: month })),
+  );
+  const currencies = [...new Set([...spent.totals, ...charted].map(({ currency }) => currency))];
+  const currency = currencies.includes(picked) ? picked : (currencies[0] ?? hers);
+  const totals = spent.totals.length > 0 ? spent.totals : [{ minor: 0, currency }];
+  const label = words.insights.measures.spent;
+
+  return (
+    <>
+      <Card gap="md">
+        <Stack>
+          <Text role="heading" aria-level={2} preset="label" color="muted">
+            {label}
+          </Text>
+          {totals.map((total) => (
+            <FigureLink
+              key={total.currency}
+              testID="spent"
+              figure={{ ...spent.figure, currency: total.currency }}
+              label={label}
+              values={[format.money(total)]}
+            >
+              <Text preset="display">{format.money(total)}</Text>
+            </FigureLink>
+          ))}
+          {undated.count > 0 && (
+            <FigureLink
+              figure={undated.figure}
+              label={label}
+              values={[words.insights.undated(undated.count)]}
+              style={{ justifyContent: 'center' }}
+            >
+              <Text preset="small" color="muted">
+                {words.insights.undated(undated.count)}
+              </Text>
+            </FigureLink>
+          )}
+        </Stack>
+        {currencies.length > 1 && (
+          <Chips
+            label={words.insights.chartCurrency}
+            options={currencies.map((code) => ({ value: code, label: code }))}
+            value={currency}
+            onChange={setPicked}
+          />
+        )}
+        <MonthChart
+          period={period}
+          months={months.map((month) =>
+            tallyOf(ledger, { measure: 'spent', period: month, currency }),
+          )}
+        />
+      </Card>
+      <CategorySplit ledger={ledger} period={period} currency={currency} />
+    </>
+  );
+}

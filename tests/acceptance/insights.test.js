@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { button, choose, launchWith, openTab, rowNames, tap } from '../support/app';
+import { productRecord } from '../support/records';
+
+const bought = (name, price, purchaseDate, fields) =>
+  productRecord({ name, price, currency: 'EUR', purchaseDate, paoMonths: 6, ...fields });
+
+const SHELF = [
+  bought('Serum', '40.00', '2027-01-02'),
+  bought('Blush', '12.50', '2027-01-03', { category: 'makeup' }),
+  bought('Mask', '3000', '2027-01-03', { currency: 'JPY' }),
+  bought('Toner', '30.00', '2026-12-10', { shelfLifeDate: '2026-12-20' }),
+  bought('Toner', '5.00', null, { createdAt: '2026-12-01T10:00:00Z' }),
+  productRecord({ name: 'Sample', state: 'usedUp', createdAt: '2026-12-02T10:00:00Z' }),
+];
+
+async function openInsights(products = SHELF) {
+  await launchWith({ products });
+  await openTab('Insights');
+}
+
+test.each([
+  [[], 'Spent: €52.50', ['Blush', 'Serum']],
+  [[], 'Spent: ¥3,000', ['Mask']],
+  [[], 'December 2026: €35.00', ['Toner', 'Toner']],
+  [[], 'Makeup: €12.50, 24% · 1 product', ['Blush']],
+  [[], 'Bought: 3 products', ['Blush', 'Mask', 'Serum']],
+  [[], 'Skincare: 4 products', ['Toner', 'Mask', 'Serum', 'Toner']],
+  [[], 'Used up: 1 product', ['Sample']],
+  [[], 'Toner: × 2', ['Toner', 'Toner']],
+  [['Previous month'], 'Waste: €30.00, 1 product', ['Toner']],
+  [['Previous month'], 'Expired, still owned: €30.00, 1 product', ['Toner']],
+  [['Previous month'], 'Finished: 1 product', ['Sample']],
+  [['Previous month'], /^Spent: 1 has no purchase date/, ['Toner']],
+])('after %j a screen reader has "%s", which opens its products', async (steps, figure, names) => {
+  await openInsights();
+  for (const step of steps) await tap(step);
+  await tap(figure);
+  expect(rowNames()).toEqual(names);
+});
+
+test('years step back as far as her records go', async () => {
+  await openInsights();
+  await choose('Year');
+  expect(button('Next year')).toBeDisabled();
+  await tap('Previous year');
+  expect(button('Spent: €35.00')).toBeVisible();
+  expect(button('Previous year')).toBeDisabled();
+});
+
+test('the charts show one currency at a time', async () => {
+  await openInsights();
+  await choose('JPY');
+  expect(button('January 2027: ¥3,000')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /^(January|Skincare).*€/ })).toBeNull();
+});
+
+test('with no prices it says so, and still counts', async () => {
+  await openInsights([productRecord({ shelfLifeDate: '2027-01-02' })]);
+  expect(screen.getByText('Add prices to see spending')).toBeVisible();
+  expect(screen.queryByText('Spent')).toBeNull();
+  for (const figure of ['Waste: 1 product', 'Unopened: 1 product'])
+    expect(button(figure)).toBeVisible();
+});
