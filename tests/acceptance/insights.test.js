@@ -56,6 +56,11 @@ test('the charts show one currency at a time', async () => {
   expect(screen.queryByRole('button', { name: /^(January|Skincare).*€/ })).toBeNull();
 });
 
+test('the charts start in a currency of the period, even if hers is another', async () => {
+  await openInsights([SHELF[2], SHELF[3]]);
+  expect(screen.getByRole('radio', { name: 'JPY' })).toBeChecked();
+});
+
 test('with no prices it says so, and still counts', async () => {
   await openInsights([productRecord({ shelfLifeDate: '2027-01-02' })]);
   expect(screen.getByText('Add prices to see spending')).toBeVisible();

@@ -36,19 +36,19 @@ export function CurrencyDialog({ value, note, onPick, onClose }) {
 
   return (
     <Dialog title={words.fields.currency} message={note} onCancel={onClose}>
-      <TextField
-        label={words.currencies.search}
-        hint={offered.length > 0 ? words.currencies.searchHint : words.currencies.none}
-        value={typed}
-        onChangeText={setTyped}
-        autoCapitalize="characters"
-      />
       <Chips
         label={words.fields.currency}
         options={offered.map((code) => ({ value: code, label: code }))}
         value={value}
         onChange={pick}
         onClear={() => pick(value)}
+      />
+      <TextField
+        label={words.currencies.search}
+        hint={offered.length > 0 ? words.currencies.searchHint : words.currencies.none}
+        value={typed}
+        onChangeText={setTyped}
+        autoCapitalize="characters"
       />
     </Dialog>
   );

@@ -18,7 +18,7 @@ import { MonthChart } from './MonthChart';
 export function Spending({ ledger, period }) {
   const { words, format } = useLocale();
   const hers = useDefaultCurrency();
-  const [picked, setPicked] = useState(hers);
+  const [picked, setPicked] = useState('');
 
   const months = chartedMonths(period);
   const spent = tallyOf(ledger, { measure: 'spent', period });

@@ -22,7 +22,7 @@ export function ProductHero({ product }) {
       <Row gap="lg">
         {photoIn(product, 'photoPath') ? (
           <PhotoLink id={product.id} field="photoPath">
-            <ProductPicture product={product} size={96} />
+            <ProductPicture product={product} size={80} />
           </PhotoLink>
         ) : (
           <ProductPicture product={product} size={64} />
