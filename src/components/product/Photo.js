@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Image } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
+import { Thumbnail } from '@/components/ui/Thumbnail';
 import { usePhotoUri } from '@/services/actions/photos';
 
 const CORNER = 0.28;
@@ -17,12 +17,8 @@ export function Photo({ name, stagedUri, size, placeholder }) {
   const [failedUri, setFailedUri] = useState(/** @type {string | undefined} */ (undefined));
   if (uri === null || (uri && uri === failedUri)) return placeholder;
   return (
-    <Image
-      aria-hidden
-      testID="photo"
-      source={uri ? { uri } : undefined}
-      // Android then decodes it at this size.
-      resizeMethod="resize"
+    <Thumbnail
+      uri={uri}
       onError={() => setFailedUri(uri)}
       style={{
         width: size,
