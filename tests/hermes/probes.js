@@ -46,7 +46,7 @@ async function archiveOf(exportFile) {
   await writeArchive(
     exportFile,
     { names: ['a.jpg'], read: async () => Uint8Array.of(1, 2, 3) },
-    (bytes) => pieces.push(...bytes),
+    (more) => more.forEach((bytes) => pieces.push(...bytes)),
   );
   return Object.entries(unzipSync(Uint8Array.from(pieces))).map(([name, bytes]) => [
     name,

@@ -22,7 +22,8 @@ const ownKeys = async () => (await storage.allKeys()).filter(kindOf);
  */
 async function shareExport(file) {
   const names = await photoFiles.list();
-  if (names.length === 0) return files.share(file.name, (append) => append(file.text));
+  if (names.length === 0) return files.share(file.name, (append) => append([file.text]));
+  showToast(message('packingPhotos', names.length));
   const { writeArchive } = await import('@/utils/transfer/archive');
   return files.share(file.name.replace(/json$/, 'zip'), (append) =>
     writeArchive(file, { names, read: photoFiles.read }, append),

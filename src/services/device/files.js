@@ -15,7 +15,7 @@ export function deleteShared() {
  * The file stays until the next export: on Android the receiving app reads it after the share
  * sheet has closed.
  * @param {string} name Of a JSON or a ZIP file.
- * @param {(append: (piece: string | Uint8Array) => void) => unknown} produce
+ * @param {(append: (pieces: (string | Uint8Array)[]) => void) => unknown} produce
  */
 export async function share(name, produce) {
   deleteShared();
@@ -24,7 +24,7 @@ export async function share(name, produce) {
   const file = new File(folder, name);
   file.create();
   try {
-    await produce((piece) => file.write(piece, { append: true }));
+    await produce((pieces) => pieces.forEach((piece) => file.write(piece, { append: true })));
   } catch (cause) {
     // Half an archive would keep a full disk full.
     deleteShared();

@@ -17,7 +17,7 @@ export async function share(name, produce) {
   /** @type {Blob[]} */
   const pieces = [];
   // As blobs, which a browser may keep on disk.
-  await produce((piece) => pieces.push(new Blob([/** @type {BlobPart} */ (piece)])));
+  await produce((more) => pieces.push(new Blob(/** @type {BlobPart[]} */ (more))));
   sharedUrl = URL.createObjectURL(new Blob(pieces, { type: 'application/octet-stream' }));
   download(sharedUrl, name);
 }

@@ -428,6 +428,8 @@ export const en = {
     /** @type {(move: keyof typeof MOVED, name: string) => string} */
     moved: (move, name) => `${MOVED[move]}: ${name}`,
     productDeleted: 'Product deleted',
+    /** @param {number} count */
+    packingPhotos: (count) => `Packing ${counted(count, 'photo')}…`,
     allDeleted: 'All data deleted',
     notFound: 'Not found, enter details',
 

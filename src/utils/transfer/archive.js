@@ -1,10 +1,12 @@
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
+const PHOTOS_AT_ONCE = 20;
+
 /**
- * Streams a ZIP of the export file and the photos, so that only one photo is in memory at a time.
+ * Streams a ZIP of the export file and the photos, so that only a few photos are in memory at a time.
  * @param {{ name: string, text: string }} exportFile
  * @param {{ names: string[], read: (name: string) => Promise<Uint8Array | null> }} photos
- * @param {(bytes: Uint8Array) => void} append
+ * @param {(pieces: Uint8Array[]) => void} append
  */
 export async function writeArchive(exportFile, photos, append) {
   /** @type {Uint8Array[]} */
@@ -14,20 +16,23 @@ export async function writeArchive(exportFile, photos, append) {
     if (error) throw error;
     ready.push(bytes);
   });
-  const flush = () => ready.splice(0).forEach((bytes) => append(bytes));
+  const flush = () => append(ready.splice(0));
 
   /** @type {(file: ZipDeflate | ZipPassThrough, bytes: Uint8Array) => void} */
   function add(file, bytes) {
     zip.add(file);
     file.push(bytes, true);
-    flush();
   }
 
   add(new ZipDeflate(exportFile.name, { level: 1 }), strToU8(exportFile.text));
-  for (const name of photos.names) {
-    const bytes = await photos.read(name);
+  for (let start = 0; start < photos.names.length; start += PHOTOS_AT_ONCE) {
+    const names = photos.names.slice(start, start + PHOTOS_AT_ONCE);
+    const contents = await Promise.all(names.map((name) => photos.read(name)));
     // A photo is compressed already.
-    if (bytes) add(new ZipPassThrough(`photos/${name}`), bytes);
+    contents.forEach(
+      (bytes, index) => bytes && add(new ZipPassThrough(`photos/${names[index]}`), bytes),
+    );
+    flush();
   }
   zip.end();
   flush();
