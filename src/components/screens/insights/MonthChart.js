@@ -70,26 +70,28 @@ export function MonthChart({ months, period }) {
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       >
         <Decoration>
-          <BarChart
-            data={bars}
-            maxValue={1}
-            noOfSections={1}
-            width={width}
-            height={HEIGHT}
-            barWidth={column * BAR_SHARE}
-            spacing={column * (1 - BAR_SHARE)}
-            initialSpacing={(column * (1 - BAR_SHARE)) / 2}
-            endSpacing={0}
-            barBorderRadius={radius.sm}
-            yAxisLabelWidth={0}
-            yAxisThickness={0}
-            xAxisThickness={0}
-            // Not hideYAxisText, which would move the bars 10 points away from their names.
-            formatYLabel={() => ''}
-            hideRules
-            disablePress
-            disableScroll
-          />
+          {/* Not initialSpacing, which a browser applies twice. */}
+          <View style={{ marginLeft: (column * (1 - BAR_SHARE)) / 2 }}>
+            <BarChart
+              data={bars}
+              maxValue={1}
+              noOfSections={1}
+              width={width}
+              height={HEIGHT}
+              barWidth={column * BAR_SHARE}
+              spacing={column * (1 - BAR_SHARE)}
+              initialSpacing={0}
+              endSpacing={0}
+              barBorderRadius={radius.sm}
+              yAxisLabelWidth={0}
+              yAxisThickness={0}
+              xAxisThickness={0}
+              hideYAxisText
+              hideRules
+              disablePress
+              disableScroll
+            />
+          </View>
         </Decoration>
         {/* For a finger only: the bars are too narrow for anyone else, who has the list below. */}
         <Row
