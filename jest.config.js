@@ -33,6 +33,7 @@ const phone = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/phoneModules.js'],
   moduleNameMapper: {
     ...ALIASES,
+    '^@badrap/valita$': '<rootDir>/node_modules/@badrap/valita/dist/cjs/index.js',
     // The source that Metro takes. In the compiled copy, Babel finds no worklets.
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',

@@ -1,15 +1,17 @@
+import * as v from '@badrap/valita';
 import { decode } from 'html-entities';
-import * as v from 'valibot';
 
 import { cutToShortText } from '@/utils/text/cleaning';
 import { NAME_FIELDS } from './lookupService';
 
 /** @typedef {{ brand: string | null, name: string | null }} Hit */
 
-const ReplySchema = v.variant('status', [
+const textOrEmpty = v.unknown().map((value) => (typeof value === 'string' ? value : ''));
+
+const ReplySchema = v.union(
   v.object({ status: v.literal(0) }),
-  v.object({ status: v.literal(1), product: v.record(v.string(), v.fallback(v.string(), '')) }),
-]);
+  v.object({ status: v.literal(1), product: v.record(textOrEmpty) }),
+);
 
 /**
  * The service sends some text escaped for a web page.
@@ -23,7 +25,7 @@ export const unescaped = (text) => cutToShortText(decode(text, { scope: 'strict'
  * @returns {Hit | null} Null when it names nothing. Throws when it is no answer of that service.
  */
 export function readLookupReply(body, language) {
-  const reply = v.parse(ReplySchema, body);
+  const reply = ReplySchema.parse(body, { mode: 'strip' });
   if (reply.status === 0) return null;
   const { product } = reply;
   const brand =

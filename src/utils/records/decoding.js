@@ -1,5 +1,3 @@
-import * as v from 'valibot';
-
 import { idOf, kindOf, KINDS } from './kinds';
 import { TombstoneSchema } from './schema';
 
@@ -29,11 +27,11 @@ export function decode([key, json]) {
     const data = JSON.parse(json);
     if (sortKey && data.id !== idOf(key)) return { kind: 'unreadable' };
     if (sortKey && data.deletedAt) {
-      const tombstone = v.parse(TombstoneSchema, data);
+      const tombstone = TombstoneSchema.parse(data);
       const updatedAt = tombstone.updatedAt ?? tombstone.deletedAt;
       return { kind: 'deleted', tombstone: { ...tombstone, updatedAt } };
     }
-    return /** @type {Decoded} */ ({ kind, value: v.parse(schema, data) });
+    return /** @type {Decoded} */ ({ kind, value: schema.parse(data) });
   } catch {
     return { kind: 'unreadable' };
   }

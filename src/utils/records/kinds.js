@@ -8,11 +8,11 @@ import {
   SettingsSchema,
 } from './schema';
 
-/** @import { Known } from './schema' */
+/** @import { Infer, Type } from '@badrap/valita' */
 
 /**
  * @typedef {object} RecordKind
- * @property {import('valibot').GenericSchema} schema
+ * @property {Type} schema
  * @property {string} name Its place in the export and, if it is loaded, in the collection.
  * @property {boolean} [isLoaded] Read at launch. Any other is read by its key when it is needed.
  * @property {boolean} [isSingle] There is one, and its key is the kind alone.
@@ -43,7 +43,7 @@ const TABLE = /** @type {const} @satisfies {Record<string, RecordKind>} */ ({
 });
 
 /** @typedef {keyof typeof TABLE} Kind */
-/** @typedef {{ [K in Kind]: Known<typeof TABLE[K]['schema']> }} Values */
+/** @typedef {{ [K in Kind]: Infer<typeof TABLE[K]['schema']> }} Values */
 
 /** @type {Record<Kind, RecordKind>} */
 export const KINDS = TABLE;

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { isDay } from '@/utils/calendar/days';
 import { LIMITS } from '@/utils/limits';
@@ -9,54 +9,72 @@ export const CATEGORIES = /** @type {const} */ (['skincare', 'makeup', 'fragranc
 export const STATES = /** @type {const} */ (['unopened', 'inUse', 'idle', 'usedUp', 'discarded']);
 export const VOLUME_UNITS = /** @type {const} */ (['ml', 'g', 'pcs']);
 
+const TIME = '(?:[01]\\d|2[0-3]):[0-5]\\d';
+const TIME_OF_DAY = new RegExp(`^${TIME}$`);
+const INSTANT = new RegExp(
+  `^\\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\\d|3[01])[T ]${TIME}:[0-5]\\d(?:\\.\\d{1,9})?(?:Z| ?[+-][\\d:]{2,5})$`,
+);
+
+/** @param {(text: string) => boolean} isValid */
+const textThat = (isValid) => v.string().assert(isValid);
+
+/** @type {<T extends string>(values: readonly T[]) => v.Type<T>} */
+const oneOf = (values) => v.union(...values.map((value) => v.literal(value)));
+
 /**
- * One step where a pipe would take two: opening the app runs these tens of thousands of times.
- * @param {(text: string) => boolean} isValid
- * @returns {v.GenericSchema<string>}
+ * Null or absent reads as null. A record that needs no default is checked without being copied.
+ * @type {<T>(type: v.Type<T>) => v.Type<T | null>}
  */
-const textThat = (isValid) => v.custom((input) => typeof input === 'string' && isValid(input));
+const orNull = (type) => type.nullable().optional(() => null);
+
+/** @type {<T>(type: v.Type<T>, fallback: T) => v.Type<T>} */
+const orElse = (type, fallback) => type.nullable(() => fallback).optional(() => fallback);
+
+/** @type {(min: number, max: number) => v.Type<number>} */
+const wholeNumber = (min, max) =>
+  v.number().assert((number) => Number.isInteger(number) && number >= min && number <= max);
+
+/**
+ * Fields that a later release adds survive an edit in this one. They stay out of the type, so that
+ * a mistyped field is an error.
+ * @type {<S extends Parameters<typeof v.object>[0]>(shape: S) => v.ObjectType<S, undefined>}
+ */
+const loose = (shape) => /** @type {any} */ (v.object(shape).rest(v.unknown()));
 
 const version = v.literal(FORMAT_VERSION);
 const requiredText = textThat((text) => text !== '');
-const optionalText = v.nullish(v.string(), null);
-// valibot's own isoDate accepts 31 February.
-const optionalDay = v.nullish(textThat(isDay), null);
-const time = textThat((text) => v.ISO_TIME_REGEX.test(text));
+const optionalText = orNull(v.string());
+const optionalDay = orNull(textThat(isDay));
+const time = textThat((text) => TIME_OF_DAY.test(text));
 // The pattern allows offsets that Date cannot read. Only those need the slower second check.
 const instant = textThat(
-  (text) =>
-    v.ISO_TIMESTAMP_REGEX.test(text) && (text.endsWith('Z') || !Number.isNaN(Date.parse(text))),
+  (text) => INSTANT.test(text) && (text.endsWith('Z') || !Number.isNaN(Date.parse(text))),
 );
-const state = v.picklist(STATES);
+const state = oneOf(STATES);
 
-/** @type {(min: number, max: number) => v.GenericSchema<number>} */
-const wholeNumber = (min, max) => v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
-
-// Every object is loose, so that fields which a later release adds survive an edit in this one.
-
-const UsageEventSchema = v.looseObject({
+const UsageEventSchema = loose({
   id: requiredText,
   fromState: state,
   toState: state,
   at: instant,
-  deletedAt: v.nullish(instant),
+  deletedAt: instant.nullable().optional(),
 });
 
-export const ProductSchema = v.looseObject({
+export const ProductSchema = loose({
   v: version,
   id: requiredText,
   name: requiredText,
-  category: v.picklist(CATEGORIES),
+  category: oneOf(CATEGORIES),
   state,
   shelfLifeDate: optionalDay,
   madeDate: optionalDay,
-  paoMonths: v.nullish(wholeNumber(1, LIMITS.paoMonths), null),
+  paoMonths: orNull(wholeNumber(1, LIMITS.paoMonths)),
   openedDate: optionalDay,
   brand: optionalText,
   shade: optionalText,
   texture: optionalText,
-  volume: v.nullish(v.number(), null),
-  volumeUnit: v.nullish(v.picklist(VOLUME_UNITS), null),
+  volume: orNull(v.number()),
+  volumeUnit: orNull(oneOf(VOLUME_UNITS)),
   locationId: optionalText,
   barcode: optionalText,
   notes: optionalText,
@@ -69,60 +87,57 @@ export const ProductSchema = v.looseObject({
   photoPath: optionalText,
   createdAt: instant,
   updatedAt: instant,
-  history: v.nullish(v.array(UsageEventSchema), () => []),
+  history: orElse(v.array(UsageEventSchema), []),
 });
 
-export const LocationSchema = v.looseObject({
+export const LocationSchema = loose({
   v: version,
   id: requiredText,
   name: requiredText,
-  sortOrder: v.nullish(v.number(), 0),
-  updatedAt: v.nullish(instant, null),
-  deletedAt: v.nullish(instant, null),
+  sortOrder: orElse(v.number(), 0),
+  updatedAt: orNull(instant),
+  deletedAt: orNull(instant),
 });
 
-export const SettingsSchema = v.looseObject({
+export const SettingsSchema = loose({
   v: version,
-  onboarded: v.nullish(v.boolean(), false),
-  reminderTime: v.nullish(time, '09:00'),
-  weeklyDay: v.nullish(wholeNumber(0, 6), 0),
-  weeklyTime: v.nullish(time, '20:00'),
+  onboarded: orElse(v.boolean(), false),
+  reminderTime: orElse(time, '09:00'),
+  weeklyDay: orElse(wholeNumber(0, 6), 0),
+  weeklyTime: orElse(time, '20:00'),
   currency: optionalText,
-  dismissedKeys: v.nullish(v.array(v.string()), () => []),
-  heldReminderAt: v.nullish(instant, null),
-  heldSummaryAt: v.nullish(instant, null),
+  dismissedKeys: orElse(v.array(v.string()), []),
+  heldReminderAt: orNull(instant),
+  heldSummaryAt: orNull(instant),
 });
 
-export const LookupSchema = v.looseObject({
+export const LookupSchema = loose({
   barcode: requiredText,
   brand: optionalText,
   name: optionalText,
   fetchedAt: instant,
 });
 
-export const SetAsideSchema = v.looseObject({ key: requiredText, value: optionalText });
+export const SetAsideSchema = loose({ key: requiredText, value: optionalText });
 
-export const TombstoneSchema = v.looseObject({
+export const TombstoneSchema = loose({
   v: version,
   id: requiredText,
-  updatedAt: v.fallback(v.nullable(instant), null),
+  updatedAt: v
+    .unknown()
+    .optional()
+    .map((text) => (instant.try(text).ok ? String(text) : null)),
   deletedAt: instant,
 });
-
-/**
- * A schema's output without the catch-all of a loose object, so that a mistyped field is an error.
- * @template {{ entries: v.ObjectEntries }} S
- * @typedef {v.InferOutput<v.ObjectSchema<S['entries'], undefined>>} Known
- */
 
 /** @typedef {typeof CATEGORIES[number]} Category */
 /** @typedef {typeof STATES[number]} State */
 /** @typedef {typeof VOLUME_UNITS[number]} VolumeUnit */
-/** @typedef {Known<typeof ProductSchema>} Product */
+/** @typedef {v.Infer<typeof ProductSchema>} Product */
 /** @typedef {Omit<Product, 'v' | 'id' | 'createdAt' | 'updatedAt' | 'history'>} ProductFields */
-/** @typedef {Known<typeof LocationSchema>} Location */
-/** @typedef {Known<typeof SettingsSchema>} Settings */
-/** @typedef {Known<typeof TombstoneSchema> & { updatedAt: string }} Tombstone */
+/** @typedef {v.Infer<typeof LocationSchema>} Location */
+/** @typedef {v.Infer<typeof SettingsSchema>} Settings */
+/** @typedef {v.Infer<typeof TombstoneSchema> & { updatedAt: string }} Tombstone */
 
 /** @type {Settings} */
-export const DEFAULT_SETTINGS = v.parse(SettingsSchema, { v: FORMAT_VERSION });
+export const DEFAULT_SETTINGS = SettingsSchema.parse({ v: FORMAT_VERSION });
