@@ -19,8 +19,10 @@ import { readLookupReply } from '@/utils/product/lookupReply';
 import { timelineOf } from '@/utils/product/timeline';
 import { applyBatch, changeOf } from '@/utils/records/batch';
 import { collect } from '@/utils/records/collection';
+import { hashOf, mergeVersions } from '@/utils/records/merging';
 import { withSettings } from '@/utils/reminders/changeOfTime';
 import { planReminders } from '@/utils/reminders/plan';
+import { FILES_OF, readRecordFile, textOfFile } from '@/utils/sync/recordFiles';
 import { writeArchive } from '@/utils/transfer/archive';
 import { exportFileOf } from '@/utils/transfer/exportFile';
 
@@ -83,6 +85,11 @@ export async function probe(entries) {
     insights: ['spent', 'waste', 'finished', 'duplicates'].map((measure) =>
       tallyOf(ledgerOf(products, TODAY), { measure, period: '2026' }),
     ),
+    cloudFiles: products
+      .flatMap(FILES_OF.product)
+      .map((file) => [file.name, readRecordFile(file, textOfFile(file))]),
+    merged: mergeVersions(first, moved(first, 'usedUp', 'e', NOW)),
+    photoHash: hashOf(Uint8Array.of(1, 2, 255)),
     archive: await archiveOf(exportFileOf(entries, NOW)),
     exported: exportFileOf(entries, NOW),
   };

@@ -50,6 +50,11 @@ test.each([
   expect([disk.items.size, shown()]).toEqual([0, []]);
 });
 
+test('what she has on another device is not refused for the limit', async () => {
+  await write(batchOf(5001).map((change) => ({ ...change, passesLimit: true })));
+  expect(shown()).toHaveLength(5001);
+});
+
 test('a rule sees the changes before it, and a tombstone', async () => {
   const record = productRecord();
   const rule = jest.fn((current) => current);

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { chunked } from '@/utils/chunked';
 import { logFailure } from './log';
 
 /** @import { Entry } from '@/utils/records/decoding' */
@@ -30,9 +31,7 @@ const readBatch = (keys) =>
 export async function readMany(keys) {
   /** @type {Entry[]} */
   const entries = [];
-  for (let start = 0; start < keys.length; start += KEYS_PER_BATCH) {
-    entries.push(...(await readBatch(keys.slice(start, start + KEYS_PER_BATCH))));
-  }
+  for (const batch of chunked(keys, KEYS_PER_BATCH)) entries.push(...(await readBatch(batch)));
   // When no key can be read, it is storage that has failed, and not the records.
   if (entries.length > 1 && entries.every(([, json]) => json instanceof Error))
     throw entries[0]?.[1];

@@ -28,9 +28,13 @@ export const spentOn = oncePerRecord(
   (/** @type {Product} */ product) => product.purchaseDate ?? localDayOf(product.createdAt),
 );
 
-/** The day on which it was used up or discarded. */
+/** The day on which it was used up or discarded. A joined history may go on after that. */
 const endedOn = oncePerRecord((/** @type {Product} */ product) =>
-  localDayOf(liveEvents(product).pop()?.at ?? product.createdAt),
+  localDayOf(
+    liveEvents(product)
+      .filter(({ toState }) => toState === product.state)
+      .pop()?.at ?? product.createdAt,
+  ),
 );
 
 /**

@@ -116,6 +116,17 @@ function formatsIn(words) {
     moment: (instant) =>
       `${words.weekdays[instant.getDay()]} ${day(dayOf(instant))}, ${timeOf(instant)}`,
 
+    /** @param {{ step: keyof Words['sync']['steps'], done: number, total: number }} progress */
+    progress: ({ step, done, total }) => words.sync.progress(words.sync.steps[step], done, total),
+
+    /** @param {string | null} period In ISO 8601, such as P3M. */
+    billing(period) {
+      const [, count, unit] = /^P(\d+)([DWMY])$/.exec(period ?? '') ?? [];
+      return unit
+        ? words.pro.every(Number(count), /** @type {'D' | 'W' | 'M' | 'Y'} */ (unit))
+        : words.pro.once;
+    },
+
     /** @type {(dates: Dates, today: Day) => string} */
     timeLeft(dates, today) {
       const expiry = expiryOf(dates);

@@ -19,6 +19,8 @@ const withShade = (text, shade) => (shade ? `${text} (shade ${shade})` : text);
 
 const MOVED = { inUse: 'Opened', idle: 'Marked idle', usedUp: 'Used up', discarded: 'Discarded' };
 
+const PERIODS = { D: 'day', W: 'week', M: 'month', Y: 'year' };
+
 /** @typedef {typeof en} Words */
 
 /** Every word that the app shows or speaks. */
@@ -126,6 +128,7 @@ export const en = {
     private: 'No account. Your shelf stays on this device.',
     permission: 'Next, your phone asks whether to allow the reminders.',
     continue: 'Continue',
+    restore: 'New phone? Restore from iCloud',
   },
 
   home: {
@@ -395,13 +398,67 @@ export const en = {
     deleteAll: (count) =>
       `This removes ${products(count)} and all history, photos, locations, settings and reminders. It cannot be undone.`,
     deleteAllAction: 'Delete everything',
+    deleteCopyTitle: 'Delete the iCloud copy too?',
+    deleteCopy:
+      'If you keep it, turning sync on brings your shelf back. Your other devices keep their products either way.',
+    deleteCopyAction: 'Delete the iCloud copy too',
+    keepCopyAction: 'Keep the iCloud copy',
     about: 'About',
     privacy:
       'The only thing that the app sends anywhere is a barcode that you scan or type, to Open Beauty Facts. On Android, Google’s ML Kit reads the barcode. Your products and the photos that you add stay on this device and in your phone’s own backup; Android’s cloud backup leaves photos out. Photos are saved without their location data.',
+    privacyWithPro:
+      'A barcode that you scan or type is sent to Open Beauty Facts. RevenueCat, which checks subscriptions, gets a random id, your purchases, your network address and the kind of device, and nothing of your shelf. With sync on, your products, history, locations and photos are copied to your own iCloud, which we cannot read. Otherwise they stay on this device and in your phone’s own backup. Photos are saved without their location data.',
     credit: 'Product names come from Open Beauty Facts, under the Open Database License (ODbL).',
     creditLink: 'Open Beauty Facts',
     /** @param {string} version */
     version: (version) => `Version ${version}`,
+  },
+
+  pro: {
+    title: 'Pro',
+    headline: 'Keep your shelf safe',
+    intro: 'Everything else in the app stays free.',
+    backupTitle: 'Backed up in your iCloud',
+    backup: 'Products, history and photos, ready for your next phone.',
+    syncTitle: 'The same on two devices',
+    sync: 'Add it on one, and see it on the other.',
+    plans: 'Plans',
+    /** @type {(count: number, unit: keyof typeof PERIODS) => string} */
+    every: (count, unit) =>
+      count === 1 ? `a ${PERIODS[unit]}` : `every ${counted(count, PERIODS[unit])}`,
+    once: 'paid once',
+    noPlans: 'No plan is on sale at the moment. Try again later.',
+    subscribe: 'Subscribe',
+    restore: 'Restore purchases',
+    waiting: 'Waiting for the App Store…',
+    renewal:
+      'Your Apple Account is charged when you confirm. A subscription renews by itself at the same price, unless you cancel in your Apple Account’s settings at least 24 hours before it ends. If it ends, your shelf stays on this device.',
+    terms: 'Terms of use',
+    privacy: 'Privacy policy',
+    unavailableTitle: 'Sync needs the iPhone app',
+    unavailable:
+      'iCloud sync is not part of this version. To keep a copy of your shelf, export it.',
+  },
+
+  sync: {
+    toggle: 'iCloud sync',
+    now: 'Sync now',
+    running: 'Syncing…',
+    last: 'Last synced',
+    never: 'Not yet',
+    lapsed: 'Pro has ended, so sync has stopped. Your shelf stays on this device.',
+    pausedTitle: 'Sync is paused',
+    uploadAnew: 'Upload this shelf',
+    turnOff: 'Turn sync off',
+    restoringTitle: 'Restoring your shelf',
+    steps: {
+      sending: 'Backing up',
+      sendingPhotos: 'Backing up photos',
+      receiving: 'Fetching',
+      receivingPhotos: 'Fetching photos',
+    },
+    /** @type {(step: string, done: number, total: number) => string} */
+    progress: (step, done, total) => `${step}: ${grouped(done)} of ${grouped(total)}`,
   },
 
   locations: {
@@ -491,6 +548,31 @@ export const en = {
     photoTooLarge: (megabytes) => `That picture is too large: the limit is ${megabytes} MB.`,
     noRoomForPhoto: 'Storage is too full for the photo. Free some space and try again.',
     shareFailed: 'Could not share the photo. Try again.',
+    storeUnreachable: 'The App Store could not be reached. Check your connection and try again.',
+    storeRefused: 'The App Store did not complete this. Try again, or check your Apple Account.',
+    paymentPending: 'Your payment is waiting for approval. Pro starts once it has gone through.',
+    purchaseNotActive:
+      'The purchase went through, but Pro is not active yet. Try Restore purchases.',
+    proRestored: 'Pro restored',
+    nothingToRestore: 'This Apple Account has no active Pro subscription.',
+
+    cloudSignedOut: 'iCloud is off. Sign in, and allow iCloud Drive, in your phone’s settings.',
+    cloudOffline: 'You are offline. Sync goes on when you are back online.',
+    cloudFull: 'iCloud took no more files. Your iCloud or this device may be full.',
+    cloudSilent: 'iCloud is not answering. If that lasts, close the app and open it again.',
+    cloudCopyGone:
+      'This iCloud has no copy of your shelf: it was deleted, or this is another Apple Account. Nothing is uploaded until you choose.',
+    cloudLooking: 'Looking for your shelf in iCloud. On a new phone that can take some minutes.',
+    /** @param {number} count */
+    cloudWaiting: (count) => `Waiting for iCloud: ${counted(count, 'item')} to go.`,
+    /** @param {number} count */
+    cloudUnreadable: (count) =>
+      `${counted(count, 'file')} in iCloud could not be read: incomplete, or from a newer version of the app. The rest is in sync.`,
+    cloudDeleteFailed:
+      'The iCloud copy could not be deleted, so this device keeps its data. Check that you are online and signed in.',
+    syncFailed: 'Could not sync. Nothing is lost, and the app will try again.',
+    syncStopped: 'Sync is off.',
+
     deleteAllFailed: 'Could not delete everything. Try again.',
     unreadable: 'The stored record cannot be read, so it is left as it is.',
     gone: 'Not saved: it has been deleted.',

@@ -57,10 +57,12 @@ export function edited(product, change, eventId, now) {
   if (Object.keys(fields).length === 0) return product;
 
   const at = now.toISOString();
-  const history = fields.state
-    ? [...product.history, { id: eventId, fromState: product.state, toState: fields.state, at }]
-    : product.history;
-  return { ...product, ...fields, history, updatedAt: nextUpdatedAt(product, now) };
+  const updatedAt = nextUpdatedAt(product, now);
+  if (!fields.state) return { ...product, ...fields, updatedAt };
+  const event = { id: eventId, fromState: product.state, toState: fields.state, at };
+  // Behind a slow clock, `at` would sort it before the events that it follows.
+  const placed = updatedAt === at ? event : { ...event, updatedAt };
+  return { ...product, ...fields, history: [...product.history, placed], updatedAt };
 }
 
 /**

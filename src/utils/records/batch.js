@@ -21,6 +21,7 @@ import { keptAsItIs } from './unreadable';
  * @typedef {object} Change
  * @property {string} key
  * @property {Rule<any>} rule
+ * @property {boolean} [passesLimit] For what she has on another device, which must not be refused.
  * @property {boolean} [replacesUnreadable] What stands there is set aside for the export.
  */
 
@@ -53,7 +54,7 @@ export function applyBatch(changes, entries, collection, now) {
   /** @type {Map<Kind | null, number>} */
   const growth = new Map();
 
-  for (const { key, rule, replacesUnreadable } of changes) {
+  for (const { key, rule, passesLimit, replacesUnreadable } of changes) {
     const before = records.get(key) ?? { kind: 'absent' };
     if (before.kind === 'unreadable') {
       const text = stored.get(key) ?? null;
@@ -72,6 +73,7 @@ export function applyBatch(changes, entries, collection, now) {
     if (after.kind === 'unreadable') throw new Error(`Invalid record for ${key}`);
     writes.set(key, json);
     records.set(key, after);
+    if (passesLimit) continue;
     const kind = kindOf(key);
     growth.set(
       kind,

@@ -1,11 +1,13 @@
 import { placeOf, rankOf } from '@/utils/inventory/sortOrders';
 import { LIMITS } from '@/utils/limits';
 import {
+  EntitlementSchema,
   LocationSchema,
   LookupSchema,
   ProductSchema,
   SetAsideSchema,
   SettingsSchema,
+  SyncNotesSchema,
 } from './schema';
 
 /** @import { Infer, Type } from '@badrap/valita' */
@@ -16,6 +18,7 @@ import {
  * @property {string} name Its place in the export and, if it is loaded, in the collection.
  * @property {boolean} [isLoaded] Read at launch. Any other is read by its key when it is needed.
  * @property {boolean} [isSingle] There is one, and its key is the kind alone.
+ * @property {boolean} [staysOnDevice] It is true of this device alone, and is left out of the export.
  * @property {(record: any) => string} [sortKey] Set for a list of records that have an id. A deleted
  *   one of those leaves a tombstone.
  * @property {{ most: number, code: 'tooManyProducts' | 'tooManyLocations' }} [limit]
@@ -39,6 +42,13 @@ const TABLE = /** @type {const} @satisfies {Record<string, RecordKind>} */ ({
     limit: { most: LIMITS.products, code: 'tooManyProducts' },
   },
   lookup: { schema: LookupSchema, name: 'lookups' },
+  entitlement: {
+    schema: EntitlementSchema,
+    name: 'entitlement',
+    isSingle: true,
+    staysOnDevice: true,
+  },
+  sync: { schema: SyncNotesSchema, name: 'sync', isSingle: true, staysOnDevice: true },
   setAside: { schema: SetAsideSchema, name: 'unreadable' },
 });
 

@@ -5,6 +5,8 @@ import { LIMITS } from '@/utils/limits';
 
 export const FORMAT_VERSION = 1;
 
+export const MOST_REFILINGS = 999;
+
 export const CATEGORIES = /** @type {const} */ (['skincare', 'makeup', 'fragrance', 'tool']);
 export const STATES = /** @type {const} */ (['unopened', 'inUse', 'idle', 'usedUp', 'discarded']);
 export const VOLUME_UNITS = /** @type {const} */ (['ml', 'g', 'pcs']);
@@ -52,11 +54,12 @@ const instant = textThat(
 );
 const state = oneOf(STATES);
 
-const UsageEventSchema = loose({
+export const UsageEventSchema = loose({
   id: requiredText,
   fromState: state,
   toState: state,
   at: instant,
+  updatedAt: instant.optional(),
   deletedAt: instant.nullable().optional(),
 });
 
@@ -87,6 +90,7 @@ export const ProductSchema = loose({
   photoPath: optionalText,
   createdAt: instant,
   updatedAt: instant,
+  refilings: wholeNumber(0, MOST_REFILINGS).optional(),
   history: orElse(v.array(UsageEventSchema), []),
 });
 
@@ -106,6 +110,8 @@ export const SettingsSchema = loose({
   weeklyDay: orElse(wholeNumber(0, 6), 0),
   weeklyTime: orElse(time, '20:00'),
   currency: optionalText,
+  syncEnabled: orElse(v.boolean(), false),
+  lastSyncAt: orNull(instant),
   dismissedKeys: orElse(v.array(v.string()), []),
   heldReminderAt: orNull(instant),
   heldSummaryAt: orNull(instant),
@@ -118,6 +124,19 @@ export const LookupSchema = loose({
   fetchedAt: instant,
 });
 
+export const EntitlementSchema = loose({
+  isPro: v.boolean(),
+  productId: optionalText,
+  expiresAt: orNull(instant),
+  checkedAt: instant,
+});
+
+export const SyncNotesSchema = loose({
+  marker: optionalText,
+  obsolete: orElse(v.array(v.string()), []),
+  obsoleteSince: orNull(instant),
+});
+
 export const SetAsideSchema = loose({ key: requiredText, value: optionalText });
 
 export const TombstoneSchema = loose({
@@ -128,13 +147,17 @@ export const TombstoneSchema = loose({
     .optional()
     .map((text) => (instant.try(text).ok ? String(text) : null)),
   deletedAt: instant,
+  joinedTo: v.string().optional(),
 });
 
 /** @typedef {typeof CATEGORIES[number]} Category */
 /** @typedef {typeof STATES[number]} State */
 /** @typedef {typeof VOLUME_UNITS[number]} VolumeUnit */
 /** @typedef {v.Infer<typeof ProductSchema>} Product */
-/** @typedef {Omit<Product, 'v' | 'id' | 'createdAt' | 'updatedAt' | 'history'>} ProductFields */
+/** @typedef {Omit<Product, 'v' | 'id' | 'createdAt' | 'updatedAt' | 'refilings' | 'history'>} ProductFields */
+/** @typedef {v.Infer<typeof UsageEventSchema>} UsageEvent */
+/** @typedef {v.Infer<typeof EntitlementSchema>} Entitlement */
+/** @typedef {v.Infer<typeof SyncNotesSchema>} SyncNotes */
 /** @typedef {v.Infer<typeof LocationSchema>} Location */
 /** @typedef {v.Infer<typeof SettingsSchema>} Settings */
 /** @typedef {v.Infer<typeof TombstoneSchema> & { updatedAt: string }} Tombstone */

@@ -1,5 +1,7 @@
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
+import { chunked } from '@/utils/chunked';
+
 const PHOTOS_AT_ONCE = 20;
 
 /**
@@ -25,8 +27,7 @@ export async function writeArchive(exportFile, photos, append) {
   }
 
   add(new ZipDeflate(exportFile.name, { level: 1 }), strToU8(exportFile.text));
-  for (let start = 0; start < photos.names.length; start += PHOTOS_AT_ONCE) {
-    const names = photos.names.slice(start, start + PHOTOS_AT_ONCE);
+  for (const names of chunked(photos.names, PHOTOS_AT_ONCE)) {
     const contents = await Promise.all(names.map((name) => photos.read(name)));
     // A photo is compressed already.
     contents.forEach(

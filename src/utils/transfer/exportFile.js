@@ -22,13 +22,13 @@ export function exportFileOf(entries, now) {
   const texts = Object.fromEntries(KIND_NAMES.map((kind) => [kind, []]));
   for (const [key, json] of entries) {
     const kind = kindOf(key);
-    if (kind === null || json === null) continue;
+    if (kind === null || json === null || KINDS[kind].staysOnDevice) continue;
     if (typeof json === 'string' && decode([key, json]).kind !== 'unreadable')
       texts[kind].push(json);
     else texts.setAside.push(keptAsItIs([key, json]));
   }
   texts.settings[0] ??= JSON.stringify(DEFAULT_SETTINGS);
-  const sections = KIND_NAMES.map((kind) => {
+  const sections = KIND_NAMES.filter((kind) => !KINDS[kind].staysOnDevice).map((kind) => {
     const { name, isSingle } = KINDS[kind];
     return `"${name}": ${isSingle ? (texts[kind][0] ?? null) : list(texts[kind])}`;
   });
