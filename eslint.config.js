@@ -16,7 +16,8 @@ const LAYERS = {
   'services/device': ['utils'],
   'services/state': ['utils'],
   'services/data': ['utils', 'services/device', 'services/state'],
-  'services/actions': ['utils', 'services/device', 'services/state', 'services/data'],
+  'services/sync': ['utils', 'services/device', 'services/state', 'services/data'],
+  'services/actions': ['utils', 'services'],
   components: ['utils', 'styles', 'services/state', 'services/actions', 'services/data/loading'],
   'components/ui': ['utils', 'styles'],
 };
@@ -56,7 +57,7 @@ const NOT_IN_HERMES = [
 ].map((rule) => ({ ...rule, message: 'Missing or slow on Hermes.' }));
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.expo', 'test-results'] },
+  { ignores: ['dist', '.sandbox', '.expo', 'test-results'] },
   expo,
   {
     settings: {

@@ -7,6 +7,7 @@ const ES_MODULES = [
   '@?expo',
   'lucide-react-native',
   'p-limit',
+  'p-timeout',
   'react-error-boundary',
   'standard-navigation',
   'yocto-queue',
@@ -34,6 +35,7 @@ const phone = (platform) => ({
   moduleNameMapper: {
     ...ALIASES,
     '^@badrap/valita$': '<rootDir>/node_modules/@badrap/valita/dist/cjs/index.js',
+    '^react-native-cloud-storage$': '<rootDir>/node_modules/react-native-cloud-storage/src',
     // The source that Metro takes. In the compiled copy, Babel finds no worklets.
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
@@ -54,5 +56,11 @@ module.exports = {
     { ...shared, displayName: 'hermes', testMatch: ['<rootDir>/tests/hermes/*.test.js'] },
     phone('ios'),
     phone('android'),
+    {
+      ...phone('ios'),
+      displayName: 'pro',
+      testMatch: ['<rootDir>/tests/pro/*.test.js'],
+      setupFiles: [...phone('ios').setupFiles, '<rootDir>/tests/support/proBuild.js'],
+    },
   ],
 };

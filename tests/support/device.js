@@ -3,13 +3,16 @@ import { AppState } from 'react-native';
 
 import { staged } from '@/services/data/photos';
 import { useInventoryQuery } from '@/services/state/inventoryQuery';
+import { useProStore } from '@/services/state/pro';
 import { useStore } from '@/services/state/store';
 import { dismissToast } from '@/services/state/toasts';
 import { camera } from './fakeCamera';
+import { iCloud } from './fakeCloudKit';
 import { files, volume } from './fakeFiles';
 import { system } from './fakeLocalization';
 import { phone } from './fakeNotifications';
 import { gallery } from './fakePhotos';
+import { appStore } from './fakePurchases';
 import { sheet } from './fakeSharing';
 import { disk } from './fakeStorage';
 import './timeZone';
@@ -25,6 +28,7 @@ export function forgetMemory() {
   dismissToast();
   staged.clear();
   useStore.setState(useStore.getInitialState(), true);
+  useProStore.setState(useProStore.getInitialState(), true);
   useInventoryQuery.setState(useInventoryQuery.getInitialState(), true);
 }
 
@@ -39,6 +43,8 @@ export function resetDevice() {
   volume.isFull = false;
   gallery.reset();
   system.reset();
+  iCloud.reset();
+  appStore.reset();
   Object.assign(sheet, { staysOpen: false, isOpen: false });
   camera.isAllowed = true;
   get.mockRejectedValue(new Error('Network Error'));

@@ -44,6 +44,12 @@ export class File extends Item {
   async text() {
     return Buffer.from(await this.bytes()).toString();
   }
+  moveSync(target) {
+    if (!this.exists) throw new Error(`Cannot move ${this.uri}`);
+    target.create();
+    files.set(target.uri, files.get(this.uri));
+    files.delete(this.uri);
+  }
   /** A copy that runs out of room leaves its beginning behind. */
   async copy(target) {
     const bytes = await this.bytes();

@@ -20,6 +20,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('react-native-purchases', () => require('./fakePurchases'));
+jest.mock('react-native-cloud-storage/src/specs/NativeCloudStorageCloudKitIOS', () => ({
+  __esModule: true,
+  default: require('./fakeCloudKit').native,
+}));
+jest.mock('expo-network', () => require('./fakeCloudKit').network);
 jest.mock('axios', () => ({ get: jest.fn() }));
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));

@@ -1,12 +1,11 @@
+import { readRecord } from '@/services/data/loading';
 import { write } from '@/services/data/write';
 import { logFailure } from '@/services/device/log';
 import { fetchProduct } from '@/services/device/openBeautyFacts';
-import * as storage from '@/services/device/storage';
 import { useLocaleStore } from '@/services/state/locale';
 import { useStore } from '@/services/state/store';
 import { findByBarcode } from '@/utils/product/barcodes';
 import { readLookupReply, unescaped } from '@/utils/product/lookupReply';
-import { decode } from '@/utils/records/decoding';
 import { keyOf } from '@/utils/records/kinds';
 
 /** @import { Product } from '@/utils/records/schema' */
@@ -19,12 +18,6 @@ import { keyOf } from '@/utils/records/kinds';
 /** @type {(hit: import('@/utils/product/lookupReply').Hit) => Identification} */
 const found = ({ brand, name }) => ({ kind: 'found', fields: { brand, name: name ?? undefined } });
 
-/** @param {string} key */
-async function readCache(key) {
-  const record = decode([key, await storage.read(key)]);
-  return record.kind === 'lookup' ? record.value : null;
-}
-
 /**
  * Asks her own products, then the cache, then Open Beauty Facts.
  * @param {string} barcode
@@ -36,7 +29,7 @@ export async function identifyBarcode(barcode, { exceptId, signal }) {
   if (product) return { kind: 'owned', fields: product };
 
   const key = keyOf('lookup', barcode);
-  const cached = await readCache(key);
+  const cached = await readRecord('lookup', key);
   if (cached?.name) return found({ brand: unescaped(cached.brand), name: unescaped(cached.name) });
 
   let hit;

@@ -1,7 +1,10 @@
 import * as storage from '@/services/device/storage';
 import { useStore } from '@/services/state/store';
 import { collect, isInCollection, withEntries } from '@/utils/records/collection';
+import { decode } from '@/utils/records/decoding';
 import { enqueue } from './queue';
+
+/** @import { Kind, Values } from '@/utils/records/kinds' */
 
 export async function loadCollection() {
   const loaded = await enqueue(async () => {
@@ -28,4 +31,16 @@ export async function publishStored(keys) {
 export async function reloadKey(key) {
   if (key === null) await loadCollection();
   else if (isInCollection(key)) await enqueue(() => publishStored([key]), 'loadFailed');
+}
+
+/**
+ * For the kinds that are not loaded at launch. One that is unreadable reads as absent.
+ * @template {Kind} K
+ * @param {K} kind
+ * @param {string} [key]
+ * @returns {Promise<Values[K] | null>}
+ */
+export async function readRecord(kind, key = kind) {
+  const record = decode([key, await storage.read(key)]);
+  return 'value' in record ? /** @type {Values[K]} */ (record.value) : null;
 }

@@ -54,3 +54,7 @@ export async function sweepPhotos() {
   const now = new Date();
   await releasePhotos(names.filter((name) => isOldPhoto(name, now)));
 }
+
+/** Makes the pictures that were missing look for their files again. */
+export const announcePhotos = () =>
+  useStore.setState(({ photoArrivals }) => ({ photoArrivals: photoArrivals + 1 }));

@@ -28,6 +28,25 @@ export async function keep(name, temporaryUri) {
   await new File(temporaryUri).copy(fileOf(name));
 }
 
+/**
+ * By way of the cache, so that a write that is cut off leaves no half of a photo under its name.
+ * @type {(name: string, bytes: Uint8Array) => Promise<void>}
+ */
+export async function write(name, bytes) {
+  const part = new File(Paths.cache, `${name}.part`);
+  remove(part);
+  part.create();
+  try {
+    part.write(bytes);
+  } catch (cause) {
+    remove(part);
+    throw cause;
+  }
+  if (!folder().exists) folder().create();
+  remove(fileOf(name));
+  part.moveSync(fileOf(name));
+}
+
 /** @type {(name: string) => Promise<Uint8Array | null>} */
 export const read = async (name) => (fileOf(name).exists ? fileOf(name).bytes() : null);
 

@@ -1,3 +1,4 @@
+import { mimeTypeOf } from '@/utils/product/photos';
 import { download } from './download';
 
 /** @import * as Phone from './photoFiles' */
@@ -35,6 +36,16 @@ export async function findUri(name) {
 export async function keep(name, temporaryUri) {
   const [{ idb, store }, response] = await Promise.all([open(), fetch(temporaryUri)]);
   await idb.set(name, await response.blob(), store);
+}
+
+/** @type {typeof Phone.write} */
+export async function write(name, bytes) {
+  const { idb, store } = await open();
+  await idb.set(
+    name,
+    new Blob([/** @type {BlobPart} */ (bytes)], { type: mimeTypeOf(name) }),
+    store,
+  );
 }
 
 /** @type {typeof Phone.read} */

@@ -14,6 +14,7 @@ import { EMPTY_COLLECTION } from '@/utils/records/collection';
  * @property {number} minute When this minute began or, if later, the app came to the foreground.
  * @property {Permission | null} reminderPermission Null until the device has answered.
  * @property {boolean} remindersFailed
+ * @property {number} photoArrivals Grows when photos come after the records that name them.
  */
 
 /** @returns {Collection & Status} */
@@ -24,6 +25,7 @@ const initialState = () => ({
   minute: Date.now(),
   reminderPermission: null,
   remindersFailed: false,
+  photoArrivals: 0,
 });
 
 /** Screens read this. Only services set it, and records only once storage holds them. */
