@@ -76,6 +76,22 @@ const withAccent = (config) =>
     return styles;
   });
 
+/** Pro is sold only in a build that has a key. One that could not sell it rightly is refused here. */
+function proPlugins({ EXPO_PUBLIC_REVENUECAT_KEY: key, ...env }) {
+  if (!key) return [];
+  for (const link of ['EXPO_PUBLIC_TERMS_URL', 'EXPO_PUBLIC_PRIVACY_URL']) {
+    if (!/^https:\/\/\S+$/.test(env[link] ?? ''))
+      throw new Error(`A build with a RevenueCat key needs ${link}, as an https address.`);
+  }
+  const isRelease =
+    env.NODE_ENV === 'production' || (env.EAS_BUILD_PROFILE ?? 'development') !== 'development';
+  if (isRelease && !key.startsWith('appl_'))
+    throw new Error(
+      'A release build needs RevenueCat’s public App Store key, appl_…, and no test key.',
+    );
+  return ['react-native-cloud-storage'];
+}
+
 module.exports = () => ({
   name: 'Cosmetics Expiry Tracker',
   slug,
@@ -137,5 +153,6 @@ module.exports = () => ({
     withAccent,
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     withRoomForProducts,
+    ...proPlugins(process.env),
   ],
 });

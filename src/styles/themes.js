@@ -14,6 +14,7 @@ const lightColors = {
   accentOnInverse: '#F9B4C9',
   scrim: '#1C1219A6',
   onCamera: '#FFFFFF',
+  thumb: '#FFFFFF',
 
   red: '#B0231C',
   redSoft: '#FCE6E3',
@@ -50,6 +51,7 @@ const darkColors = {
   accentOnInverse: '#A52F57',
   scrim: '#000000B3',
   onCamera: '#FFFFFF',
+  thumb: '#FFFFFF',
 
   red: '#FFA39A',
   redSoft: '#4D1F20',

@@ -36,8 +36,8 @@ async function press(element) {
 }
 
 /** Of several with one name, the last is the one on top: a dialog's. */
-export const button = (name) => screen.getAllByRole('button', { name }).at(-1);
-export const tap = (name) => press(button(name));
+export const button = (name, role = 'button') => screen.getAllByRole(role, { name }).at(-1);
+export const tap = (name, role) => press(button(name, role));
 export const choose = (name) => press(screen.getByRole('radio', { name }));
 export const openTab = (name) => press(screen.getAllByText(name).at(-1));
 export const openProduct = (name) => press(screen.getByText(name));

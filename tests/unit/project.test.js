@@ -12,6 +12,11 @@ const node = (args, options) =>
     ...options,
   });
 
+const introspect = (options) =>
+  JSON.parse(
+    node([require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'], options),
+  );
+
 test('src holds its four folders and nothing else', () =>
   expect(readdirSync('src').sort()).toEqual(['components', 'services', 'styles', 'utils']));
 
@@ -20,9 +25,7 @@ describe('what a phone build gets', () => {
   let ios;
   let android;
   beforeAll(() => {
-    config = JSON.parse(
-      node([require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json']),
-    );
+    config = introspect();
     ({ ios, android } = config._internal.modResults);
   });
 
@@ -112,5 +115,49 @@ describe('what a phone build gets', () => {
     const pictures = JSON.stringify(config).match(/\.\/assets\/[\w-]+\.png/g);
     expect(new Set(pictures).size).toBe(6);
     expect(pictures.filter((file) => !existsSync(file))).toEqual([]);
+  });
+});
+
+describe('a build that sells Pro', () => {
+  const SETTINGS = {
+    EXPO_PUBLIC_REVENUECAT_KEY: 'appl_example',
+    EXPO_PUBLIC_TERMS_URL: 'https://example.com/terms',
+    EXPO_PUBLIC_PRIVACY_URL: 'https://example.com/privacy',
+    EAS_BUILD_PROFILE: 'production',
+  };
+  const configured = (change) =>
+    introspect({
+      env: { ...process.env, EXPO_OFFLINE: '1', ...SETTINGS, ...change },
+      stdio: 'pipe',
+    });
+
+  test('has the iCloud entitlements', () =>
+    expect(configured()._internal.modResults.ios.entitlements).toMatchObject({
+      'com.apple.developer.icloud-services': ['CloudDocuments'],
+      'com.apple.developer.ubiquity-container-identifiers': ['iCloud.app.cosmeticsexpirytracker'],
+    }));
+
+  test.each([
+    [{ EXPO_PUBLIC_REVENUECAT_KEY: 'test_example' }, /no test key/],
+    [{ EXPO_PUBLIC_REVENUECAT_KEY: 'test_example', EAS_BUILD_PROFILE: 'preview' }, /no test key/],
+    [{ EXPO_PUBLIC_TERMS_URL: '' }, /needs EXPO_PUBLIC_TERMS_URL/],
+    [{ EXPO_PUBLIC_PRIVACY_URL: 'soon' }, /needs EXPO_PUBLIC_PRIVACY_URL/],
+  ])('fails to configure with %o', (change, cause) =>
+    expect(() => configured(change)).toThrow(cause),
+  );
+
+  test.each([
+    ['react-native-config', /"(react-native-(?:purchases|cloud-storage))":/g, 2],
+    ['resolve', /"packageName":"(expo-network)"/g, 1],
+  ])('links its native modules on iOS alone (%s)', (command, pattern, count) => {
+    const linked = (platform) =>
+      node([
+        require.resolve('expo/bin/autolinking'),
+        command,
+        '--platform',
+        platform,
+        '--json',
+      ]).match(pattern) ?? [];
+    expect([linked('ios').length, linked('android').length]).toEqual([count, 0]);
   });
 });

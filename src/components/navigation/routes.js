@@ -21,6 +21,7 @@ import { deferred } from './deferred';
  *   Scan: undefined,
  *   Locations: undefined,
  *   Upcoming: undefined,
+ *   Pro: undefined,
  * }} StackParams
  */
 
@@ -121,6 +122,11 @@ const ROUTES = {
     screen: deferred(
       async () => (await import('@/components/screens/settings/UpcomingScreen')).UpcomingScreen,
     ),
+  },
+  Pro: {
+    path: 'pro',
+    title: (words) => words.sync.toggle,
+    screen: deferred(async () => (await import('@/components/screens/pro/ProScreen')).ProScreen),
   },
 };
 

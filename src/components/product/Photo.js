@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTheme } from 'styled-components/native';
 
 import { Thumbnail } from '@/components/ui/Thumbnail';
-import { usePhotoUri } from '@/services/actions/photos';
+import { usePhoto } from '@/services/actions/photos';
 
 const CORNER = 0.28;
 
@@ -13,13 +12,12 @@ const CORNER = 0.28;
  */
 export function Photo({ name, stagedUri, size, placeholder }) {
   const { colors } = useTheme();
-  const uri = usePhotoUri(name, stagedUri);
-  const [failedUri, setFailedUri] = useState(/** @type {string | undefined} */ (undefined));
-  if (uri === null || (uri && uri === failedUri)) return placeholder;
+  const { uri, onError } = usePhoto(name, stagedUri);
+  if (uri === null) return placeholder;
   return (
     <Thumbnail
       uri={uri}
-      onError={() => setFailedUri(uri)}
+      onError={onError}
       style={{
         width: size,
         height: size,

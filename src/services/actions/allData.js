@@ -13,6 +13,7 @@ import { kindOf, SETTINGS_KEY } from '@/utils/records/kinds';
 import { message } from '@/utils/result';
 import { exportFileOf } from '@/utils/transfer/exportFile';
 import { oneAtATime } from './oneAtATime';
+import { endingSync } from './sync';
 
 const ownKeys = async () => (await storage.allKeys()).filter(kindOf);
 
@@ -39,8 +40,8 @@ export const exportData = oneAtATime(async () => {
   reportFailure(file.ok ? await attempt(() => shareExport(file.value), 'exportFailed') : file);
 });
 
-export async function deleteAllData() {
-  const result = await enqueue(async () => {
+const deleteFromDevice = () =>
+  enqueue(async () => {
     files.deleteShared();
     await notifications.clearAll();
     await storage.removeMany((await ownKeys()).filter((key) => key !== SETTINGS_KEY));
@@ -51,6 +52,9 @@ export async function deleteAllData() {
     showOnly({});
   }, 'deleteAllFailed');
 
+/** @param {{ deletesCopy: boolean }} options Whether the iCloud copy goes too. */
+export async function deleteAllData(options) {
+  const result = await endingSync(options, deleteFromDevice);
   if (result.ok) showToast(message('allDeleted'));
   else await loadCollection();
   reportFailure(result);

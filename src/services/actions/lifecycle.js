@@ -7,6 +7,7 @@ import { onChangedElsewhere } from '@/services/device/storageEvents';
 import { useStore } from '@/services/state/store';
 import { dayOf } from '@/utils/calendar/days';
 import { followCollection, refreshReminders } from './reminders';
+import { refreshPro, startPro } from './sync';
 import { noteTimeZone, restartIfTravelled } from './travel';
 
 // One long timer would miss a clock that is set, a change of time zone and a laptop's sleep.
@@ -54,10 +55,12 @@ export function startApp() {
   const stops = [
     clock.stop,
     followCollection(),
+    startPro(),
     onChangedElsewhere(reloadKey),
     onForeground(() => {
       clock.tick();
       refreshReminders();
+      refreshPro();
     }),
   ];
   loadCollection();

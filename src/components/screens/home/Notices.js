@@ -1,3 +1,4 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { ReminderNotice } from '@/components/reminders/ReminderNotice';
@@ -5,7 +6,10 @@ import { Banner } from '@/components/ui/Banner';
 import { useLocale } from '@/components/ui/useLocale';
 import { exportData } from '@/services/actions/allData';
 import { dismissUnreadable } from '@/services/actions/settings';
+import { dismissRestoring } from '@/services/actions/sync';
+import { useProStore } from '@/services/state/pro';
 import { useStore } from '@/services/state/store';
+import { message } from '@/utils/result';
 
 const MOST_NAMED = 5;
 
@@ -38,9 +42,29 @@ function UnreadableNotice() {
   );
 }
 
+function RestoringNotice() {
+  const { words, format } = useLocale();
+  const isRestoring = useProStore((state) => state.isRestoring);
+  const progress = useProStore((state) => state.progress);
+  const notice = useProStore((state) => state.notice);
+  if (!isRestoring) return null;
+  return (
+    <Banner
+      glyph={CloudDownload}
+      tone="accent"
+      title={words.sync.restoringTitle}
+      message={
+        progress ? format.progress(progress) : format.message(notice ?? message('cloudLooking'))
+      }
+      actions={[{ label: words.actions.dismiss, onPress: dismissRestoring }]}
+    />
+  );
+}
+
 export function Notices() {
   return (
     <>
+      <RestoringNotice />
       <ReminderNotice />
       <UnreadableNotice />
     </>

@@ -3,13 +3,13 @@ import { PieChart } from 'react-native-gifted-charts/dist/PieChart';
 import { styled, useTheme } from 'styled-components/native';
 
 import { CATEGORY_ART } from '@/components/product/categoryArt';
+import { Decoration } from '@/components/ui/Decoration';
 import { Card, Stack } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Page';
 import { useLocale } from '@/components/ui/useLocale';
 import { radius, space } from '@/styles/tokens';
 import { amountOf, tallyOf } from '@/utils/insights/figures';
 import { CATEGORIES } from '@/utils/records/schema';
-import { Decoration } from './Decoration';
 import { FigureRow } from './FigureLink';
 
 const RADIUS = 68;

@@ -4,12 +4,12 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { styled, useTheme } from 'styled-components/native';
 
+import { Decoration } from '@/components/ui/Decoration';
 import { Row, Stack, Wrap } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { radius, space } from '@/styles/tokens';
 import { amountOf } from '@/utils/insights/figures';
-import { Decoration } from './Decoration';
 import { FigureLink } from './FigureLink';
 
 /** @import { Tally } from '@/utils/insights/figures' */

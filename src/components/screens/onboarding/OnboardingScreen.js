@@ -9,20 +9,32 @@ import { FormPage } from '@/components/ui/FormPage';
 import { Card, Stack } from '@/components/ui/layout';
 import { BelowStatusBar } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
+import { useBusy } from '@/components/ui/useBusy';
 import { useLocale } from '@/components/ui/useLocale';
+import { proLinks } from '@/services/actions/pro';
 import { canDeliverReminders } from '@/services/actions/reminders';
 import { finishOnboarding } from '@/services/actions/settings';
+import { restoreShelf } from '@/services/actions/sync';
 
 const CENTRED = /** @type {const} */ ({ flexGrow: 1, justifyContent: 'center' });
 
 export function OnboardingScreen() {
   const { words } = useLocale();
+  const [isRestoring, run] = useBusy();
   const footer = (
     <>
       <Text preset="small" color="muted" align="center">
         {canDeliverReminders ? words.onboarding.permission : words.reminders.phoneOnly}
       </Text>
       <Button label={words.onboarding.continue} onPress={finishOnboarding} />
+      {proLinks && (
+        <Button
+          preset="plain"
+          label={isRestoring ? words.pro.waiting : words.onboarding.restore}
+          aria-busy={isRestoring}
+          onPress={() => run(restoreShelf)}
+        />
+      )}
     </>
   );
   return (

@@ -14,7 +14,7 @@ import { Fill, Row } from '@/components/ui/layout';
 import { Message } from '@/components/ui/Message';
 import { Spinner } from '@/components/ui/Spinner';
 import { useLocale } from '@/components/ui/useLocale';
-import { sharePhoto, usePhotoUri } from '@/services/actions/photos';
+import { sharePhoto, usePhoto } from '@/services/actions/photos';
 import { useStore } from '@/services/state/store';
 import { color } from '@/styles/themes';
 import { space } from '@/styles/tokens';
@@ -37,14 +37,13 @@ function Missing() {
 function Viewer({ name, label }) {
   const { words } = useLocale();
   const { bottom } = useSafeAreaInsets();
-  const uri = usePhotoUri(name);
-  const [isDamaged, setDamaged] = useState(false);
+  const { uri, onError } = usePhoto(name);
   const [stage, setStage] = useState({ width: 0, height: 0 });
   const zoom = useRef(
     /** @type {import('react-native-zoom-toolkit').ResumableZoomRefType | null} */ (null),
   );
 
-  if (uri === null || isDamaged) return <Missing />;
+  if (uri === null) return <Missing />;
   if (!uri) return <Spinner />;
 
   /** @param {number} factor */
@@ -65,7 +64,7 @@ function Viewer({ name, label }) {
             resizeMode="contain"
             resizeMethod="scale"
             style={stage}
-            onError={() => setDamaged(true)}
+            onError={onError}
           />
         </ResumableZoom>
       </Stage>

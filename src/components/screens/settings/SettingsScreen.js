@@ -5,37 +5,20 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 
-import { Dialog } from '@/components/ui/Dialog';
 import { Card, Divider } from '@/components/ui/layout';
 import { Page, PageTitle, Section } from '@/components/ui/Page';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
-import { deleteAllData, exportData } from '@/services/actions/allData';
-import { useStore } from '@/services/state/store';
+import { exportData } from '@/services/actions/allData';
+import { proLinks } from '@/services/actions/pro';
 import { LOOKUP_HOME_PAGE } from '@/utils/product/lookupService';
 import { version } from '@package';
 import { CurrencySetting } from './CurrencySetting';
+import { DeleteAllDialog } from './DeleteAllDialog';
 import { ReminderSettings } from './ReminderSettings';
 import { SettingRow, SettingsCard } from './SettingRow';
-
-/** @param {{ onClose: () => void }} props */
-function DeleteAllDialog({ onClose }) {
-  const { words } = useLocale();
-  const count = useStore((state) => state.products.length);
-  function confirm() {
-    onClose();
-    deleteAllData();
-  }
-  return (
-    <Dialog
-      title={words.settings.deleteAllTitle}
-      message={words.settings.deleteAll(count)}
-      confirm={{ label: words.settings.deleteAllAction, isDestructive: true, onPress: confirm }}
-      onCancel={onClose}
-    />
-  );
-}
+import { SyncSettings } from './SyncSettings';
 
 /** @param {import('@/components/navigation/routes').TabProps<'Settings'>} props */
 export function SettingsScreen({ navigation }) {
@@ -45,6 +28,7 @@ export function SettingsScreen({ navigation }) {
     <Page>
       <PageTitle title={words.tabs.Settings} />
       <ReminderSettings />
+      <SyncSettings />
       <Section title={words.settings.data}>
         <SettingsCard>
           <CurrencySetting />
@@ -64,7 +48,9 @@ export function SettingsScreen({ navigation }) {
       </Section>
       <Section title={words.settings.about}>
         <Card gap="md">
-          <Text preset="small">{words.settings.privacy}</Text>
+          <Text preset="small">
+            {proLinks ? words.settings.privacyWithPro : words.settings.privacy}
+          </Text>
           <Text preset="small">{words.settings.credit}</Text>
           <Tappable role="link" onPress={() => Linking.openURL(LOOKUP_HOME_PAGE)}>
             <SettingRow label={words.settings.creditLink} glyph={ExternalLink} />

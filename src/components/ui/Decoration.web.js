@@ -1,5 +1,5 @@
 /**
- * `inert` also takes the charts' unlabelled tab stops out of the keyboard's way.
+ * `inert` also takes its unlabelled tab stops out of the keyboard's way.
  * @type {typeof import('./Decoration').Decoration}
  */
 export const Decoration = ({ children }) => (

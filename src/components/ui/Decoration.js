@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 /**
- * Hides a chart from screen readers. The same figures are listed beside it.
+ * Hides from screen readers and from touch a picture of something that is also given in words.
  * @param {{ children: import('react').ReactNode }} props
  * @returns {import('react').ReactNode}
  */

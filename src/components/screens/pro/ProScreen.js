@@ -1,0 +1,26 @@
+import Share from 'lucide-react-native/icons/share';
+
+import { Shelf } from '@/components/product/Shelf';
+import { Button } from '@/components/ui/Button';
+import { Message } from '@/components/ui/Message';
+import { Page } from '@/components/ui/Page';
+import { useLocale } from '@/components/ui/useLocale';
+import { exportData } from '@/services/actions/allData';
+import { proLinks } from '@/services/actions/pro';
+import { Paywall } from './Paywall';
+
+export function ProScreen() {
+  const { words } = useLocale();
+  if (proLinks) return <Paywall links={proLinks} />;
+  return (
+    <Page>
+      <Message
+        picture={<Shelf />}
+        title={words.pro.unavailableTitle}
+        message={words.pro.unavailable}
+      >
+        <Button glyph={Share} label={words.actions.exportData} onPress={() => exportData()} />
+      </Message>
+    </Page>
+  );
+}

@@ -1,0 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+
+import { Banner } from '@/components/ui/Banner';
+import { Divider, Stack } from '@/components/ui/layout';
+import { Section } from '@/components/ui/Page';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
+import { useBusy } from '@/components/ui/useBusy';
+import { useLocale } from '@/components/ui/useLocale';
+import { proLinks, restorePurchases } from '@/services/actions/pro';
+import { switchSync, syncNow } from '@/services/actions/sync';
+import { useProStore } from '@/services/state/pro';
+import { useStore } from '@/services/state/store';
+import { space } from '@/styles/tokens';
+import { SettingRow, SettingsCard } from './SettingRow';
+
+/** With these, sync is at work and not paused. */
+const UNDER_WAY = ['cloudWaiting', 'cloudLooking', 'cloudUnreadable'];
+
+function SyncNotice() {
+  const { words, format } = useLocale();
+  const notice = useProStore((state) => state.notice);
+  if (!notice) return null;
+  const text = format.message(notice);
+  if (UNDER_WAY.includes(notice.code))
+    return <Banner glyph={CloudDownload} tone="neutral" message={text} />;
+  const choices = [
+    { label: words.sync.uploadAnew, onPress: () => syncNow({ anew: true }) },
+    { label: words.sync.turnOff, onPress: () => switchSync(false) },
+  ];
+  return (
+    <Banner
+      glyph={CloudAlert}
+      tone="caution"
+      title={words.sync.pausedTitle}
+      message={text}
+      actions={notice.code === 'cloudCopyGone' ? choices : []}
+    />
+  );
+}
+
+function SyncNow() {
+  const { words, format } = useLocale();
+  const isSyncing = useProStore((state) => state.isSyncing);
+  const progress = useProStore((state) => state.progress);
+  return (
+    <>
+      <Divider />
+      <Tappable aria-label={words.sync.now} aria-busy={isSyncing} onPress={() => syncNow()}>
+        <SettingRow
+          label={words.sync.now}
+          value={isSyncing ? words.sync.running : undefined}
+          glyph={RefreshCw}
+        />
+      </Tappable>
+      {progress && (
+        <Stack gap="xs" style={{ paddingBottom: space.md }}>
+          <ProgressBar
+            label={words.sync.steps[progress.step]}
+            share={progress.done / progress.total}
+          />
+          <Text preset="small" color="muted">
+            {format.progress(progress)}
+          </Text>
+        </Stack>
+      )}
+    </>
+  );
+}
+
+export function SyncSettings() {
+  const { words, format } = useLocale();
+  const { navigate } = useNavigation();
+  const isPro = useProStore((state) => state.isPro);
+  const syncEnabled = useStore((state) => state.settings.syncEnabled);
+  const lastSyncAt = useStore((state) => state.settings.lastSyncAt);
+  const [isRestoring, run] = useBusy();
+  const isOn = isPro && syncEnabled;
+  return (
+    <Section title={words.pro.title}>
+      {isOn && <SyncNotice />}
+      {proLinks && syncEnabled && !isPro && (
+        <Banner glyph={CloudAlert} tone="caution" message={words.sync.lapsed} />
+      )}
+      <SettingsCard>
+        <Toggle
+          label={words.sync.toggle}
+          isOn={isOn}
+          onChange={(on) => (isPro ? switchSync(on) : navigate('Pro'))}
+        />
+        {(isOn || lastSyncAt) && (
+          <>
+            <Divider />
+            <Stack style={{ paddingVertical: space.xs }}>
+              <Text>{words.sync.last}</Text>
+              <Text preset="small" color="muted">
+                {lastSyncAt ? format.moment(new Date(lastSyncAt)) : words.sync.never}
+              </Text>
+            </Stack>
+          </>
+        )}
+        {isOn && <SyncNow />}
+        {proLinks && (
+          <>
+            <Divider />
+            <Tappable aria-busy={isRestoring} onPress={() => run(restorePurchases)}>
+              <SettingRow
+                label={isRestoring ? words.pro.waiting : words.pro.restore}
+                glyph={RotateCcw}
+              />
+            </Tappable>
+          </>
+        )}
+      </SettingsCard>
+    </Section>
+  );
+}

@@ -1,0 +1,79 @@
+import { attempt } from '@/services/data/failures';
+import { readRecord } from '@/services/data/loading';
+import { write } from '@/services/data/write';
+import { pro } from '@/services/device/pro';
+import { useProStore } from '@/services/state/pro';
+import { reportFailure, showToast } from '@/services/state/toasts';
+import { fail, message } from '@/utils/result';
+
+/** @import { Entitlement } from '@/utils/records/schema' */
+
+/** @typedef {import('@/services/device/purchases').Plan} Plan */
+
+/** The paywall's legal links. Null where nothing is sold. */
+export const proLinks = pro?.links ?? null;
+
+/** @type {Promise<typeof import('@/services/device/purchases')> | null} */
+let configured = null;
+let lastCheckedAt = 0;
+
+/** @param {Entitlement} entitlement */
+async function accept(entitlement) {
+  const checkedAt = Date.parse(entitlement.checkedAt);
+  // A slow answer from before a purchase must not take it back.
+  if (checkedAt < lastCheckedAt) return;
+  lastCheckedAt = checkedAt;
+  // Shown first: what she has paid for is hers even when storage is too full to note it.
+  useProStore.setState({ isPro: entitlement.isPro });
+  await write([{ key: 'entitlement', replacesUnreadable: true, rule: () => entitlement }]);
+}
+
+async function configure() {
+  if (!pro) throw new Error('This build sells nothing');
+  const purchases = await pro.loadPurchases();
+  await purchases.configure(pro.key, accept);
+  return purchases;
+}
+
+/** @type {<T>(call: (purchases: Awaited<ReturnType<typeof configure>>) => Promise<T>) => Promise<import('@/utils/result').Result<T>>} */
+const askStore = (call) =>
+  attempt(async () => {
+    configured ??= configure().catch((cause) => {
+      configured = null;
+      throw cause;
+    });
+    return call(await configured);
+  }, 'storeUnreachable');
+
+/** The stored answer holds until the service gives another, however old it is. */
+export async function loadEntitlement() {
+  configured = null;
+  lastCheckedAt = 0;
+  const cached = await readRecord('entitlement');
+  if (lastCheckedAt === 0) useProStore.setState({ isPro: cached?.isPro ?? false });
+}
+
+export const checkEntitlement = () => askStore((purchases) => purchases.check().then(accept));
+
+export const loadPlans = () => askStore((purchases) => purchases.plans());
+
+/**
+ * @param {Plan} plan
+ * @returns {Promise<boolean>} Whether she has Pro now.
+ */
+export async function subscribe(plan) {
+  const result = reportFailure(await askStore(plan.buy));
+  if (!result.ok || !result.value) return false;
+  await accept(result.value);
+  if (!result.value.isPro) reportFailure(fail('purchaseNotActive'));
+  return result.value.isPro;
+}
+
+/** @returns {Promise<boolean>} Whether she has Pro now. */
+export async function restorePurchases() {
+  const result = reportFailure(await askStore((purchases) => purchases.restore()));
+  if (!result.ok) return false;
+  await accept(result.value);
+  showToast(message(result.value.isPro ? 'proRestored' : 'nothingToRestore'));
+  return result.value.isPro;
+}

@@ -1,0 +1,97 @@
+import { attempt } from '@/services/data/failures';
+import { pro } from '@/services/device/pro';
+import { useProStore } from '@/services/state/pro';
+import { useStore } from '@/services/state/store';
+import { fail, ok } from '@/utils/result';
+import { checkEntitlement, loadEntitlement, restorePurchases } from './pro';
+import { changeSettings, finishOnboarding } from './settings';
+
+/** @import { Result } from '@/utils/result' */
+
+/** @typedef {ReturnType<typeof import('@/services/sync/schedule').startSchedule>} Schedule */
+
+const AFTER_HOME_MS = 500;
+
+/** @type {Schedule | null} */
+let started = null;
+
+/** Loads sync and its library when they are first needed. */
+async function schedule() {
+  if (!pro) throw new Error('This build has no sync');
+  const [{ startSchedule }, cloud] = await Promise.all([
+    import('@/services/sync/schedule'),
+    pro.loadCloud(),
+  ]);
+  return (started ??= startSchedule(cloud));
+}
+
+/**
+ * Its outcome shows in Settings.
+ * @param {{ anew?: boolean }} [options]
+ */
+export async function syncNow(options) {
+  const result = await attempt(async () => (await schedule()).syncNow(options), 'syncFailed');
+  if (!result.ok) useProStore.setState({ notice: result.message });
+}
+
+/** @param {boolean} syncEnabled */
+export async function switchSync(syncEnabled) {
+  if ((await changeSettings({ syncEnabled })).ok && syncEnabled) syncNow();
+}
+
+/** For launch and for a return to the foreground. */
+export function refreshPro() {
+  if (!pro) return;
+  checkEntitlement();
+  if (useStore.getState().settings.syncEnabled) syncNow();
+}
+
+/** Returns the function that stops it again. */
+export function startPro() {
+  if (!pro) return () => {};
+  /** @type {ReturnType<typeof setTimeout> | undefined} */
+  let timer;
+  loadEntitlement();
+  const unsubscribe = useStore.subscribe(({ status }) => {
+    if (status === 'ready') timer ??= setTimeout(refreshPro, AFTER_HOME_MS);
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+    started?.stop();
+    started = null;
+  };
+}
+
+/** On a new phone: the purchase first, then her shelf. */
+export async function restoreShelf() {
+  if (!(await restorePurchases())) return;
+  useProStore.setState({ isRestoring: true });
+  await finishOnboarding();
+  await switchSync(true);
+}
+
+export const dismissRestoring = () => useProStore.setState({ isRestoring: false });
+
+/** Whether this device may have put a copy in iCloud. */
+export function mayHaveCloudCopy() {
+  const { syncEnabled, lastSyncAt } = useStore.getState().settings;
+  return Boolean(pro && (syncEnabled || lastSyncAt));
+}
+
+/**
+ * Turns sync off, deletes the iCloud copy if she has asked for that, and only then runs the task.
+ * @param {{ deletesCopy: boolean }} options
+ * @param {() => Promise<Result<unknown>>} task
+ */
+export async function endingSync({ deletesCopy }, task) {
+  // Held as well, since storage may be too full to take the setting.
+  started?.hold(true);
+  if (useStore.getState().settings.syncEnabled) await changeSettings({ syncEnabled: false });
+  const copy = deletesCopy
+    ? await attempt(async () => (await schedule()).deleteCopy(), 'cloudDeleteFailed')
+    : ok(null);
+  const result = copy.ok ? await task() : fail('cloudDeleteFailed');
+  started?.hold(false);
+  return result;
+}
