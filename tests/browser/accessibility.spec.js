@@ -1,5 +1,4 @@
-const { AxeBuilder } = require('@axe-core/playwright');
-
+const { expectAccessible } = require('../support/accessible');
 const { expect, test } = require('../support/browserApp');
 const { locationRecord, productRecord } = require('../support/records');
 
@@ -21,24 +20,6 @@ const SHELF = {
   ),
   raw: { 'product:cut': '{' },
 };
-
-async function expectAccessible(page, screen) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const grave = violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
-  const small = await page
-    .locator('button, a, input, textarea, [role=radio], [role=link]')
-    .evaluateAll((controls) =>
-      controls
-        .filter(
-          ({ offsetWidth, offsetHeight }) =>
-            offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < 44,
-        )
-        .map((control) => `too small: ${control.outerHTML.slice(0, 200)}`),
-    );
-  expect.soft([...grave, ...small], screen).toEqual([]);
-}
 
 for (const [colorScheme, viewport] of [
   ['light', { width: 390, height: 844 }],
@@ -100,6 +81,9 @@ for (const [colorScheme, viewport] of [
 
       await app.openTab('Settings');
       await see('Settings', app.heading('About'));
+      await app.syncToggle().click();
+      await see('Sync', app.heading('Sync needs the iPhone app'));
+      await app.tap('Back');
       await app.tap('Upcoming reminders');
       await see('Upcoming reminders', page.getByTestId('reminder').first());
       await app.tap('Back');

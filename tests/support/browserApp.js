@@ -21,6 +21,7 @@ function appIn(page, url) {
     rows: () => page.getByRole('button').and(page.getByTestId('product-row')),
     tap: (name) => app.button(name).click(),
     openTab: (name) => role('tab')(name).click(),
+    syncToggle: () => role('switch')('iCloud sync'),
     openProduct: (name) => app.rows().filter({ hasText: name }).click(),
     stored: (kind) =>
       page.evaluate(
