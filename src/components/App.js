@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { styled, ThemeProvider } from 'styled-components/native';
 
 import { RootNavigator } from '@/components/navigation/RootNavigator';
-import { FloatingToast } from '@/components/navigation/Toasts';
+import { ToastAnnouncer } from '@/components/navigation/Toasts';
 import { LoadFailedScreen } from '@/components/screens/failure/LoadFailedScreen';
 import { KeyboardRoot } from '@/components/ui/FormPage';
 import { Fill } from '@/components/ui/layout';
@@ -40,7 +40,7 @@ export function App() {
             <Ground>
               <StatusBar style="auto" />
               <Screens />
-              <FloatingToast />
+              <ToastAnnouncer />
             </Ground>
           </KeyboardRoot>
         </SafeAreaProvider>

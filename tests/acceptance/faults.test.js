@@ -158,7 +158,7 @@ test('a tab that crashes is logged, and leaves the others usable', async () => {
   const bug = new Error('A bug');
   const spies = [
     jest.spyOn(console, 'error').mockImplementation(() => {}),
-    jest.spyOn(format, 'timeLeft').mockImplementation(() => {
+    jest.spyOn(format, 'span').mockImplementation(() => {
       throw bug;
     }),
   ];

@@ -4,7 +4,8 @@ import * as fc from 'fast-check';
 
 import { startApp } from '@/services/actions/lifecycle';
 import { renameLocation } from '@/services/actions/locations';
-import { addProduct, deleteProduct, editProduct, markProduct } from '@/services/actions/products';
+import { markProduct } from '@/services/actions/marking';
+import { addProduct, deleteProduct, editProduct } from '@/services/actions/products';
 import { changeSettings } from '@/services/actions/settings';
 import { useStore } from '@/services/state/store';
 import { useToast } from '@/services/state/toasts';

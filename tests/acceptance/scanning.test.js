@@ -53,7 +53,7 @@ test.each([
   await launchWith(lipstick({ state }));
   await scan('711719814153');
   expect(screen.getByText(words)).toBeVisible();
-  expect(field('Period after opening')).toHaveDisplayValue('18');
+  expect(screen.getByRole('radio', { name: '18 months' })).toBeChecked();
   expect(field('Opened date')).toHaveDisplayValue('');
   expect(get).not.toHaveBeenCalled();
 });
@@ -142,8 +142,8 @@ test('the duplicate warning shows where she keeps the first, and Cancel keeps th
     Shade: 'No. 2',
     'Period after opening': '18',
   });
-  expect(screen.getByText('MAC · 02 · In use')).toBeVisible();
-  expect(screen.getByText('Kept in: Handbag')).toBeVisible();
+  expect(screen.getByText('MAC · 02')).toBeVisible();
+  expect(screen.getByText('In use · Handbag')).toBeVisible();
   await tap('Cancel');
   expect(field('Shade')).toHaveDisplayValue('No. 2');
   expect(disk.writes).toBe(0);

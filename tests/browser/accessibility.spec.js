@@ -10,6 +10,9 @@ const SHELF = {
         name: `Jar ${index}`,
         shelfLifeDate,
         paoMonths: 6,
+        category: 'makeup',
+        type: 'lip',
+        swatch: 'ruby',
         locationId: 'bag',
         price: '12.50',
         currency: 'EUR',
@@ -59,11 +62,21 @@ for (const [colorScheme, viewport] of [
       await app.tap('Cancel');
       await app.tap('Back');
       await app.tap('Leave');
+      await app.tap('Used up');
+      await see('Used up', app.text('All used up!'));
+      await app.tap('Undo');
       await app.tap('Back');
 
       await app.openTab('Inventory');
       await app.tap('Tier');
       await see('Inventory', app.radio('Safe'));
+      await app.tap('Tier');
+      await app.tap('Select');
+      await app.tap('Select all');
+      await see('Selecting', app.button('Move'));
+      await app.tap('Move');
+      await see('Move', app.button('Move there'));
+      await app.tap('Cancel');
       await app.field('Search').fill('zzz');
       await see('No matches', app.heading('No matches'));
       await app.openTab('Add');

@@ -2,6 +2,7 @@
 const { launchOptions } = require('../../scripts/chromium');
 const { writeBarcodeVideo } = require('../support/barcodeVideo');
 const { expect, LOOKUP_HOST, test: appTest } = require('../support/browserApp');
+const { locationRecord } = require('../support/records');
 
 const test = appTest.extend({
   picture: [['ean13', '3600523307586'], { option: true }],
@@ -68,6 +69,23 @@ for (const [symbology, printed, stored] of [
     });
   });
 }
+
+test('Save and add another returns to the camera, and keeps the location', async ({
+  app,
+  page,
+}) => {
+  await app.openWith({ locations: [locationRecord('bag', 'Handbag')] });
+  await app.tap('Scan');
+  await app.field('Name').fill('Micellar Water');
+  await app.radio('6 months').click();
+  await app.radio('Handbag').click();
+  await app.tap('Save and add another');
+  // The same code is still before the camera.
+  await expect(app.text('You already own this')).toBeVisible();
+  await expect(app.radio('Handbag')).toBeChecked();
+  await page.goBack();
+  await expect(app.rows()).toHaveCount(1);
+});
 
 test('8. with no network, an unknown barcode is kept and can be saved', async ({ app }) => {
   await app.openWith();

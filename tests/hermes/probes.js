@@ -17,6 +17,7 @@ import { moved } from '@/utils/product/changes';
 import { findDuplicate } from '@/utils/product/duplicates';
 import { readLookupReply } from '@/utils/product/lookupReply';
 import { timelineOf } from '@/utils/product/timeline';
+import { typesWith } from '@/utils/product/types';
 import { applyBatch, changeOf } from '@/utils/records/batch';
 import { collect } from '@/utils/records/collection';
 import { hashOf, mergeVersions } from '@/utils/records/merging';
@@ -68,13 +69,18 @@ export async function probe(entries) {
     collection,
     dates: DATES.map((text) => readDate(text, 'printed', TODAY)),
     drafts: TYPED.map((edits) =>
-      readDraft(composeDraft({ stored: draftOf(first), found: {}, edits }, TODAY), first, TODAY),
+      readDraft(
+        composeDraft({ stored: draftOf(first), found: {}, edits }, TODAY, en),
+        first,
+        TODAY,
+      ),
     ),
     home: groupForHome(products, TODAY).groups.map(({ data }) => ids(data)),
     byName: ids(sortProducts(products, 'name')),
-    searches: ['loreal', 'CRÈME', '설화', 'lipstik', '06'].map((text) =>
-      ids(searchProducts(products, text).matches),
+    searches: ['loreal', 'CRÈME', '설화', 'lipstik', 'sunblock', '06'].map((text) =>
+      ids(searchProducts(products, text, en).matches),
     ),
+    types: products.map(typesWith(en)),
     duplicate: findDuplicate(products, { ...first, id: 'new' })?.product.id,
     timelines: products.map(timelineOf),
     lookup: readLookupReply({ status: 1, product: { brands: 'Dolce &amp; Gabbana' } }, 'en'),

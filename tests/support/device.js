@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { staged } from '@/services/data/photos';
 import { useInventoryQuery } from '@/services/state/inventoryQuery';
 import { useProStore } from '@/services/state/pro';
+import { stopSelecting } from '@/services/state/selection';
 import { useStore } from '@/services/state/store';
 import { dismissToast } from '@/services/state/toasts';
 import { camera } from './fakeCamera';
@@ -26,6 +27,7 @@ export const returnToForeground = () => appStateListeners.forEach((listener) => 
 /** What closing the app does. Storage and pending notifications stay. */
 export function forgetMemory() {
   dismissToast();
+  stopSelecting();
   staged.clear();
   useStore.setState(useStore.getInitialState(), true);
   useProStore.setState(useProStore.getInitialState(), true);

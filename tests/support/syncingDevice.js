@@ -18,6 +18,7 @@ export function loadDevice() {
     iCloud,
     photoFiles: require('@/services/device/photoFiles'),
     ...require('@/services/actions/products'),
+    ...require('@/services/actions/marking'),
     ...require('@/services/actions/locations'),
     ...require('@/services/state/toasts'),
     state: () => useStore.getState(),

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { dayOf, daysBetween, instantOf, isDay, plusDays, plusMonths } from '@/utils/calendar/days';
 import { groupForHome } from '@/utils/inventory/homeGroups';
-import { decidingField, expiryOf, tiersOn } from '@/utils/product/expiry';
+import { decidingField, expiryOf, sharePassed, tiersOn } from '@/utils/product/expiry';
 import { format } from '../support/english';
 import { collectionOf, product, TODAY } from '../support/products';
 import { anyDay, check, dayAt } from '../support/property';
@@ -40,8 +40,30 @@ test.each([
   [null, 'undated', 'Set when opened'],
 ])('an expiry of %s is %s: %s', (shelfLifeDate, tier, words) => {
   expect(tiersOn(TODAY)(product({ shelfLifeDate, paoMonths: 6 }))).toBe(tier);
-  expect(format.timeLeft({ shelfLifeDate }, TODAY)).toBe(words);
+  expect(format.timeLeft({ shelfLifeDate, paoMonths: 6 }, TODAY)).toBe(words);
 });
+
+test.each([
+  ['2027-01-04', '1 day ago'],
+  ['2027-01-05', 'Expires today'],
+  ['2028-01-04', '364 days left'],
+  ['2028-01-05', '1 year left'],
+  ['2028-03-04', '1 year 1 month left'],
+  ['2030-07-05', '3 years 6 months left'],
+  ['2025-11-05', '1 year 2 months ago'],
+])('on a row, an expiry of %s is %s', (expiry, words) =>
+  expect(format.span(expiry, TODAY)).toBe(words),
+);
+
+test.each([
+  [{ openedDate: '2026-12-05', paoMonths: 2 }, 0.5],
+  [{ shelfLifeDate: '2027-01-08', purchaseDate: '2026-11-09' }, 0.95],
+  [{ shelfLifeDate: '2027-01-15', createdAt: '2027-01-09T12:00:00Z' }, 0],
+  [{ shelfLifeDate: '2020-01-01' }, 1],
+  [{ paoMonths: 6 }, null],
+])('of the time of %j, %s has passed', (fields, share) =>
+  expect(sharePassed(product(fields), TODAY)).toBe(share),
+);
 
 test('a change of the clocks loses no day', () => {
   setTimeZone('Europe/Berlin');

@@ -1,6 +1,7 @@
 import { findLocationNamed } from '@/utils/inventory/locations';
 import { filterProducts } from '@/utils/inventory/query';
 import { sortProducts } from '@/utils/inventory/sortOrders';
+import { en } from '@/utils/locale/en';
 import {
   findByBarcode,
   hasValidCheckDigit,
@@ -11,7 +12,8 @@ import { findDuplicate, findOwned } from '@/utils/product/duplicates';
 import { collectionOf, product, TODAY } from '../support/products';
 import { productRecord } from '../support/records';
 
-const find = (products, query) => filterProducts(products, { search: '', ...query }, TODAY).shown;
+const find = (products, query) =>
+  filterProducts(products, { search: '', ...query }, TODAY, en).shown;
 
 describe('search', () => {
   test.each([

@@ -1,5 +1,6 @@
 import { composeDraft, draftOf, withChange } from '@/utils/form/draft';
 import { readDraft as readCodes } from '@/utils/form/reading';
+import { en } from '@/utils/locale/en';
 import { worded } from '../support/english';
 import { product, TODAY } from '../support/products';
 
@@ -8,11 +9,11 @@ function readDraft(...args) {
   return { fields, errors: worded(errors), warnings: worded(warnings) };
 }
 
-const VALID = draftOf({ name: 'Serum', category: 'skincare', shelfLifeDate: '2030-01-01' });
+const VALID = draftOf({ name: 'Good Genes', category: 'skincare', shelfLifeDate: '2030-01-01' });
 
 /** The form for this stored draft after each of these changes in turn. */
 function changed(stored, ...changes) {
-  const shown = (edits) => composeDraft({ stored, found: {}, edits }, TODAY);
+  const shown = (edits) => composeDraft({ stored, found: {}, edits }, TODAY, en);
   return shown(changes.reduce((edits, change) => withChange(edits, change, shown(edits)), {}));
 }
 const read = (change) => readDraft(changed(VALID, change), undefined, TODAY);
@@ -167,7 +168,7 @@ test('a match fills untouched fields, and never dates or state', () => {
   });
   const draft = { ...draftOf({}), name: 'Mine' };
   expect(
-    composeDraft({ stored: draftOf({}), found: owned, edits: { name: 'Mine' } }, TODAY),
+    composeDraft({ stored: draftOf({}), found: owned, edits: { name: 'Mine' } }, TODAY, en),
   ).toEqual({
     ...draft,
     ...told,

@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, useMemo, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
 import { OnboardingScreen } from '@/components/screens/onboarding/OnboardingScreen';
@@ -18,9 +19,10 @@ import { type } from '@/styles/tokens';
 import { findById } from '@/utils/records/collection';
 import { linking } from './browserHistory';
 import { preloadScreens } from './deferred';
-import { ALL_ROUTES, STACK_ROUTES } from './routes';
+import { ALL_ROUTES, needsToasts, STACK_ROUTES } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
 import { Tabs } from './Tabs';
+import { ScreenToast } from './Toasts';
 
 /** @type {ReturnType<typeof createNativeStackNavigator<import('./routes').StackParams>>} */
 const Stack = createNativeStackNavigator();
@@ -48,6 +50,7 @@ export function RootNavigator() {
   const { words } = useLocale();
   const isOnboarded = useStore((state) => state.settings.onboarded);
   const navigation = useNavigationContainerRef();
+  const { bottom } = useSafeAreaInsets();
   const [isReady, setReady] = useState(false);
 
   useEffect(() => preloadScreens(ALL_ROUTES), []);
@@ -77,7 +80,12 @@ export function RootNavigator() {
       onReady={() => setReady(true)}
     >
       <Stack.Navigator
-        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        screenLayout={({ children, route }) => (
+          <>
+            <ScreenBoundary>{children}</ScreenBoundary>
+            {needsToasts(route.name) && <ScreenToast inset={bottom} />}
+          </>
+        )}
         screenOptions={({ navigation: { goBack } }) => ({
           headerShadowVisible: false,
           headerTitleAlign: 'center',

@@ -7,8 +7,9 @@ import { BelowStatusBar } from '@/components/ui/Page';
 import { useLocale } from '@/components/ui/useLocale';
 import { size, space, type } from '@/styles/tokens';
 import { PausedWhenHidden } from './PausedWhenHidden';
-import { TAB_ROUTES } from './routes';
+import { needsToasts, TAB_ROUTES } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
+import { ScreenToast } from './Toasts';
 
 /** @type {ReturnType<typeof createBottomTabNavigator<import('./routes').TabParams>>} */
 const Tab = createBottomTabNavigator();
@@ -19,11 +20,12 @@ export function Tabs() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      screenLayout={({ children }) => (
+      screenLayout={({ children, route }) => (
         <BelowStatusBar>
           <PausedWhenHidden>
             <ScreenBoundary>{children}</ScreenBoundary>
           </PausedWhenHidden>
+          {needsToasts(route.name) && <ScreenToast />}
         </BelowStatusBar>
       )}
       screenOptions={{

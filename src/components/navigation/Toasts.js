@@ -1,16 +1,58 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 
-import { Toast, ToastBubble } from '@/components/ui/Toast';
-import { dismissToast, dockUndo, useToast } from '@/services/state/toasts';
+import { Toast } from '@/components/ui/Toast';
+import { useLocale } from '@/components/ui/useLocale';
+import { dismissToast, useToast } from '@/services/state/toasts';
+import { space } from '@/styles/tokens';
 
-export function FloatingToast() {
-  const toast = useToast(({ toast, docks }) => (toast?.onUndo && docks > 0 ? null : toast));
-  return toast && <Toast key={toast.id} {...toast} onDismiss={dismissToast} />;
+// A toast never floats: it takes room at the foot of the screen in view, so it can cover nothing.
+
+function useShownToast() {
+  const isFocused = useIsFocused();
+  return useToast(({ toast }) => (isFocused ? toast : null));
 }
 
-/** Gives Undo a place in a form's footer. Afloat, it would cover a field. */
-export function DockedToast() {
+/** For a footer that stays above the keyboard. */
+export function FooterToast() {
+  const { words, format } = useLocale();
+  const toast = useShownToast();
+  if (!toast) return null;
+  const { id, message, offer, ...rest } = toast;
+  return (
+    <Toast
+      key={id}
+      {...rest}
+      text={format.message(message)}
+      offer={offer && { label: words.actions[offer.action], onPress: offer.onPress }}
+      onDismiss={dismissToast}
+    />
+  );
+}
+
+/** @param {{ inset?: number }} props The home bar's height, on a screen that reaches down to it. */
+export function ScreenToast({ inset = 0 }) {
+  const toast = useShownToast();
+  // The window does not shrink for the keyboard, which would lie over it.
+  useEffect(() => {
+    if (toast) Keyboard.dismiss();
+  }, [toast]);
+  return (
+    toast && (
+      <View style={{ padding: space.sm, paddingBottom: inset + space.sm }}>
+        <FooterToast />
+      </View>
+    )
+  );
+}
+
+/** Says each toast once, however many screens it shows on. */
+export function ToastAnnouncer() {
+  const { format } = useLocale();
   const toast = useToast((state) => state.toast);
-  useFocusEffect(dockUndo);
-  return toast?.onUndo && <ToastBubble {...toast} onDismiss={dismissToast} />;
+  useEffect(() => {
+    if (toast) AccessibilityInfo.announceForAccessibility(format.message(toast.message));
+  }, [toast, format]);
+  return null;
 }

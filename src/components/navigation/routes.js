@@ -8,6 +8,8 @@ import { AddScreen } from '@/components/screens/add/AddScreen';
 import { HomeScreen } from '@/components/screens/home/HomeScreen';
 import { deferred } from './deferred';
 
+/** @import { FormParams, InterruptedForm } from '@/services/actions/interruptedForm' */
+
 /** @typedef {{ Home: undefined, Inventory: undefined, Add: undefined, Insights: undefined, Settings: undefined }} TabParams */
 
 /**
@@ -15,10 +17,10 @@ import { deferred } from './deferred';
  *   Onboarding: undefined,
  *   Tabs: import('@react-navigation/native').NavigatorScreenParams<TabParams> | undefined,
  *   Product: { id: string },
- *   Form: { id?: string, barcode?: string, resumed?: import('@/services/actions/interruptedForm').InterruptedForm } | undefined,
+ *   Form: (FormParams & { resumed?: InterruptedForm }) | undefined,
  *   Photo: { id: string, field: import('@/utils/product/photos').PhotoField },
  *   Figure: import('@/utils/insights/figures').Figure,
- *   Scan: undefined,
+ *   Scan: { locationId?: string } | undefined,
  *   Locations: undefined,
  *   Upcoming: undefined,
  *   Pro: undefined,
@@ -44,6 +46,7 @@ import { deferred } from './deferred';
  * @property {import('react').ComponentType<any> & { preload?: () => Promise<unknown> }} screen
  * @property {import('@/components/ui/Icon').Glyph} [glyph] Makes it a tab. The rest stack above.
  * @property {(words: import('@/utils/locale/en').Words, params: any) => string} title
+ * @property {boolean} [placesToasts] It has a footer of its own, and shows toasts above that.
  * @property {(route: { params: any }) => string} [getId] Another id is another screen, which
  *   inherits nothing of this one.
  */
@@ -55,6 +58,7 @@ import { deferred } from './deferred';
 const ROUTES = {
   Form: {
     path: 'form',
+    placesToasts: true,
     title: (words, params) => (params?.id ? words.form.editTitle : words.form.addTitle),
     screen: deferred(async () => (await import('@/components/screens/form/FormScreen')).FormScreen),
   },
@@ -69,6 +73,7 @@ const ROUTES = {
   Home: { path: '', glyph: House, title: (words) => words.tabs.Home, screen: HomeScreen },
   Inventory: {
     path: 'inventory',
+    placesToasts: true,
     glyph: LayoutGrid,
     title: (words) => words.tabs.Inventory,
     screen: deferred(async () => (await import('./gestureScreens')).InventoryScreen),
@@ -111,6 +116,7 @@ const ROUTES = {
   },
   Locations: {
     path: 'locations',
+    placesToasts: true,
     title: (words) => words.locations.title,
     screen: deferred(
       async () => (await import('@/components/screens/settings/LocationsScreen')).LocationsScreen,
@@ -136,3 +142,7 @@ export const ALL_ROUTES = Object.entries(ROUTES).map(([name, route]) => ({
 }));
 export const TAB_ROUTES = ALL_ROUTES.filter(({ glyph }) => glyph);
 export const STACK_ROUTES = ALL_ROUTES.filter(({ glyph }) => !glyph);
+
+/** @param {string} name */
+export const needsToasts = (name) =>
+  ALL_ROUTES.some((route) => route.name === name && !route.placesToasts);

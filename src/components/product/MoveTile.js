@@ -23,29 +23,27 @@ const NARROWEST = 56;
 // Three tiles must fit behind a swiped row, whatever the text size.
 const MOST_SCALE = 1.4;
 
-const Tile = styled(Tappable)`
+const Box = styled(Tappable)`
   flex: 1;
   align-items: center;
   justify-content: center;
   gap: ${space.xs}px;
-  padding: ${space.md}px ${space.xs}px;
+  padding: ${space.md}px 2px;
   border-radius: ${radius.lg}px;
 `;
 
 /**
- * The button for one move. Without `onPress` it names the state that the product is in already.
- * @param {{ move: import('@/utils/product/states').Move, onPress?: () => void }} props
+ * An icon above a word. Without `onPress` it is no button, and has no colour.
+ * @param {{ glyph: import('@/components/ui/Icon').Glyph, tone: import('@/styles/themes').Tone, label: string, onPress?: () => void }} props
  */
-export function MoveTile({ move, onPress }) {
-  const { words } = useLocale();
+export function Tile({ glyph, tone, label, onPress }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const { glyph, tone } = LOOKS[move];
   const { ink, fill } = onPress
     ? TONES[tone]
     : /** @type {const} */ ({ ink: 'muted', fill: 'background' });
   return (
-    <Tile
+    <Box
       as={onPress ? undefined : View}
       onPress={onPress}
       style={{
@@ -55,8 +53,23 @@ export function MoveTile({ move, onPress }) {
     >
       <Icon glyph={glyph} color={ink} size={22} />
       <Text preset="label" color={ink} align="center" maxFontSizeMultiplier={MOST_SCALE}>
-        {onPress ? words.moves[move] : words.detail.now(words.states[move])}
+        {label}
       </Text>
-    </Tile>
+    </Box>
+  );
+}
+
+/**
+ * The button for one move. Without `onPress` it names the state that the product is in already.
+ * @param {{ move: import('@/utils/product/states').Move, onPress?: () => void }} props
+ */
+export function MoveTile({ move, onPress }) {
+  const { words } = useLocale();
+  return (
+    <Tile
+      {...LOOKS[move]}
+      label={onPress ? words.moves[move] : words.detail.now(words.states[move])}
+      onPress={onPress}
+    />
   );
 }

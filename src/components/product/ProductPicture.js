@@ -1,13 +1,43 @@
+import { View } from 'react-native';
+
+import { useLocale } from '@/components/ui/useLocale';
 import { photoIn } from '@/utils/product/photos';
-import { CategoryIcon } from './CategoryIcon';
+import { swatchOf } from '@/utils/product/swatches';
+import { typesWith } from '@/utils/product/types';
+import { Drawing } from './Drawing';
 import { Photo } from './Photo';
+import { SwatchDot } from './SwatchDot';
+
+const CORNER = /** @type {const} */ ({ position: 'absolute', right: -2, bottom: -2 });
 
 /**
- * Her photo of it, or else its category's drawing.
+ * Her photo of it, or else its drawing, with its swatch.
  * @param {{ product: import('@/utils/records/schema').Product, size?: number }} props
  */
-export function ProductPicture({ product, size = 48 }) {
+export function ProductPicture({ product, size = 52 }) {
+  const { words } = useLocale();
   const name = photoIn(product, 'photoPath');
-  const drawing = <CategoryIcon category={product.category} size={size} />;
-  return name ? <Photo name={name} size={size} placeholder={drawing} /> : drawing;
+  const swatch = swatchOf(product);
+  const drawing = (
+    <Drawing
+      category={product.category}
+      type={typesWith(words)(product)}
+      swatch={swatch}
+      size={size}
+    />
+  );
+  return (
+    <View>
+      {name ? <Photo name={name} size={size} placeholder={drawing} /> : drawing}
+      {swatch && (
+        <SwatchDot
+          role="img"
+          aria-label={words.swatches[swatch]}
+          swatch={swatch}
+          size={size * 0.36}
+          style={CORNER}
+        />
+      )}
+    </View>
+  );
 }

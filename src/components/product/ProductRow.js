@@ -17,7 +17,7 @@ export const RowSlot = ({ children }) => <View style={styles.slot}>{children}</V
 export const ProductRow = memo(
   /**
    * @param {import('@/components/ui/Tappable').TappableProps & {
-   *   product: import('@/utils/records/schema').Product, onOpen: (id: string) => void, aside?: string | null,
+   *   product: import('@/utils/records/schema').Product, onOpen: (id: string) => void, aside?: import('react').ReactNode,
    * }} props
    */
   function ProductRow({ product, aside, onOpen, ...props }) {

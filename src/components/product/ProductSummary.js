@@ -5,9 +5,10 @@ import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
 import { dotted } from '@/utils/locale/display';
-import { tiersOn } from '@/utils/product/expiry';
+import { expiryOf, tiersOn } from '@/utils/product/expiry';
 import { ProductPicture } from './ProductPicture';
 import { TierBadge } from './TierBadge';
+import { useLocationName } from './useLocationName';
 
 // Plain styles: a list renders a screenful of these for every key typed into Search.
 const styles = StyleSheet.create({
@@ -22,11 +23,14 @@ const styles = StyleSheet.create({
   },
 });
 
-/** @param {{ product: import('@/utils/records/schema').Product, aside?: string | null }} props */
+/** @param {{ product: import('@/utils/records/schema').Product, aside?: import('react').ReactNode }} props */
 export function ProductSummary({ product, aside }) {
   const { words, format } = useLocale();
   const today = useStore((state) => state.today);
   const tier = tiersOn(today)(product);
+  const expiry = tier && expiryOf(product);
+  const byline = dotted(product.brand, product.shade);
+  const location = useLocationName(product);
   return (
     <View style={styles.summary}>
       <ProductPicture product={product} />
@@ -34,21 +38,21 @@ export function ProductSummary({ product, aside }) {
         <Text preset="strong" color={tier ? 'text' : 'muted'} numberOfLines={2}>
           {product.name}
         </Text>
-        <Text preset="small" color="muted" numberOfLines={2}>
-          {dotted(product.brand, product.shade, words.states[product.state])}
-        </Text>
-        {tier && (
-          <View style={styles.status}>
-            <TierBadge tier={tier} />
-            {tier !== 'undated' && (
-              <Text preset="small" color={tier === 'expired' ? 'red' : 'text'}>
-                {format.ifEstimated(format.timeLeft(product, today), product)}
-              </Text>
-            )}
-          </View>
-        )}
+        {/* Never cut: the end of a shade may be all that tells it from the next. */}
+        {byline ? <Text preset="small">{byline}</Text> : null}
+        <View style={styles.status}>
+          {tier && tier !== 'noDate' && <TierBadge tier={tier} />}
+          {expiry && (
+            <Text preset="small" color={tier === 'expired' ? 'red' : 'text'}>
+              {format.ifEstimated(format.span(expiry, today), product)}
+            </Text>
+          )}
+          <Text preset="small" color="muted">
+            {dotted(words.states[product.state], tier && location)}
+          </Text>
+        </View>
       </View>
-      {aside ? <Text preset="label">{aside}</Text> : null}
+      {typeof aside === 'string' ? <Text preset="label">{aside}</Text> : aside}
     </View>
   );
 }

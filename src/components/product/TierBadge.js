@@ -11,6 +11,7 @@ export const TIER_TONES = {
   watch: 'notice',
   safe: 'good',
   undated: 'neutral',
+  noDate: 'neutral',
 };
 
 /** @param {{ tier: Tier }} props */

@@ -23,8 +23,8 @@ const Label = styled(Text)`
   flex-shrink: 1;
 `;
 
-/** @param {import('./Tappable').TappableProps & { label: string, isOn?: boolean, glyph?: Glyph }} props */
-export function Chip({ label, isOn = false, glyph, ...props }) {
+/** @param {import('./Tappable').TappableProps & { label: string, isOn?: boolean, glyph?: Glyph, picture?: import('react').ReactNode }} props */
+export function Chip({ label, isOn = false, glyph, picture, style, ...props }) {
   const { colors } = useTheme();
   const ink = isOn ? 'onAccent' : 'text';
   const paint = {
@@ -32,7 +32,8 @@ export function Chip({ label, isOn = false, glyph, ...props }) {
     borderColor: isOn ? colors.accent : colors.hairline,
   };
   return (
-    <Pill {...props} style={paint}>
+    <Pill {...props} style={[paint, style]}>
+      {picture}
       <Label preset="label" color={ink}>
         {label}
       </Label>
@@ -43,7 +44,7 @@ export function Chip({ label, isOn = false, glyph, ...props }) {
 
 /**
  * @template T
- * @typedef {{ value: T, label: string, spokenLabel?: string }} Option
+ * @typedef {{ value: T, label: string, spokenLabel?: string, picture?: import('react').ReactNode }} Option
  */
 
 /** @type {<T extends string>(values: readonly T[], labels: Record<T, string>) => Option<T>[]} */
@@ -56,11 +57,20 @@ export const optionsOf = (values, labels) =>
  * @param {{
  *   label?: string, options: Option<T>[], value: T | null,
  *   onChange: (value: T) => void, onClear?: () => void,
+ *   layout?: import('react').ComponentType<import('./layout').LayoutProps>, chipStyle?: import('react-native').ViewStyle,
  * }} props
  */
-export function Chips({ label, options, value, onChange, onClear }) {
+export function Chips({
+  label,
+  options,
+  value,
+  onChange,
+  onClear,
+  layout: Layout = Wrap,
+  chipStyle,
+}) {
   return (
-    <Wrap role="radiogroup" aria-label={label} gap="sm">
+    <Layout role="radiogroup" aria-label={label} gap="sm">
       {options.map((option) => {
         const isOn = option.value === value;
         return (
@@ -70,11 +80,13 @@ export function Chips({ label, options, value, onChange, onClear }) {
             aria-checked={isOn}
             aria-label={option.spokenLabel}
             label={option.label}
+            picture={option.picture}
+            style={chipStyle}
             isOn={isOn}
             onPress={() => (isOn ? onClear?.() : onChange(option.value))}
           />
         );
       })}
-    </Wrap>
+    </Layout>
   );
 }

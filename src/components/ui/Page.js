@@ -6,19 +6,16 @@ import { size, space } from '@/styles/tokens';
 import { Fill, Row, Spread, Stack } from './layout';
 import { Text } from './Text';
 
-/** Space after a screen's last item, so that it can be scrolled clear of the Undo toast. */
-export const TOAST_CLEARANCE = size.control + 2 * space.xl;
-
 export const PAGE_CONTENT = { flexGrow: 1, padding: space.lg, gap: space.xl };
 
 /**
  * A scrolling screen whose end stays clear of the home bar.
- * @param {{ clearance?: number, children: import('react').ReactNode }} props
+ * @param {{ children: import('react').ReactNode }} props
  */
-export function Page({ clearance = space.lg, children }) {
+export function Page({ children }) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView contentContainerStyle={[PAGE_CONTENT, { paddingBottom: bottom + clearance }]}>
+    <ScrollView contentContainerStyle={[PAGE_CONTENT, { paddingBottom: bottom + space.lg }]}>
       {children}
     </ScrollView>
   );

@@ -1,89 +1,89 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { View } from 'react-native';
 import DropdownAlert from 'react-native-dropdownalert';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
 import { color } from '@/styles/themes';
 import { radius, size, space } from '@/styles/tokens';
 import { Button, IconButton } from './Button';
-import { Row } from './layout';
+import { Icon } from './Icon';
+import { Row, Wrap } from './layout';
 import { Text } from './Text';
 import { useLocale } from './useLocale';
 
-const Bubble = styled(Row)`
+const Window = styled(View)`
+  overflow: hidden;
+`;
+
+const Bubble = styled(Wrap)`
+  justify-content: flex-end;
   min-height: ${size.touch}px;
   padding-left: ${space.lg}px;
   border-radius: ${radius.md}px;
   background-color: ${color('inverse')};
 `;
 
+// With less room than this, the buttons go below the words.
+const Said = styled(Row)`
+  flex: 1 1 140px;
+  padding: ${space.md}px 0;
+`;
+
 const Words = styled(Text)`
   flex: 1;
-  margin: ${space.md}px 0;
 `;
 
 const SLIDE = { toValue: 0, speed: 30, bounciness: 0, useNativeDriver: false };
+const IN_FLOW = /** @type {const} */ ({ position: 'relative' });
 
 /**
- * @typedef {{
- *   message: import('@/utils/result').Message, onUndo?: () => void, onDismiss: () => void,
- * }} ToastProps
+ * Takes room of its own, and shows for as long as it is rendered. DropdownAlert queues what it is
+ * given, so each toast gets an instance of its own.
+ * @param {{
+ *   text: string, isSuccess?: boolean, offer?: { label: string, onPress: () => void },
+ *   onUndo?: () => void, onDismiss: () => void,
+ * }} props
  */
-
-/** @param {ToastProps} props */
-export function ToastBubble({ message, onUndo, onDismiss }) {
-  const { words, format } = useLocale();
-  return (
-    <Bubble role="alert">
-      <Words preset="label" color="onInverse" numberOfLines={onUndo ? 2 : undefined}>
-        {format.message(message)}
-      </Words>
-      {onUndo && <Button preset="onInverse" label={words.actions.undo} onPress={onUndo} />}
-      <IconButton glyph={X} color="onInverse" label={words.actions.dismiss} onPress={onDismiss} />
-    </Bubble>
-  );
-}
-
-/**
- * Shows for as long as it is rendered. DropdownAlert queues what it is given, so each toast gets
- * an instance of its own.
- * @param {ToastProps} props
- */
-export function Toast({ message, onUndo, onDismiss }) {
-  const { format } = useLocale();
-  const insets = useSafeAreaInsets();
-  const text = format.message(message);
+export function Toast({ text, isSuccess, offer, onUndo, onDismiss }) {
+  const { words } = useLocale();
   const slideIn = useRef(/** @type {((data: { interval: number }) => unknown) | null} */ (null));
 
   useEffect(() => {
     slideIn.current?.({ interval: 0 });
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
-
-  // The window does not shrink for the keyboard, which would lie over Undo.
-  useEffect(() => {
-    if (onUndo) Keyboard.dismiss();
-  }, [onUndo]);
-
-  // Undo belongs under the thumb. A plain message stays clear of the keyboard, and of Back.
-  const place = onUndo
-    ? { bottom: insets.bottom + size.tabBar + space.lg, left: space.md, right: space.md }
-    : { top: insets.top + space.sm, left: size.control + space.sm, right: space.md };
+  }, []);
 
   return (
-    <DropdownAlert
-      alert={(show) => {
-        slideIn.current = show;
-      }}
-      alertPosition={onUndo ? 'bottom' : 'top'}
-      animatedViewStyle={place}
-      springAnimationConfig={{ ...SLIDE }}
-      panResponderEnabled={false}
-      updateStatusBar={false}
-    >
-      <ToastBubble message={message} onUndo={onUndo} onDismiss={onDismiss} />
-    </DropdownAlert>
+    <Window>
+      <DropdownAlert
+        alert={(show) => {
+          slideIn.current = show;
+        }}
+        animatedViewStyle={IN_FLOW}
+        springAnimationConfig={{ ...SLIDE }}
+        panResponderEnabled={false}
+        updateStatusBar={false}
+      >
+        <Bubble role="alert">
+          <Said gap="sm">
+            {isSuccess && <Icon glyph={CircleCheck} color="greenOnInverse" />}
+            <Words preset="label" color="onInverse">
+              {text}
+            </Words>
+          </Said>
+          <Row>
+            {offer && <Button preset="onInverse" {...offer} />}
+            {onUndo && <Button preset="onInverse" label={words.actions.undo} onPress={onUndo} />}
+            <IconButton
+              glyph={X}
+              color="onInverse"
+              label={words.actions.dismiss}
+              onPress={onDismiss}
+            />
+          </Row>
+        </Bubble>
+      </DropdownAlert>
+    </Window>
   );
 }

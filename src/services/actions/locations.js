@@ -5,6 +5,7 @@ import { reportFailure } from '@/services/state/toasts';
 import { findLocationNamed, newLocation, renamed } from '@/utils/inventory/locations';
 import { changeOf, existing } from '@/utils/records/batch';
 import { tombstoneOf } from '@/utils/records/versions';
+import { oneLine } from '@/utils/text/cleaning';
 
 const allLocations = () => useStore.getState().locations;
 
@@ -16,13 +17,13 @@ const adding = (id, name) =>
 export const addLocation = (name) => write([adding(randomId(), name)]);
 
 /**
- * The id of the location with this name, and the change that adds it if it is new.
+ * The location with this name, and the change that adds it if it is new.
  * @param {string} name
  */
 export function locationNamed(name) {
   const known = findLocationNamed(allLocations(), name);
   const id = known?.id ?? randomId();
-  return { id, changes: known ? [] : [adding(id, name)] };
+  return { id, name: known?.name ?? oneLine(name), changes: known ? [] : [adding(id, name)] };
 }
 
 /**

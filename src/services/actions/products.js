@@ -1,14 +1,13 @@
 import { releasePhotos } from '@/services/data/photos';
 import { write } from '@/services/data/write';
 import { randomId } from '@/services/device/ids';
-import { reportFailure, showToast, showUndo } from '@/services/state/toasts';
-import { edited, moved, newProduct, undone } from '@/utils/product/changes';
+import { reportFailure, showToast } from '@/services/state/toasts';
+import { edited, newProduct } from '@/utils/product/changes';
 import { photosOf } from '@/utils/product/photos';
 import { changeOf, existing } from '@/utils/records/batch';
 import { tombstoneOf } from '@/utils/records/versions';
 import { message } from '@/utils/result';
 
-/** @import { Move } from '@/utils/product/states' */
 /** @import { Change, Rule } from '@/utils/records/batch' */
 /** @import { Product, ProductFields } from '@/utils/records/schema' */
 
@@ -52,28 +51,6 @@ export const addProduct = (id, fields, needed) =>
  */
 export const editProduct = (id, change, needed) =>
   writeProduct(id, (current, now) => edited(existing(current), change, randomId(), now), needed);
-
-/**
- * Changes the state in one tap, and offers to take that back.
- * @param {string} id
- * @param {Move} move
- */
-export async function markProduct(id, move) {
-  const eventId = randomId();
-  /** @type {Product | undefined} */
-  let before;
-  const result = await writeProduct(id, (current, now) => {
-    before = existing(current);
-    return moved(before, move, eventId, now);
-  });
-  if (result.ok && before && before.state !== move) {
-    const undo = { eventId, wasOpened: before.openedDate !== null };
-    showUndo(message('moved', move, before.name), () =>
-      writeProduct(id, (current, now) => undone(existing(current), undo, now)),
-    );
-  }
-  return reportFailure(result);
-}
 
 /** @param {string} id */
 export async function deleteProduct(id) {

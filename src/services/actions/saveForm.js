@@ -13,16 +13,19 @@ import { addProduct, editProduct } from './products';
  * @property {string} id
  * @property {Product | undefined} saved The product being edited.
  * @property {boolean} hasChosenState Otherwise the state only follows the opened date.
+ * @property {boolean} hasChosenType
  * @property {ProductFields} fields
  * @property {string} newLocation
  */
 
 /** @param {Submission} submission */
-function writeForm({ id, saved, hasChosenState, fields, newLocation }) {
+function writeForm({ id, saved, hasChosenState, hasChosenType, fields, newLocation }) {
   const location = oneLine(newLocation) ? locationNamed(newLocation) : null;
   const placed = location ? { ...fields, locationId: location.id } : fields;
   if (!saved) return addProduct(id, placed, location?.changes);
   const { state, ...change } = changedFields(saved, placed);
+  // The type that the name gives shows without being stored, so it is no reason to write.
+  if (!saved.type && !hasChosenType && !change.name) delete change.type;
   // An amount means nothing without its currency, which another tab may have changed.
   if (change.price || change.currency)
     Object.assign(change, { price: fields.price, currency: fields.currency });

@@ -6,7 +6,15 @@ import { useStore } from './store';
 /** @import { Filters, Query } from '@/utils/inventory/query' */
 
 /** @type {Filters} */
-export const NO_FILTERS = { category: null, state: null, tier: null, locationId: null };
+export const NO_FILTERS = {
+  category: null,
+  type: null,
+  family: null,
+  state: null,
+  tier: null,
+  locationId: null,
+  isFinished: false,
+};
 
 /** What Inventory is showing. It lives outside that screen because Home sets it too. */
 export const useInventoryQuery = create(

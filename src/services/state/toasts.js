@@ -2,24 +2,22 @@ import { create } from 'zustand';
 
 /** @import { Message, Result } from '@/utils/result' */
 
+/** @typedef {{ action: 'openNext' | 'buyAgain', onPress: () => void }} Offer */
+
 /**
  * @typedef {object} Toast
  * @property {number} id
  * @property {Message} message
  * @property {() => void} [onUndo]
+ * @property {boolean} [isSuccess]
+ * @property {Offer} [offer]
  */
 
 const MESSAGE_MS = 4000;
 const ERROR_MS = 8000;
 const UNDO_MS = 10_000;
 
-export const useToast = create(() => ({ toast: /** @type {Toast | null} */ (null), docks: 0 }));
-
-/** Says that the screen in view shows toasts with Undo itself. Returns the way to unsay it. */
-export function dockUndo() {
-  useToast.setState(({ docks }) => ({ docks: docks + 1 }));
-  return () => useToast.setState(({ docks }) => ({ docks: docks - 1 }));
-}
+export const useToast = create(() => ({ toast: /** @type {Toast | null} */ (null) }));
 
 let lastId = 0;
 /** @type {ReturnType<typeof setTimeout> | undefined} */
@@ -53,11 +51,11 @@ export const reportFailure = (result) => {
   return result;
 };
 
-/** @type {(message: Message, undo: () => Promise<Result<unknown>>) => void} */
-export function showUndo(message, undo) {
+/** @type {(message: Message, undo: () => Promise<Result<unknown>>, more?: Pick<Toast, 'isSuccess' | 'offer'>) => void} */
+export function showUndo(message, undo, more) {
   const onUndo = async () => {
     dismissToast();
     reportFailure(await undo());
   };
-  show({ message, onUndo }, UNDO_MS);
+  show({ message, onUndo, ...more }, UNDO_MS);
 }

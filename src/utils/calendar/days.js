@@ -81,6 +81,16 @@ export function plusMonths(day, months) {
 export const daysBetween = (from, to) => differenceInCalendarDays(instantOf(to), instantOf(from));
 
 /**
+ * The whole months from one day to a later one.
+ * @type {(from: Day, to: Day) => number}
+ */
+export function monthsBetween(from, to) {
+  const [start, end] = [partsOf(from), partsOf(to)];
+  const months = (end.year - start.year) * 12 + end.month - start.month;
+  return plusMonths(from, months) > to ? months - 1 : months;
+}
+
+/**
  * 0 is Sunday.
  * @param {Day} day
  */

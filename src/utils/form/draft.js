@@ -1,13 +1,16 @@
 import { readVolume } from '@/utils/input/numbers';
 import { inCurrency, readPrice } from '@/utils/input/price';
+import { LIMITS } from '@/utils/limits';
 import { shelfMonthsOf, USUAL_SHELF_MONTHS } from '@/utils/product/expiry';
 import { openingAfter } from '@/utils/product/states';
+import { knownType, typeNamedIn, TYPES } from '@/utils/product/types';
 import { oneLine } from '@/utils/text/cleaning';
 import { FIELDS, fieldsWith } from './fields';
 
 /** @import { FieldWith } from './fields' */
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { Category, ProductFields } from '@/utils/records/schema' */
+/** @import { Vocabulary } from '@/utils/product/types' */
 /** @import { KnownDate } from '@/utils/input/date' */
 
 /** @typedef {FieldWith<'read'> | 'newLocation'} TextField */
@@ -20,7 +23,7 @@ import { FIELDS, fieldsWith } from './fields';
  * The form as it stands: text as typed, and what is picked.
  * @typedef {Record<TextField, string> & Record<DateField, DateEntry>
  *   & Omit<Pick<ProductFields, FieldWith<'blank'>>, 'category'>
- *   & { category: Category | null, shelfMonths: number }} Draft
+ *   & { category: Category | null, shelfMonths: number, hasNoDate: boolean }} Draft
  */
 
 /** @typedef {Partial<Draft>} Edits What she has set herself. */
@@ -48,6 +51,7 @@ export function draftOf(product) {
     ]),
     ...(shelfMonths && { shelfLifeDate: { day: product.madeDate, isMadeOn: true } }),
     shelfMonths: shelfMonths ?? USUAL_SHELF_MONTHS,
+    hasNoDate: 'createdAt' in product && !product.shelfLifeDate && !product.paoMonths,
     newLocation: '',
   });
 }
@@ -76,6 +80,7 @@ export function withChange(edits, change, shown) {
     if (change.volumeUnit) next.volume = String(volume.value.amount);
     else next.volumeUnit = volume.value.unit;
   }
+  if (change.shelfLifeDate || change.paoMonths) next.hasNoDate = false;
   if (change.currency) next.price = inCurrency(shown.price, change.currency);
   if (change.newLocation) next.locationId = null;
   if (change.locationId) next.newLocation = '';
@@ -83,13 +88,25 @@ export function withChange(edits, change, shown) {
 }
 
 /**
- * What the form shows: the stored product, its gaps filled by the barcode, under her edits. Nothing
+ * The name proposes the type and the category, where neither she nor a stored product has set them.
+ * @type {(draft: Draft, vocabulary: Vocabulary) => Pick<Draft, 'type' | 'category'>}
+ */
+function classify({ name, type, category }, vocabulary) {
+  const known = knownType(type);
+  if (type && (!known || TYPES[known].category === category)) return { type, category };
+  const named = typeNamedIn(name.slice(0, LIMITS.shortText), vocabulary, category);
+  return { type: named, category: category ?? (named && TYPES[named].category) };
+}
+
+/**
+ * What the form shows: the stored product, its gaps filled by the barcode or a suggestion, under her edits. Nothing
  * derived is kept, so a tap that she takes back leaves no trace.
  * @param {{ stored: Draft, found: Partial<ProductFields>, edits: Edits }} layers
  * @param {Day} today
+ * @param {Vocabulary} vocabulary
  * @returns {Draft}
  */
-export function composeDraft({ stored, found, edits }, today) {
+export function composeDraft({ stored, found, edits }, today, vocabulary) {
   const told = draftOf(found);
   const isGap = (/** @type {keyof Draft} */ field) =>
     field === 'volumeUnit' ? !stored.volume && edits.volume === undefined : !stored[field];
@@ -106,7 +123,8 @@ export function composeDraft({ stored, found, edits }, today) {
     { state: edits.state, openedDate: typed === undefined ? undefined : unlessBlank(typed) },
     entryOf(today),
   );
-  const draft = { ...stored, ...filled, ...edits, state, openedDate: openedDate ?? typed ?? '' };
+  const entered = { ...stored, ...filled, ...edits, state, openedDate: openedDate ?? typed ?? '' };
+  const draft = { ...entered, ...classify(entered, vocabulary) };
   const paid = readPrice(draft.price, draft.currency ?? '');
   return paid.ok && paid.value ? { ...draft, currency: paid.value.currency } : draft;
 }

@@ -3,13 +3,15 @@ import { readPrice } from '@/utils/input/price';
 import { priceOf } from '@/utils/money/price';
 import { readBarcode } from '@/utils/product/barcodes';
 import { paoEndOf } from '@/utils/product/expiry';
+import { swatchOf } from '@/utils/product/swatches';
+import { typesWith } from '@/utils/product/types';
 import { findById } from '@/utils/records/collection';
 import { ok } from '@/utils/result';
 import { readNotes, readShortText } from '@/utils/text/cleaning';
 
 /** @import { DateSource } from '@/utils/input/date' */
 /** @import { Locale } from '@/utils/locale/display' */
-/** @import { Location, Product, ProductFields } from '@/utils/records/schema' */
+/** @import { Category, Location, Product, ProductFields } from '@/utils/records/schema' */
 /** @import { Result } from '@/utils/result' */
 
 /** @typedef {'quick' | 'details' | 'purchase'} Section */
@@ -19,6 +21,7 @@ import { readNotes, readShortText } from '@/utils/text/cleaning';
  * A field is typed text (`read`), a date (`source`), or picked (`blank`).
  * @typedef {object} Field
  * @property {Section} section Its part of the form.
+ * @property {boolean} [isQuickForMakeup] Make-up has it in the quick part instead.
  * @property {(text: string, picked: Pick<ProductFields, 'currency'>) => Result<unknown>} [read]
  * @property {DateSource} [source]
  * @property {unknown} [blank] What is picked in an empty form.
@@ -61,9 +64,30 @@ function showPrice(product, { format }) {
   return price && format.money(price);
 }
 
+/** @type {NonNullable<Field['show']>} */
+function showType(product, { words }) {
+  const type = typesWith(words)(product);
+  return type && words.types[type];
+}
+
+/** @type {NonNullable<Field['show']>} */
+function showSwatch(product, { words }) {
+  const swatch = swatchOf(product);
+  return swatch && words.swatches[swatch];
+}
+
 /** Every field of a product, in the order of the form and of the product page. */
 const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} */ ({
   name: { section: 'quick', read: readShortText, keyboard: 'words', isOnBarcode: true },
+  brand: { section: 'quick', read: readShortText, keyboard: 'words', isOnBarcode: true },
+  shade: {
+    section: 'details',
+    isQuickForMakeup: true,
+    read: readShortText,
+    keyboard: 'words',
+    isOnBarcode: true,
+  },
+  swatch: { section: 'quick', blank: null, isOnBarcode: true, card: 'details', show: showSwatch },
   category: {
     section: 'quick',
     blank: null,
@@ -71,6 +95,7 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
     card: 'details',
     show: ({ category }, { words }) => words.categories[category],
   },
+  type: { section: 'quick', blank: null, isOnBarcode: true, card: 'details', show: showType },
   shelfLifeDate: {
     section: 'quick',
     source: 'printed',
@@ -90,8 +115,13 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
   openedDate: { section: 'quick', source: 'remembered', card: 'dates', show: asDay('openedDate') },
   state: { section: 'quick', blank: 'unopened' },
 
-  brand: { section: 'details', read: readShortText, keyboard: 'words', isOnBarcode: true },
-  shade: { section: 'details', read: readShortText, keyboard: 'words', isOnBarcode: true },
+  // A new one is named here. Those that she has are chosen in the quick part.
+  locationId: {
+    section: 'details',
+    blank: null,
+    card: 'details',
+    show: ({ locationId }, { locations }) => findById(locations, locationId)?.name,
+  },
   photoPath: { section: 'details', blank: null },
   texture: { section: 'details', read: readShortText, isOnBarcode: true, card: 'details' },
   volume: {
@@ -104,12 +134,6 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
       volume === null ? null : `${volume} ${volumeUnit ? words.units[volumeUnit] : ''}`.trim(),
   },
   volumeUnit: { section: 'details', blank: 'ml', isOnBarcode: true },
-  locationId: {
-    section: 'details',
-    blank: null,
-    card: 'details',
-    show: ({ locationId }, { locations }) => findById(locations, locationId)?.name,
-  },
   barcode: { section: 'details', read: readBarcode, keyboard: 'digits', card: 'details' },
   notes: { section: 'details', read: readNotes, keyboard: 'prose', card: 'details' },
 
@@ -151,21 +175,28 @@ export const fieldsWith = (property) =>
  * The form's own entries, and the field whose control holds each.
  * @type {Record<string, FieldName>}
  */
-const HOSTS = { newLocation: 'locationId', shelfMonths: 'shelfLifeDate' };
+const HOSTS = {
+  newLocation: 'locationId',
+  shelfMonths: 'shelfLifeDate',
+  hasNoDate: 'shelfLifeDate',
+};
 
 /** @type {(entry: string) => FieldName} */
 const hostOf = (entry) => HOSTS[entry] ?? entry;
 
-/** @param {string} entry */
-export const sectionOf = (entry) => FIELDS[hostOf(entry)].section;
+/** @type {(entry: string, category: Category | null) => Section} */
+export function sectionOf(entry, category) {
+  const { section, isQuickForMakeup } = FIELDS[hostOf(entry)];
+  return isQuickForMakeup && category === 'makeup' ? 'quick' : section;
+}
 
 /** @type {<E extends string>(entries: E[]) => E[]} */
 export const inFormOrder = (entries) =>
   FIELD_NAMES.flatMap((field) => entries.filter((entry) => hostOf(entry) === field));
 
-/** @param {Section} section */
-export const fieldsIn = (section) =>
-  FIELD_NAMES.filter((field) => FIELDS[field].section === section);
+/** @type {(section: Section, category: Category | null) => FieldName[]} */
+export const fieldsIn = (section, category) =>
+  FIELD_NAMES.filter((field) => sectionOf(field, category) === section);
 
 /**
  * The filled fields on one card of the product page.

@@ -46,12 +46,13 @@ function readDateField(field, draft, stored, today) {
   return isTooLate ? fail('dateInFuture') : ok(entry);
 }
 
-/** @type {(values: ProductFields, errors: Messages) => Messages} */
-const missingIn = ({ name, category, shelfLifeDate, paoMonths }, errors) => ({
+/** @type {(values: ProductFields, errors: Messages, draft: Draft) => Messages} */
+const missingIn = ({ name, category, shelfLifeDate, paoMonths }, errors, { hasNoDate }) => ({
   ...(name ? {} : { name: message('nameMissing') }),
   ...(category ? {} : { category: message('categoryMissing') }),
   ...(!shelfLifeDate &&
     !paoMonths &&
+    !hasNoDate &&
     !errors.paoMonths && { shelfLifeDate: message('expiryMissing') }),
 });
 
@@ -107,7 +108,7 @@ export function readDraft(draft, saved, today) {
   if (values.volume === null) values.volumeUnit = null;
   if (values.price === null) values.currency = null;
 
-  const errors = { ...missingIn(values, unread), ...unread };
+  const errors = { ...missingIn(values, unread, draft), ...unread };
   const fields = Object.keys(errors).length === 0 ? values : null;
   return { fields, values, errors, warnings: warningsOf(values), known, choices };
 }

@@ -1,14 +1,17 @@
 import { groupBy } from '@/utils/groupBy';
-import { nameKey } from '@/utils/text/folding';
+import { oncePerRecord } from '@/utils/records/oncePerRecord';
+import { nameKey, wordsOf } from '@/utils/text/folding';
+import { fieldsWith } from './fields';
 
-/** @import { Product } from '@/utils/records/schema' */
+/** @import { Day } from '@/utils/calendar/days' */
+/** @import { Product, ProductFields } from '@/utils/records/schema' */
 
 const MOST_SUGGESTED = 6;
 
 /**
  * What she has entered in a field before, the most used first, each in its commonest spelling.
  * @param {Product[]} products
- * @param {'channel' | 'currency'} field
+ * @param {'brand' | 'channel' | 'currency'} field
  */
 export function earlierValues(products, field) {
   const spellings = [
@@ -30,3 +33,67 @@ export const suggestionsFor = (values, typed) =>
   values
     .filter((value) => value !== typed && nameKey(value).includes(nameKey(typed)))
     .slice(0, MOST_SUGGESTED);
+
+const SHORTEST_TYPED = 2;
+
+/** @param {string | null} text */
+const wordStarts = (text) => ` ${wordsOf(text ?? '').join(' ')}`;
+
+/** The newest product of each brand and name, the newest first. */
+const linesOf = oncePerRecord((/** @type {Product[]} */ products) =>
+  [
+    ...groupBy(
+      [...products].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
+      ({ brand, name }) => `${brand}\n${name}`.toLowerCase(),
+    ).values(),
+  ].map(([product]) => ({ product, text: wordStarts(product.brand) + wordStarts(product.name) })),
+);
+
+/**
+ * Her own products that have a word starting with each word typed.
+ * @type {(products: Product[], typed: { name: string, brand: string }) => Product[]}
+ */
+export function productsLike(products, { name, brand }) {
+  if (name.trim().length < SHORTEST_TYPED) return [];
+  const starts = wordsOf(`${name} ${brand}`).map((word) => ` ${word}`);
+  if (starts.length === 0) return [];
+  return linesOf(products)
+    .filter(({ text }) => starts.every((start) => text.includes(start)))
+    .slice(0, MOST_SUGGESTED)
+    .map(({ product }) => product);
+}
+
+/**
+ * What every jar of a product has in common.
+ * @type {(product: Product) => Partial<ProductFields>}
+ */
+const sharedFieldsOf = (product) =>
+  Object.fromEntries(fieldsWith('isOnBarcode').map((field) => [field, product[field]]));
+
+/**
+ * What a suggestion fills in. The shade is left to her, since she is likely to have another.
+ * @type {(product: Product) => Partial<ProductFields>}
+ */
+export const suggestedFields = (product) => ({
+  ...sharedFieldsOf(product),
+  shade: null,
+  swatch: null,
+});
+
+/**
+ * A new jar of it, bought today.
+ * @type {(product: Product, today: Day) => Partial<ProductFields>}
+ */
+export function repurchaseOf(product, today) {
+  const { barcode, photoPath, locationId, price, currency, channel } = product;
+  return {
+    ...sharedFieldsOf(product),
+    barcode,
+    photoPath,
+    locationId,
+    price,
+    currency,
+    channel,
+    purchaseDate: today,
+  };
+}

@@ -4,7 +4,7 @@ import { tiersOn } from '@/utils/product/expiry';
 /** @import { Tier } from '@/utils/product/expiry' */
 /** @import { Product } from '@/utils/records/schema' */
 
-/** @typedef {'soon' | 'expired' | 'later' | 'undated'} Group */
+/** @typedef {'soon' | 'expired' | 'later' | 'undated' | 'noDate'} Group */
 
 /**
  * Home's tier counts and its groups, in the order shown.
@@ -14,7 +14,15 @@ import { tiersOn } from '@/utils/product/expiry';
 export function groupForHome(products, today) {
   const tierOf = tiersOn(today);
   /** @type {Record<Tier, Product[]>} */
-  const byTier = { expired: [], nearExpiry: [], urgent: [], watch: [], safe: [], undated: [] };
+  const byTier = {
+    expired: [],
+    nearExpiry: [],
+    urgent: [],
+    watch: [],
+    safe: [],
+    undated: [],
+    noDate: [],
+  };
   for (const product of products) {
     const tier = tierOf(product);
     if (tier) byTier[tier].push(product);
@@ -25,6 +33,7 @@ export function groupForHome(products, today) {
     { key: 'expired', data: byTier.expired },
     { key: 'later', data: byTier.watch.concat(byTier.safe) },
     { key: 'undated', data: byTier.undated },
+    { key: 'noDate', data: byTier.noDate },
   ];
   return { byTier, groups: groups.filter((group) => group.data.length > 0) };
 }

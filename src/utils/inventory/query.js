@@ -1,4 +1,7 @@
 import { tiersOn } from '@/utils/product/expiry';
+import { isActive } from '@/utils/product/states';
+import { familyOf } from '@/utils/product/swatches';
+import { typesWith } from '@/utils/product/types';
 import { searchProducts } from './search';
 
 /** @import { Day } from '@/utils/calendar/days' */
@@ -8,29 +11,49 @@ import { searchProducts } from './search';
 /**
  * @typedef {object} Filters
  * @property {Category | null} category
+ * @property {import('@/utils/product/types').Type | null} type
+ * @property {import('@/utils/product/swatches').Family | null} family
  * @property {State | null} state
  * @property {Tier | null} tier
  * @property {string | null} locationId
+ * @property {boolean} isFinished Only what is used up or discarded.
  */
 
 /** @typedef {Filters & { search: string, sort: import('./sortOrders').Sort }} Query */
 
 /**
+ * Finished products show only when she asks for them, by a filter or a search.
  * @param {Product[]} products
  * @param {Filters & { search: string }} query
  * @param {Day} today
- * @returns {{ shown: Product[], hidden: number, isExact: boolean }} `hidden` counts what the search
- *   finds and the filters leave out.
+ * @param {import('@/utils/locale/en').Words} words
+ * @returns {{ shown: Product[], among: number, hidden: number, isExact: boolean }} `among` counts what
+ *   was looked through, and `hidden` what the search finds and the filters leave out.
  */
-export function filterProducts(products, { search, category, state, tier, locationId }, today) {
-  const { matches, isExact } = searchProducts(products, search);
-  const tierOf = tiersOn(today);
+export function filterProducts(products, query, today, words) {
+  const { search, category, type, family, state, tier, locationId } = query;
+  const isSearching = search.trim() !== '';
+  const wantsFinished = query.isFinished || (state !== null && !isActive({ state }));
+  /** @param {Product} product */
+  const isAskedFor = (product) =>
+    isActive(product) ? !wantsFinished : wantsFinished || isSearching;
+
+  const { matches, isExact } = searchProducts(products, search, words);
+  const [tierOf, typeOf] = [tiersOn(today), typesWith(words)];
   const shown = matches.filter(
     (product) =>
+      isAskedFor(product) &&
       (!category || product.category === category) &&
       (!state || product.state === state) &&
       (!locationId || product.locationId === locationId) &&
+      (!family || familyOf(product) === family) &&
+      (!type || typeOf(product) === type) &&
       (!tier || tierOf(product) === tier),
   );
-  return { shown, hidden: search.trim() ? matches.length - shown.length : 0, isExact };
+  return {
+    shown,
+    among: products.filter(isAskedFor).length,
+    hidden: isSearching ? matches.length - shown.length : 0,
+    isExact,
+  };
 }

@@ -1,8 +1,11 @@
 import { LIMITS } from '@/utils/limits';
+import { familyOf, swatchOf } from '@/utils/product/swatches';
+import { typesWith } from '@/utils/product/types';
 import { oncePerRecord } from '@/utils/records/oncePerRecord';
 import { foldLetters, tellingWordsOf, wordsOf } from '@/utils/text/folding';
 import { isOneSlipApart } from '@/utils/text/slips';
 
+/** @import { Words } from '@/utils/locale/en' */
 /** @import { Product } from '@/utils/records/schema' */
 
 // Any shorter word is one slip away from too many others.
@@ -26,11 +29,35 @@ const textOf = oncePerRecord(
   (/** @type {Product} */ product) => ` ${searchedFields(product).map(spaced).join(' | ')}`,
 );
 
+/** The words for a product's type and colour, laid out as its own text is. */
+const tagsWith = oncePerRecord((/** @type {Words} */ words) => {
+  const typeOf = typesWith(words);
+  /** @type {Map<string, string>} */
+  const shared = new Map();
+  return oncePerRecord((/** @type {Product} */ product) => {
+    const [type, family, swatch] = [typeOf(product), familyOf(product), swatchOf(product)];
+    const key = `${type} ${swatch}`;
+    const tags =
+      shared.get(key) ??
+      [
+        ...(type ? [words.types[type], ...words.typeWords[type].split(', ')] : []),
+        ...(family && swatch ? [words.families[family], words.swatches[swatch]] : []),
+      ]
+        .map((tag) => ` | ${spaced(tag)}`)
+        .join('');
+    shared.set(key, tags);
+    return tags;
+  });
+});
+
 /**
  * Does a first search's heavy part ahead of it.
- * @param {Product[]} products
+ * @type {(products: Product[], words: Words) => void}
  */
-export const prepareSearch = (products) => products.forEach(textOf);
+export function prepareSearch(products, words) {
+  products.forEach(textOf);
+  products.forEach(tagsWith(words));
+}
 
 /** @param {string} word */
 function termOf(word) {
@@ -57,10 +84,11 @@ const isSlipOf = (typed, word) =>
 /**
  * @param {Product[]} products
  * @param {ReturnType<typeof termOf>[]} terms
+ * @param {(product: Product) => string} tagsOf
  */
-const withOneSlip = (products, terms) =>
+const withOneSlip = (products, terms, tagsOf) =>
   products.filter((product) => {
-    const text = textOf(product);
+    const text = textOf(product) + tagsOf(product);
     const [missed, other] = terms.filter(({ anywhere }) => !anywhere.test(text));
     if (!missed || other) return false;
     const { word } = missed;
@@ -69,12 +97,14 @@ const withOneSlip = (products, terms) =>
   });
 
 /**
- * The products that hold every word typed, those where each starts a word first.
+ * The products that hold every word typed: first those where each starts a word of her own, then
+ * those found by type or colour, and then those where one is inside a word.
  * @param {Product[]} products
  * @param {string} search
+ * @param {Words} words
  * @returns {{ matches: Product[], isExact: boolean }} Not exact: a slip of spelling was forgiven.
  */
-export function searchProducts(products, search) {
+export function searchProducts(products, search, words) {
   const typed = search.slice(0, LIMITS.shortText).trim();
   if (!typed) return { matches: products, isExact: true };
 
@@ -88,15 +118,18 @@ export function searchProducts(products, search) {
     return { matches, isExact: true };
   }
 
-  /** @type {[Product[], Product[]]} */
-  const [atStarts, inside] = [[], []];
+  const tagsOf = tagsWith(words);
+  /** @type {[Product[], Product[], Product[]]} */
+  const [atStarts, tagged, inside] = [[], [], []];
   for (const product of products) {
-    const text = textOf(product);
-    if (!terms.every(({ anywhere }) => anywhere.test(text))) continue;
-    (terms.every(({ atStart }) => atStart.test(text)) ? atStarts : inside).push(product);
+    const [text, tags] = [textOf(product), tagsOf(product)];
+    if (!terms.every(({ atStart, anywhere }) => anywhere.test(text) || atStart.test(tags)))
+      continue;
+    if (terms.every(({ atStart }) => atStart.test(text))) atStarts.push(product);
+    else (terms.every(({ atStart }) => atStart.test(text + tags)) ? tagged : inside).push(product);
   }
-  const matches = atStarts.concat(inside);
+  const matches = atStarts.concat(tagged, inside);
   return matches.length > 0
     ? { matches, isExact: true }
-    : { matches: withOneSlip(products, terms), isExact: false };
+    : { matches: withOneSlip(products, terms, tagsOf), isExact: false };
 }

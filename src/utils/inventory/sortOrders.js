@@ -9,9 +9,9 @@ export const SORTS = /** @type {const} */ (['expiry', 'name', 'purchaseDate']);
 
 /** @typedef {typeof SORTS[number]} Sort */
 
-/** Sorts the soonest expiry first, then products with none yet, then finished ones. */
+/** Sorts the soonest expiry first, then products with none yet, those with no date, and finished ones. */
 export const rankOf = oncePerRecord((/** @type {Product} */ product) => {
-  const place = isActive(product) ? (expiryOf(product) ?? 'A') : 'B';
+  const place = isActive(product) ? (expiryOf(product) ?? (product.paoMonths ? 'A' : 'B')) : 'C';
   return `${place}${alphabetical(product.name)} ${product.id}`;
 });
 

@@ -1,4 +1,4 @@
-import { dayOf, daysBetween, partsOf, timeOf } from '@/utils/calendar/days';
+import { dayOf, daysBetween, monthsBetween, partsOf, timeOf } from '@/utils/calendar/days';
 import { decimalsOf } from '@/utils/money/currencies';
 import { majorOf } from '@/utils/money/price';
 import { expiryOf, isExpiryEstimated, shelfMonthsOf } from '@/utils/product/expiry';
@@ -19,14 +19,15 @@ const MOST_NAMES_IN_A_LINE = 10;
 /** @type {(...parts: (string | false | null | undefined)[]) => string} */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
+/** @param {Product} product */
+export const shadedName = ({ name, shade }) => (shade ? `${name} (${shade})` : name);
+
 /**
  * Enough to tell a product from its siblings in a line of text.
  * @param {Product} product
  */
-export function fullName({ brand, name, shade }) {
-  const branded = brand ? `${brand} ${name}` : name;
-  return shade ? `${branded} (${shade})` : branded;
-}
+export const fullName = (product) =>
+  product.brand ? `${product.brand} ${shadedName(product)}` : shadedName(product);
 
 /**
  * How values and codes read in one language.
@@ -130,15 +131,28 @@ function formatsIn(words) {
     /** @type {(dates: Dates, today: Day) => string} */
     timeLeft(dates, today) {
       const expiry = expiryOf(dates);
-      return expiry ? words.timeLeft(daysBetween(today, expiry)) : words.tiers.undated;
+      if (!expiry) return words.tiers[dates.paoMonths ? 'undated' : 'noDate'];
+      return words.timeLeft(daysBetween(today, expiry));
+    },
+
+    /**
+     * For a row, whose tier says "Expired" already. Past a year, days would be hard to picture.
+     * @type {(expiry: Day, today: Day) => string}
+     */
+    span(expiry, today) {
+      const isPast = expiry < today;
+      const months = isPast ? monthsBetween(expiry, today) : monthsBetween(today, expiry);
+      if (months >= 12)
+        return isPast ? words.span.monthsAgo(months) : words.span.monthsLeft(months);
+      const days = daysBetween(today, expiry);
+      return isPast ? words.span.daysAgo(-days) : words.timeLeft(days);
     },
 
     /** @type {(dates: Dates, today: Day) => string} */
     expiry(dates, today) {
       const expiry = expiryOf(dates);
-      return expiry
-        ? ifEstimated(words.detail.expiry(day(expiry), expiry < today), dates)
-        : words.form.startsWhenOpened;
+      if (!expiry) return dates.paoMonths ? words.form.startsWhenOpened : words.form.neverExpires;
+      return ifEstimated(words.detail.expiry(day(expiry), expiry < today), dates);
     },
 
     /** @param {Dates} dates */

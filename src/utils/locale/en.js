@@ -14,10 +14,17 @@ function timeLeft(days) {
   return days > 0 ? `${span} left` : `Expired ${span} ago`;
 }
 
+/** @param {number} months */
+const yearsAndMonths = (months) =>
+  counted(Math.floor(months / 12), 'year') +
+  (months % 12 ? ` ${counted(months % 12, 'month')}` : '');
+
 /** @type {(text: string, shade: string | null) => string} */
 const withShade = (text, shade) => (shade ? `${text} (shade ${shade})` : text);
 
 const MOVED = { inUse: 'Opened', idle: 'Marked idle', usedUp: 'Used up', discarded: 'Discarded' };
+
+/** @import { Type } from '@/utils/product/types' */
 
 const PERIODS = { D: 'day', W: 'week', M: 'month', Y: 'year' };
 
@@ -36,6 +43,15 @@ export const en = {
   weekdays: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' '),
   products,
   timeLeft,
+  /** On a row, beside the tier. */
+  span: {
+    /** @param {number} days */
+    daysAgo: (days) => `${counted(days, 'day')} ago`,
+    /** @param {number} months */
+    monthsLeft: (months) => `${yearsAndMonths(months)} left`,
+    /** @param {number} months */
+    monthsAgo: (months) => `${yearsAndMonths(months)} ago`,
+  },
   /** @param {string} text */
   estimated: (text) => `${text} (estimated)`,
 
@@ -47,6 +63,118 @@ export const en = {
     Settings: 'Settings',
   },
   categories: { skincare: 'Skincare', makeup: 'Makeup', fragrance: 'Fragrance', tool: 'Tool' },
+  types: {
+    cleanser: 'Cleanser',
+    toner: 'Toner',
+    serum: 'Serum',
+    moisturiser: 'Moisturiser',
+    eyeCream: 'Eye cream',
+    sunscreen: 'Sunscreen',
+    mask: 'Mask',
+    body: 'Body',
+    hair: 'Hair',
+    lip: 'Lip',
+    mascara: 'Mascara',
+    foundation: 'Foundation',
+    concealer: 'Concealer',
+    powder: 'Powder',
+    blush: 'Blush',
+    eyeshadow: 'Eyeshadow',
+    eyeliner: 'Eyeliner',
+    brow: 'Brow',
+    nail: 'Nail',
+    perfume: 'Perfume',
+    brush: 'Brush',
+    sponge: 'Sponge',
+  },
+  /** What people call each type. A name that has one proposes it, and a search for one finds it. */
+  typeWords: {
+    cleanser: 'cleanser, cleansing, face wash, facial wash, micellar, makeup remover',
+    toner: 'toner, tonic, essence, face mist, exfoliant',
+    serum: 'serum, ampoule, face oil, facial oil',
+    moisturiser: 'moisturiser, moisturizer, face cream, day cream, night cream, emulsion',
+    eyeCream: 'eye cream, eye gel, eye serum, eye balm',
+    sunscreen:
+      'sunscreen, sunblock, suncream, sun cream, sun stick, sun milk, sun lotion, sun serum',
+    mask: 'mask, masque, face pack',
+    body: 'body, hand cream, foot cream, shower gel, deodorant',
+    hair: 'hair, shampoo, conditioner, hairspray',
+    lip: 'lip, lipstick, lipgloss, lip gloss, lip balm, lip tint, lip liner, lipliner, lippie',
+    mascara: 'mascara',
+    foundation:
+      'foundation, bb cream, cc cream, skin tint, tinted moisturiser, tinted moisturizer, cushion, primer',
+    concealer: 'concealer, corrector',
+    powder: 'powder, bronzer, highlighter, contour',
+    blush: 'blush, blusher, cheek',
+    eyeshadow: 'eyeshadow, eye shadow, eye palette',
+    eyeliner: 'eyeliner, eye liner, eye pencil, kohl, kajal',
+    brow: 'brow, eyebrow',
+    nail: 'nail, nail polish, nail varnish, top coat, base coat',
+    perfume: 'perfume, parfum, eau de toilette, edp, edt, cologne, scent',
+    brush: 'brush, kabuki',
+    sponge: 'sponge, blender, beautyblender, puff',
+  },
+  /**
+   * Words that propose a type only in a name that has none of the above.
+   * @type {Partial<Record<Type, string>>}
+   */
+  typeHints: {
+    cleanser: 'wash, foam, scrub',
+    serum: 'retinol, niacinamide, hyaluronic acid',
+    moisturiser: 'cream, crème, lotion',
+    sunscreen: 'spf, sun, uv',
+    lip: 'gloss, rouge, tint',
+    mascara: 'lash',
+    eyeshadow: 'shadow, palette',
+    eyeliner: 'liner',
+    nail: 'polish, lacquer',
+  },
+  families: {
+    red: 'Red',
+    pink: 'Pink',
+    nude: 'Nude',
+    coral: 'Coral',
+    berry: 'Berry',
+    mauve: 'Mauve',
+    brown: 'Brown',
+    black: 'Black and grey',
+    metallic: 'Metallic',
+    cool: 'Blue and green',
+  },
+  swatches: {
+    scarlet: 'Scarlet',
+    cherry: 'Cherry',
+    ruby: 'Ruby',
+    brick: 'Brick',
+    babyPink: 'Baby pink',
+    rose: 'Rose',
+    hotPink: 'Hot pink',
+    fuchsia: 'Fuchsia',
+    ivory: 'Ivory',
+    beige: 'Beige',
+    pinkNude: 'Rosy nude',
+    honey: 'Honey',
+    caramel: 'Caramel',
+    peach: 'Peach',
+    coral: 'Coral',
+    orange: 'Orange',
+    terracotta: 'Terracotta',
+    raspberry: 'Raspberry',
+    wine: 'Wine',
+    plum: 'Plum',
+    lilac: 'Lilac',
+    dustyRose: 'Dusty rose',
+    mauve: 'Mauve',
+    taupe: 'Taupe',
+    chestnut: 'Chestnut',
+    espresso: 'Espresso',
+    grey: 'Grey',
+    black: 'Black',
+    gold: 'Gold',
+    bronze: 'Bronze',
+    blue: 'Blue',
+    green: 'Green',
+  },
   states: {
     unopened: 'Unopened',
     inUse: 'In use',
@@ -62,11 +190,14 @@ export const en = {
     watch: 'Watch',
     safe: 'Safe',
     undated: 'Set when opened',
+    noDate: 'No date',
   },
   units: { ml: 'ml', g: 'g', pcs: 'pcs' },
   fields: {
     name: 'Name',
     category: 'Category',
+    type: 'Type',
+    swatch: 'Colour',
     shelfLifeDate: 'Shelf-life date',
     madeDate: 'Made on',
     paoMonths: 'Period after opening',
@@ -96,6 +227,9 @@ export const en = {
     enterManually: 'Enter manually',
     openSettings: 'Open settings',
     save: 'Save',
+    saveAndAdd: 'Save and add another',
+    buyAgain: 'Buy again',
+    openNext: 'Open next',
     saveAnyway: 'Save anyway',
     undo: 'Undo',
     edit: 'Edit',
@@ -138,6 +272,7 @@ export const en = {
       expired: 'Expired',
       later: 'Later',
       undated: 'Set when opened',
+      noDate: 'No date',
     },
     /** @type {(tier: string, count: number) => string} */
     tierCount: (tier, count) => `${tier}: ${count}`,
@@ -188,9 +323,16 @@ export const en = {
 
   inventory: {
     search: 'Search',
-    searchHint: 'Name, brand or shade',
+    searchHint: 'Name, brand, shade or type',
     clearSearch: 'Clear search',
-    filters: { category: 'Category', state: 'State', tier: 'Tier', locationId: 'Location' },
+    filters: {
+      category: 'Category',
+      type: 'Type',
+      family: 'Colour',
+      state: 'State',
+      tier: 'Tier',
+      locationId: 'Location',
+    },
     clear: 'Clear filters',
     sorts: { expiry: 'Expiry', name: 'Name', purchaseDate: 'Purchase date' },
     /** @param {string} sort */
@@ -198,6 +340,22 @@ export const en = {
     /** @type {(shown: number, all: number) => string} */
     count: (shown, all) =>
       shown === all ? products(all) : `${grouped(shown)} of ${products(all)}`,
+    /** @type {(shown: number, all: number) => string} */
+    countFinished: (shown, all) =>
+      shown === all ? `${grouped(all)} finished` : `${grouped(shown)} of ${grouped(all)} finished`,
+    owned: 'On my shelf',
+    finished: 'Finished',
+    allFinishedTitle: 'Your shelf is clear',
+    allFinished: 'Everything is used up or discarded. Tap Finished to see it.',
+    select: 'Select',
+    selectAll: 'Select all',
+    selectNone: 'Select none',
+    /** @param {number} count */
+    selected: (count) => `${grouped(count)} selected`,
+    move: 'Move',
+    moveThere: 'Move there',
+    /** @param {number} count */
+    moveTitle: (count) => `Move ${products(count)}`,
     noMatchesTitle: 'No matches',
     noMatches: 'Nothing that you own fits this search and these filters.',
     showAll: 'Show all products',
@@ -244,10 +402,28 @@ export const en = {
     addTitle: 'New product',
     editTitle: 'Edit product',
     sections: { details: 'More details', purchase: 'Purchase' },
-    shelfLifeHint: 'As the pack prints it, such as 03/2028.',
-    openedHint: 'Leave empty if it is still sealed.',
-    paoHint: 'The months on the open-jar symbol.',
-    paoOther: 'Any other number of months',
+    shelfLifeHint: 'Such as 03/2028',
+    openedHint: 'Still sealed',
+    paoOther: 'Other',
+    /** @type {(type: string, months: number) => string} */
+    typical: (type, months) => `Typical for ${type}: ${months}M`,
+    /** @type {Record<import('@/utils/product/types').TypeWithPeriod, string>} */
+    typicalOf: {
+      cleanser: 'cleanser',
+      serum: 'serum',
+      sunscreen: 'sunscreen',
+      lip: 'lipstick',
+      mascara: 'mascara',
+      foundation: 'foundation',
+      powder: 'powder',
+      eyeliner: 'liquid eyeliner',
+      perfume: 'perfume',
+    },
+    /** @param {number} months */
+    monthsAgo: (months) => (months === 12 ? '1 year ago' : `${counted(months, 'month')} ago`),
+    noDate: 'No date',
+    neverExpires: 'It has no expiry, and gets no reminders.',
+    suggestions: 'From your shelf',
     /** @param {number} months */
     paoChip: (months) => `${months}M`,
     /** @param {number} months */
@@ -378,6 +554,15 @@ export const en = {
     added: 'Added',
     /** @type {(from: string, to: string) => string} */
     event: (from, to) => `${from} → ${to}`,
+    /** @param {number} percent */
+    passed: (percent) => `${percent}% of its time has passed`,
+    others: 'Also on your shelf',
+    similar: 'Similar shades',
+    /** @param {number} count */
+    showMore: (count) => `Show ${count} more`,
+    usedUpTitle: 'All used up!',
+    usedUp: 'Nothing wasted.',
+    hasBackup: 'Nothing wasted, and you have a sealed one waiting.',
     finished: 'Marked by mistake? Correct its status under Edit.',
     deleteTitle: 'Delete this product?',
     /** @param {string} name */
@@ -484,6 +669,15 @@ export const en = {
   messages: {
     /** @type {(move: keyof typeof MOVED, name: string) => string} */
     moved: (move, name) => `${MOVED[move]}: ${name}`,
+    /** @type {(move: keyof typeof MOVED, count: number) => string} */
+    movedMany: (move, count) => `${MOVED[move]}: ${products(count)}`,
+    /** @type {(count: number, location: string) => string} */
+    relocated: (count, location) => `Moved to ${location}: ${products(count)}`,
+    nothingChanged: 'Nothing to change: they are like that already, or finished.',
+    /** @param {number} count */
+    partlyUndone: (count) => `Undone, but for ${products(count)} that changed again since.`,
+    /** @param {string} name */
+    saved: (name) => `Saved: ${name}`,
     productDeleted: 'Product deleted',
     /** @param {number} count */
     packingPhotos: (count) => `Packing ${counted(count, 'photo')}…`,
@@ -492,7 +686,8 @@ export const en = {
 
     nameMissing: 'Enter a name.',
     categoryMissing: 'Choose a category.',
-    expiryMissing: 'Enter a shelf-life date, or choose a period after opening.',
+    expiryMissing:
+      'Enter a shelf-life date, or choose a period after opening. If it has neither, tap No date.',
     /** @param {number} limit */
     tooLong: (limit) => `Too long: the limit is ${grouped(limit)} characters.`,
     notADate: 'That is not a date, perhaps a batch code. A date looks like 03/2028.',
@@ -577,6 +772,7 @@ export const en = {
     unreadable: 'The stored record cannot be read, so it is left as it is.',
     gone: 'Not saved: it has been deleted.',
     finished: 'This product is finished. Correct its status under Edit.',
+    movedSince: 'It has been moved again since.',
     staleUndo: 'It has changed again since. Correct its status under Edit.',
     /** @param {number} limit */
     tooManyProducts: (limit) => `The limit is ${products(limit)}. Delete some to add more.`,

@@ -59,7 +59,8 @@ const overlaps = (a, b) => isAlike(a, b) || isWithin(a, b) || isWithin(b, a);
 const mayShareBrand = (a, b) => !a.brand || !b.brand || overlaps(brandIn(a), brandIn(b));
 
 /** @type {(a: Identity, b: Identity) => boolean} */
-const isSameLine = (a, b) => nameIn(a).key === nameIn(b).key && brandIn(a).key === brandIn(b).key;
+export const isSameLine = (a, b) =>
+  nameIn(a).key === nameIn(b).key && brandIn(a).key === brandIn(b).key;
 
 /** @type {(a: Identity, b: Identity) => boolean} */
 export const isSameShade = (a, b) => isSameLine(a, b) && shadeIn(a).key === shadeIn(b).key;

@@ -1,4 +1,4 @@
-import { plusDays, plusMonths } from '@/utils/calendar/days';
+import { dayOf, daysBetween, plusDays, plusMonths } from '@/utils/calendar/days';
 import { oncePerRecord } from '@/utils/records/oncePerRecord';
 import { isActive } from './states';
 
@@ -9,7 +9,10 @@ import { isActive } from './states';
 
 export const TIERS = /** @type {const} */ (['expired', 'nearExpiry', 'urgent', 'watch', 'safe']);
 
-/** @typedef {typeof TIERS[number] | 'undated'} Tier `undated` shows as "Set when opened". */
+/**
+ * @typedef {typeof TIERS[number] | 'undated' | 'noDate'} Tier The last two stand for having none:
+ *   until it is opened, or for good.
+ */
 
 /** The most days left that each tier holds. Beyond the last, a product is safe. */
 export const TIER_LIMITS = { nearExpiry: 7, urgent: 30, watch: 90 };
@@ -64,10 +67,30 @@ export function tiersOn(today) {
   return (product) => {
     if (!isActive(product)) return null;
     const expiry = expiryOf(product);
-    if (!expiry) return 'undated';
+    if (!expiry) return product.paoMonths ? 'undated' : 'noDate';
     if (expiry < today) return 'expired';
     if (expiry <= nearExpiryEnd) return 'nearExpiry';
     if (expiry <= urgentEnd) return 'urgent';
     return expiry <= watchEnd ? 'watch' : 'safe';
   };
+}
+
+/**
+ * How much of its time has passed, from 0 to 1: since it was opened where that decides, and
+ * otherwise since the first day that is known of it.
+ * @type {(product: Product, today: Day) => number | null}
+ */
+export function sharePassed(product, today) {
+  const expiry = expiryOf(product);
+  if (!expiry) return null;
+  if (expiry <= today) return 1;
+  const { madeDate, purchaseDate, openedDate, createdAt } = product;
+  const [start] = (
+    decidingField(product) === 'paoMonths'
+      ? [openedDate]
+      : [madeDate, purchaseDate, openedDate, dayOf(new Date(createdAt))]
+  )
+    .filter((day) => day !== null)
+    .sort();
+  return start < today ? daysBetween(start, today) / daysBetween(start, expiry) : 0;
 }

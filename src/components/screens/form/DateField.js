@@ -18,10 +18,10 @@ const Centred = styled(Stack)`
  * Takes a date as the pack prints it, and says in words how it was read.
  * @param {{
  *   form: import('./useProductForm').Form, field: import('@/utils/form/draft').DateField,
- *   hint: string, children?: import('react').ReactNode,
+ *   hint?: string, placeholder?: string, shortcut?: import('react').ReactNode, children?: import('react').ReactNode,
  * }} props
  */
-export function DateField({ form, field, hint, children }) {
+export function DateField({ form, field, hint, placeholder, shortcut, children }) {
   const { words, format } = useLocale();
   const { draft, reading, today } = form;
   const known = reading.known[field];
@@ -35,6 +35,7 @@ export function DateField({ form, field, hint, children }) {
 
   const buttons = (
     <>
+      {shortcut}
       {isPast && !draft[field] && (
         <Button
           preset="plain"
@@ -62,6 +63,7 @@ export function DateField({ form, field, hint, children }) {
       <TextField
         {...form.textProps(field)}
         hint={choices ? form.causeOf(field) : (echo ?? hint)}
+        placeholder={placeholder}
         autoCapitalize="none"
         keyboardType="numbers-and-punctuation"
         after={buttons}

@@ -1,8 +1,6 @@
 import { ProductSummary } from '@/components/product/ProductSummary';
-import { useLocationName } from '@/components/product/useLocationName';
 import { Dialog } from '@/components/ui/Dialog';
 import { Card } from '@/components/ui/layout';
-import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 
 /**
@@ -12,7 +10,6 @@ import { useLocale } from '@/components/ui/useLocale';
  */
 export function DuplicateDialog({ match: { product, isSame }, onSave, onCancel }) {
   const { words } = useLocale();
-  const location = useLocationName(product);
   return (
     <Dialog
       title={isSame ? words.form.duplicateTitle : words.form.lookalikeTitle}
@@ -22,7 +19,6 @@ export function DuplicateDialog({ match: { product, isSame }, onSave, onCancel }
     >
       <Card gap="md">
         <ProductSummary product={product} />
-        {location ? <Text preset="label">{words.form.keptIn(location)}</Text> : null}
       </Card>
     </Dialog>
   );

@@ -1,18 +1,14 @@
-import { useState } from 'react';
-
-import { Chip, Chips, optionsOf } from '@/components/ui/Chips';
-import { Field } from '@/components/ui/Field';
-import { Stack, Wrap } from '@/components/ui/layout';
+import { Chips, optionsOf } from '@/components/ui/Chips';
+import { Stack } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
 import { useLocale } from '@/components/ui/useLocale';
-import { useStore } from '@/services/state/store';
 import { fieldsWith } from '@/utils/form/fields';
-import { earlierValues, suggestionsFor } from '@/utils/form/suggestions';
 import { VOLUME_UNITS } from '@/utils/records/schema';
 import { DateField } from './DateField';
 import { LookupBanner } from './LookupBanner';
 import { PhotoControl } from './PhotoControl';
 import { PriceControl } from './PriceControl';
+import { EarlierValues } from './Suggestions';
 
 /** @import { FieldName } from '@/utils/form/fields' */
 
@@ -35,25 +31,9 @@ function VolumeControl({ form }) {
 }
 
 /** @param {ControlProps} props */
-function LocationControl({ form }) {
+function NewLocationControl({ form }) {
   const { words } = useLocale();
-  const locations = useStore((state) => state.locations);
-  return (
-    <>
-      {locations.length > 0 && (
-        <Field label={words.fields.locationId}>
-          <Chips
-            label={words.fields.locationId}
-            options={locations.map(({ id, name }) => ({ value: id, label: name }))}
-            value={form.draft.locationId}
-            onChange={(locationId) => form.change({ locationId })}
-            onClear={() => form.change({ locationId: null })}
-          />
-        </Field>
-      )}
-      <TextField {...form.textProps('newLocation')} placeholder={words.form.locationExample} />
-    </>
-  );
+  return <TextField {...form.textProps('newLocation')} placeholder={words.form.locationExample} />;
 }
 
 /** @param {ControlProps} props */
@@ -75,18 +55,10 @@ function PurchaseDateControl({ form }) {
 /** @param {ControlProps} props */
 function ChannelControl({ form }) {
   const { words } = useLocale();
-  const [earlier] = useState(() => earlierValues(useStore.getState().products, 'channel'));
-  const suggestions = suggestionsFor(earlier, form.draft.channel);
   return (
     <Stack gap="sm">
       <TextField {...form.textProps('channel')} placeholder={words.form.channelExample} />
-      {suggestions.length > 0 && (
-        <Wrap gap="sm">
-          {suggestions.map((channel) => (
-            <Chip key={channel} label={channel} onPress={() => form.change({ channel })} />
-          ))}
-        </Wrap>
-      )}
+      <EarlierValues form={form} field="channel" />
     </Stack>
   );
 }
@@ -97,7 +69,7 @@ function ChannelControl({ form }) {
  */
 const CONTROLS = {
   volume: VolumeControl,
-  locationId: LocationControl,
+  locationId: NewLocationControl,
   barcode: BarcodeControl,
   price: PriceControl,
   purchaseDate: PurchaseDateControl,

@@ -2,25 +2,32 @@ import { useState } from 'react';
 
 import { ProductGone } from '@/components/product/ProductGone';
 import { useStore } from '@/services/state/store';
+import { showToast } from '@/services/state/toasts';
+import { shadedName } from '@/utils/locale/display';
 import { findById } from '@/utils/records/collection';
+import { message } from '@/utils/result';
 import { ProductForm } from './ProductForm';
 
 /** @param {import('@/components/navigation/routes').ScreenProps<'Form'>} props */
 export function FormScreen({ route, navigation }) {
-  const { id, barcode, resumed } = route.params ?? {};
-  const stored = useStore((state) => findById(state.products, id));
+  const { resumed, ...params } = route.params ?? {};
+  const stored = useStore((state) => findById(state.products, params.id));
   // The form follows the stored product, and outlives it: if it is deleted, her text stays.
   const [saved, setSaved] = useState(stored);
   if (stored && stored !== saved) setSaved(stored);
-  if (id && !saved) return <ProductGone />;
-  return (
-    <ProductForm
-      saved={saved}
-      resumed={resumed}
-      scanned={barcode}
-      onSaved={(savedId) =>
-        saved ? navigation.goBack() : navigation.replace('Product', { id: savedId })
-      }
-    />
-  );
+  if (params.id && !saved) return <ProductGone />;
+
+  /** @type {(id: string, addsAnother: boolean) => void} */
+  function leave(id, addsAnother) {
+    const product = findById(useStore.getState().products, id);
+    if (saved) return navigation.goBack();
+    if (!addsAnother || !product) return navigation.replace('Product', { id });
+    showToast(message('saved', shadedName(product)));
+    navigation.replace(
+      params.from === 'Scan' ? 'Scan' : 'Form',
+      product.locationId ? { locationId: product.locationId } : undefined,
+    );
+  }
+
+  return <ProductForm saved={saved} params={params} resumed={resumed} onSaved={leave} />;
 }

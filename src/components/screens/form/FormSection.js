@@ -32,7 +32,9 @@ export function FormSection({ form, section, isOpen, onToggle }) {
         <Icon glyph={isOpen ? ChevronUp : ChevronDown} color="accent" />
       </Toggle>
       {isOpen &&
-        fieldsIn(section).map((field) => <FieldControl key={field} form={form} field={field} />)}
+        fieldsIn(section, form.draft.category).map((field) => (
+          <FieldControl key={field} form={form} field={field} />
+        ))}
     </Stack>
   );
 }

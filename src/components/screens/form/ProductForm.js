@@ -18,21 +18,22 @@ import { useSections } from './useSections';
 
 /**
  * @param {{
- *   saved: import('@/utils/records/schema').Product | undefined, scanned: string | undefined,
+ *   saved: import('@/utils/records/schema').Product | undefined, params: import('@/services/actions/interruptedForm').FormParams,
  *   resumed: import('@/services/actions/interruptedForm').InterruptedForm | undefined,
- *   onSaved: (id: string) => void,
+ *   onSaved: (id: string, addsAnother: boolean) => void,
  * }} props
  */
-export function ProductForm({ saved, scanned, resumed, onSaved }) {
+export function ProductForm({ saved, params, resumed, onSaved }) {
   const { words } = useLocale();
   const [id] = useState(() => saved?.id ?? newProductId());
-  const form = useProductForm({ id, saved, scanned, resumed });
+  const form = useProductForm({ id, saved, params, resumed });
   const guard = useLeaveGuard(form.hasUnsavedText);
-  const saving = useSave(() => {
+  const addsAnother = useRef(false);
+  const saving = useSave(form.repurchased, () => {
     guard.release();
-    onSaved(id);
+    onSaved(id, addsAnother.current);
   });
-  const sections = useSections(form.start, resumed?.field);
+  const sections = useSections(form.start, form.draft.category, resumed?.field);
   const scroll = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
 
   useEffect(() => holdRestart(), []);
@@ -42,8 +43,10 @@ export function ProductForm({ saved, scanned, resumed, onSaved }) {
     reading: { fields },
   } = form;
 
-  function save() {
+  /** @param {{ addsAnother: boolean }} next */
+  function save(next) {
     if (form.photos.busyField) return;
+    addsAnother.current = next.addsAnother;
     form.showErrors();
     if (fields) {
       Keyboard.dismiss();
@@ -53,6 +56,7 @@ export function ProductForm({ saved, scanned, resumed, onSaved }) {
         fields,
         newLocation: form.draft.newLocation,
         hasChosenState: form.hasChosenState,
+        hasChosenType: form.hasChosenType,
       });
     }
     sections.reveal(invalid);
@@ -65,7 +69,14 @@ export function ProductForm({ saved, scanned, resumed, onSaved }) {
   return (
     <>
       <FormPage
-        footer={<SaveFooter form={form} failure={saving.failure} onSave={save} />}
+        footer={
+          <SaveFooter
+            form={form}
+            isEditing={Boolean(saved)}
+            failure={saving.failure}
+            onSave={save}
+          />
+        }
         scrollRef={scroll}
       >
         {/* The answer shows where she is looking: here after a scan, by the field after typing. */}

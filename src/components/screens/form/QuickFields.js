@@ -1,61 +1,65 @@
 import Clock from 'lucide-react-native/icons/clock';
 
 import { Banner } from '@/components/ui/Banner';
-import { Chips, optionsOf } from '@/components/ui/Chips';
+import { Button } from '@/components/ui/Button';
+import { Chip, Chips, optionsOf } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { Stack } from '@/components/ui/layout';
-import { TextField } from '@/components/ui/TextField';
+import { Strip } from '@/components/ui/Strip';
 import { useLocale } from '@/components/ui/useLocale';
+import { plusMonths } from '@/utils/calendar/days';
 import { expiryOf } from '@/utils/product/expiry';
-import { CATEGORIES, STATES } from '@/utils/records/schema';
+import { STATES } from '@/utils/records/schema';
 import { DateField } from './DateField';
+import { KindFields } from './KindFields';
+import { LocationField } from './LocationField';
 import { MadeOnChoices } from './MadeOnChoices';
+import { NameFields } from './NameFields';
+import { PeriodField } from './PeriodField';
 
-const USUAL_PERIODS = [3, 6, 12, 18, 24, 36];
+const MONTHS_AGO = [1, 3, 6, 12];
 
 /** @param {{ form: import('./useProductForm').Form, isEditing: boolean }} props */
 export function QuickFields({ form, isEditing }) {
   const { words, format } = useLocale();
   const { draft, reading, today, change } = form;
-  const { fields } = words;
-  const { paoMonths } = reading.values;
   const expiry = expiryOf(reading.values);
+  const isUndated = !draft.shelfLifeDate && !draft.paoMonths;
+  const noDate = isUndated && !draft.hasNoDate && (
+    <Button preset="plain" label={words.form.noDate} onPress={() => change({ hasNoDate: true })} />
+  );
+  const hasNoDate = isUndated && draft.hasNoDate;
   return (
     <Stack gap="lg">
-      <TextField {...form.textProps('name')} autoFocus={!isEditing} returnKeyType="done" />
-      <Field label={fields.category} error={form.errorOf('category')}>
-        <Chips
-          label={fields.category}
-          options={optionsOf(CATEGORIES, words.categories)}
-          value={draft.category}
-          onChange={(category) => change({ category })}
-        />
-      </Field>
-      <DateField form={form} field="shelfLifeDate" hint={words.form.shelfLifeHint}>
+      <NameFields form={form} isEditing={isEditing} />
+      <KindFields form={form} />
+      <DateField
+        form={form}
+        field="shelfLifeDate"
+        placeholder={hasNoDate ? words.form.noDate : words.form.shelfLifeHint}
+        hint={hasNoDate ? words.form.neverExpires : undefined}
+        shortcut={noDate}
+      >
         <MadeOnChoices form={form} />
       </DateField>
-      <TextField
-        {...form.textProps('paoMonths')}
-        hint={paoMonths ? words.form.months(paoMonths) : words.form.paoHint}
-        placeholder={words.form.paoOther}
-        above={
-          <Chips
-            options={USUAL_PERIODS.map((months) => ({
-              value: months,
-              label: words.form.paoChip(months),
-              spokenLabel: words.form.months(months),
-            }))}
-            value={paoMonths}
-            onChange={(months) => change({ paoMonths: String(months) })}
-            onClear={() => change({ paoMonths: '' })}
-          />
-        }
-      />
-      <DateField form={form} field="openedDate" hint={words.form.openedHint} />
+      <PeriodField form={form} />
+      <DateField form={form} field="openedDate" placeholder={words.form.openedHint}>
+        {!draft.openedDate && (
+          <Strip gap="sm">
+            {MONTHS_AGO.map((months) => (
+              <Chip
+                key={months}
+                label={words.form.monthsAgo(months)}
+                onPress={() => change({ openedDate: { day: plusMonths(today, -months) } })}
+              />
+            ))}
+          </Strip>
+        )}
+      </DateField>
       {isEditing && (
-        <Field label={fields.state}>
+        <Field label={words.fields.state}>
           <Chips
-            label={fields.state}
+            label={words.fields.state}
             options={optionsOf(STATES, words.states)}
             value={draft.state}
             onChange={(state) => change({ state })}
@@ -70,6 +74,7 @@ export function QuickFields({ form, isEditing }) {
           message={format.timeLeft(reading.values, today)}
         />
       )}
+      <LocationField form={form} />
     </Stack>
   );
 }

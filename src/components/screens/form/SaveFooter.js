@@ -1,17 +1,21 @@
-import { DockedToast } from '@/components/navigation/Toasts';
+import { FooterToast } from '@/components/navigation/Toasts';
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
+import { space } from '@/styles/tokens';
 import { Choices } from './Choices';
+
+const [WIDE, NARROW] = [{ flex: 3, paddingHorizontal: space.sm }, { flex: 2 }];
 
 /**
  * Save, and above it what stands in its way.
  * @param {{
  *   form: import('./useProductForm').Form, failure: import('@/utils/result').Message | null,
- *   onSave: () => void,
+ *   isEditing: boolean, onSave: (next: { addsAnother: boolean }) => void,
  * }} props
  */
-export function SaveFooter({ form, failure, onSave }) {
+export function SaveFooter({ form, isEditing, failure, onSave }) {
   const { words, format } = useLocale();
   const { question, invalid, wasSubmitted } = form;
   let problem = failure && format.message(failure);
@@ -20,7 +24,7 @@ export function SaveFooter({ form, failure, onSave }) {
     problem = words.form.check(invalid.map((field) => words.fields[field]));
   return (
     <>
-      <DockedToast />
+      <FooterToast />
       {problem ? (
         <Text role="alert" preset="small" color="red" align="center">
           {problem}
@@ -28,10 +32,21 @@ export function SaveFooter({ form, failure, onSave }) {
       ) : null}
       {/* Beside Save, neither the footer nor the keyboard can cover the choices. */}
       {question && <Choices form={form} field={question} />}
-      <Button
-        label={form.photos.busyField ? words.photos.preparing : words.actions.save}
-        onPress={onSave}
-      />
+      <Row gap="sm" style={{ alignItems: 'stretch' }}>
+        {!isEditing && (
+          <Button
+            preset="secondary"
+            label={words.actions.saveAndAdd}
+            style={WIDE}
+            onPress={() => onSave({ addsAnother: true })}
+          />
+        )}
+        <Button
+          label={form.photos.busyField ? words.photos.preparing : words.actions.save}
+          style={NARROW}
+          onPress={() => onSave({ addsAnother: false })}
+        />
+      </Row>
     </>
   );
 }

@@ -6,6 +6,8 @@ import { useStore } from '@/services/state/store';
 import { composeDraft, differingFields, draftOf, withChange } from '@/utils/form/draft';
 import { FIELDS, inFormOrder } from '@/utils/form/fields';
 import { readDraft } from '@/utils/form/reading';
+import { repurchaseOf, suggestedFields } from '@/utils/form/suggestions';
+import { findById } from '@/utils/records/collection';
 import { useBarcodeLookup } from './useBarcodeLookup';
 import { usePhotoPicker } from './usePhotoPicker';
 
@@ -28,34 +30,45 @@ const KEYBOARDS = /** @type {const} */ ({
 
 /**
  * The form's text, what it reads as, and which of its errors are due to be shown.
- * @param {{ id: string, saved: Product | undefined, scanned: string | undefined,
+ * @param {{ id: string, saved: Product | undefined, params: import('@/services/actions/interruptedForm').FormParams,
  *   resumed: import('@/services/actions/interruptedForm').InterruptedForm | undefined }} product
  */
-export function useProductForm({ id, saved, scanned, resumed }) {
+export function useProductForm({ id, saved, params, resumed }) {
   const { words, format } = useLocale();
   const today = useStore((state) => state.today);
   const currency = useDefaultCurrency();
-  const start = useMemo(() => draftOf(saved ?? { barcode: scanned }), [saved, scanned]);
+  const [repurchased] = useState(() => findById(useStore.getState().products, params.againId));
+  const [fresh] = useState(() =>
+    repurchased
+      ? { ...draftOf(repurchaseOf(repurchased, today)), hasNoDate: draftOf(repurchased).hasNoDate }
+      : draftOf({ barcode: params.barcode, locationId: params.locationId }),
+  );
+  const start = useMemo(() => (saved ? draftOf(saved) : fresh), [saved, fresh]);
   const stored = { ...start, currency: start.currency ?? currency };
   const [edits, setEdits] = useState(resumed?.edits ?? {});
   const [focused, setFocused] = useState(/** @type {TypedField | null} */ (null));
+  const [lastFocused, setLastFocused] = useState(/** @type {TypedField | null} */ (null));
+  const [suggested, setSuggested] = useState(/** @type {Product | null} */ (null));
   const [wasSubmitted, setSubmitted] = useState(false);
   const inputs = useRef(/** @type {Partial<Record<string, TextInput | null>>} */ ({}));
 
   const lookup = useBarcodeLookup({
     id,
-    saved,
+    saved: saved ?? repurchased,
     text: edits.barcode ?? stored.barcode,
     isTyping: focused === 'barcode',
   });
-  const draft = composeDraft({ stored, found: lookup.found, edits }, today);
+  // A suggestion fills the rest only for as long as the name is its own.
+  const taken = suggested?.name === edits.name ? suggested : null;
+  const found = taken ? { ...lookup.found, ...suggestedFields(taken) } : lookup.found;
+  const draft = composeDraft({ stored, found, edits }, today, words);
   const reading = readDraft(draft, saved, today);
 
   /** @param {Edits} values */
   const change = (values) => setEdits((current) => withChange(current, values, draft));
 
   const photos = usePhotoPicker({
-    params: { id: saved?.id, barcode: scanned },
+    params,
     edits,
     awaited: resumed?.field,
     change,
@@ -82,7 +95,10 @@ export function useProductForm({ id, saved, scanned, resumed }) {
     error: errorOf(field),
     warning: field === focused ? undefined : worded(reading.warnings[field]),
     onChangeText: (/** @type {string} */ text) => change({ [field]: text }),
-    onFocus: () => setFocused(field),
+    onFocus() {
+      setFocused(field);
+      setLastFocused(field);
+    },
     onBlur: () => setFocused((current) => (current === field ? null : current)),
     ref: (/** @type {TextInput | null} */ input) => {
       inputs.current[field] = input;
@@ -97,7 +113,7 @@ export function useProductForm({ id, saved, scanned, resumed }) {
     invalid: inFormOrder(/** @type {(TypedField | 'category')[]} */ (Object.keys(reading.errors))),
     start,
     id,
-    isScanned: draft.barcode === scanned,
+    isScanned: draft.barcode === params.barcode,
     draft,
     reading,
     today,
@@ -106,6 +122,16 @@ export function useProductForm({ id, saved, scanned, resumed }) {
     wasSubmitted,
     hasUnsavedText: differingFields(draft, stored).some((field) => field in edits),
     hasChosenState: 'state' in edits,
+    hasChosenType: 'type' in edits,
+    repurchased,
+    focused,
+    /** The field whose suggestions show. They outlast its focus, which a tap on one would end first. */
+    suggestsFor: saved || taken ? null : lastFocused,
+    /** @param {Product} product */
+    takeSuggestion(product) {
+      setSuggested(product);
+      change({ name: product.name, brand: product.brand ?? '' });
+    },
     change,
     causeOf,
     errorOf,

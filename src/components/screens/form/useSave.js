@@ -2,16 +2,17 @@ import { useRef, useState } from 'react';
 
 import { saveForm } from '@/services/actions/saveForm';
 import { useStore } from '@/services/state/store';
-import { findDuplicate } from '@/utils/product/duplicates';
+import { findDuplicate, isSameShade } from '@/utils/product/duplicates';
 
 /** @import { Submission } from '@/services/actions/saveForm' */
 /** @import { Match } from '@/utils/product/duplicates' */
 
 /**
  * Saving, with the duplicate warning before it and the reason after a failure.
+ * @param {import('@/utils/records/schema').Product | undefined} repurchased She knows that she has this one.
  * @param {() => void} onSaved
  */
-export function useSave(onSaved) {
+export function useSave(repurchased, onSaved) {
   const [warning, setWarning] = useState(
     /** @type {{ duplicate: Match, submission: Submission } | null} */ (null),
   );
@@ -43,7 +44,8 @@ export function useSave(onSaved) {
         submission.fields,
         submission.saved,
       );
-      if (duplicate && !isBusy.current) setWarning({ duplicate, submission });
+      const isMeant = repurchased && isSameShade(repurchased, submission.fields);
+      if (duplicate && !isMeant && !isBusy.current) setWarning({ duplicate, submission });
       else write(submission);
     },
     saveAnyway: () => warning && write(warning.submission),

@@ -9,13 +9,15 @@ import { sectionOf } from '@/utils/form/fields';
 /**
  * Which of the form's optional sections are unfolded: at first, those that hold something.
  * @param {Draft} draft
+ * @param {Draft['category']} category
  * @param {keyof Draft} [awaited] A field that is about to be filled.
  */
-export function useSections(draft, awaited) {
+export function useSections(draft, category, awaited) {
+  const sectionHolding = (/** @type {keyof Draft} */ field) => sectionOf(field, category);
   const [open, setOpen] = useState(() =>
-    differingFields(draft, draftOf({}))
+    differingFields(draft, draftOf({ locationId: draft.locationId }))
       .concat(awaited ?? [])
-      .map(sectionOf),
+      .map(sectionHolding),
   );
   return {
     /** @param {Section} section */
@@ -27,6 +29,6 @@ export function useSections(draft, awaited) {
         ),
     }),
     /** @param {(keyof Draft)[]} fields */
-    reveal: (fields) => setOpen([...open, ...fields.map(sectionOf)]),
+    reveal: (fields) => setOpen([...open, ...fields.map(sectionHolding)]),
   };
 }

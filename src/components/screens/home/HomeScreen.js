@@ -10,7 +10,7 @@ import { useOpenProduct } from '@/components/product/useOpenProduct';
 import { IconButton } from '@/components/ui/Button';
 import { Inset, Spread } from '@/components/ui/layout';
 import { renderListScroll } from '@/components/ui/listScroll';
-import { PageTitle, TOAST_CLEARANCE } from '@/components/ui/Page';
+import { PageTitle } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { showOnly } from '@/services/state/inventoryQuery';
@@ -44,7 +44,7 @@ const GroupTitle = styled(Spread)`
 
 const CONTENT = {
   empty: { flexGrow: 1, paddingTop: space.lg },
-  filled: { paddingTop: space.lg, paddingBottom: TOAST_CLEARANCE },
+  filled: { paddingTop: space.lg, paddingBottom: space.sm },
 };
 
 /** @param {{ group: import('@/utils/inventory/homeGroups').Group, count: number }} props */

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts/dist/PieChart';
 import { styled, useTheme } from 'styled-components/native';
 
-import { CATEGORY_ART } from '@/components/product/categoryArt';
+import { CATEGORY_ART } from '@/components/product/drawings';
 import { Decoration } from '@/components/ui/Decoration';
 import { Card, Stack } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Page';

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { optionsOf } from '@/components/ui/Chips';
 import { Feature } from '@/components/ui/Feature';
 import { Card, Stack } from '@/components/ui/layout';
-import { Page, PageTitle, TOAST_CLEARANCE } from '@/components/ui/Page';
+import { Page, PageTitle } from '@/components/ui/Page';
 import { Segments } from '@/components/ui/Segments';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
@@ -33,7 +33,7 @@ export function InsightsScreen() {
   const { measures, flow, noPricesTitle, noPrices, units } = words.insights;
 
   return (
-    <Page clearance={TOAST_CLEARANCE}>
+    <Page>
       <Stack gap="sm">
         <PageTitle title={words.tabs.Insights}>
           <Segments options={optionsOf(UNITS, units)} value={unit} onChange={setUnit} />

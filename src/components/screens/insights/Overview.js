@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import { CATEGORY_ART } from '@/components/product/categoryArt';
+import { CATEGORY_ART } from '@/components/product/drawings';
 import { ProductPicture } from '@/components/product/ProductPicture';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/layout';

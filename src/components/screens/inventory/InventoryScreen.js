@@ -1,6 +1,7 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { styled } from 'styled-components/native';
 
+import { ScreenToast } from '@/components/navigation/Toasts';
 import { NoProducts } from '@/components/product/NoProducts';
 import { Inset, Stack } from '@/components/ui/layout';
 import { Page, PageTitle } from '@/components/ui/Page';
@@ -10,10 +11,11 @@ import { space } from '@/styles/tokens';
 import { FilterBar } from './FilterBar';
 import { ProductList } from './ProductList';
 import { SearchField } from './SearchField';
+import { SelectionBar } from './SelectionBar';
 import { SortButton } from './SortButton';
 
 const Header = styled(Stack)`
-  padding: ${space.lg}px 0 ${space.sm}px;
+  padding: ${space.lg}px 0 ${space.xs}px;
 `;
 
 export function InventoryScreen() {
@@ -21,10 +23,13 @@ export function InventoryScreen() {
   const isEmpty = useStore((state) => state.products.length === 0);
   if (isEmpty) {
     return (
-      <Page>
-        <PageTitle title={words.tabs.Inventory} />
-        <NoProducts />
-      </Page>
+      <>
+        <Page>
+          <PageTitle title={words.tabs.Inventory} />
+          <NoProducts />
+        </Page>
+        <ScreenToast />
+      </>
     );
   }
   return (
@@ -39,6 +44,8 @@ export function InventoryScreen() {
         <FilterBar />
       </Header>
       <ProductList />
+      <ScreenToast />
+      <SelectionBar />
     </GestureHandlerRootView>
   );
 }

@@ -1,3 +1,4 @@
+import { Shelf } from '@/components/product/Shelf';
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { useLocale } from '@/components/ui/useLocale';
@@ -28,5 +29,16 @@ export function MoreMatches({ hidden }) {
   const { words } = useLocale();
   return (
     <Button preset="plain" label={words.inventory.showHidden(hidden)} onPress={clearFilters} />
+  );
+}
+
+export function AllFinished() {
+  const { words } = useLocale();
+  return (
+    <Message
+      picture={<Shelf />}
+      title={words.inventory.allFinishedTitle}
+      message={words.inventory.allFinished}
+    />
   );
 }

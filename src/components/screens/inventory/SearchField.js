@@ -49,7 +49,7 @@ export function SearchField() {
       value={search}
       maxLength={LIMITS.shortText}
       onChangeText={setSearch}
-      onFocus={() => prepareSearch(useStore.getState().products)}
+      onFocus={() => prepareSearch(useStore.getState().products, words)}
       autoCapitalize="none"
       returnKeyType="search"
       before={lens}

@@ -1,46 +1,103 @@
-import { createContext, memo, use, useLayoutEffect, useRef, useState } from 'react';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { createContext, memo, use, useCallback, useId, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { styled } from 'styled-components/native';
+import { create } from 'zustand';
 
 import { MoveTile } from '@/components/product/MoveTile';
 import { ProductRow, RowSlot } from '@/components/product/ProductRow';
-import { Row } from '@/components/ui/layout';
+import { Icon } from '@/components/ui/Icon';
+import { Row, Stack } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
-import { markProduct } from '@/services/actions/products';
-import { space } from '@/styles/tokens';
+import { toggleSelected, useSelection } from '@/services/state/selection';
+import { color } from '@/styles/themes';
+import { radius, space } from '@/styles/tokens';
 import { canMove, isActive } from '@/utils/product/states';
 
 /** @import { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable' */
 /** @import { Product } from '@/utils/records/schema' */
 
-/** @typedef {{ product: Product, onOpen: (id: string) => void }} RowProps */
+/** @typedef {{ product: Product, onOpen: (id: string) => void, mark: ReturnType<typeof import('./useMark').useMark> }} RowProps */
 
 const SWIPE_MOVES = /** @type {const} */ (['inUse', 'usedUp', 'discarded']);
-const ACTION_WIDTH = 84;
+const ACTION_WIDTH = 66;
 
 /** @param {Product} product */
 const movesOf = (product) => SWIPE_MOVES.filter((move) => canMove(product, move));
+
+/** The one row that is swiped open. */
+const useSwiped = create(() => ({ row: /** @type {string | null} */ (null) }));
 
 // A swipeable is costly to render. The product passes it by through this context, so that a
 // recycled row draws its new product and leaves the swipeable alone.
 const RowContext = createContext(/** @type {RowProps & { isRevealed: boolean }} */ ({}));
 
+/** Lies over the part of the row that stays in view, since the name has slid out of it. */
+const Stub = styled(Stack)`
+  position: absolute;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  left: 0;
+  justify-content: center;
+  padding-right: ${space.sm}px;
+  border-radius: ${radius.lg}px;
+  background-color: ${color('surface')};
+  pointer-events: none;
+`;
+
 function Front() {
   const { words } = useLocale();
-  const { product, onOpen, isRevealed } = use(RowContext);
+  const { product, onOpen, isRevealed, mark } = use(RowContext);
+  const isSelected = useSelection(({ ids }) => ids?.has(product.id));
   const moves = movesOf(product);
+  if (isSelected !== undefined) {
+    return (
+      <ProductRow
+        role="checkbox"
+        aria-checked={isSelected}
+        product={product}
+        aside={
+          <Icon
+            glyph={isSelected ? CircleCheck : Circle}
+            color={isSelected ? 'accent' : 'outline'}
+            size={24}
+          />
+        }
+        onOpen={toggleSelected}
+      />
+    );
+  }
   return (
-    <ProductRow
-      product={product}
-      // With a mouse, the end of a swipe is also a click.
-      onOpen={isRevealed ? () => {} : onOpen}
-      accessibilityActions={moves.map((move) => ({ name: move, label: words.moves[move] }))}
-      onAccessibilityAction={({ nativeEvent }) => {
-        const move = moves.find((name) => name === nativeEvent.actionName);
-        if (move) markProduct(product.id, move);
-      }}
-    />
+    <>
+      <ProductRow
+        product={product}
+        // With a mouse, the end of a swipe is also a click.
+        onOpen={isRevealed ? () => {} : onOpen}
+        accessibilityActions={moves.map((move) => ({ name: move, label: words.moves[move] }))}
+        onAccessibilityAction={({ nativeEvent }) => {
+          const move = moves.find((name) => name === nativeEvent.actionName);
+          if (move) mark(product, move);
+        }}
+      />
+      {isRevealed && (
+        <Stub
+          aria-hidden
+          testID="swiped-name"
+          style={{ paddingLeft: moves.length * ACTION_WIDTH + space.sm }}
+        >
+          <Text preset="label" numberOfLines={2}>
+            {product.name}
+          </Text>
+          <Text preset="small" color="muted" numberOfLines={2}>
+            {product.shade ?? product.brand}
+          </Text>
+        </Stub>
+      )}
+    </>
   );
 }
 
@@ -51,14 +108,14 @@ const Tiles = styled(Row)`
 `;
 
 function Actions() {
-  const { product, isRevealed } = use(RowContext);
+  const { product, isRevealed, mark } = use(RowContext);
   const moves = movesOf(product);
   return (
     <View style={{ width: moves.length * ACTION_WIDTH }}>
       {isRevealed && (
         <Tiles gap="xs">
           {moves.map((move) => (
-            <MoveTile key={move} move={move} onPress={() => markProduct(product.id, move)} />
+            <MoveTile key={move} move={move} onPress={() => mark(product, move)} />
           ))}
         </Tiles>
       )}
@@ -85,11 +142,21 @@ const Swipeable = memo(
 );
 
 /** @param {RowProps} props */
-export function SwipeRow({ product, onOpen }) {
+export function SwipeRow({ product, onOpen, mark }) {
   const swipeable = useRef(/** @type {SwipeableMethods | null} */ (null));
-  const [isRevealed, setRevealed] = useState(false);
+  const row = useId();
+  const isSelecting = useSelection(({ ids }) => ids !== null);
+  const isRevealed = useSwiped((swiped) => swiped.row === row) && !isSelecting;
+  const setRevealed = useCallback(
+    (/** @type {boolean} */ is) =>
+      useSwiped.setState((swiped) =>
+        is || swiped.row === row ? { row: is ? row : null } : swiped,
+      ),
+    [row],
+  );
 
-  // A swipe belongs to the product that it began on. When the row shows another, it snaps shut.
+  // A swipe belongs to the product that it began on. When the row shows another, or another row is
+  // swiped, it snaps shut.
   useLayoutEffect(() => {
     if (!isRevealed) return;
     const methods = swipeable.current;
@@ -99,12 +166,16 @@ export function SwipeRow({ product, onOpen }) {
       // reset() leaves the tap-to-close gesture on, which would compete with the row's own tap.
       methods?.close();
     };
-  }, [isRevealed, product]);
+  }, [isRevealed, product, setRevealed]);
 
   return (
     <RowSlot>
-      <RowContext value={{ product, onOpen, isRevealed }}>
-        <Swipeable ref={swipeable} isEnabled={isActive(product)} onReveal={setRevealed} />
+      <RowContext value={{ product, onOpen, mark, isRevealed }}>
+        <Swipeable
+          ref={swipeable}
+          isEnabled={isActive(product) && !isSelecting}
+          onReveal={setRevealed}
+        />
       </RowContext>
     </RowSlot>
   );

@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Lock from 'lucide-react-native/icons/lock';
 
+import { FooterToast } from '@/components/navigation/Toasts';
 import { Shelf } from '@/components/product/Shelf';
 import { Button } from '@/components/ui/Button';
 import { Feature } from '@/components/ui/Feature';
@@ -23,6 +24,7 @@ export function OnboardingScreen() {
   const [isRestoring, run] = useBusy();
   const footer = (
     <>
+      <FooterToast />
       <Text preset="small" color="muted" align="center">
         {canDeliverReminders ? words.onboarding.permission : words.reminders.phoneOnly}
       </Text>

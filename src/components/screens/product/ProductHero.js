@@ -2,12 +2,13 @@ import { ProductPicture } from '@/components/product/ProductPicture';
 import { TIER_TONES, TierBadge } from '@/components/product/TierBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Card, Divider, Fill, Row, Spread, Stack } from '@/components/ui/layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 import { TONES } from '@/styles/themes';
 import { dotted } from '@/utils/locale/display';
-import { tiersOn } from '@/utils/product/expiry';
+import { sharePassed, tiersOn } from '@/utils/product/expiry';
 import { photoIn } from '@/utils/product/photos';
 import { PhotoLink } from './PhotoLink';
 
@@ -16,6 +17,8 @@ export function ProductHero({ product }) {
   const { words, format } = useLocale();
   const today = useStore((state) => state.today);
   const tier = tiersOn(today)(product);
+  const share = tier && sharePassed(product, today);
+  const { ink } = TONES[TIER_TONES[tier ?? 'undated']];
   const byline = dotted(product.brand, product.shade);
   return (
     <Card gap="lg">
@@ -25,34 +28,44 @@ export function ProductHero({ product }) {
             <ProductPicture product={product} size={80} />
           </PhotoLink>
         ) : (
-          <ProductPicture product={product} size={64} />
+          <ProductPicture product={product} size={72} />
         )}
         <Fill gap="xs">
           <Text role="heading" preset="title" selectable>
             {product.name}
           </Text>
           {byline ? <Text color="muted">{byline}</Text> : null}
-          {tier && (
-            <Row>
-              <Badge label={words.states[product.state]} tone="neutral" />
-            </Row>
-          )}
+          <Row>
+            <Badge
+              label={words.states[product.state]}
+              tone={product.state === 'usedUp' ? 'good' : 'neutral'}
+            />
+          </Row>
         </Fill>
       </Row>
-      <Divider />
-      <Stack gap="xs">
-        <Spread gap="sm">
-          <Text preset="title" color={TONES[TIER_TONES[tier ?? 'undated']].ink}>
-            {tier ? format.timeLeft(product, today) : words.states[product.state]}
-          </Text>
-          {tier && tier !== 'undated' && <TierBadge tier={tier} />}
-        </Spread>
-        {tier && (
-          <Text preset="small" color="muted">
-            {format.expiry(product, today)}
-          </Text>
-        )}
-      </Stack>
+      {tier && (
+        <>
+          <Divider />
+          <Stack gap="sm">
+            <Spread gap="sm">
+              <Text preset="title" color={ink}>
+                {format.timeLeft(product, today)}
+              </Text>
+              {share !== null && tier !== 'expired' && <TierBadge tier={tier} />}
+            </Spread>
+            {share !== null && (
+              <ProgressBar
+                label={words.detail.passed(Math.round(100 * share))}
+                share={share}
+                ink={ink}
+              />
+            )}
+            <Text preset="small" color="muted">
+              {format.expiry(product, today)}
+            </Text>
+          </Stack>
+        </>
+      )}
     </Card>
   );
 }

@@ -4,17 +4,19 @@ import { ProductGone } from '@/components/product/ProductGone';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Stack } from '@/components/ui/layout';
-import { Page, Section, TOAST_CLEARANCE } from '@/components/ui/Page';
+import { Page, Section } from '@/components/ui/Page';
 import { useLocale } from '@/components/ui/useLocale';
 import { deleteProduct } from '@/services/actions/products';
 import { useStore } from '@/services/state/store';
-import { size } from '@/styles/tokens';
 import { photoIn } from '@/utils/product/photos';
+import { isActive } from '@/utils/product/states';
 import { findById } from '@/utils/records/collection';
+import { BuyAgain, Finished } from './Finished';
 import { History } from './History';
 import { ProductFacts } from './ProductFacts';
 import { ProductHero } from './ProductHero';
 import { Receipt } from './Receipt';
+import { Relatives } from './Relatives';
 import { StateButtons } from './StateButtons';
 
 /** @param {import('@/components/navigation/routes').ScreenProps<'Product'>} props */
@@ -52,11 +54,12 @@ export function ProductScreen({ route, navigation }) {
   }
 
   return (
-    <Page clearance={size.tabBar + TOAST_CLEARANCE}>
+    <Page>
       <Stack gap="md">
         <ProductHero product={product} />
-        <StateButtons product={product} />
+        {isActive(product) ? <StateButtons product={product} /> : <Finished product={product} />}
       </Stack>
+      <Relatives product={product} />
       <ProductFacts product={product} card="dates" />
       <ProductFacts product={product} card="details" />
       <ProductFacts product={product} card="purchase">
@@ -65,7 +68,10 @@ export function ProductScreen({ route, navigation }) {
       <Section title={words.detail.history}>
         <History product={product} />
       </Section>
-      <Button preset="danger" label={words.actions.delete} onPress={() => setConfirming(true)} />
+      <Stack gap="sm">
+        {product.state !== 'usedUp' && <BuyAgain product={product} preset="secondary" />}
+        <Button preset="danger" label={words.actions.delete} onPress={() => setConfirming(true)} />
+      </Stack>
       {isConfirming && (
         <Dialog
           title={words.detail.deleteTitle}

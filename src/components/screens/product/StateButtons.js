@@ -2,10 +2,8 @@ import { styled } from 'styled-components/native';
 
 import { MoveTile } from '@/components/product/MoveTile';
 import { Wrap } from '@/components/ui/layout';
-import { Text } from '@/components/ui/Text';
-import { useLocale } from '@/components/ui/useLocale';
-import { markProduct } from '@/services/actions/products';
-import { canMove, isActive, MOVES } from '@/utils/product/states';
+import { markProduct } from '@/services/actions/marking';
+import { canMove, MOVES } from '@/utils/product/states';
 
 const Tiles = styled(Wrap)`
   align-items: stretch;
@@ -16,14 +14,6 @@ const Tiles = styled(Wrap)`
  * @param {{ product: import('@/utils/records/schema').Product }} props
  */
 export function StateButtons({ product }) {
-  const { words } = useLocale();
-  if (!isActive(product)) {
-    return (
-      <Text preset="small" color="muted" align="center">
-        {words.detail.finished}
-      </Text>
-    );
-  }
   return (
     <Tiles gap="sm">
       {MOVES.map((move) => (

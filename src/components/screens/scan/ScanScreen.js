@@ -14,11 +14,12 @@ import { readBarcode } from '@/utils/product/barcodes';
 import { Viewfinder } from './Viewfinder';
 
 /** @param {import('@/components/navigation/routes').ScreenProps<'Scan'>} props */
-export function ScanScreen({ navigation }) {
+export function ScanScreen({ navigation, route }) {
   const { words } = useLocale();
   const [permission, , refreshPermission] = useCameraPermissions({ request: true });
   const [isMissing, setMissing] = useState(false);
   const isFocused = useIsFocused();
+  const hasCamera = permission?.granted && !isMissing;
   const hasLeft = useRef(false);
 
   // She may come back from the system's settings with the camera allowed.
@@ -31,7 +32,11 @@ export function ScanScreen({ navigation }) {
   function openForm(barcode) {
     if (hasLeft.current) return;
     hasLeft.current = true;
-    navigation.replace('Form', barcode ? { barcode } : undefined);
+    navigation.replace('Form', {
+      ...route.params,
+      ...(barcode && { barcode }),
+      ...(hasCamera && { from: 'Scan' }),
+    });
   }
 
   /** @param {string} digits */
@@ -50,7 +55,7 @@ export function ScanScreen({ navigation }) {
         {enterManually}
       </Page>
     );
-  if (permission.granted && !isMissing) {
+  if (hasCamera) {
     return (
       <Viewfinder onScanned={onScanned} onFailed={() => setMissing(true)}>
         {enterManually}

@@ -1,6 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState } from 'react';
+import { FooterToast } from '@/components/navigation/Toasts';
 
 import { Shelf } from '@/components/product/Shelf';
 import { IconButton } from '@/components/ui/Button';
@@ -8,6 +9,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { FormPage } from '@/components/ui/FormPage';
 import { Card, Fill, Row, Stack } from '@/components/ui/layout';
 import { Message } from '@/components/ui/Message';
+import { NameEditor } from '@/components/ui/NameEditor';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { addLocation, deleteLocation, renameLocation } from '@/services/actions/locations';
@@ -15,7 +17,6 @@ import { holdRestart } from '@/services/actions/travel';
 import { useStore } from '@/services/state/store';
 import { countStoredIn } from '@/utils/inventory/locations';
 import { findById } from '@/utils/records/collection';
-import { NameEditor } from './NameEditor';
 
 /** @import { Location } from '@/utils/records/schema' */
 
@@ -97,7 +98,15 @@ export function LocationsScreen() {
   );
 
   return (
-    <FormPage footer={footer} scrollRef={scroll}>
+    <FormPage
+      footer={
+        <>
+          <FooterToast />
+          {footer}
+        </>
+      }
+      scrollRef={scroll}
+    >
       {locations.length === 0 && (
         <Message
           picture={<Shelf />}

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { TextField } from '@/components/ui/TextField';
-import { useLocale } from '@/components/ui/useLocale';
+import { Button } from './Button';
+import { TextField } from './TextField';
+import { useLocale } from './useLocale';
 
 /**
  * One name to add or change. A refused name stays in the field, with the reason beside it.

@@ -1,0 +1,83 @@
+import { styled } from 'styled-components/native';
+
+import { Chip, Chips } from '@/components/ui/Chips';
+import { Field } from '@/components/ui/Field';
+import { Input } from '@/components/ui/Input';
+import { Row, Stack, Wrap } from '@/components/ui/layout';
+import { useLocale } from '@/components/ui/useLocale';
+import { size, space } from '@/styles/tokens';
+import { knownType, TYPES } from '@/utils/product/types';
+
+const USUAL_PERIODS = [3, 6, 12, 18, 24, 36];
+const TIGHT = { flexGrow: 1, paddingHorizontal: 0 };
+const SMALL = {
+  minHeight: size.touch,
+  paddingVertical: 0,
+  paddingHorizontal: space.xs,
+  textAlign: /** @type {const} */ ('center'),
+};
+
+/** @param {import('@/components/ui/layout').LayoutProps} props */
+const Periods = (props) => <Wrap {...props} gap="xs" style={{ flexGrow: 6, flexShrink: 1 }} />;
+
+const Other = styled(Stack)`
+  flex: 1 0 64px;
+`;
+
+/** @param {{ form: import('./useProductForm').Form }} props */
+export function PeriodField({ form }) {
+  const { words } = useLocale();
+  const { paoMonths } = form.reading.values;
+  const { label, error, warning, value, ...input } = form.textProps('paoMonths');
+  const isOnChip =
+    paoMonths !== null && USUAL_PERIODS.includes(paoMonths) && form.focused !== 'paoMonths';
+  const echo =
+    paoMonths && !isOnChip && value !== String(paoMonths)
+      ? words.form.months(paoMonths)
+      : undefined;
+  const type = /** @type {import('@/utils/product/types').TypeWithPeriod | null} */ (
+    knownType(form.draft.type)
+  );
+  const typical = type && TYPES[type].typicalMonths;
+
+  /** @param {number} months */
+  const choose = (months) => form.change({ paoMonths: String(months) });
+
+  return (
+    <Field label={label} error={error} warning={warning} hint={echo}>
+      <Wrap gap="xs">
+        <Chips
+          layout={Periods}
+          chipStyle={TIGHT}
+          options={USUAL_PERIODS.map((months) => ({
+            value: months,
+            label: words.form.paoChip(months),
+            spokenLabel: words.form.months(months),
+          }))}
+          value={paoMonths}
+          onChange={choose}
+          onClear={() => form.change({ paoMonths: '' })}
+        />
+        <Other>
+          <Input
+            {...input}
+            aria-label={label}
+            accessibilityHint={error}
+            isInvalid={Boolean(error)}
+            placeholder={words.form.paoOther}
+            value={isOnChip ? '' : value}
+            style={SMALL}
+          />
+        </Other>
+      </Wrap>
+      {typical && !value ? (
+        <Row>
+          <Chip
+            label={words.form.typical(words.form.typicalOf[type], typical)}
+            onPress={() => choose(typical)}
+          />
+        </Row>
+      ) : null}
+    </Field>
+  );
+}

@@ -1,0 +1,92 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { styled } from 'styled-components/native';
+
+import { ProductPicture } from '@/components/product/ProductPicture';
+import { SwatchDot } from '@/components/product/SwatchDot';
+import { Chip } from '@/components/ui/Chips';
+import { Field } from '@/components/ui/Field';
+import { Strip } from '@/components/ui/Strip';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
+import { useStore } from '@/services/state/store';
+import { radius } from '@/styles/tokens';
+import { dotted, fullName } from '@/utils/locale/display';
+import { similarShades } from '@/utils/product/relatives';
+import { swatchesFor, swatchOf } from '@/utils/product/swatches';
+
+/** @typedef {{ form: import('./useProductForm').Form }} Props */
+
+const MOST_NAMED = 10;
+
+const Ring = styled(Tappable)`
+  align-items: center;
+  justify-content: center;
+  border-width: 2px;
+  border-radius: ${radius.pill}px;
+  border-color: ${(props) => (props['aria-checked'] ? props.theme.colors.text : 'transparent')};
+`;
+
+/** @param {Props} props */
+function SimilarShades({ form: { id, reading } }) {
+  const { words } = useLocale();
+  const { dispatch } = useNavigation();
+  const products = useStore((state) => state.products);
+  const { type, name, category, swatch } = reading.values;
+  const similar = useMemo(
+    () => similarShades(products, { id, type, name: name ?? '', category, swatch }, words),
+    [products, id, type, name, category, swatch, words],
+  );
+  return (
+    similar.length > 0 && (
+      <Field label={words.detail.similar}>
+        <Strip gap="sm">
+          {similar.slice(0, MOST_NAMED).map((product) => (
+            <Chip
+              key={product.id}
+              label={dotted(product.brand ?? product.name, product.shade)}
+              aria-label={fullName(product)}
+              picture={<ProductPicture product={product} size={30} />}
+              onPress={() => dispatch(StackActions.push('Product', { id: product.id }))}
+            />
+          ))}
+        </Strip>
+      </Field>
+    )
+  );
+}
+
+/** @param {Props} props */
+export function SwatchChoice({ form }) {
+  const { words } = useLocale();
+  const chosen = swatchOf(form.draft);
+  const { shade } = form.draft;
+  // A stored swatch leads, so that it is in view. One that she taps stays under her finger.
+  const stored = swatchOf(form.start);
+  const swatches = useMemo(
+    () => swatchesFor(stored ? words.swatches[stored] : shade, words),
+    [stored, shade, words],
+  );
+  return (
+    <>
+      <Strip role="radiogroup" aria-label={words.fields.swatch}>
+        <Text preset="label" style={{ minWidth: 76 }}>
+          {chosen ? words.swatches[chosen] : words.fields.swatch}
+        </Text>
+        {swatches.map((swatch) => (
+          <Ring
+            key={swatch}
+            role="radio"
+            aria-label={words.swatches[swatch]}
+            aria-checked={swatch === chosen}
+            onPress={() => form.change({ swatch: swatch === chosen ? null : swatch })}
+          >
+            <SwatchDot swatch={swatch} size={32} />
+          </Ring>
+        ))}
+      </Strip>
+      <SimilarShades form={form} />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { markProduct } from '@/services/actions/marking';
+import { useStore } from '@/services/state/store';
+import { dismissToast } from '@/services/state/toasts';
+import { nextToOpen } from '@/utils/product/relatives';
+
+/** @import { Move } from '@/utils/product/states' */
+/** @import { Product } from '@/utils/records/schema' */
+
+/** Marks a product from its row. Used up offers in its toast what the product's page would. */
+export function useMark() {
+  const { navigate } = useNavigation();
+  return useCallback(
+    (/** @type {Product} */ product, /** @type {Move} */ move) => {
+      if (move !== 'usedUp') return markProduct(product.id, move);
+      const { products, today } = useStore.getState();
+      const next = nextToOpen(products, product, today);
+      function buyAgain() {
+        dismissToast();
+        navigate('Form', { againId: product.id });
+      }
+      return markProduct(
+        product.id,
+        move,
+        next
+          ? { action: 'openNext', onPress: () => markProduct(next.id, 'inUse') }
+          : { action: 'buyAgain', onPress: buyAgain },
+      );
+    },
+    [navigate],
+  );
+}

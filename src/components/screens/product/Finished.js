@@ -1,0 +1,92 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { styled } from 'styled-components/native';
+
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Card, Fill, Row, Stack, Wrap } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
+import { markProduct } from '@/services/actions/marking';
+import { useStore } from '@/services/state/store';
+import { color } from '@/styles/themes';
+import { nextToOpen } from '@/utils/product/relatives';
+
+/** @typedef {{ product: import('@/utils/records/schema').Product }} Props */
+
+const Success = styled(Card)`
+  background-color: ${color('greenSoft')};
+`;
+
+const GROWING = { flexGrow: 1 };
+
+/** @param {Props & { preset: 'primary' | 'secondary' }} props */
+export function BuyAgain({ product, preset }) {
+  const { words } = useLocale();
+  const { dispatch } = useNavigation();
+  return (
+    <Button
+      preset={preset}
+      glyph={ShoppingBag}
+      label={words.actions.buyAgain}
+      style={GROWING}
+      onPress={() => dispatch(StackActions.push('Form', { againId: product.id }))}
+    />
+  );
+}
+
+/** @param {Props} props */
+function UsedUp({ product }) {
+  const { words } = useLocale();
+  const { dispatch } = useNavigation();
+  const next = useStore(({ products, today }) => nextToOpen(products, product, today));
+
+  /** @param {string} id */
+  function open(id) {
+    dispatch(StackActions.replace('Product', { id }));
+    markProduct(id, 'inUse');
+  }
+
+  return (
+    <Success gap="md">
+      <Row gap="md">
+        <Icon glyph={Sparkles} color="green" size={28} />
+        <Fill>
+          <Text preset="heading" color="green">
+            {words.detail.usedUpTitle}
+          </Text>
+          <Text preset="small">{next ? words.detail.hasBackup : words.detail.usedUp}</Text>
+        </Fill>
+      </Row>
+      <Wrap gap="sm">
+        {next && (
+          <Button
+            glyph={PackageOpen}
+            label={words.actions.openNext}
+            style={GROWING}
+            onPress={() => open(next.id)}
+          />
+        )}
+        <BuyAgain product={product} preset={next ? 'secondary' : 'primary'} />
+      </Wrap>
+    </Success>
+  );
+}
+
+/**
+ * Stands in for the state buttons of a product that is used up or discarded.
+ * @param {Props} props
+ */
+export function Finished({ product }) {
+  const { words } = useLocale();
+  return (
+    <Stack gap="sm">
+      {product.state === 'usedUp' && <UsedUp product={product} />}
+      <Text preset="small" color="muted" align="center">
+        {words.detail.finished}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,113 @@
+import { write } from '@/services/data/write';
+import { randomId } from '@/services/device/ids';
+import { reportFailure, showToast, showUndo } from '@/services/state/toasts';
+import { shadedName } from '@/utils/locale/display';
+import { edited, moved, undone } from '@/utils/product/changes';
+import { changeOf, existing } from '@/utils/records/batch';
+import { fail, message, ok, Refusal } from '@/utils/result';
+
+/** @import { Offer } from '@/services/state/toasts' */
+/** @import { Move } from '@/utils/product/states' */
+/** @import { Change } from '@/utils/records/batch' */
+/** @import { Product } from '@/utils/records/schema' */
+/** @import { Failure, Message, Result } from '@/utils/result' */
+
+/** @typedef {(product: Product, now: Date) => Product} Step */
+
+/**
+ * Takes each product through its step, in one write. One that refuses is left as it is, and does not
+ * hold up the rest.
+ * @param {[id: string, step: Step][]} steps
+ * @param {Change[]} [needed]
+ * @returns {Promise<{ result: Result<unknown>, changed: Product[], refusals: Failure[] }>} The
+ *   changed ones as they were before.
+ */
+async function changeEach(steps, needed = []) {
+  /** @type {[Product[], Failure[]]} */
+  const [changed, refusals] = [[], []];
+  const changes = steps.map(([id, step]) =>
+    changeOf('product', id, (current, now) => {
+      try {
+        const before = existing(current);
+        const next = step(before, now);
+        if (next !== before) changed.push(before);
+        return next;
+      } catch (cause) {
+        if (!(cause instanceof Refusal)) throw cause;
+        refusals.push(cause.failure);
+        return current;
+      }
+    }),
+  );
+  return { result: await write([...needed, ...changes]), changed, refusals };
+}
+
+/**
+ * Changes the products, and offers one Undo for them all.
+ * @param {string[]} ids
+ * @param {{
+ *   step: Step, back: (before: Product) => Step, said: (changed: Product[]) => Message,
+ *   needed?: Change[], isSuccess?: boolean, offer?: Offer,
+ * }} how
+ */
+async function changeWithUndo(ids, { step, back, said, needed, isSuccess, offer }) {
+  const { result, changed, refusals } = await changeEach(
+    ids.map((id) => [id, step]),
+    needed,
+  );
+  if (!result.ok) return reportFailure(result);
+  if (changed.length === 0) {
+    if (ids.length > 1) showToast(message('nothingChanged'));
+    return ids.length > 1 ? result : reportFailure(refusals[0] ?? result);
+  }
+
+  async function undo() {
+    const undoing = await changeEach(changed.map((before) => [before.id, back(before)]));
+    if (!undoing.result.ok || undoing.refusals.length === 0) return undoing.result;
+    return changed.length === 1
+      ? undoing.refusals[0]
+      : fail('partlyUndone', undoing.refusals.length);
+  }
+  showUndo(said(changed), undo, { isSuccess, offer });
+  return ok(null);
+}
+
+/**
+ * @param {string[]} ids
+ * @param {Move} move
+ * @param {Offer} [offer] What she may want to do next.
+ */
+export function markProducts(ids, move, offer) {
+  /** @type {Map<string, string>} */
+  const eventIds = new Map(ids.map((id) => [id, randomId()]));
+  const eventOf = (/** @type {Product} */ { id }) => String(eventIds.get(id));
+  return changeWithUndo(ids, {
+    step: (product, now) => moved(product, move, eventOf(product), now),
+    back: (before) => (product, now) =>
+      undone(product, { eventId: eventOf(before), wasOpened: before.openedDate !== null }, now),
+    said: (changed) =>
+      changed.length === 1
+        ? message('moved', move, shadedName(changed[0]))
+        : message('movedMany', move, changed.length),
+    isSuccess: move === 'usedUp',
+    offer,
+  });
+}
+
+/** @type {(id: string, move: Move, offer?: Offer) => ReturnType<typeof markProducts>} */
+export const markProduct = (id, move, offer) => markProducts([id], move, offer);
+
+/**
+ * @param {string[]} ids
+ * @param {{ id: string, name: string, changes?: Change[] }} location With the change that adds it, if it is new.
+ */
+export const relocateProducts = (ids, { id: locationId, name, changes }) =>
+  changeWithUndo(ids, {
+    needed: changes,
+    step: (product, now) => edited(product, { locationId }, randomId(), now),
+    back: (before) => (product, now) => {
+      if (product.locationId !== locationId) throw new Refusal(fail('movedSince'));
+      return edited(product, { locationId: before.locationId }, randomId(), now);
+    },
+    said: (changed) => message('relocated', changed.length, name),
+  });

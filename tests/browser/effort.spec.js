@@ -1,0 +1,185 @@
+// Counts what she has to do. Touching a text field counts as a tap too.
+const { expect, test } = require('../support/browserApp');
+const { productRecord } = require('../support/records');
+
+/** Opens the app, and gives the way to read how many taps the page has had since. */
+async function countingTaps(app, stored) {
+  await app.page.addInitScript(() => {
+    window.taps = 0;
+    window.addEventListener('pointerdown', () => (window.taps += 1), true);
+  });
+  await app.openWith(stored);
+  return () => app.page.evaluate(() => window.taps);
+}
+
+/** With the keys alone, into the field that has the focus or else after a tap on it. */
+async function type(app, label, text) {
+  const field = app.field(label);
+  if (!(await field.evaluate((input) => input === document.activeElement))) await field.click();
+  await app.page.keyboard.insertText(text);
+}
+
+test('a mascara opened today takes one text and four taps', async ({ app }) => {
+  const taps = await countingTaps(app);
+  await app.tap('Add manually');
+  await type(app, 'Name', 'Sky High Mascara');
+  await app.tap('Typical for mascara: 3M');
+  await app.tap('Today');
+  await app.tap('Save');
+  await expect(app.text('Expires on 5 April 2027')).toBeVisible();
+  expect(await taps()).toBe(4);
+  expect(await app.stored('product')).toMatchObject([
+    { category: 'makeup', type: 'mascara', state: 'inUse' },
+  ]);
+});
+
+const FIFTEEN = [
+  {
+    name: 'Hydrating Cleanser',
+    brand: 'CeraVe',
+    pao: 12,
+    opened: '3 months ago',
+    place: 'Bathroom',
+  },
+  { name: 'Anthelios SPF 50', brand: 'La Roche-Posay', date: '08/2027' },
+  { name: 'Niacinamide 10%', brand: 'The Ordinary', pao: 12, opened: 'Today' },
+  { name: 'Ultra Facial Cream', brand: 'Kiehl’s', pao: 18 },
+  {
+    name: 'Good Genes',
+    brand: 'Sunday Riley',
+    category: 'Skincare',
+    pao: 6,
+    opened: '1 month ago',
+  },
+  { name: 'Jet Lag Mask', brand: 'Summer Fridays', date: 'EXP 03/28' },
+  {
+    name: 'Retro Matte Lipstick',
+    brand: 'M·A·C',
+    shade: 'Ruby Woo',
+    pao: 24,
+    opened: '6 months ago',
+    place: 'Vanity',
+  },
+  { name: 'Stunna Lip Paint', brand: 'Fenty Beauty', shade: 'Uncensored', pao: 12 },
+  { name: 'Sky High Mascara', brand: 'Maybelline', shade: '01', pao: 6, opened: 'Today' },
+  {
+    name: 'Double Wear Foundation',
+    brand: 'Estée Lauder',
+    shade: '2N1',
+    pao: 24,
+    opened: '1 year ago',
+  },
+  { name: 'Creamy Concealer', brand: 'NARS', shade: 'Vanilla', pao: 6 },
+  { name: 'Soft Pinch Blush', brand: 'Rare Beauty', shade: 'Joy', pao: 12, opened: '3 months ago' },
+  { name: 'N°5 Eau de Parfum', brand: 'Chanel', pao: 36 },
+  { name: 'Expert Face Brush', brand: 'Real Techniques' },
+  { name: 'Original Sponge', brand: 'Beautyblender', pao: 3, opened: '1 month ago' },
+];
+
+test('fifteen varied products take at most 75 taps', async ({ app }, info) => {
+  const taps = await countingTaps(app);
+  await app.tap('Add manually');
+  for (const product of FIFTEEN) {
+    const { name, brand, shade, category, pao, date, opened, place } = product;
+    await expect(app.field('Name')).toHaveValue('');
+    await type(app, 'Name', name);
+    await type(app, 'Brand', brand);
+    if (category) await app.radio(category).click();
+    if (shade) await type(app, 'Shade', shade);
+    if (date) await type(app, 'Shelf-life date', date);
+    else await (pao ? app.radio(`${pao} months`).click() : app.tap('No date'));
+    if (opened) await app.tap(opened);
+    if (place) await app.tap('More details').then(() => type(app, 'New location', place));
+    await app.tap(product === FIFTEEN.at(-1) ? 'Save' : 'Save and add another');
+  }
+  await expect(app.heading('Original Sponge')).toBeVisible();
+  info.annotations.push({ type: 'taps', description: String(await taps()) });
+  expect(await taps()).toBeLessThanOrEqual(75);
+
+  const places = Object.fromEntries(
+    (await app.stored('location')).map(({ id, name }) => [id, name]),
+  );
+  const stored = (await app.stored('product')).sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
+  expect(
+    stored.map(({ name, brand, shade, locationId }) => [name, brand, shade, places[locationId]]),
+  ).toEqual(
+    FIFTEEN.map(({ name, brand, shade = null }, index) => [
+      name,
+      brand,
+      shade,
+      index < 6 ? 'Bathroom' : 'Vanity',
+    ]),
+  );
+});
+
+test('finishing a product and opening its backup takes two taps', async ({ app }) => {
+  const sunscreen = (fields) => productRecord({ name: 'Sunscreen', paoMonths: 6, ...fields });
+  const taps = await countingTaps(app, {
+    products: [sunscreen({ openedDate: '2026-09-01' }), sunscreen({ shelfLifeDate: '2028-01-31' })],
+  });
+  await app.openProduct('In use');
+  await app.tap('Used up');
+  await app.tap('Open next');
+  await expect(app.text('Expires on 5 July 2027')).toBeVisible();
+  expect((await taps()) - 1).toBe(2);
+  expect((await app.stored('product')).map(({ state }) => state).sort()).toEqual([
+    'inUse',
+    'usedUp',
+  ]);
+});
+
+test('discarding all that has expired takes four taps, and one takes it back', async ({ app }) => {
+  const dated = (shelfLifeDate) => productRecord({ shelfLifeDate });
+  const products = [dated('2027-06-01'), ...Array.from({ length: 15 }, () => dated('2026-06-01'))];
+  const discarded = async () =>
+    (await app.stored('product')).filter(({ state }) => state === 'discarded');
+  const taps = await countingTaps(app, { products });
+  for (const name of ['Expired: 15', 'Select', 'Select all', 'Discard']) await app.tap(name);
+  await expect(app.text('Discarded: 15 products')).toBeVisible();
+  await expect(app.button('Tier: Expired')).toBeInViewport({ ratio: 1 });
+  expect([await taps(), (await discarded()).length]).toEqual([4, 15]);
+  await app.tap('Undo');
+  await expect.poll(discarded).toEqual([]);
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('a toast covers nothing, on any kind of screen', async ({ app, page }) => {
+    /** The scrolling areas, titles and footer buttons that share any point with the toast. */
+    const covered = () =>
+      page
+        .getByRole('alert')
+        .filter({ hasText: 'Undo' })
+        .evaluate((toast) => {
+          const { top, bottom } = toast.getBoundingClientRect();
+          const scrolls = (element) => getComputedStyle(element).overflowY === 'auto';
+          const isScrolled = (element) =>
+            element && (scrolls(element) || isScrolled(element.parentElement));
+          return [...document.querySelectorAll('#root *')]
+            .filter((element) => !element.closest('[aria-hidden=true]') && !toast.contains(element))
+            .filter(
+              (element) =>
+                scrolls(element) || (element.matches('h1, button, a') && !isScrolled(element)),
+            )
+            .filter((element) => {
+              const box = element.getBoundingClientRect();
+              return box.top < bottom - 1 && box.bottom > top + 1;
+            })
+            .map((element) => element.textContent);
+        });
+    await app.openWith({ products: [productRecord({ name: 'Toner', paoMonths: 6 })] });
+    await app.openProduct('Toner');
+    await app.tap('Open');
+    for (const next of [
+      () => app.tap('Edit'),
+      () => app.tap('Back'),
+      () => app.tap('Back'),
+      () => app.openTab('Inventory'),
+      () => {},
+    ]) {
+      await expect.poll(covered).toEqual([]);
+      await next();
+    }
+  });
+});
