@@ -2,6 +2,7 @@ const ES_MODULES = [
   '(jest-)?react-native',
   '@react-native',
   '@react-navigation',
+  '@exodus',
   '@shopify',
   'gifted-charts-core',
   '@?expo',
@@ -10,6 +11,7 @@ const ES_MODULES = [
   'p-timeout',
   'react-error-boundary',
   'standard-navigation',
+  'uuid',
   'yocto-queue',
 ];
 

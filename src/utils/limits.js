@@ -7,5 +7,12 @@ export const LIMITS = Object.freeze({
   paoMonths: 60,
   volume: 100_000,
   photoMegabytes: 25,
+  sheetMegabytes: 10,
+  unpackedMegabytes: 100,
+  jsonMegabytes: 50,
+  sheetRows: 20_000,
+  sheetColumns: 104,
   price: 999_999_999,
 });
+
+export const MEGABYTE = 1e6;

@@ -1,7 +1,12 @@
 import { readdirSync } from 'node:fs';
+import { zipSync } from 'fflate';
+import { encode } from 'iconv-lite';
 
+import { exportFileOf } from '@/utils/transfer/exportFile';
 import { generateCollection } from '../../bench/collections';
 import { runInHermes } from '../support/hermes';
+import { planOf } from '../support/importer';
+import { EUROPEAN, TIDY, xlsxOf } from '../support/sheets';
 import { setTimeZone } from '../support/timeZone';
 import { probe } from './probes';
 
@@ -13,6 +18,32 @@ test('every rule, with its libraries, loads in Hermes', () => {
   const exported = runInHermes(`print(JSON.stringify([${modules}].map(Object.keys)))`, 'UTC');
   expect(exported).toHaveLength(files.length);
   expect(exported.flat()).toContain('readDate');
+});
+
+test('the file readers give what they give in Node', async () => {
+  const rows = EUROPEAN.split('\n').map((line) => line.split(';'));
+  const json = Buffer.from(exportFileOf(generateCollection(5, 7), new Date()).text);
+  const files = [
+    Buffer.from(TIDY),
+    encode(EUROPEAN, 'win1252'),
+    encode(TIDY, 'utf16le', { addBOM: true }),
+    encode('Name,Notes\nうるおい化粧水,毎晩お風呂のあとに使っています', 'shift_jis'),
+    // Past the size at which the workbook library would want a Worker.
+    await xlsxOf({
+      Stash: [...rows, ...Array.from({ length: 6000 }, () => ['', 'No name', '1', '2026-01-02'])],
+    }),
+    json,
+    zipSync({ 'a.json': json }),
+  ];
+  const summary = ({ products, problems }) => [products, problems.length];
+  const inHermes = runInHermes(
+    `import { planOf } from './tests/support/importer';
+    Promise.all(${JSON.stringify(files.map((bytes) => [...bytes]))}.map((bytes) => planOf(Uint8Array.from(bytes))))
+      .then((plans) => print(JSON.stringify(plans.map(({ products, problems }) => [products, problems.length]))), (error) => print(error.stack));`,
+    'UTC',
+  );
+  expect(inHermes.map(([products]) => products.length)).toEqual([6, 6, 6, 1, 6, 5, 5]);
+  expect(inHermes).toEqual(await Promise.all(files.map((bytes) => planOf(bytes).then(summary))));
 });
 
 test.each(['Europe/Berlin', 'America/Los_Angeles'])(

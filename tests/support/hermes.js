@@ -11,11 +11,18 @@ const BINARY = {
 /** Runs a module in the Hermes VM, and returns the JSON that it prints. */
 export function runInHermes(source, timeZone) {
   const { outputFiles } = buildSync({
-    stdin: { contents: source, resolveDir: process.cwd() },
+    stdin: {
+      contents: `import './tests/support/hermesGlobals';\n${source}`,
+      resolveDir: process.cwd(),
+    },
     bundle: true,
     write: false,
     mainFields: ['react-native', 'browser', 'module', 'main'],
-    conditions: ['react-native'],
+    // Not 'browser', whose swaps of files would beat those that Metro makes for a phone.
+    platform: 'neutral',
+    format: 'iife',
+    conditions: ['react-native', 'browser'],
+    external: ['fs'],
   });
   const { code } = transformSync(outputFiles[0].text, {
     filename: 'bundle.js',

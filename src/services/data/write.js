@@ -13,11 +13,15 @@ import { enqueue } from './queue';
 /**
  * One kind after another, in the order given: a batch is no transaction, and a product must not be
  * stored without the location that it names.
- * @param {Map<string, string>} writes
+ * @param {Map<string, string | null>} writes
  */
 async function storeByKind(writes) {
-  for (const entries of groupBy(writes, ([key]) => kindOf(key)).values())
-    await storage.writeMany(entries);
+  for (const entries of groupBy(writes, ([key]) => kindOf(key)).values()) {
+    const kept = /** @type {[string, string][]} */ (entries.filter(([, json]) => json !== null));
+    if (kept.length > 0) await storage.writeMany(kept);
+    if (kept.length < entries.length)
+      await storage.removeMany(entries.flatMap(([key, json]) => (json ? [] : key)));
+  }
 }
 
 /**

@@ -31,6 +31,12 @@ const YEAR_ALONE = /^(19|20)\d\d$/;
 /** @param {DateSource} source */
 const notADate = (source) => fail(source === 'printed' ? 'notADate' : 'notADay');
 
+/** @type {(isPast: boolean, today: Day) => [earliest: Day, latest: Day]} */
+export const likelyDays = (isPast, today) => [
+  plusMonths(today, -LIKELY_MONTHS),
+  isPast ? today : plusMonths(today, LIKELY_MONTHS),
+];
+
 /**
  * Takes a reading unasked only where it is the one likely reading, and in a usual order.
  * @param {Stamp} stamp
@@ -41,8 +47,7 @@ const notADate = (source) => fail(source === 'printed' ? 'notADate' : 'notADay')
 function judge(stamp, source, today) {
   const isMadeOn = stamp.mark === 'made';
   const isPast = isMadeOn || source === 'remembered';
-  const earliest = plusMonths(today, -LIKELY_MONTHS);
-  const latest = isPast ? today : plusMonths(today, LIKELY_MONTHS);
+  const [earliest, latest] = likelyDays(isPast, today);
 
   /** @param {Reading} reading */
   const dayIn = ({ first, last }) => (isPast ? first : last);

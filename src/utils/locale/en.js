@@ -241,6 +241,8 @@ export const en = {
     back: 'Back',
     backToHome: 'Back to Home',
     exportData: 'Export data',
+    exportSpreadsheet: 'Export spreadsheet',
+    import: 'Import',
     deleteAll: 'Delete all data',
   },
 
@@ -599,6 +601,64 @@ export const en = {
     version: (version) => `Version ${version}`,
   },
 
+  sheet: {
+    headings: { swatch: 'Swatch', skip: 'Use by (worked out)', id: 'App ID' },
+    /** @type {(heading: string, text: string) => string} */
+    note: (heading, text) => `${heading}: ${text}`,
+  },
+
+  importing: {
+    noFileTitle: 'Bring your collection in',
+    noFile: 'Choose a spreadsheet (CSV, TSV or XLSX), or a file from Export data.',
+    choose: 'Choose a file',
+    chooseAnother: 'Choose another file',
+    refusedTitle: 'Nothing was imported',
+    /** @param {number} count */
+    added: (count) => `${grouped(count)} new ${count === 1 ? 'product' : 'products'}`,
+    nothingNew: 'Nothing new',
+    /** @param {number} count */
+    revived: (count) => `${products(count)} that you deleted since will come back.`,
+    /** @param {number} count */
+    updated: (count) => `${products(count)} will be updated, since the file has something newer.`,
+    /** @param {number} count */
+    known: (count) => `Already on your shelf: ${products(count)}.`,
+    /** @param {number} count */
+    photos: (count) => `With ${counted(count, 'photo')}.`,
+    settings: 'Your reminder times and currency are restored too.',
+    /** @param {number} count */
+    action: (count) => `Import ${products(count)}`,
+    /** @param {number} count */
+    photosAction: (count) => `Import ${counted(count, 'photo')}`,
+    storing: 'Importing…',
+    sheet: 'Sheet',
+    /** @type {(heading: string, text: string) => string} */
+    whichDay: (heading, text) => `In “${heading}”, which day is ${text}?`,
+    /** @type {(heading: string, text: string) => string} */
+    whichCurrency: (heading, text) => `In “${heading}”, which currency is ${text}?`,
+    /** @type {(count: number, name: string) => string} */
+    whichCategory: (count, name) =>
+      count === 1
+        ? `Which category is ${name}?`
+        : `Which category are ${name} and ${grouped(count - 1)} more?`,
+    /** @param {string} text */
+    whatIsFirstRow: (text) => `What is the first row? ${text}`,
+    firstRow: { yes: 'Headings', no: 'A product' },
+    unanswered: 'Answer the question above first.',
+    needsName: 'Under Columns, choose the one that has the names.',
+    first: 'How they will look',
+    columns: 'Columns',
+    /** @param {string} letter */
+    column: (letter) => `Column ${letter}`,
+    /** @type {(heading: string, field: string) => string} */
+    match: (heading, field) => `${heading}: ${field}`,
+    skip: 'Leave out',
+    /** @param {number} count */
+    problems: (count) => `${grouped(count)} to check`,
+    keptInNotes: 'A cell that cannot be read is kept in its product’s notes.',
+    /** @param {number} row */
+    row: (row) => `Row ${row}`,
+  },
+
   pro: {
     title: 'Pro',
     headline: 'Keep your shelf safe',
@@ -743,6 +803,52 @@ export const en = {
     photoTooLarge: (megabytes) => `That picture is too large: the limit is ${megabytes} MB.`,
     noRoomForPhoto: 'Storage is too full for the photo. Free some space and try again.',
     shareFailed: 'Could not share the photo. Try again.',
+    /** @param {number} count */
+    imported: (count) => `Imported ${products(count)}`,
+    /** @param {number} count */
+    importedPhotos: (count) => `Imported ${counted(count, 'photo')}`,
+    importFailed: 'The import was cut off. Try again: nothing will be added twice.',
+    noRoomToImport:
+      'Storage is too full to finish. Free some space and try again: nothing will be added twice.',
+    fileUnopened: 'The file could not be opened. Try again, or save a copy on this device first.',
+    fileEmpty: 'This file is empty.',
+    noRows: 'This file has headings, and no products below them.',
+    fileCutOff: 'This file is cut off or damaged. Export or download it again.',
+    fileDamaged: 'This file is damaged, or locked with a password. Save or export it again.',
+    fileFromNewerVersion: 'This file is from a newer version of the app. Update the app first.',
+    notImportable:
+      'This is not a spreadsheet or an export of this app. From Numbers or an old Excel file, save it as XLSX or CSV first.',
+    /** @param {number} megabytes */
+    fileTooLarge: (megabytes) =>
+      `This file is too large: the limit for its kind is ${megabytes} MB.`,
+    /** @param {number} megabytes */
+    sheetTooLargeUnpacked: (megabytes) =>
+      `This workbook is too large: the limit is ${megabytes} MB unpacked.`,
+    /** @type {(rows: number, columns: number) => string} */
+    sheetTooWide: (rows, columns) =>
+      `This sheet is too large: the limit is ${grouped(rows)} rows and ${columns} columns.`,
+    /** @type {(count: number, limit: number) => string} */
+    tooManyToImport: (count, limit) =>
+      `That would make ${products(count)}, and the limit is ${grouped(limit)}.`,
+    /** @param {number} row */
+    unclosedQuote: (row) =>
+      `Row ${row} has a quotation mark that is not closed. Mend it and try again.`,
+    /** @param {number} row */
+    rowCutOff: (row) => `This file seems cut off: it ends in the middle of row ${row}.`,
+    rowAboveHeadings: 'Above the headings, so not a product.',
+    rowOfHeadings: 'The headings again, so not a product.',
+    rowOfTotals: 'A total, so not a product.',
+    rowWithoutName: 'It has no name, so it is not imported.',
+    rowTooLong: 'It has more cells than there are headings, so its values may have slipped.',
+    /** @param {number} limit */
+    notesCut: (limit) => `Its notes are cut to ${grouped(limit)} characters.`,
+    cellNoDate: 'That is not a date with a year.',
+    cellDateUnclear: 'This date is unlikely, or can be read in more than one way.',
+    cellUnknownWord: 'The app does not know this word here.',
+    cellSealedButOpened: 'It has an opened date, so it counts as in use.',
+    cellBarcodeRounded: 'The spreadsheet has rounded this barcode, and its digits are lost.',
+    recordUnreadable: 'Damaged, or saved by a newer version, so it is not imported.',
+
     storeUnreachable: 'The App Store could not be reached. Check your connection and try again.',
     storeRefused: 'The App Store did not complete this. Try again, or check your Apple Account.',
     paymentPending: 'Your payment is waiting for approval. Pro starts once it has gone through.',

@@ -14,7 +14,7 @@ import { keptAsItIs } from './unreadable';
  * @param {Values[K] | null} current The stored record, not a screen's copy, which may be stale.
  * @param {Date} now
  * @param {Tombstone | null} tombstone Set where the record has been deleted.
- * @returns {object | null} `current` to write nothing.
+ * @returns {object | null} `current` to write nothing. Null removes it without a tombstone.
  */
 
 /**
@@ -43,13 +43,13 @@ export const existing = (record) => {
  * @param {readonly Entry[]} entries What storage holds under their keys.
  * @param {Collection} collection
  * @param {Date} now
- * @returns {{ writes: Map<string, string>, records: Map<string, Decoded> }} What to store, in
+ * @returns {{ writes: Map<string, string | null>, records: Map<string, Decoded> }} What to store, in
  *   order, and what each key then holds.
  */
 export function applyBatch(changes, entries, collection, now) {
   const stored = new Map(entries);
   const records = new Map(entries.map((entry) => [entry[0], decode(entry)]));
-  /** @type {Map<string, string>} */
+  /** @type {Map<string, string | null>} */
   const writes = new Map();
   /** @type {Map<Kind | null, number>} */
   const growth = new Map();
@@ -62,13 +62,13 @@ export function applyBatch(changes, entries, collection, now) {
       if (text instanceof Error && !collection.unreadable.some((known) => known.key === key))
         throw text;
       if (!replacesUnreadable) throw new Refusal(fail('unreadable'));
-      writes.set(keyOf('setAside', now.toISOString()), keptAsItIs([key, text]));
+      writes.set(keyOf('setAside', `${now.toISOString()} ${key}`), keptAsItIs([key, text]));
     }
     const current = 'value' in before ? before.value : null;
     const next = rule(current, now, before.kind === 'deleted' ? before.tombstone : null);
     if (next === current) continue;
 
-    const json = JSON.stringify(next);
+    const json = next && JSON.stringify(next);
     const after = decode([key, json]);
     if (after.kind === 'unreadable') throw new Error(`Invalid record for ${key}`);
     writes.set(key, json);

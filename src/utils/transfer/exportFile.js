@@ -6,7 +6,8 @@ import { keptAsItIs } from '@/utils/records/unreadable';
 
 /** @import { Entry } from '@/utils/records/decoding' */
 
-const EXPORT_VERSION = 1;
+export const EXPORT_FORMAT = 'cosmetics-expiry-tracker';
+export const EXPORT_VERSION = 1;
 
 /** @param {string[]} items Each a JSON text. */
 const list = (items) => `[\n${items.join(',\n')}\n]`;
@@ -33,7 +34,7 @@ export function exportFileOf(entries, now) {
     return `"${name}": ${isSingle ? (texts[kind][0] ?? null) : list(texts[kind])}`;
   });
   const text = `{
-"format": "cosmetics-expiry-tracker",
+"format": "${EXPORT_FORMAT}",
 "version": ${EXPORT_VERSION},
 "exportedAt": "${now.toISOString()}",
 ${sections.join(',\n')}

@@ -1,0 +1,105 @@
+import { Inflate, strFromU8 } from 'fflate';
+
+import { hashOf } from '@/utils/records/merging';
+import { fail, Refusal } from '@/utils/result';
+
+// fflate's own readers need the whole archive in memory, or else find an entry's end by looking for
+// four bytes that a photo can hold by chance. So the directory is read here, and fflate inflates.
+
+/**
+ * A file that is read a part at a time.
+ * @typedef {{ size: number, read: (offset: number, length: number) => Promise<Uint8Array> }} Readable
+ */
+
+/** @typedef {{ name: string, size: number, bytes: () => Promise<Uint8Array> }} ZipEntry */
+
+const END_MARK = 0x06054b50;
+const ENTRY_MARK = 0x02014b50;
+const LONGEST_END = 22 + 0xffff;
+const LONGEST_DIRECTORY = 8 * 1024 * 1024;
+const IN_ZIP64_FIELD = 0xffffffff;
+// Deflate grows at most 1,032 times, so an entry that lies about its size is stopped early.
+const INFLATED_AT_ONCE = 16_384;
+
+/** @param {Uint8Array} bytes */
+const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
+/** @type {(packed: Uint8Array, size: number) => Uint8Array} */
+function inflated(packed, size) {
+  const bytes = new Uint8Array(size);
+  let filled = 0;
+  const stream = new Inflate((piece) => {
+    bytes.set(piece, filled);
+    filled += piece.length;
+  });
+  for (let at = 0; at < packed.length; at += INFLATED_AT_ONCE)
+    stream.push(packed.subarray(at, at + INFLATED_AT_ONCE), at + INFLATED_AT_ONCE >= packed.length);
+  return bytes;
+}
+
+/** @type {(file: Readable, record: Uint8Array) => ZipEntry} */
+function entryOf(file, record) {
+  const view = viewOf(record);
+  const nameEnd = 46 + view.getUint16(28, true);
+  let wide = nameEnd - 4;
+  const [size, packedSize, offset] = [24, 20, 42].map((at) => {
+    const value = view.getUint32(at, true);
+    return value === IN_ZIP64_FIELD ? view.getUint32((wide += 8), true) : value;
+  });
+  return {
+    name: strFromU8(record.subarray(46, nameEnd)),
+    size: Math.max(size, packedSize),
+    async bytes() {
+      const header = await file.read(offset, 30);
+      if (header.length < 30) throw new Refusal(fail('fileDamaged'));
+      const start =
+        offset + 30 + viewOf(header).getUint16(26, true) + viewOf(header).getUint16(28, true);
+      const packed = await file.read(start, packedSize);
+      return orDamaged(() => {
+        const bytes = view.getUint16(10, true) === 0 ? packed : inflated(packed, size);
+        if (parseInt(hashOf(bytes), 16) !== view.getUint32(16, true))
+          throw new Error('Wrong checksum');
+        return bytes;
+      });
+    },
+  };
+}
+
+/** @type {<T>(read: () => T) => T} */
+function orDamaged(read) {
+  try {
+    return read();
+  } catch {
+    throw new Refusal(fail('fileDamaged'));
+  }
+}
+
+/**
+ * Lists an archive without reading its entries. Each is checked against its checksum when it is read.
+ * @param {Readable} file
+ * @returns {Promise<ZipEntry[]>}
+ */
+export async function zipEntries(file) {
+  const tail = viewOf(await file.read(Math.max(0, file.size - LONGEST_END), LONGEST_END));
+  let end = tail.byteLength - 22;
+  while (end >= 0 && tail.getUint32(end, true) !== END_MARK) end -= 1;
+  if (end < 0) throw new Refusal(fail('fileCutOff'));
+  const directory = await file.read(
+    tail.getUint32(end + 16, true),
+    Math.min(tail.getUint32(end + 12, true), LONGEST_DIRECTORY),
+  );
+
+  return orDamaged(() => {
+    const view = viewOf(directory);
+    const entries = [];
+    for (let at = 0; entries.length < tail.getUint16(end + 10, true);) {
+      if (view.getUint32(at, true) !== ENTRY_MARK) throw new Error('No entry');
+      const length = [28, 30, 32].reduce(
+        (sum, field) => sum + view.getUint16(at + field, true),
+        46,
+      );
+      entries.push(entryOf(file, directory.subarray(at, (at += length))));
+    }
+    return entries;
+  });
+}

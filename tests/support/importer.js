@@ -1,0 +1,31 @@
+// The importer's rules from bytes to a plan, with nothing of Node or jest: it runs in Hermes too.
+import { en } from '@/utils/locale/en';
+import { EMPTY_COLLECTION } from '@/utils/records/collection';
+import { readSource } from '@/utils/transfer/source';
+
+export const readable = (bytes) => ({
+  size: bytes.length,
+  read: async (offset, length) => bytes.subarray(offset, offset + length),
+});
+
+export async function planOf(
+  bytes,
+  { answers = {}, shelf = EMPTY_COLLECTION, keys = [], currency = 'EUR' } = {},
+) {
+  const source = await readSource(readable(bytes), en);
+  const context = {
+    words: en,
+    today: '2027-01-05',
+    now: new Date('2027-01-05T10:00:00Z'),
+    currency,
+    answers,
+  };
+  return source.plan({ ...shelf, keys: new Set(keys) }, context);
+}
+
+/** A plan's products, each with the name of its location. */
+export const placed = ({ products, locations }) =>
+  products.map((product) => ({
+    ...product,
+    location: locations.find(({ id }) => id === product.locationId)?.name ?? null,
+  }));
