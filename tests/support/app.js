@@ -4,6 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { App } from '@/components/App';
 import { PickerButton } from '@/components/ui/PickerButton';
 import { forgetMemory } from './device';
+import { documents } from './fakeDocuments';
 import { files } from './fakeFiles';
 import { disk } from './fakeStorage';
 import { entriesOf } from './records';
@@ -84,6 +85,11 @@ export async function pickTime(label, time) {
 export async function exported() {
   await tap('Export data');
   return JSON.parse(files.get(shareAsync.mock.lastCall[0]));
+}
+
+export async function pickImport(content) {
+  documents.next = content;
+  await tap('Import');
 }
 
 const textOf = (node) => (typeof node === 'string' ? [node] : node.children.flatMap(textOf));

@@ -44,6 +44,19 @@ export class File extends Item {
   async text() {
     return Buffer.from(await this.bytes()).toString();
   }
+  get size() {
+    return files.get(this.uri)?.length ?? 0;
+  }
+  open() {
+    if (!this.exists) throw new Error(`Cannot open ${this.uri}`);
+    const handle = {
+      offset: 0,
+      readBytes: (length) =>
+        new Uint8Array(files.get(this.uri).subarray(handle.offset, (handle.offset += length))),
+      close() {},
+    };
+    return handle;
+  }
   moveSync(target) {
     if (!this.exists) throw new Error(`Cannot move ${this.uri}`);
     target.create();

@@ -4,6 +4,7 @@ jest.mock('@react-native-async-storage/async-storage', () => require('./fakeStor
 jest.mock('expo-notifications', () => require('./fakeNotifications'));
 jest.mock('expo-camera', () => require('./fakeCamera'));
 jest.mock('expo-file-system', () => require('./fakeFiles'));
+jest.mock('expo-document-picker', () => require('./fakeDocuments'));
 jest.mock('expo-sharing', () => require('./fakeSharing'));
 jest.mock('expo-localization', () => require('./fakeLocalization'));
 jest.mock('expo', () => ({
@@ -45,4 +46,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureFirstChildLayout: box(0),
     measureItemLayout: box(96),
   };
+});
+
+// A phone has no Buffer. Seeing Node's, this library would take Expo's TextDecoder for a full one.
+jest.mock('../../node_modules/@exodus/bytes/fallback/platform.native.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  try {
+    return jest.requireActual('../../node_modules/@exodus/bytes/fallback/platform.native.js');
+  } finally {
+    globalThis.Buffer = Buffer;
+  }
 });

@@ -24,6 +24,7 @@ import { deferred } from './deferred';
  *   Locations: undefined,
  *   Upcoming: undefined,
  *   Pro: undefined,
+ *   Import: undefined,
  * }} StackParams
  */
 
@@ -127,6 +128,14 @@ const ROUTES = {
     title: (words) => words.reminders.upcoming,
     screen: deferred(
       async () => (await import('@/components/screens/settings/UpcomingScreen')).UpcomingScreen,
+    ),
+  },
+  Import: {
+    path: 'import',
+    placesToasts: true,
+    title: (words) => words.actions.import,
+    screen: deferred(
+      async () => (await import('@/components/screens/import/ImportScreen')).ImportScreen,
     ),
   },
   Pro: {

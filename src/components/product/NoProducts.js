@@ -5,6 +5,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { useLocale } from '@/components/ui/useLocale';
+import { pickImport } from '@/services/actions/pickImport';
 import { Shelf } from './Shelf';
 
 /** @param {{ title?: string, message?: string }} props */
@@ -23,6 +24,11 @@ export function NoProducts({ title, message }) {
         glyph={PenLine}
         label={words.actions.addManually}
         onPress={() => navigate('Form')}
+      />
+      <Button
+        preset="plain"
+        label={words.actions.import}
+        onPress={() => pickImport(() => navigate('Import'))}
       />
     </Message>
   );

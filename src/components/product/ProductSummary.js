@@ -23,14 +23,17 @@ const styles = StyleSheet.create({
   },
 });
 
-/** @param {{ product: import('@/utils/records/schema').Product, aside?: import('react').ReactNode }} props */
-export function ProductSummary({ product, aside }) {
+/**
+ * @param {{ product: import('@/utils/records/schema').Product, aside?: import('react').ReactNode, location?: string }} props
+ *   `location` is for one that is not stored yet.
+ */
+export function ProductSummary({ product, aside, location: given }) {
   const { words, format } = useLocale();
   const today = useStore((state) => state.today);
   const tier = tiersOn(today)(product);
   const expiry = tier && expiryOf(product);
   const byline = dotted(product.brand, product.shade);
-  const location = useLocationName(product);
+  const location = useLocationName(product) ?? given;
   return (
     <View style={styles.summary}>
       <ProductPicture product={product} />

@@ -4,8 +4,10 @@ import { enqueue } from '@/services/data/queue';
 import * as files from '@/services/device/files';
 import * as notifications from '@/services/device/notifications';
 import * as photoFiles from '@/services/device/photoFiles';
+import { deviceDecimalMark } from '@/services/device/region';
 import * as storage from '@/services/device/storage';
 import { showOnly } from '@/services/state/inventoryQuery';
+import { useLocaleStore } from '@/services/state/locale';
 import { useStore } from '@/services/state/store';
 import { reportFailure, showToast } from '@/services/state/toasts';
 import { EMPTY_COLLECTION } from '@/utils/records/collection';
@@ -25,7 +27,7 @@ async function shareExport(file) {
   const names = await photoFiles.list();
   if (names.length === 0) return files.share(file.name, (append) => append([file.text]));
   showToast(message('packingPhotos', names.length));
-  const { writeArchive } = await import('@/utils/transfer/archive');
+  const { writeArchive } = await import('@/utils/transfer/zips');
   return files.share(file.name.replace(/json$/, 'zip'), (append) =>
     writeArchive(file, { names, read: photoFiles.read }, append),
   );
@@ -38,6 +40,20 @@ export const exportData = oneAtATime(async () => {
   );
   // Outside the queue: the share sheet stays open for as long as she likes.
   reportFailure(file.ok ? await attempt(() => shareExport(file.value), 'exportFailed') : file);
+});
+
+export const exportSpreadsheet = oneAtATime(async () => {
+  const shared = await attempt(async () => {
+    const { spreadsheetOf } = await import('@/utils/transfer/source');
+    const { words } = useLocaleStore.getState();
+    const { name, text } = spreadsheetOf(useStore.getState(), {
+      words,
+      decimalMark: deviceDecimalMark(),
+      now: new Date(),
+    });
+    await files.share(name, (append) => append([text]));
+  }, 'exportFailed');
+  reportFailure(shared);
 });
 
 const deleteFromDevice = () =>

@@ -2,7 +2,7 @@ import { attempt } from '@/services/data/failures';
 import { dropStaged, removeTemporary, staged } from '@/services/data/photos';
 import { randomId } from '@/services/device/ids';
 import { forgetInterruption, noteInterruption } from '@/services/device/interruption';
-import { LIMITS } from '@/utils/limits';
+import { LIMITS, MEGABYTE } from '@/utils/limits';
 import { LONGEST_EDGE, photoName } from '@/utils/product/photos';
 import { fail, Refusal } from '@/utils/result';
 
@@ -23,7 +23,7 @@ const stage = (field, choose) =>
     const picked = await choose();
     if (!picked) return null;
     try {
-      if ((picked.fileSize ?? 0) > LIMITS.photoMegabytes * 1e6)
+      if ((picked.fileSize ?? 0) > LIMITS.photoMegabytes * MEGABYTE)
         throw new Refusal(fail('photoTooLarge', LIMITS.photoMegabytes));
       const { uri, extension } = await (await loadPicker()).encode(picked, LONGEST_EDGE[field]);
       const name = photoName(randomId(), extension, new Date());

@@ -9,6 +9,7 @@ const NO_ROOM = /quota|disk is full|ENOSPC|no space left|out of space|enough spa
 /** @type {Partial<Record<Code, Code>>} */
 const WITHOUT_ROOM = {
   writeFailed: 'storageFull',
+  importFailed: 'noRoomToImport',
   exportFailed: 'noRoomToExport',
   notAPicture: 'noRoomForPhoto',
   cameraFailed: 'noRoomForPhoto',

@@ -9,6 +9,12 @@ import { isOldPhoto, photosOf } from '@/utils/product/photos';
  */
 export const staged = new Map();
 
+/**
+ * The photos of an import, until the records that name them are stored too.
+ * @type {Set<string>}
+ */
+export const incoming = new Set();
+
 /** @param {string[]} names */
 export async function keepStaged(names) {
   for (const name of names) {
@@ -41,7 +47,7 @@ export async function releasePhotos(names) {
   if (names.length === 0) return;
   const needed = new Set(useStore.getState().products.flatMap(photosOf));
   await photoFiles
-    .removeMany(names.filter((name) => !needed.has(name)))
+    .removeMany(names.filter((name) => !needed.has(name) && !incoming.has(name)))
     .catch((cause) => logFailure('deleting photos', cause));
 }
 

@@ -1,8 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-const JSON_FILE = { mimeType: 'application/json', UTI: 'public.json' };
-const ZIP = { mimeType: 'application/zip', UTI: 'public.zip-archive' };
+/** @type {Record<string, import('expo-sharing').SharingOptions>} */
+const BY_EXTENSION = {
+  json: { mimeType: 'application/json', UTI: 'public.json' },
+  zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
+  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+};
 
 const sharedFolder = () => new Directory(Paths.cache, 'export');
 
@@ -14,7 +18,7 @@ export function deleteShared() {
 /**
  * The file stays until the next export: on Android the receiving app reads it after the share
  * sheet has closed.
- * @param {string} name Of a JSON or a ZIP file.
+ * @param {string} name Of a JSON, ZIP or CSV file.
  * @param {(append: (pieces: (string | Uint8Array)[]) => void) => unknown} produce
  */
 export async function share(name, produce) {
@@ -30,5 +34,5 @@ export async function share(name, produce) {
     deleteShared();
     throw cause;
   }
-  await shareAsync(file.uri, name.endsWith('.zip') ? ZIP : JSON_FILE);
+  await shareAsync(file.uri, BY_EXTENSION[name.slice(name.lastIndexOf('.') + 1)]);
 }

@@ -61,10 +61,11 @@ export const list = async () =>
 /** @param {string[]} names */
 export const removeMany = async (names) => names.map(fileOf).forEach(remove);
 
-/** With the copies that the picker and the encoder may have left. */
+/** With the copies that the pickers and the encoder may have left. */
 export async function removeAll() {
   remove(folder());
-  for (const name of ['ImagePicker', 'ImageManipulator']) remove(new Directory(Paths.cache, name));
+  for (const name of ['ImagePicker', 'ImageManipulator', 'DocumentPicker'])
+    remove(new Directory(Paths.cache, name));
 }
 
 /**

@@ -11,3 +11,6 @@ export const deviceCurrency = () =>
       getLocales().find(({ regionCode }) => regionCode)?.regionCode
     )
   ] ?? null;
+
+/** @type {typeof import('./region').deviceDecimalMark} */
+export const deviceDecimalMark = () => getLocales()[0].decimalSeparator ?? '.';

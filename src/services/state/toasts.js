@@ -16,6 +16,8 @@ import { create } from 'zustand';
 const MESSAGE_MS = 4000;
 const ERROR_MS = 8000;
 const UNDO_MS = 10_000;
+// Time to look over what an import has brought.
+const LONG_UNDO_MS = 60_000;
 
 export const useToast = create(() => ({ toast: /** @type {Toast | null} */ (null) }));
 
@@ -51,11 +53,11 @@ export const reportFailure = (result) => {
   return result;
 };
 
-/** @type {(message: Message, undo: () => Promise<Result<unknown>>, more?: Pick<Toast, 'isSuccess' | 'offer'>) => void} */
-export function showUndo(message, undo, more) {
+/** @type {(message: Message, undo: () => Promise<Result<unknown>>, more?: Pick<Toast, 'isSuccess' | 'offer'> & { isLong?: boolean }) => void} */
+export function showUndo(message, undo, { isLong, ...more } = {}) {
   const onUndo = async () => {
     dismissToast();
     reportFailure(await undo());
   };
-  show({ message, onUndo, ...more }, UNDO_MS);
+  show({ message, onUndo, ...more }, isLong ? LONG_UNDO_MS : UNDO_MS);
 }

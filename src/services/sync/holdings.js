@@ -1,3 +1,4 @@
+import { pause } from '@/services/data/pause';
 import { enqueue } from '@/services/data/queue';
 import * as photoFiles from '@/services/device/photoFiles';
 import * as storage from '@/services/device/storage';
@@ -10,7 +11,6 @@ import { versionIn } from '@/utils/records/merging';
 import { Refusal } from '@/utils/result';
 import { filesOf } from '@/utils/sync/comparison';
 import { subjectOf } from '@/utils/sync/recordFiles';
-import { pause } from './run';
 
 /** @import { Held, Holdings } from '@/utils/sync/comparison' */
 /** @import { SyncedKind } from '@/utils/sync/recordFiles' */

@@ -1,3 +1,4 @@
+import { pause } from '@/services/data/pause';
 import { write } from '@/services/data/write';
 import { useProStore } from '@/services/state/pro';
 import { chunked } from '@/utils/chunked';
@@ -19,9 +20,6 @@ import { pleaFor } from '@/utils/sync/pleas';
 const CALLS_AT_ONCE = 16;
 const ITEMS_A_ROUND = 192;
 const LONG_STEP = 20;
-
-/** Lets taps and frames through. */
-export const pause = () => new Promise((resolve) => setTimeout(resolve));
 
 /** @param {Run} run */
 export function ensureRunning(run) {

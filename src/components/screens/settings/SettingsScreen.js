@@ -1,6 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Share from 'lucide-react-native/icons/share';
+import Table from 'lucide-react-native/icons/table';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Linking } from 'react-native';
@@ -10,7 +12,8 @@ import { Page, PageTitle, Section } from '@/components/ui/Page';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
-import { exportData } from '@/services/actions/allData';
+import { exportData, exportSpreadsheet } from '@/services/actions/allData';
+import { pickImport } from '@/services/actions/pickImport';
 import { proLinks } from '@/services/actions/pro';
 import { LOOKUP_HOME_PAGE } from '@/utils/product/lookupService';
 import { version } from '@package';
@@ -37,8 +40,16 @@ export function SettingsScreen({ navigation }) {
             <SettingRow label={words.locations.title} glyph={ChevronRight} />
           </Tappable>
           <Divider />
+          <Tappable onPress={() => pickImport(() => navigation.navigate('Import'))}>
+            <SettingRow label={words.actions.import} glyph={FileUp} />
+          </Tappable>
+          <Divider />
           <Tappable onPress={() => exportData()}>
             <SettingRow label={words.actions.exportData} glyph={Share} />
+          </Tappable>
+          <Divider />
+          <Tappable onPress={() => exportSpreadsheet()}>
+            <SettingRow label={words.actions.exportSpreadsheet} glyph={Table} />
           </Tappable>
           <Divider />
           <Tappable onPress={() => setConfirming(true)}>

@@ -1,0 +1,157 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+import { FooterToast } from '@/components/navigation/Toasts';
+import { ProductSummary } from '@/components/product/ProductSummary';
+import { Button } from '@/components/ui/Button';
+import { Chips } from '@/components/ui/Chips';
+import { Field } from '@/components/ui/Field';
+import { FormPage } from '@/components/ui/FormPage';
+import { Card, Stack } from '@/components/ui/layout';
+import { Section } from '@/components/ui/Page';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { useBusy } from '@/components/ui/useBusy';
+import { useLocale } from '@/components/ui/useLocale';
+import { storeImport } from '@/services/actions/importing';
+import { LIMITS } from '@/utils/limits';
+import { findById } from '@/utils/records/collection';
+import { message } from '@/utils/result';
+import { Columns } from './Columns';
+import { Problems } from './Problems';
+import { QuestionCard } from './QuestionCard';
+import { usePreview } from './usePreview';
+
+const FIRST_PRODUCTS = 3;
+
+/** @param {{ name: string, preview: ReturnType<typeof usePreview> }} props */
+function Summary({ name, preview: { plan, photoCount } }) {
+  const { importing } = useLocale().words;
+  const { added, revived, updated, known } = plan.counts;
+  const lines = [
+    revived > 0 && importing.revived(revived),
+    updated > 0 && importing.updated(updated),
+    known > 0 && importing.known(known),
+    photoCount > 0 && importing.photos(photoCount),
+    plan.restoresSettings && importing.settings,
+  ].filter(Boolean);
+  return (
+    <Stack gap="xs">
+      <Text preset="small" color="muted" numberOfLines={1}>
+        {name}
+      </Text>
+      <Text role="heading" preset="title">
+        {plan.needsName
+          ? importing.needsName
+          : added > 0
+            ? importing.added(added)
+            : importing.nothingNew}
+      </Text>
+      {lines.length > 0 && <Text color="muted">{lines.join('\n')}</Text>}
+    </Stack>
+  );
+}
+
+/** @param {{ name: string, opened: import('@/services/actions/importing').OpenedImport, onDone: () => void }} props */
+export function Preview({ name, opened, onDone }) {
+  const { words, format } = useLocale();
+  const preview = usePreview(opened);
+  const { plan, answers, answer, photoCount, countAfter } = preview;
+  const [isStoring, run] = useBusy();
+  const [progress, setProgress] = useState(0);
+  const [failure, setFailure] = useState(
+    /** @type {import('@/utils/result').Message | null} */ (null),
+  );
+  const [wasTapped, setTapped] = useState(false);
+  const steps = useRef(new Map());
+  const scroll = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
+
+  // Leaving would take the file away from under the import.
+  const navigation = useNavigation();
+  const isDone = useRef(false);
+  usePreventRemove(isStoring, ({ data }) => isDone.current && navigation.dispatch(data.action));
+
+  const count = plan.products.length;
+  const isUnanswered = plan.questions.some(({ key }) => !answers[key]);
+  const isTooMany = countAfter > LIMITS.products && plan.counts.added + plan.counts.revived > 0;
+  let problem = failure && format.message(failure);
+  if (isTooMany) problem = format.message(message('tooManyToImport', countAfter, LIMITS.products));
+  else if (wasTapped && isUnanswered) problem = words.importing.unanswered;
+
+  async function store() {
+    setTapped(true);
+    if (isUnanswered) return scroll.current?.scrollTo({ y: 0 });
+    setFailure(null);
+    const result = await storeImport(opened, plan, {
+      steps: steps.current,
+      onProgress: setProgress,
+    });
+    isDone.current = result.ok;
+    if (result.ok) onDone();
+    else setFailure(result.message);
+  }
+
+  const action =
+    count > 0 ? words.importing.action(count) : words.importing.photosAction(photoCount);
+  const footer = (
+    <>
+      <FooterToast />
+      {problem ? (
+        <Text role="alert" preset="small" color="red" align="center">
+          {problem}
+        </Text>
+      ) : null}
+      {isStoring && <ProgressBar label={words.importing.storing} share={progress} />}
+      {count + photoCount > 0 && !isTooMany ? (
+        <Button
+          label={isStoring ? words.importing.storing : action}
+          aria-busy={isStoring}
+          onPress={() => run(store)}
+        />
+      ) : (
+        <Button preset="secondary" label={words.actions.cancel} onPress={onDone} />
+      )}
+    </>
+  );
+
+  return (
+    <FormPage footer={footer} scrollRef={scroll}>
+      <Summary name={name} preview={preview} />
+      {plan.sheets && plan.sheets.names.length > 1 && (
+        <Field label={words.importing.sheet}>
+          <Chips
+            label={words.importing.sheet}
+            options={plan.sheets.names.map((label, value) => ({ value, label }))}
+            value={plan.sheets.chosen}
+            onChange={(sheet) => answer({ sheet: String(sheet) })}
+          />
+        </Field>
+      )}
+      {plan.questions.map((question) => (
+        <QuestionCard
+          key={question.key}
+          question={question}
+          value={answers[question.key]}
+          onAnswer={(value) => answer({ [question.key]: value })}
+        />
+      ))}
+      {count > 0 && (
+        <Section title={words.importing.first}>
+          <Card gap="lg">
+            {plan.products.slice(0, FIRST_PRODUCTS).map((product) => (
+              <ProductSummary
+                key={product.id}
+                product={product}
+                location={findById(plan.locations, product.locationId)?.name}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      <Problems problems={plan.problems} />
+      {plan.columns && (
+        <Columns columns={plan.columns} targets={plan.targets ?? []} onMatch={answer} />
+      )}
+    </FormPage>
+  );
+}

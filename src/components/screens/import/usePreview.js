@@ -1,0 +1,38 @@
+import { useMemo, useState } from 'react';
+
+import { useLocale } from '@/components/ui/useLocale';
+import { useDefaultCurrency } from '@/services/actions/currency';
+import { photosToImport } from '@/services/actions/importing';
+import { useStore } from '@/services/state/store';
+
+/** @import { OpenedImport } from '@/services/actions/importing' */
+/** @import { Answers } from '@/utils/transfer/sheet/cells' */
+
+/**
+ * What importing the file would do, given her answers so far.
+ * @param {OpenedImport} opened
+ */
+export function usePreview(opened) {
+  const { words } = useLocale();
+  const currency = useDefaultCurrency();
+  const [answers, setAnswers] = useState(/** @type {Answers} */ ({}));
+  // The shelf as it was, so that the preview stands still while its products are being stored.
+  const [{ shelf, now }] = useState(() => ({
+    shelf: { ...useStore.getState(), keys: opened.keys },
+    now: new Date(),
+  }));
+  const plan = useMemo(
+    () => opened.plan(shelf, { words, today: shelf.today, now, currency, answers }),
+    [opened, shelf, words, now, currency, answers],
+  );
+  const photos = useMemo(() => photosToImport(opened, plan, shelf.products), [opened, plan, shelf]);
+
+  return {
+    plan,
+    answers,
+    photoCount: photos.length,
+    countAfter: shelf.products.length + plan.counts.added + plan.counts.revived,
+    /** @param {Answers} more */
+    answer: (more) => setAnswers({ ...('sheet' in more ? {} : answers), ...more }),
+  };
+}

@@ -1,0 +1,100 @@
+import { attempt } from '@/services/data/failures';
+import { pause } from '@/services/data/pause';
+import { announcePhotos, incoming, releasePhotos } from '@/services/data/photos';
+import { write } from '@/services/data/write';
+import * as photoFiles from '@/services/device/photoFiles';
+import * as storage from '@/services/device/storage';
+import { useLocaleStore } from '@/services/state/locale';
+import { isSyncOn } from '@/services/state/pro';
+import { useStore } from '@/services/state/store';
+import { showUndo } from '@/services/state/toasts';
+import { chunked } from '@/utils/chunked';
+import { photosOf } from '@/utils/product/photos';
+import { fail, message, Refusal } from '@/utils/result';
+import { noting, undoing } from '@/utils/transfer/undoImport';
+
+/** @import { Plan } from '@/utils/transfer/importPlan' */
+/** @import { Source } from '@/utils/transfer/source' */
+/** @import { Step } from '@/utils/transfer/undoImport' */
+
+/** @typedef {Source & { keys: Set<string>, storedPhotos: Set<string> }} OpenedImport */
+
+const RECORDS_AT_ONCE = 1000;
+
+/** @type {Record<string, import('@/utils/result').Failure>} */
+const CUT_OFF = { writeFailed: fail('importFailed'), storageFull: fail('noRoomToImport') };
+
+/** @param {import('@/utils/transfer/zipEntries').Readable} file */
+export const openImport = (file) =>
+  attempt(async () => {
+    const { readSource } = await import('@/utils/transfer/source');
+    const source = await readSource(file, useLocaleStore.getState().words);
+    const keys = new Set(await storage.allKeys());
+    return {
+      ...source,
+      keys,
+      storedPhotos: new Set(source.photos.size > 0 ? await photoFiles.list() : []),
+    };
+  }, 'fileUnopened');
+
+/**
+ * Also those of products that she has, as after a phone's backup that left the photos out.
+ * @type {(opened: OpenedImport, plan: Plan, products: Plan['products']) => string[]}
+ */
+export const photosToImport = ({ photos, storedPhotos }, plan, products) =>
+  photos.size === 0
+    ? []
+    : [...new Set([...plan.products, ...products].flatMap(photosOf))].filter(
+        (name) => photos.has(name) && !storedPhotos.has(name),
+      );
+
+/** @type {(steps: Map<string, Step>, photos: string[]) => Promise<import('@/utils/result').Result<unknown>>} */
+async function undoImport(steps, photos) {
+  let kept = 0;
+  const result = await write(undoing(steps, { isSynced: isSyncOn(), onKept: () => (kept += 1) }));
+  await releasePhotos(photos);
+  return result.ok && kept > 0 ? fail('partlyUndone', kept) : result;
+}
+
+/**
+ * Photos first, and then the records, a part at a time. If it is cut off, it can be run again.
+ * @param {OpenedImport} opened
+ * @param {Plan} plan
+ * @param {{ steps: Map<string, Step>, onProgress: (share: number) => void }} run `steps` is shared by
+ *   the tries at one file, so that Undo takes back all of them.
+ */
+export async function storeImport(opened, plan, { steps, onProgress }) {
+  const photos = photosToImport(opened, plan, useStore.getState().products);
+  const parts = chunked(plan.changes, RECORDS_AT_ONCE);
+  let done = 0;
+  async function advance() {
+    onProgress((done += 1) / (photos.length + parts.length + 1));
+    await pause();
+  }
+
+  photos.forEach((name) => incoming.add(name));
+  const result = await attempt(async () => {
+    for (const name of photos) {
+      await advance();
+      const bytes = await opened.photos.get(name)?.bytes();
+      if (bytes) await photoFiles.write(name, bytes);
+    }
+    for (const part of parts) {
+      await advance();
+      const written = await write(part.map((change) => noting(change, steps)));
+      if (!written.ok) throw new Refusal(CUT_OFF[written.message.code] ?? written);
+    }
+  }, 'importFailed');
+  incoming.clear();
+  if (photos.length > 0) announcePhotos();
+
+  if (!result.ok) await releasePhotos(photos);
+  else {
+    const count = [...steps].filter(
+      ([key, { after }]) => key.startsWith('product:') && !after.deletedAt,
+    ).length;
+    const said = count > 0 ? message('imported', count) : message('importedPhotos', photos.length);
+    showUndo(said, () => undoImport(steps, photos), { isSuccess: true, isLong: true });
+  }
+  return result;
+}

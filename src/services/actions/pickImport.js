@@ -1,0 +1,29 @@
+import { create } from 'zustand';
+
+import { attempt } from '@/services/data/failures';
+import { reportFailure } from '@/services/state/toasts';
+import { oneAtATime } from './oneAtATime';
+
+/** The file that the Import screen is to show. */
+export const usePickedFile = create(() => ({
+  file: /** @type {import('@/services/device/filePicker').PickedFile | null} */ (null),
+}));
+
+/** Deletes the picker's copy. */
+export function releasePickedFile() {
+  const { file } = usePickedFile.getState();
+  usePickedFile.setState({ file: null });
+  attempt(async () => file?.release(), 'importFailed');
+}
+
+export const pickImport = oneAtATime(async (/** @type {() => void} */ onPicked) => {
+  const picked = await attempt(
+    async () => (await import('@/services/device/filePicker')).pickFile(),
+    'fileUnopened',
+  );
+  reportFailure(picked);
+  if (!picked.ok || !picked.value) return;
+  releasePickedFile();
+  usePickedFile.setState({ file: picked.value });
+  onPicked();
+});

@@ -1,0 +1,266 @@
+import { act, screen } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import * as fc from 'fast-check';
+
+import { deleteAllData, exportData } from '@/services/actions/allData';
+import { openImport, storeImport } from '@/services/actions/importing';
+import { editProduct } from '@/services/actions/products';
+import { loadCollection } from '@/services/data/loading';
+import { useStore } from '@/services/state/store';
+import { exportFileOf } from '@/utils/transfer/exportFile';
+import { generateCollection } from '../../bench/collections';
+import {
+  button,
+  startPress,
+  choose,
+  launchWith,
+  openTab,
+  pickImport,
+  restart,
+  rowNames,
+  tap,
+  wait,
+} from '../support/app';
+import { NOW, productReminders, resetDevice } from '../support/device';
+import { files } from '../support/fakeFiles';
+import { photoNames, storePhoto, temporaryFiles } from '../support/fakePhotos';
+import { disk } from '../support/fakeStorage';
+import FORMAT_1 from '../support/format1.json';
+import { readable } from '../support/importer';
+import { check } from '../support/property';
+import { entriesOf, locationRecord, productRecord } from '../support/records';
+import { POLISHES, TIDY } from '../support/sheets';
+
+const live = () => disk.all('product').filter(({ deletedAt }) => !deletedAt);
+const exportOf = (stored) => exportFileOf(entriesOf(stored), NOW).text;
+const shared = () => files.get(shareAsync.mock.lastCall[0]);
+
+async function importFromSettings(content) {
+  await openTab('Settings');
+  await pickImport(content);
+}
+
+test('a tidy sheet takes one tap from the empty Home, and Undo leaves no trace', async () => {
+  await launchWith();
+  const before = new Map(disk.items);
+  await pickImport(TIDY);
+  expect(screen.getByText('6 new products')).toBeVisible();
+  expect(screen.getByText('In use · Gym bag')).toBeVisible();
+  expect(disk.items).toEqual(before);
+  await tap('Import 6 products');
+  expect([rowNames().length, disk.all('location').length, temporaryFiles()]).toEqual([5, 4, []]);
+  expect(productReminders()).not.toEqual([]);
+  await wait(30_000);
+  await tap('Undo');
+  expect([disk.items, productReminders()]).toEqual([before, []]);
+});
+
+test('Back does not leave while it is storing', async () => {
+  await launchWith();
+  await pickImport(TIDY);
+  await act(async () => startPress(button('Import 6 products')));
+  await act(async () => startPress(button('Back')));
+  expect(screen.getByRole('progressbar')).toBeVisible();
+  await wait();
+  expect(rowNames()).toHaveLength(5);
+});
+
+test('nothing is stored until she has answered, and she can change a match', async () => {
+  await launchWith();
+  await pickImport(POLISHES);
+  await tap('Import 3 products');
+  expect(screen.getByText('Answer the question above first.')).toBeVisible();
+  expect(live()).toEqual([]);
+  await choose('Makeup');
+  await tap('Color: Notes');
+  await choose('Shade');
+  await tap('Import 3 products');
+  expect(live()[0]).toMatchObject({ category: 'makeup', shade: 'Pink', notes: 'Number: 007' });
+});
+
+test('a refused file names its cause, and a cancelled pick does nothing', async () => {
+  await launchWith();
+  await pickImport(null);
+  expect(screen.getByText('No products yet')).toBeVisible();
+  await pickImport(TIDY.replace('Ana"', 'Ana'));
+  expect(screen.getByText(/Row 3 has a quotation mark/)).toBeVisible();
+  expect(disk.writes).toBe(0);
+});
+
+test('one product too many is refused in the preview', async () => {
+  await launchWith({ products: Array.from({ length: 4995 }, () => productRecord()) });
+  await importFromSettings(TIDY);
+  expect(screen.getByText(/5,001 products, and the limit is 5,000/)).toBeVisible();
+  expect(screen.queryByText('Import 6 products')).toBeNull();
+});
+
+test.each(['another try', 'a restart'])(
+  'an import that is cut off ends with each product once, after %s',
+  async (after) => {
+    await launchWith();
+    await pickImport(TIDY);
+    disk.fails = (call) => call === 'write' && disk.writes >= 7;
+    await tap('Import 6 products');
+    expect(screen.getByText(/too full to finish/)).toBeVisible();
+    expect(live()).toHaveLength(3);
+    disk.fails = () => false;
+    if (after === 'a restart') {
+      await restart();
+      await importFromSettings(TIDY);
+    }
+    await tap(/^Import \d products/);
+    expect([live().length, disk.all('location').length]).toEqual([6, 4]);
+    await importFromSettings(TIDY);
+    expect(screen.getByText('Nothing new')).toBeVisible();
+  },
+);
+
+test('from an export the newer wins, histories join, the deleted come back, and nothing is deleted', async () => {
+  const at = (day) => `2026-12-0${day}T09:00:00.000Z`;
+  const event = (id) => ({ id, fromState: 'unopened', toState: 'idle', at: at(id) });
+  const version = (id, name, day, more) => productRecord({ id, name, updatedAt: at(day), ...more });
+  const gone = (id, day) => ({ v: 1, id, updatedAt: at(day), deletedAt: at(day) });
+  await launchWith({
+    locations: [locationRecord('mine', 'Bag')],
+    products: [
+      version('a', 'Mine', 5, { history: [event('2')] }),
+      version('b', 'Old', 1),
+      gone('c', 9),
+      version('d', 'Kept', 1),
+    ],
+  });
+  await importFromSettings(
+    exportOf({
+      settings: { reminderTime: '07:00', syncEnabled: true },
+      locations: [locationRecord('theirs', 'bag')],
+      products: [
+        version('a', 'Stale', 3, { history: [event('1')] }),
+        version('b', 'New', 3),
+        version('c', 'Back', 1, { locationId: 'theirs' }),
+        gone('d', 9),
+      ],
+    }),
+  );
+  expect(screen.getByText(/1 product that you deleted since will come back/)).toBeVisible();
+  await tap('Import 3 products');
+  expect(live()).toMatchObject([
+    { name: 'Mine', history: [{ id: '1' }, { id: '2' }] },
+    { name: 'New' },
+    { name: 'Back', locationId: 'mine' },
+    { name: 'Kept' },
+  ]);
+  expect(disk.read('product:c').updatedAt > at(9)).toBe(true);
+  expect([disk.all('location').length, disk.read('settings')]).toEqual([
+    1,
+    { v: 1, onboarded: true },
+  ]);
+
+  await act(() => editProduct('a', { name: 'Edited' }));
+  await tap('Undo');
+  expect(live().map(({ name }) => name)).toEqual(['Edited', 'Old', 'Kept']);
+  expect(screen.getByText(/but for 1 product/)).toBeVisible();
+});
+
+test('an export of 0.1.0 restores whole, and neither grants Pro nor turns sync on', async () => {
+  await launchWith();
+  const records = (kind) =>
+    Object.entries(FORMAT_1).flatMap(([key, record]) => (key.startsWith(kind) ? record : []));
+  await pickImport(
+    JSON.stringify({
+      format: 'cosmetics-expiry-tracker',
+      version: 1,
+      settings: { ...FORMAT_1.settings, syncEnabled: true },
+      entitlement: { isPro: true, checkedAt: NOW },
+      locations: records('location:'),
+      products: records('product:'),
+      lookups: records('lookup:'),
+      unreadable: [],
+    }),
+  );
+  await tap('Import 2 products');
+  expect([...disk.items.keys()].sort()).toEqual(Object.keys(FORMAT_1).sort());
+  for (const [key, record] of Object.entries(FORMAT_1))
+    expect(disk.read(key)).toMatchObject(record);
+  expect(disk.read('settings').syncEnabled).toBe(false);
+});
+
+test('a record that is damaged here is restored from an export, and its text is kept', async () => {
+  const products = [productRecord(), productRecord()];
+  await launchWith({
+    raw: Object.fromEntries(products.map(({ id }) => [`product:${id}`, '{"v":1,'])),
+  });
+  await pickImport(exportOf({ products }));
+  await tap('Import 2 products');
+  expect([rowNames().length, disk.all('setAside').length]).toEqual([2, 2]);
+});
+
+test('Export spreadsheet shares a CSV', async () => {
+  await launchWith({ products: [productRecord({ name: 'Toner' })] });
+  await openTab('Settings');
+  await tap('Export spreadsheet');
+  expect(shareAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/2027-01-05\.csv$/),
+    expect.objectContaining({ mimeType: 'text/csv' }),
+  );
+  expect(String(shared())).toContain('\r\nToner,');
+});
+
+test('Export, Delete all data and Import give back every record and photo', () =>
+  check(
+    fc.asyncProperty(
+      fc.integer({ min: 1, max: 30 }),
+      fc.integer({ min: 1, max: 1e6 }),
+      async (size, seed) => {
+        resetDevice();
+        const deletedAt = '2026-12-01T09:00:00.000Z';
+        disk.reset([
+          ...generateCollection(size, seed),
+          [
+            'settings',
+            JSON.stringify({ v: 1, onboarded: true, weeklyDay: seed % 7, currency: 'JPY' }),
+          ],
+          ['product:gone', JSON.stringify({ v: 1, id: 'gone', updatedAt: deletedAt, deletedAt })],
+          [
+            'lookup:96385074',
+            JSON.stringify({
+              barcode: '96385074',
+              brand: null,
+              name: 'Balm',
+              fetchedAt: deletedAt,
+            }),
+          ],
+        ]);
+        await loadCollection();
+        for (const { photoPath } of live().filter((product) => product.photoPath)) {
+          storePhoto(photoPath);
+          files.set(`file:///documents/photos/${photoPath}`, Buffer.from(photoPath));
+        }
+        const everything = () => ({
+          records: Object.fromEntries(
+            [...disk.items.keys()]
+              .filter((key) => key !== 'settings')
+              .map((key) => [key, disk.read(key)]),
+          ),
+          settings: useStore.getState().settings,
+          photos: Object.fromEntries(
+            photoNames().map((name) => [
+              name,
+              String(files.get(`file:///documents/photos/${name}`)),
+            ]),
+          ),
+        });
+        const before = everything();
+
+        await exportData();
+        const archive = shared();
+        await deleteAllData({ deletesCopy: false });
+        expect([disk.items.size, photoNames()]).toEqual([0, []]);
+        const { value: opened } = await openImport(readable(archive));
+        const plan = opened.plan({ ...useStore.getState(), keys: opened.keys });
+        storeImport(opened, plan, { steps: new Map(), onProgress() {} });
+        await jest.advanceTimersByTimeAsync(100);
+        expect(everything()).toEqual(before);
+      },
+    ),
+    25,
+  ));
