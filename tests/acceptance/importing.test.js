@@ -58,8 +58,8 @@ test('a tidy sheet takes one tap from the empty Home, and Undo leaves no trace',
 test('Back does not leave while it is storing', async () => {
   await launchWith();
   await pickImport(TIDY);
-  await act(async () => startPress(button('Import 6 products')));
-  await act(async () => startPress(button('Back')));
+  await act(async () => void startPress(button('Import 6 products')));
+  await act(async () => void startPress(button('Back')));
   expect(screen.getByRole('progressbar')).toBeVisible();
   await wait();
   expect(rowNames()).toHaveLength(5);
