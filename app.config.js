@@ -7,6 +7,7 @@ const {
 } = require('expo/config-plugins');
 
 const { name: slug, version } = require('./package.json');
+const locales = require('./plugins/systemTexts');
 
 const APP_ID = 'app.cosmeticsexpirytracker';
 const LIGHT_BACKGROUND = '#FBF6F1';
@@ -97,6 +98,7 @@ module.exports = () => ({
   slug,
   version,
   platforms: ['ios', 'android', 'web'],
+  locales,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: LIGHT_BACKGROUND,
@@ -104,7 +106,7 @@ module.exports = () => ({
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false, CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APP_ID,
@@ -139,6 +141,7 @@ module.exports = () => ({
       { cameraPermission: CAMERA_USE, photosPermission: LIBRARY_USE, microphonePermission: false },
     ],
     './plugins/withPhotoBackupRules',
+    ['expo-localization', { supportedLocales: ['en', ...Object.keys(locales)] }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ROSE }],
     [
       'expo-splash-screen',

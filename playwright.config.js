@@ -13,6 +13,7 @@ module.exports = defineConfig({
     launchOptions: launchOptions(),
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
   },
 });

@@ -18,6 +18,12 @@
         overflow: hidden;
         background: light-dark(#fbf6f1, #1c1219);
       }
+      :lang(ko) {
+        word-break: keep-all;
+      }
+      :lang(ja) {
+        word-break: auto-phrase;
+      }
       #root {
         display: flex;
         max-width: 560px;

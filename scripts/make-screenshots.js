@@ -42,6 +42,7 @@ async function main() {
   const browser = await chromium.launch(launchOptions());
   const page = await browser.newPage({
     viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
     deviceScaleFactor: 1.5,
   });
   await page.clock.install({ time: new Date('2027-01-05T10:00:00') });

@@ -23,8 +23,9 @@ const Ground = styled(Fill)`
 
 function Screens() {
   const status = useStore((state) => state.status);
+  const hasLanguage = useStore((state) => state.hasLanguage);
   const hasFont = useDisplayFont();
-  if (status === 'loading' || !hasFont) return null;
+  if (status === 'loading' || !hasLanguage || !hasFont) return null;
   return status === 'ready' ? <RootNavigator /> : <LoadFailedScreen />;
 }
 

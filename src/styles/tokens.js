@@ -17,3 +17,23 @@ export const type = {
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   tag: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 };
+
+// Greek, Cyrillic and everything from there to the Korean syllables, but for punctuation and signs.
+const BEYOND_DISPLAY_FONT = /[\u0370-\u1dff\u2e80-\ud7ff]/;
+
+/** The system's bold, a little smaller: Chinese, Japanese and Korean letters fill their whole square. */
+const PLAIN_TITLES = /** @type {const} */ ({
+  display: { fontFamily: 'System', fontWeight: '700', fontSize: 30 },
+  title: { fontFamily: 'System', fontWeight: '700', fontSize: 23 },
+  heading: { fontFamily: 'System', fontWeight: '700', fontSize: 18 },
+});
+
+/**
+ * What a title needs on top of its preset where the display font has no glyphs for it. That goes by
+ * its letters and not by the language, since her own names can be in any script.
+ * @type {(preset: keyof typeof type, text: unknown) => import('react-native').TextStyle | undefined}
+ */
+export const faceFor = (preset, text) =>
+  preset in PLAIN_TITLES && typeof text === 'string' && BEYOND_DISPLAY_FONT.test(text)
+    ? PLAIN_TITLES[/** @type {keyof typeof PLAIN_TITLES} */ (preset)]
+    : undefined;

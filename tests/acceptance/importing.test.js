@@ -217,7 +217,13 @@ test('Export, Delete all data and Import give back every record and photo', () =
           ...generateCollection(size, seed),
           [
             'settings',
-            JSON.stringify({ v: 1, onboarded: true, weeklyDay: seed % 7, currency: 'JPY' }),
+            JSON.stringify({
+              v: 1,
+              onboarded: true,
+              weeklyDay: seed % 7,
+              currency: 'JPY',
+              locale: 'es',
+            }),
           ],
           ['product:gone', JSON.stringify({ v: 1, id: 'gone', updatedAt: deletedAt, deletedAt })],
           [

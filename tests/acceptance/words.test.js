@@ -62,7 +62,8 @@ test.each([
     ],
   });
   await open();
-  await act(async () => useLocaleStore.setState(localeOf(shouted(en))));
+  // Dates and money are the system's. In Japanese they have no letters.
+  await act(async () => useLocaleStore.setState(localeOf({ ...shouted(en), language: 'ja' })));
   await wait();
   // On iOS the tab bar adds ", tab, 1 of 4" to a label by itself.
   const shown = [screen.toJSON()]

@@ -7,7 +7,7 @@ const { locationRecord } = require('../support/records');
 const test = appTest.extend({
   picture: [['ean13', '3600523307586'], { option: true }],
 
-  async context({ playwright, picture, viewport, timezoneId }, provide, info) {
+  async context({ playwright, picture, viewport, timezoneId, locale }, provide, info) {
     const video = info.outputPath('barcode.y4m');
     writeBarcodeVideo(video, ...picture);
     const browser = await playwright.chromium.launch(
@@ -16,7 +16,12 @@ const test = appTest.extend({
         `--use-file-for-fake-video-capture=${video}`,
       ]),
     );
-    const context = await browser.newContext({ viewport, timezoneId, permissions: ['camera'] });
+    const context = await browser.newContext({
+      viewport,
+      timezoneId,
+      locale,
+      permissions: ['camera'],
+    });
     await context.addInitScript(() => {
       const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
       window.tracks = [];

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import { staged } from '@/services/data/photos';
 import { useInventoryQuery } from '@/services/state/inventoryQuery';
+import { useLocaleStore } from '@/services/state/locale';
 import { useProStore } from '@/services/state/pro';
 import { stopSelecting } from '@/services/state/selection';
 import { useStore } from '@/services/state/store';
@@ -30,6 +31,7 @@ export function forgetMemory() {
   stopSelecting();
   staged.clear();
   useStore.setState(useStore.getInitialState(), true);
+  useLocaleStore.setState(useLocaleStore.getInitialState(), true);
   useProStore.setState(useProStore.getInitialState(), true);
   useInventoryQuery.setState(useInventoryQuery.getInitialState(), true);
 }

@@ -3,6 +3,7 @@ import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { LANGUAGE_CODES, loadWords } from '@/utils/locale/languages';
 import withPhotoBackupRules from '../../plugins/withPhotoBackupRules';
 
 const node = (args, options) =>
@@ -93,6 +94,21 @@ describe('what a phone build gets', () => {
       value: '20',
     });
     expect(JSON.stringify(android.manifest)).toContain('@drawable/notification_icon');
+  });
+
+  test('the system has the app’s languages, and its name and permission texts in each', async () => {
+    expect(ios.infoPlist.CFBundleLocalizations.map((tag) => tag.slice(0, 2))).toEqual(
+      LANGUAGE_CODES,
+    );
+    for (const [tag, texts] of Object.entries(config.locales)) {
+      const { appName } = await loadWords(tag.slice(0, 2));
+      expect([texts.ios.CFBundleDisplayName, texts.android.app_name]).toEqual([appName, appName]);
+      expect(Object.keys(texts.ios)).toEqual(
+        expect.arrayContaining(
+          Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription')),
+        ),
+      );
+    }
   });
 
   test('iOS has the scene manifest that Xcode 27 needs', () =>

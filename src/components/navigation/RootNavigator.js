@@ -15,7 +15,7 @@ import { useLocale } from '@/components/ui/useLocale';
 import { takeInterruptedForm } from '@/services/actions/interruptedForm';
 import { onReminderTapped } from '@/services/actions/reminders';
 import { useStore } from '@/services/state/store';
-import { type } from '@/styles/tokens';
+import { faceFor, type } from '@/styles/tokens';
 import { findById } from '@/utils/records/collection';
 import { linking } from './browserHistory';
 import { preloadScreens } from './deferred';
@@ -89,7 +89,11 @@ export function RootNavigator() {
         screenOptions={({ navigation: { goBack } }) => ({
           headerShadowVisible: false,
           headerTitleAlign: 'center',
-          headerTitleStyle: { ...type.heading, fontWeight: 'normal' },
+          headerTitleStyle: {
+            ...type.heading,
+            fontWeight: 'normal',
+            .../** @type {object} */ (faceFor('heading', words.appName)),
+          },
           headerLeft: () => (
             <IconButton
               glyph={ChevronLeft}

@@ -28,7 +28,7 @@ const Box = styled(Tappable)`
   align-items: center;
   justify-content: center;
   gap: ${space.xs}px;
-  padding: ${space.md}px 2px;
+  padding: ${space.md}px 0;
   border-radius: ${radius.lg}px;
 `;
 
@@ -52,7 +52,12 @@ export function Tile({ glyph, tone, label, onPress }) {
       }}
     >
       <Icon glyph={glyph} color={ink} size={22} />
-      <Text preset="label" color={ink} align="center" maxFontSizeMultiplier={MOST_SCALE}>
+      <Text
+        preset={/\S{8}/.test(label) ? 'tag' : 'label'}
+        color={ink}
+        align="center"
+        maxFontSizeMultiplier={MOST_SCALE}
+      >
         {label}
       </Text>
     </Box>

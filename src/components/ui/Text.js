@@ -1,7 +1,7 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { type } from '@/styles/tokens';
+import { faceFor, type } from '@/styles/tokens';
 
 /** @import { ColorName } from '@/styles/themes' */
 
@@ -25,8 +25,15 @@ export function Text({ preset = 'body', color = 'text', align = 'left', style, .
   return (
     <NativeText
       maxFontSizeMultiplier={MOST_SCALE[preset]}
+      lineBreakStrategyIOS="hangul-word"
       {...props}
-      style={[presets[preset], aligns[align], { color: colors[color] }, style]}
+      style={[
+        presets[preset],
+        faceFor(preset, props.children),
+        aligns[align],
+        { color: colors[color] },
+        style,
+      ]}
     />
   );
 }

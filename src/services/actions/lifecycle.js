@@ -6,6 +6,7 @@ import { sweepPhotos } from '@/services/data/photos';
 import { onChangedElsewhere } from '@/services/device/storageEvents';
 import { useStore } from '@/services/state/store';
 import { dayOf } from '@/utils/calendar/days';
+import { followLanguage, refreshLanguage } from './language';
 import { followCollection, refreshReminders } from './reminders';
 import { refreshPro, startPro } from './sync';
 import { noteTimeZone, restartIfTravelled } from './travel';
@@ -54,12 +55,14 @@ export function startApp() {
   const clock = followClock();
   const stops = [
     clock.stop,
+    followLanguage(),
     followCollection(),
     startPro(),
     onChangedElsewhere(reloadKey),
     onForeground(() => {
       clock.tick();
       refreshReminders();
+      refreshLanguage();
       refreshPro();
     }),
   ];

@@ -17,6 +17,8 @@ export function releasePickedFile() {
 }
 
 export const pickImport = oneAtATime(async (/** @type {() => void} */ onPicked) => {
+  // Loads while she looks for her file. If that fails, opening the file tries again.
+  attempt(async () => (await import('@/utils/transfer/source')).loadCatalogs(), 'fileUnopened');
   const picked = await attempt(
     async () => (await import('@/services/device/filePicker')).pickFile(),
     'fileUnopened',

@@ -54,7 +54,8 @@ let waiting = null;
  */
 export function refreshReminders({ reissue = false } = {}) {
   // With nothing loaded the plan would be empty, and would cancel every reminder.
-  if (!canDeliverReminders || useStore.getState().status !== 'ready') return Promise.resolve();
+  const { status, hasLanguage } = useStore.getState();
+  if (!canDeliverReminders || status !== 'ready' || !hasLanguage) return Promise.resolve();
   mustReissue ||= reissue;
   waiting ??= queue(async () => {
     waiting = null;
@@ -67,7 +68,8 @@ export function refreshReminders({ reissue = false } = {}) {
 /** Keeps the reminders true to every change of the collection. Returns the function that stops it. */
 export const followCollection = () =>
   useStore.subscribe((state, before) => {
-    if (state.status !== before.status) refreshReminders({ reissue: true });
+    if (state.status !== before.status || state.hasLanguage !== before.hasLanguage)
+      refreshReminders({ reissue: true });
     else if (state.products !== before.products || state.settings !== before.settings)
       refreshReminders();
   });

@@ -14,3 +14,17 @@ export const deviceCurrency = () =>
 
 /** @type {typeof import('./region').deviceDecimalMark} */
 export const deviceDecimalMark = () => getLocales()[0].decimalSeparator ?? '.';
+
+/**
+ * Not through getLocales, which takes 60 ms of the launch to work out separators.
+ * @type {typeof import('./region').deviceLocale}
+ */
+export const deviceLocale = () => ({
+  languages: navigator.languages.map((tag) => tag.split('-')[0]),
+  region: /-([A-Z]{2})\b/.exec(navigator.language)?.[1] ?? null,
+});
+
+/** @type {typeof import('./region').declareLanguage} */
+export function declareLanguage(language) {
+  document.documentElement.lang = language === 'zh' ? 'zh-Hans' : language;
+}

@@ -10,6 +10,7 @@ import { EMPTY_COLLECTION } from '@/utils/records/collection';
 /**
  * @typedef {object} Status
  * @property {'loading' | 'ready' | 'failed'} status
+ * @property {boolean} hasLanguage Until her language has loaded, nothing is shown or worded.
  * @property {Day} today
  * @property {number} minute When this minute began or, if later, the app came to the foreground.
  * @property {Permission | null} reminderPermission Null until the device has answered.
@@ -21,6 +22,7 @@ import { EMPTY_COLLECTION } from '@/utils/records/collection';
 const initialState = () => ({
   ...EMPTY_COLLECTION,
   status: 'loading',
+  hasLanguage: false,
   today: dayOf(new Date()),
   minute: Date.now(),
   reminderPermission: null,

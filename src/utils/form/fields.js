@@ -130,8 +130,10 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
     keyboard: 'decimal',
     isOnBarcode: true,
     card: 'details',
-    show: ({ volume, volumeUnit }, { words }) =>
-      volume === null ? null : `${volume} ${volumeUnit ? words.units[volumeUnit] : ''}`.trim(),
+    show: ({ volume, volumeUnit }, { words, format }) =>
+      volume === null
+        ? null
+        : `${format.number(volume)} ${volumeUnit ? words.units[volumeUnit] : ''}`.trim(),
   },
   volumeUnit: { section: 'details', blank: 'ml', isOnBarcode: true },
   barcode: { section: 'details', read: readBarcode, keyboard: 'digits', card: 'details' },

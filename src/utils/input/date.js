@@ -24,7 +24,7 @@ import { readRelativeDate } from './relativeDate';
 /** @typedef {Result<KnownDate | null> | (Failure & { choices: KnownDate[] })} DateReading */
 
 const LIKELY_MONTHS = 120;
-const PERIOD = /^\d{1,2} ?(m|mos?|mths?|months?|개월|[个個ヶケかカ]月)\.?$/;
+const PERIOD = /^\d{1,2} ?(m|mos?|mths?|months?|monate?|mes(es)?|개월|[个個ヶケかカ]月)\.?$/;
 const DAY_IN_NO_MONTH = /-(0[1-9]|1[0-2])-(29|30|31)$/;
 const YEAR_ALONE = /^(19|20)\d\d$/;
 

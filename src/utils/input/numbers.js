@@ -6,8 +6,8 @@ import { plainForm } from '@/utils/text/cleaning';
 /** @import { VolumeUnit } from '@/utils/records/schema' */
 
 const NUMBER_AND_UNIT = /^(\d+(?:[.,]\d*)?|[.,]\d+) ?(\D*)$/;
-const MONTHS = /^(m|mos?|mths?|months?|개월|[个個ヶケかカ]?月)?\.?$/;
-const YEARS = /^(y|yrs?|years?|년|年)\.?$/;
+const MONTHS = /^(m|mos?|mths?|months?|monate?|mes(es)?|개월|[个個ヶケかカ]?月)?\.?$/;
+const YEARS = /^(y|yrs?|years?|jahre?|años?|년|年)\.?$/;
 // One country's thousands separator is another's decimal mark.
 const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
@@ -16,7 +16,7 @@ const UNIT_WORDS = [
   // Packs follow the amount with the estimated sign, ℮.
   ['ml', /^(ml|millilit(re|er)s?|毫升)\.? ?[e℮]?$/],
   ['g', /^(g|gr|grams?|克)\.? ?[e℮]?$/],
-  ['pcs', /^(pcs?|pieces?|ea|매|개|枚|片)\.?$/],
+  ['pcs', /^(pcs?|pieces?|ea|stk|stück|uds?|unidades|個|매|개|枚|片)\.?$/],
 ];
 
 /** @param {string} text */

@@ -12,7 +12,7 @@ import { expiryOf, isExpiryEstimated, shelfMonthsOf } from '@/utils/product/expi
 /** @import { Message } from '@/utils/result' */
 /** @import { Words } from './en' */
 
-/** @typedef {{ words: Words, format: ReturnType<typeof formatsIn> }} Locale */
+/** @typedef {{ words: Words, region?: string | null, format: ReturnType<typeof formatsIn> }} Locale */
 
 const MOST_NAMES_IN_A_LINE = 10;
 
@@ -30,17 +30,34 @@ export const fullName = (product) =>
   product.brand ? `${product.brand} ${shadedName(product)}` : shadedName(product);
 
 /**
- * How values and codes read in one language.
+ * How values and codes read in one language and region.
  * @param {Words} words
+ * @param {string | null} region
  */
-function formatsIn(words) {
+function formatsIn(words, region) {
+  const tag = region ? `${words.language}-${region}` : words.language;
+  // Plain English would be America's, which puts the month first.
+  const dateTag = tag === 'en' ? 'en-GB' : tag;
+
+  // Making a formatter is slow on Hermes, so each is made once, when it is first needed.
+  /** @type {{ day?: Intl.DateTimeFormat, time?: Intl.DateTimeFormat, number?: Intl.NumberFormat }} */
+  const made = {};
+  /** @param {Intl.DateTimeFormatOptions} options */
+  const dateFormat = (options) =>
+    new Intl.DateTimeFormat(`${dateTag}-u-ca-gregory-nu-latn`, { ...options, timeZone: 'UTC' });
+
+  /** @param {import('@/utils/calendar/days').Time} value */
+  const time = (value) =>
+    (made.time ??= dateFormat({ timeStyle: 'short' })).format(new Date(`2027-01-10T${value}:00Z`));
+
   /**
-   * "15 March 2028", which reads the same in every country and back into a date field.
+   * With the month in words and the whole year, so that it reads back into a date field.
    * @param {Day} value
    */
   function day(value) {
     const { year, month, date } = partsOf(value);
-    return `${date} ${words.months[month - 1]} ${year}`;
+    made.day ??= dateFormat({ day: 'numeric', month: 'long', year: 'numeric' });
+    return made.day.format(Date.UTC(year, month - 1, date, 12));
   }
 
   /** @type {(text: string, dates: Dates) => string} */
@@ -74,10 +91,9 @@ function formatsIn(words) {
   function money(value) {
     const { currency } = value;
     const decimals = decimalsOf(currency);
-    // Making a formatter is slow on Hermes.
     const formatter =
       moneyFormats.get(currency) ??
-      new Intl.NumberFormat(words.language, {
+      new Intl.NumberFormat(tag, {
         style: 'currency',
         currency,
         minimumFractionDigits: decimals,
@@ -97,7 +113,12 @@ function formatsIn(words) {
         : period,
 
     day,
+    time,
     ifEstimated,
+
+    /** @param {number} value */
+    number: (value) =>
+      (made.number ??= new Intl.NumberFormat(tag, { maximumFractionDigits: 6 })).format(value),
 
     /** @param {Message} message */
     message({ code, values }) {
@@ -115,7 +136,7 @@ function formatsIn(words) {
 
     /** @param {Date} instant */
     moment: (instant) =>
-      `${words.weekdays[instant.getDay()]} ${day(dayOf(instant))}, ${timeOf(instant)}`,
+      words.moment(words.weekdays[instant.getDay()], day(dayOf(instant)), time(timeOf(instant))),
 
     /** @param {{ step: keyof Words['sync']['steps'], done: number, total: number }} progress */
     progress: ({ step, done, total }) => words.sync.progress(words.sync.steps[step], done, total),
@@ -171,5 +192,9 @@ function formatsIn(words) {
   };
 }
 
-/** @type {(words: Words) => Locale} */
-export const localeOf = (words) => ({ words, format: formatsIn(words) });
+/** @type {(words: Words, region?: string | null) => Locale} */
+export const localeOf = (words, region = null) => ({
+  words,
+  region,
+  format: formatsIn(words, region),
+});

@@ -1,5 +1,6 @@
-/** @param {number} number */
-const grouped = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',');
+import { groupedWith } from './grouping';
+
+const grouped = groupedWith(',');
 
 /** @type {(count: number, noun: string) => string} */
 const counted = (count, noun) => `${grouped(count)} ${noun}${count === 1 ? '' : 's'}`;
@@ -41,6 +42,8 @@ export const en = {
   shortMonths: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' '),
   monthInitials: [...'JFMAMJJASOND'],
   weekdays: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' '),
+  /** @type {(weekday: string, day: string, time: string) => string} */
+  moment: (weekday, day, time) => `${weekday} ${day}, ${time}`,
   products,
   timeLeft,
   /** On a row, beside the tier. */
@@ -87,7 +90,10 @@ export const en = {
     brush: 'Brush',
     sponge: 'Sponge',
   },
-  /** What people call each type. A name that has one proposes it, and a search for one finds it. */
+  /**
+   * What people call each type. A name that has one proposes it, and a search for one finds it. One
+   * that starts with a hyphen, or is in a script without spaces, is also found inside a word.
+   */
   typeWords: {
     cleanser: 'cleanser, cleansing, face wash, facial wash, micellar, makeup remover',
     toner: 'toner, tonic, essence, face mist, exfoliant',
@@ -544,7 +550,7 @@ export const en = {
     title: 'Product',
     /** @type {(day: string, isPast: boolean) => string} */
     expiry: (day, isPast) => `${isPast ? 'Expired on' : 'Expires on'} ${day}`,
-    /** @param {string} state */
+    /** @type {(state: string) => string} */
     now: (state) => `${state} now`,
     dates: 'Dates',
     decides: 'Decides the expiry',
@@ -580,6 +586,8 @@ export const en = {
     weeklyDay: 'Weekly summary day',
     weeklyTime: 'Weekly summary time',
     data: 'Your data',
+    language: 'Language',
+    deviceLanguage: 'Same as the device',
     deleteAllTitle: 'Delete all data?',
     /** @param {number} count */
     deleteAll: (count) =>
@@ -624,7 +632,7 @@ export const en = {
     known: (count) => `Already on your shelf: ${products(count)}.`,
     /** @param {number} count */
     photos: (count) => `With ${counted(count, 'photo')}.`,
-    settings: 'Your reminder times and currency are restored too.',
+    settings: 'Your reminder times, currency and language are restored too.',
     /** @param {number} count */
     action: (count) => `Import ${products(count)}`,
     /** @param {number} count */
@@ -802,6 +810,7 @@ export const en = {
     /** @param {number} megabytes */
     photoTooLarge: (megabytes) => `That picture is too large: the limit is ${megabytes} MB.`,
     noRoomForPhoto: 'Storage is too full for the photo. Free some space and try again.',
+    languageFailed: 'Could not load that language. Try again.',
     shareFailed: 'Could not share the photo. Try again.',
     /** @param {number} count */
     imported: (count) => `Imported ${products(count)}`,

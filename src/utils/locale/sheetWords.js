@@ -1,8 +1,8 @@
 /**
- * How people write a stash list. Each entry is a list of phrases, the surest first. The app's own
+ * How people write a stash list, in each of the app's languages. Each entry is a list of phrases, the surest first. The app's own
  * labels count too.
  */
-export const SHEET_WORDS = {
+const ENGLISH = {
   headings: {
     name: 'product name, item name, product, item, title, description',
     brand: 'brand name, company, make, maker, manufacturer, house',
@@ -47,3 +47,139 @@ export const SHEET_WORDS = {
   nothing: 'n/a, n.a., na, #n/a, none, nil, null, unknown, tbd, ?, -, --, –, —',
   total: 'total, totals, grand total, subtotal, sum, average, count',
 };
+
+/** @type {{ [Part in keyof typeof ENGLISH]: Partial<typeof ENGLISH[Part]> }[]} */
+const OTHERS = [
+  {
+    headings: {
+      name: 'produktname, produkt, artikel, bezeichnung',
+      brand: 'hersteller, firma',
+      shade: 'nuance, farbnummer, farbe',
+      type: 'typ, produktart',
+      shelfLifeDate: 'mhd, ablaufdatum, verfallsdatum, haltbarkeitsdatum',
+      madeDate: 'herstelldatum',
+      paoMonths: 'monate, haltbarkeit',
+      openedDate: 'geöffnet, öffnungsdatum, angebrochen',
+      state: 'zustand',
+      volume: 'größe, menge',
+      locationId: 'aufbewahrung, lagerort, wo',
+      notes: 'notiz, bemerkung, bemerkungen, kommentar',
+      price: 'kosten, bezahlt',
+      purchaseDate: 'gekauft am, gekauft',
+      channel: 'laden, händler, geschäft',
+    },
+    categories: {
+      skincare: 'hautpflege, gesichtspflege',
+      makeup: 'schminke',
+      fragrance: 'düfte',
+      tool: 'werkzeug',
+    },
+    states: {
+      unopened: 'neu, versiegelt, zu, nein',
+      inUse: 'offen, geöffnet, angebrochen, ja',
+      usedUp: 'leer',
+      discarded: 'weggeworfen',
+    },
+    nothing: 'k.a., k. a., keine',
+    total: 'summe, gesamt',
+  },
+  {
+    headings: {
+      name: 'nombre del producto, producto, artículo',
+      shade: 'número',
+      shelfLifeDate: 'caducidad, vencimiento, fecha de vencimiento, caduca',
+      paoMonths: 'meses',
+      openedDate: 'abierto, apertura',
+      volume: 'tamaño',
+      locationId: 'ubicación, dónde',
+      notes: 'comentarios, observaciones',
+      price: 'coste, costo',
+      purchaseDate: 'comprado, compra',
+    },
+    categories: {
+      skincare: 'cuidado facial, cuidado de la piel, piel',
+      fragrance: 'fragancias',
+      tool: 'herramientas, accesorios',
+    },
+    states: {
+      unopened: 'cerrado, nuevo, precintado',
+      inUse: 'abierto, sí',
+      usedUp: 'acabado, vacío',
+      discarded: 'desechado',
+    },
+    nothing: 'n/d, ninguno',
+    total: 'suma',
+  },
+  {
+    headings: {
+      name: '产品名称, 产品, 商品名称, 品名',
+      shade: '颜色',
+      category: '类别',
+      type: '类型',
+      shelfLifeDate: '到期日, 到期日期, 有效期至, 有效期, 过期日期, 保质期至',
+      paoMonths: '开盖保质期',
+      openedDate: '开封时间, 开封日',
+      volume: '容量, 规格',
+      locationId: '位置',
+      price: '单价, 金额',
+      purchaseDate: '购买时间',
+      channel: '渠道, 店铺',
+    },
+    categories: { skincare: '护肤品', makeup: '化妆品' },
+    states: {
+      unopened: '全新, 囤货, 否',
+      inUse: '已开封, 在用, 是',
+      usedUp: '空瓶, 用完, 已用完',
+      discarded: '丢弃',
+    },
+    nothing: '无',
+    total: '合计, 总计',
+  },
+  {
+    headings: {
+      name: '製品名, アイテム, 名前',
+      brand: 'メーカー',
+      shade: '色番号, 色, カラー',
+      category: 'カテゴリ',
+      shelfLifeDate: '期限, 有効期限',
+      paoMonths: '開封後, 開封後期限',
+      state: 'ステータス',
+      locationId: '場所',
+      notes: '備考, 感想',
+      price: '値段, 金額',
+      channel: '店舗',
+    },
+    categories: { makeup: 'メイクアップ, コスメ', fragrance: 'フレグランス' },
+    states: {
+      unopened: 'ストック, 新品',
+      inUse: '開封済み, 開封済',
+      usedUp: '使い切った, 使用済み',
+      discarded: '処分, 廃棄',
+    },
+    nothing: 'なし, 不明',
+    total: '合計, 小計',
+  },
+  {
+    headings: {
+      name: '상품명, 제품, 이름',
+      shade: '색상, 컬러',
+      category: '분류',
+      shelfLifeDate: '유통기한, 만료일',
+      madeDate: '제조일자',
+      paoMonths: '개봉 후 사용기한',
+      openedDate: '개봉일자, 개봉 날짜',
+      locationId: '위치, 장소',
+      notes: '비고',
+      price: '금액',
+      purchaseDate: '구입일, 구매일자',
+      channel: '구입처',
+    },
+    categories: { skincare: '기초', makeup: '색조', tool: '소품' },
+    states: { unopened: '새 제품', inUse: '개봉', usedUp: '다 씀, 사용 완료', discarded: '버림' },
+    nothing: '없음',
+    total: '합계, 총계',
+  },
+];
+
+export const SHEET_HEADINGS = ENGLISH.headings;
+export const SHEET_WORDS = [ENGLISH, ...OTHERS];

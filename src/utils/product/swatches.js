@@ -44,7 +44,7 @@ export function swatchesFor(shade, { swatches, families }) {
   const typed = ` ${wordsOf(shade).join(' ')} `;
   const named = FAMILY_NAMES.filter((family) =>
     [families[family], ...FAMILIES[family].map((swatch) => swatches[swatch])].some((name) =>
-      typed.includes(` ${wordsOf(name).join(' ')} `),
+      typed.includes(/[a-z]/i.test(name) ? ` ${wordsOf(name).join(' ')} ` : name),
     ),
   );
   return [...new Set([...named, ...FAMILY_NAMES])].flatMap((family) => FAMILIES[family]);

@@ -57,21 +57,38 @@ export const typesIn = (category) => TYPE_NAMES.filter((type) => TYPES[type].cat
 const HINT = -1;
 const LONGEST_PHRASE = 3;
 
-/** Each word or phrase that names a type, folded. */
+// Chinese and Japanese leave no spaces, and Korean and German run words together.
+const IS_INNER = /^-|[^\0-\u036f]/;
+
+/** @typedef {{ text: string, type: Type, weight: number }} Phrase */
+
+/** Each word or phrase that names a type, folded, and those that also count inside a word. */
 const phrasesOf = oncePerRecord((/** @type {Vocabulary} */ { typeWords, typeHints }) => {
-  /** @type {Map<string, { type: Type, weight: number }>} */
-  const phrases = new Map();
-  for (const type of TYPE_NAMES) {
-    /** @type {(list: string | undefined, weight: number) => void} */
-    const add = (list, weight) =>
-      list
-        ?.split(', ')
-        .forEach((phrase) => phrases.set(wordsOf(phrase).join(' '), { type, weight }));
-    add(typeWords[type], TYPES[type].weight ?? 0);
-    add(typeHints[type], HINT);
+  /** @type {Map<string, Phrase>} */
+  const whole = new Map();
+  /** @type {Phrase[]} */
+  const inner = [];
+  /** @type {(type: Type, list: string | undefined, weight: number) => void} */
+  function add(type, list, weight) {
+    for (const written of list ? list.split(', ') : []) {
+      const phrase = { text: wordsOf(written).join(' '), type, weight };
+      whole.set(phrase.text, phrase);
+      if (IS_INNER.test(written)) inner.push(phrase);
+    }
   }
-  return phrases;
+  for (const type of TYPE_NAMES) add(type, typeHints[type], HINT);
+  for (const type of TYPE_NAMES) add(type, typeWords[type], TYPES[type].weight ?? 0);
+  return { whole, inner };
 });
+
+/** @type {(word: string, inner: Phrase[]) => Phrase[]} Those that end last, and the longest, come last. */
+function phrasesInside(word, inner) {
+  /** @param {Phrase} phrase */
+  const endOf = ({ text }) => word.lastIndexOf(text) + text.length;
+  return inner
+    .filter(({ text }) => word.includes(text))
+    .sort((a, b) => endOf(a) - endOf(b) || a.text.length - b.text.length);
+}
 
 /**
  * Of equal weights, the last one named is meant: a powder blush is a blush.
@@ -81,16 +98,19 @@ const phrasesOf = oncePerRecord((/** @type {Vocabulary} */ { typeWords, typeHint
  * @returns {Type | null}
  */
 export function typeNamedIn(name, vocabulary, category) {
-  const phrases = phrasesOf(vocabulary);
+  const { whole, inner } = phrasesOf(vocabulary);
   const words = wordsOf(name.replace(/(\D)(\d)/g, '$1 $2'));
   let best;
   for (let end = 1; end <= words.length; end += 1) {
+    /** @type {(Phrase | undefined)[]} */
+    const named = phrasesInside(words[end - 1], inner);
     for (let start = end - 1; start >= Math.max(0, end - LONGEST_PHRASE); start -= 1) {
-      const phrase = words.slice(start, end).join(' ');
-      const found =
-        phrases.get(phrase) ??
-        phrases.get(phrase.replace(/s$/, '')) ??
-        phrases.get(phrase.replace(/es$/, ''));
+      const text = words.slice(start, end).join(' ');
+      named.push(
+        whole.get(text) ?? whole.get(text.replace(/s$/, '')) ?? whole.get(text.replace(/es$/, '')),
+      );
+    }
+    for (const found of named) {
       const fits = found && (!category || TYPES[found.type].category === category);
       if (fits && (!best || found.weight >= best.weight)) best = found;
     }

@@ -112,6 +112,7 @@ export const SettingsSchema = loose({
   weeklyDay: orElse(wholeNumber(0, 6), 0),
   weeklyTime: orElse(time, '20:00'),
   currency: optionalText,
+  locale: optionalText,
   syncEnabled: orElse(v.boolean(), false),
   lastSyncAt: orNull(instant),
   dismissedKeys: orElse(v.array(v.string()), []),

@@ -127,7 +127,7 @@ const restoring = (kind, version) => ({
  * Only her preferences. What is true of one device, such as sync being on, is never taken.
  * @type {(settings: Settings) => Change}
  */
-const restoringSettings = ({ reminderTime, weeklyDay, weeklyTime, currency, ...rest }) => ({
+const restoringSettings = ({ reminderTime, weeklyDay, weeklyTime, currency, locale, ...rest }) => ({
   key: SETTINGS_KEY,
   rule: (current) => ({
     v: rest.v,
@@ -137,6 +137,7 @@ const restoringSettings = ({ reminderTime, weeklyDay, weeklyTime, currency, ...r
     weeklyDay,
     weeklyTime,
     currency,
+    locale,
   }),
 });
 

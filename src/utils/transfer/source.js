@@ -1,6 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 
 import { LIMITS, MEGABYTE } from '@/utils/limits';
+import { LANGUAGES, withTypesOf } from '@/utils/locale/languages';
 import { photosOf } from '@/utils/product/photos';
 import { fail, Refusal } from '@/utils/result';
 import { planBackup, readBackup } from './backup';
@@ -30,10 +31,20 @@ function ensureWithin(size, megabytes) {
   if (size > megabytes * MEGABYTE) throw new Refusal(fail('fileTooLarge', megabytes));
 }
 
-/** @type {(sheets: Sheet[], words: Words) => Source} */
-function sheetSource(sheets, words) {
-  const usable = usableSheets(sheets, words);
-  return { plan: (shelf, context) => planSheet(usable, shelf, context), photos: new Map() };
+export const loadCatalogs = () => Promise.all(Object.values(LANGUAGES).map(({ load }) => load()));
+
+/**
+ * A sheet may be in any of the app's languages, whichever is in use.
+ * @type {(readSheets: (words: Words) => Sheet[] | Promise<Sheet[]>, inUse: Words) => Promise<Source>}
+ */
+async function sheetSource(readSheets, inUse) {
+  const catalogs = await loadCatalogs();
+  const words = { ...withTypesOf(inUse, catalogs), catalogs };
+  const usable = usableSheets(await readSheets(words), words);
+  return {
+    plan: (shelf, context) => planSheet(usable, shelf, { ...context, words }),
+    photos: new Map(),
+  };
 }
 
 /** @type {(bytes: Uint8Array, folder?: Map<string, ZipEntry>) => Source} */
@@ -58,7 +69,7 @@ async function zipSource(file, words) {
   const entries = (await zipEntries(file)).filter(({ name }) => !MAC_EXTRAS.test(name));
   if (entries.some(({ name }) => name === 'xl/workbook.xml')) {
     ensureWithin(file.size, LIMITS.sheetMegabytes);
-    return sheetSource(await readXlsx(entries), words);
+    return sheetSource(() => readXlsx(entries), words);
   }
   const records = entries.find(({ name }) => name.endsWith('.json'));
   if (!records) throw new Refusal(fail('notImportable'));
@@ -86,5 +97,5 @@ export async function readSource(file, words) {
   const bytes = await file.read(0, file.size);
   return isJson
     ? backupSource(bytes)
-    : sheetSource([{ name: '', rows: readCsv(textIn(bytes), words) }], words);
+    : sheetSource((all) => [{ name: '', rows: readCsv(textIn(bytes), all) }], words);
 }

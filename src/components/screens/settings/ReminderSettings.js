@@ -18,7 +18,7 @@ import { SettingRow, SettingsCard } from './SettingRow';
 
 /** @param {{ setting: 'reminderTime' | 'weeklyTime' }} props */
 function TimeSetting({ setting }) {
-  const { words } = useLocale();
+  const { words, format } = useLocale();
   const time = useStore((state) => state.settings[setting]);
   return (
     <PickerButton
@@ -27,7 +27,7 @@ function TimeSetting({ setting }) {
       value={time}
       onPick={(picked) => changeSettings({ [setting]: picked })}
     >
-      <SettingRow label={words.settings[setting]} value={time} />
+      <SettingRow label={words.settings[setting]} value={format.time(time)} />
     </PickerButton>
   );
 }

@@ -19,6 +19,7 @@ import { LOOKUP_HOME_PAGE } from '@/utils/product/lookupService';
 import { version } from '@package';
 import { CurrencySetting } from './CurrencySetting';
 import { DeleteAllDialog } from './DeleteAllDialog';
+import { LanguageSetting } from './LanguageSetting';
 import { ReminderSettings } from './ReminderSettings';
 import { SettingRow, SettingsCard } from './SettingRow';
 import { SyncSettings } from './SyncSettings';
@@ -34,6 +35,8 @@ export function SettingsScreen({ navigation }) {
       <SyncSettings />
       <Section title={words.settings.data}>
         <SettingsCard>
+          <LanguageSetting />
+          <Divider />
           <CurrencySetting />
           <Divider />
           <Tappable onPress={() => navigation.navigate('Locations')}>

@@ -138,7 +138,7 @@ export function tableOf(sheet, words, hasHeadings) {
     const [first, ...others] = filled(cells);
     const isTotal = vocabularyOf(words).total(first) && others.every((cell) => /\d/.test(cell));
     return (
-      Boolean(isTotal && (cells[nameAt] === first || !/[a-z]/i.test(cells[nameAt] ?? ''))) &&
+      Boolean(isTotal && (cells[nameAt] === first || !/[^\d\s.,]/.test(cells[nameAt] ?? ''))) &&
       'rowOfTotals'
     );
   }

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { Chips } from '@/components/ui/Chips';
+import { Tappable } from '@/components/ui/Tappable';
+import { useLocale } from '@/components/ui/useLocale';
+import { refreshLanguage } from '@/services/actions/language';
+import { changeSettings } from '@/services/actions/settings';
+import { useStore } from '@/services/state/store';
+import { knownLanguage, LANGUAGE_CODES, LANGUAGES } from '@/utils/locale/languages';
+import { SettingRow } from './SettingRow';
+
+const DEVICE = 'device';
+
+export function LanguageSetting() {
+  const { words } = useLocale();
+  const chosen = useStore((state) => knownLanguage(state.settings.locale));
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Tappable
+        aria-label={words.settings.language}
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+      >
+        <SettingRow
+          label={words.settings.language}
+          value={LANGUAGES[knownLanguage(words.language) ?? 'en'].name}
+        />
+      </Tappable>
+      {isOpen && (
+        <Chips
+          label={words.settings.language}
+          options={[
+            { value: DEVICE, label: words.settings.deviceLanguage },
+            ...LANGUAGE_CODES.map((value) => ({ value, label: LANGUAGES[value].name })),
+          ]}
+          value={chosen ?? DEVICE}
+          onChange={(value) => changeSettings({ locale: value === DEVICE ? null : value })}
+          // Tapped again, it tries again after a failed load.
+          onClear={refreshLanguage}
+        />
+      )}
+    </>
+  );
+}

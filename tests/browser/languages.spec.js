@@ -1,0 +1,126 @@
+const { readdirSync, readFileSync } = require('node:fs');
+
+const { expect, test } = require('../support/browserApp');
+const { locationRecord, productRecord } = require('../support/records');
+
+// Her own text is all digits here, so that every word on a screen is the app's.
+const jar = (id, fields) =>
+  productRecord({
+    id,
+    name: id,
+    category: 'makeup',
+    type: 'lip',
+    swatch: 'ruby',
+    locationId: 'bag',
+    price: '12.50',
+    currency: 'EUR',
+    purchaseDate: '2027-01-02',
+    ...fields,
+  });
+const SHELF = {
+  locations: [locationRecord('bag', '9')],
+  products: [
+    jar('1', {
+      openedDate: '2026-11-01',
+      paoMonths: 3,
+      shelfLifeDate: '2028-03-31',
+      receiptPhotoPath: 'a.jpg',
+    }),
+    jar('2', { shelfLifeDate: '2025-10-01' }),
+    jar('3', { state: 'usedUp', paoMonths: 6 }),
+    jar('4', { name: '3', paoMonths: 6 }),
+  ],
+};
+const SCREENS =
+  'inventory add insights settings form form?id=1 product/1 product/3 product/gone scan locations upcoming pro import photo/1/receiptPhotoPath figure/waste?period=2027'.split(
+    ' ',
+  );
+
+/** Opens onboarding and then every other screen, with its sections unfolded. */
+async function onEveryScreen(app, look) {
+  const { page } = app;
+  async function see(name) {
+    await expect(page.getByRole('heading').first()).toBeVisible();
+    await expect(page.locator('[role=progressbar]:not([aria-valuenow])')).toHaveCount(0);
+    if (name.startsWith('form'))
+      await page
+        .locator('[aria-expanded=false]')
+        .evaluateAll((all) => all.forEach((one) => one.click()));
+    await look(name);
+  }
+  await page.goto(app.url);
+  await see('onboarding');
+  await app.openWith(SHELF);
+  await see('home');
+  for (const screen of SCREENS) {
+    await page.goto(`${app.url}/?/${screen}`);
+    await see(screen);
+  }
+}
+
+const NAMES =
+  /Open Beauty Facts|Open Database License|ODbL|ML Kit|Google|Android|iCloud|iPhone|Pro|CSV|TSV|XLSX|EUR|JPY|ml/g;
+
+test.describe('in Japanese', () => {
+  test.use({ locale: 'ja-JP' });
+
+  test('no screen shows or speaks a word of English, and no other catalog loads', async ({
+    app,
+    page,
+  }) => {
+    const scripts = new Set();
+    page.on('request', (request) => scripts.add(request.url().split('/').at(-1)));
+    await onEveryScreen(app, async (screen) => {
+      const text = await page.evaluate(() =>
+        [
+          document.title,
+          document.getElementById('root').textContent,
+          ...[...document.querySelectorAll('[aria-label], [placeholder]')].map(
+            (one) => `${one.ariaLabel ?? ''} ${one.placeholder ?? ''}`,
+          ),
+        ].join(' '),
+      );
+      expect.soft(text.replace(NAMES, '').match(/[a-z]{2,}/gi), screen).toBeNull();
+    });
+    const folder = 'dist/_expo/static/js/web';
+    const loaded = readdirSync(folder)
+      .filter((file) => scripts.has(file))
+      .map((file) => readFileSync(`${folder}/${file}`, 'utf8'))
+      .join();
+    expect(loaded).not.toMatch(/Kosmetik-Haltbarkeit|Escanear/);
+    await expect(page.locator('html')).toHaveAttribute('lang', 'ja');
+  });
+});
+
+for (const locale of ['de-DE', 'es-ES', 'ko-KR']) {
+  test.describe(`in ${locale} at 320 points`, () => {
+    test.use({ locale, viewport: { width: 320, height: 568 } });
+
+    test('no word is broken or cut off', ({ app, page }) =>
+      onEveryScreen(app, async (screen) => {
+        const broken = await page.evaluate(async () => {
+          await document.fonts.ready;
+          const walker = document.createTreeWalker(
+            document.getElementById('root'),
+            NodeFilter.SHOW_TEXT,
+          );
+          const found = [];
+          for (let node; (node = walker.nextNode());) {
+            const { scrollWidth, clientWidth } = node.parentElement;
+            if (clientWidth > 0 && scrollWidth > clientWidth + 1) found.push(node.data);
+            for (const { 0: word, index } of node.data.matchAll(
+              /\p{Script=Latin}+|\p{Script=Hangul}+/gu,
+            )) {
+              const range = new Range();
+              range.setStart(node, index);
+              range.setEnd(node, index + word.length);
+              if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1)
+                found.push(word);
+            }
+          }
+          return found;
+        });
+        expect.soft(broken, screen).toEqual([]);
+      }));
+  });
+}
