@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { setNotificationChannelAsync } from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { choose, launchWith, openTab, restart, tap, wait } from '../support/app';
@@ -38,7 +37,7 @@ test('a change of language applies at once, keeps her place and rewrites the pen
       .join(),
   ).not.toMatch(/summary|reminders|soon/);
   if (Platform.OS === 'android')
-    expect(setNotificationChannelAsync.mock.lastCall[1].name).toBe('Ablauf-Erinnerungen');
+    expect(phone.channels.get('reminders').name).toBe('Ablauf-Erinnerungen');
 
   await restart();
   expect(screen.getByText('Jetzt dran')).toBeVisible();

@@ -68,8 +68,8 @@ export function setNotificationHandler(handler) {
   phone.handler = handler;
 }
 export const setNotificationChannelAsync = call('channel', (id, channel) => {
-  // Once a channel exists, its importance is the owner's to change.
-  if (!phone.channels.has(id)) phone.channels.set(id, { ...channel, id });
+  // Once a channel exists, its importance is the owner's to change. Its name is still the app's.
+  phone.channels.set(id, { ...channel, ...phone.channels.get(id), id, name: channel.name });
   return phone.channels.get(id);
 });
 export const getPermissionsAsync = call('getPermission', () => phone.permission);
