@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/components/App';
+import { loadSharedChunkOnDemand } from '@/services/device/sharedChunk';
 
+loadSharedChunkOnDemand();
 registerRootComponent(App);

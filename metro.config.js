@@ -1,5 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { lightenWebBuild } = require('./scripts/web/lighterModules');
+
 const config = getDefaultConfig(__dirname);
 
 // The web build serves its own barcode decoder.
@@ -11,6 +13,8 @@ config.cacheVersion += JSON.stringify(
     .filter(([name]) => /^EXPO_PUBLIC_/.test(name))
     .sort(),
 );
+
+lightenWebBuild(config);
 
 if (process.env.SANDBOX) require('./tests/sandbox/standIns').swapIn(config);
 

@@ -34,5 +34,11 @@
   <body>
     <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
+    <script>
+      // The first touch waits for the stored data. Here it does so while the scripts arrive.
+      try {
+        localStorage.length;
+      } catch {}
+    </script>
   </body>
 </html>

@@ -8,10 +8,11 @@ const SWAPS = {
 
 /** Makes Metro build the sandbox: the app as it is, over these stand-ins. */
 function swapIn(config) {
+  const { resolveRequest } = config.resolver;
   config.resolver.resolveRequest = (context, name, platform) =>
     SWAPS[name] && context.originModulePath.startsWith(path.join(__dirname, '../../src'))
       ? { type: 'sourceFile', filePath: path.join(__dirname, SWAPS[name]) }
-      : context.resolveRequest(context, name, platform);
+      : resolveRequest(context, name, platform);
 }
 
 module.exports = { swapIn };

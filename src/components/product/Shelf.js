@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 
+import { Path, Svg } from '@/components/ui/svg';
 import { TYPES } from '@/utils/product/types';
 import { Strokes } from './Drawing';
 import { TYPE_ART } from './drawings';

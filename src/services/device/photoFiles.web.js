@@ -1,20 +1,18 @@
+import { createStore, delMany, get, keys, set } from 'idb-keyval';
+
 import { mimeTypeOf } from '@/utils/product/photos';
 import { download } from './download';
 
 /** @import * as Phone from './photoFiles' */
 
-/** @type {Promise<{ idb: typeof import('idb-keyval'), store: import('idb-keyval').UseStore }> | undefined} */
+/** @type {import('idb-keyval').UseStore | undefined} */
 let opened;
 
 // A database of the app's own: other pages of this origin may use the default one.
-const open = () =>
-  (opened ??= import('idb-keyval').then((idb) => ({
-    idb,
-    store: idb.createStore('cosmetics-photos', 'photos'),
-  })));
+const store = () => (opened ??= createStore('cosmetics-photos', 'photos'));
 
 /** @type {(name: string) => Promise<Blob | undefined>} */
-const blobOf = (name) => open().then(({ idb, store }) => idb.get(name, store));
+const blobOf = async (name) => get(name, store());
 
 /**
  * Kept, so that a recycled row shows its photo in its first frame.
@@ -34,18 +32,13 @@ export async function findUri(name) {
 
 /** @type {typeof Phone.keep} */
 export async function keep(name, temporaryUri) {
-  const [{ idb, store }, response] = await Promise.all([open(), fetch(temporaryUri)]);
-  await idb.set(name, await response.blob(), store);
+  const response = await fetch(temporaryUri);
+  await set(name, await response.blob(), store());
 }
 
 /** @type {typeof Phone.write} */
 export async function write(name, bytes) {
-  const { idb, store } = await open();
-  await idb.set(
-    name,
-    new Blob([/** @type {BlobPart} */ (bytes)], { type: mimeTypeOf(name) }),
-    store,
-  );
+  await set(name, new Blob([/** @type {BlobPart} */ (bytes)], { type: mimeTypeOf(name) }), store());
 }
 
 /** @type {typeof Phone.read} */
@@ -55,12 +48,11 @@ export async function read(name) {
 }
 
 /** @type {typeof Phone.list} */
-export const list = () => open().then(({ idb, store }) => idb.keys(store));
+export const list = async () => keys(store());
 
 /** @type {typeof Phone.removeMany} */
 export async function removeMany(names) {
-  const { idb, store } = await open();
-  await idb.delMany(names, store);
+  await delMany(names, store());
   for (const name of names) {
     removeTemporary(uris.get(name) ?? '');
     uris.delete(name);
