@@ -16,7 +16,7 @@ async function openInventory(app, stored) {
 }
 
 async function swipe({ page, rows }, name) {
-  const row = rows().filter({ hasText: name });
+  const row = page.getByTestId('swipeable').locator(rows().filter({ hasText: name }));
   await row.hover();
   const { x, y, width } = await row.boundingBox();
   await page.mouse.move(x + width - 20, y + 30);
@@ -95,6 +95,44 @@ test('a swiped row does not hand its actions to the product that takes its place
   await expect(actions(page)).toHaveCount(0);
   await app.openProduct('Blush');
   await expect(app.heading('Blush')).toBeVisible();
+});
+
+/** Holds back the swipe libraries, and returns the function that lets them through. */
+async function holdSwipeLibraries(page) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route('**/withGestures-*', (route) => released.then(() => route.continue()));
+  return release;
+}
+
+test('the rows show and open while the swipe libraries are on their way', async ({ app, page }) => {
+  const release = await holdSwipeLibraries(page);
+  await openInventory(app, SHELF);
+  await expect(app.rows()).toHaveText([/Serum/, /Blush/]);
+  await app.openProduct('Serum');
+  await app.tap('Back');
+  release();
+  await swipe(app, 'Serum');
+  await expect(actions(page)).toHaveCount(3);
+});
+
+test('a tap is not lost when the swipe libraries arrive in the middle of it', async ({
+  app,
+  page,
+}) => {
+  const release = await holdSwipeLibraries(page);
+  await openInventory(app, SHELF);
+  await app.rows().first().hover();
+  await page.clock.runFor(1000);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+  await page.mouse.down();
+  release();
+  await page.waitForResponse('**/withGestures-*').then((response) => response.finished());
+  await page.waitForTimeout(1000);
+  await page.clock.runFor(200);
+  await page.mouse.up();
+  await page.clock.resume();
+  await expect(app.heading('Serum')).toBeVisible();
 });
 
 for (const tab of ['Home', 'Inventory']) {

@@ -77,7 +77,9 @@ const ROUTES = {
     placesToasts: true,
     glyph: LayoutGrid,
     title: (words) => words.tabs.Inventory,
-    screen: deferred(async () => (await import('./gestureScreens')).InventoryScreen),
+    screen: deferred(
+      async () => (await import('@/components/screens/inventory/InventoryScreen')).InventoryScreen,
+    ),
   },
   Add: { path: 'add', glyph: CirclePlus, title: (words) => words.tabs.Add, screen: AddScreen },
   Scan: {
@@ -113,7 +115,7 @@ const ROUTES = {
     path: 'photo/:id/:field',
     title: (words, { field }) =>
       field === 'photoPath' ? words.fields.photoPath : words.fields.receiptPhotoPath,
-    screen: deferred(async () => (await import('./gestureScreens')).PhotoScreen),
+    screen: deferred(async () => (await import('./withGestures')).PhotoScreen),
   },
   Locations: {
     path: 'locations',

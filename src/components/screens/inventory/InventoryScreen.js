@@ -1,8 +1,8 @@
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { styled } from 'styled-components/native';
 
 import { ScreenToast } from '@/components/navigation/Toasts';
 import { NoProducts } from '@/components/product/NoProducts';
+import { GestureRoot } from '@/components/ui/GestureRoot';
 import { Inset, Stack } from '@/components/ui/layout';
 import { Page, PageTitle } from '@/components/ui/Page';
 import { useLocale } from '@/components/ui/useLocale';
@@ -33,7 +33,7 @@ export function InventoryScreen() {
     );
   }
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <Header gap="sm">
         <Inset gap="md">
           <PageTitle title={words.tabs.Inventory}>
@@ -46,6 +46,6 @@ export function InventoryScreen() {
       <ProductList />
       <ScreenToast />
       <SelectionBar />
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

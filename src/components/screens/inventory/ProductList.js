@@ -3,11 +3,13 @@ import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useOpenProduct } from '@/components/product/useOpenProduct';
+import { Fill } from '@/components/ui/layout';
 import { renderListScroll } from '@/components/ui/listScroll';
 import { space } from '@/styles/tokens';
 import { ResultBar } from './ResultBar';
 import { AllFinished, MoreMatches, NoMatches } from './ResultNotes';
 import { SwipeRow } from './SwipeRow';
+import { useLateSwipeable } from './useLateSwipeable';
 import { useMark } from './useMark';
 import { useResults } from './useResults';
 
@@ -16,6 +18,8 @@ import { useResults } from './useResults';
 
 // About two rows. Every row that is drawn ahead is drawn again for each key typed into Search.
 const DRAW_AHEAD = 200;
+// A screenful at once. Two rows at a time would lay the screen out four times.
+const FIRST_PASS = { initialDrawBatchSize: 8 };
 const CONTENT = { paddingBottom: space.sm };
 // A row that moves after a swipe must not take the list with it.
 const STAY_PUT = { disabled: true };
@@ -32,21 +36,23 @@ export function ProductList() {
 
   const openProduct = useOpenProduct();
   const mark = useMark();
+  const { Swipeable, noteTouch } = useLateSwipeable();
   const renderItem = useCallback(
     (/** @type {{ item: Product }} */ { item }) => (
-      <SwipeRow product={item} onOpen={openProduct} mark={mark} />
+      <SwipeRow product={item} onOpen={openProduct} mark={mark} Swipeable={Swipeable} />
     ),
-    [openProduct, mark],
+    [openProduct, mark, Swipeable],
   );
 
   return (
-    <>
+    <Fill onStartShouldSetResponderCapture={noteTouch}>
       <ResultBar results={results} />
       <FlashList
         ref={list}
         data={shown}
         renderItem={renderItem}
         renderScrollComponent={renderListScroll}
+        overrideProps={FIRST_PASS}
         drawDistance={DRAW_AHEAD}
         ListHeaderComponent={
           shown.length > 0 && hidden > 0 ? <MoreMatches hidden={hidden} /> : null
@@ -64,6 +70,6 @@ export function ProductList() {
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
       />
-    </>
+    </Fill>
   );
 }

@@ -1,8 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { createContext, memo, use, useCallback, useId, useLayoutEffect, useRef } from 'react';
+import { createContext, use, useCallback, useId, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { styled } from 'styled-components/native';
 import { create } from 'zustand';
 
@@ -17,7 +16,7 @@ import { color } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
 import { canMove, isActive } from '@/utils/product/states';
 
-/** @import { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable' */
+/** @import { SwipeableMethods } from './Swipeable' */
 /** @import { Product } from '@/utils/records/schema' */
 
 /** @typedef {{ product: Product, onOpen: (id: string) => void, mark: ReturnType<typeof import('./useMark').useMark> }} RowProps */
@@ -123,26 +122,8 @@ function Actions() {
   );
 }
 
-const Swipeable = memo(
-  /** @param {{ ref: import('react').Ref<SwipeableMethods | null>, isEnabled: boolean, onReveal: (isRevealed: boolean) => void }} props */
-  function Swipeable({ ref, isEnabled, onReveal }) {
-    return (
-      <ReanimatedSwipeable
-        ref={ref}
-        enabled={isEnabled}
-        overshootRight={false}
-        renderRightActions={() => <Actions />}
-        onSwipeableOpenStartDrag={() => onReveal(true)}
-        onSwipeableClose={() => onReveal(false)}
-      >
-        <Front />
-      </ReanimatedSwipeable>
-    );
-  },
-);
-
-/** @param {RowProps} props */
-export function SwipeRow({ product, onOpen, mark }) {
+/** @param {RowProps & { Swipeable?: typeof import('./Swipeable').Swipeable }} props */
+export function SwipeRow({ product, onOpen, mark, Swipeable }) {
   const swipeable = useRef(/** @type {SwipeableMethods | null} */ (null));
   const row = useId();
   const isSelecting = useSelection(({ ids }) => ids !== null);
@@ -171,11 +152,17 @@ export function SwipeRow({ product, onOpen, mark }) {
   return (
     <RowSlot>
       <RowContext value={{ product, onOpen, mark, isRevealed }}>
-        <Swipeable
-          ref={swipeable}
-          isEnabled={isActive(product) && !isSelecting}
-          onReveal={setRevealed}
-        />
+        {Swipeable ? (
+          <Swipeable
+            ref={swipeable}
+            isEnabled={isActive(product) && !isSelecting}
+            onReveal={setRevealed}
+            Front={Front}
+            Actions={Actions}
+          />
+        ) : (
+          <Front />
+        )}
       </RowContext>
     </RowSlot>
   );
