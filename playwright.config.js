@@ -13,6 +13,8 @@ module.exports = defineConfig({
     launchOptions: launchOptions(),
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
+    // Requests that a worker answers pass the tests' routes by. offline.spec.js allows one.
+    serviceWorkers: 'block',
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
   },

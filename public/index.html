@@ -7,6 +7,10 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#fbf6f1" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#1c1219" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon-maskable.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

@@ -1,5 +1,5 @@
-// Draws the icons in assets/: an open cream jar, as on a pack's period-after-opening symbol,
-// with a clock on its side.
+// Draws the icons in assets/ and public/: an open cream jar, as on a pack's period-after-opening
+// symbol, with a clock on its side.
 const path = require('node:path');
 
 const { chromium } = require('@playwright/test');
@@ -27,12 +27,15 @@ const jar = ({ jar, lid, cream }, scale) => `
 const tile = (radius) => `<rect width="100" height="100" rx="${radius}" fill="${PLUM}"/>`;
 
 const ICONS = {
-  icon: [1024, tile(0) + jar(COLOURED, 1.05)],
-  'adaptive-icon': [1024, jar(COLOURED, 0.72)],
-  'monochrome-icon': [1024, jar(WHITE, 0.72)],
-  'splash-icon': [512, tile(50) + jar(COLOURED, 0.95)],
-  'notification-icon': [96, jar(WHITE, 1.4)],
-  favicon: [64, tile(22) + jar(COLOURED, 1.2)],
+  'assets/icon': [1024, tile(0) + jar(COLOURED, 1.05)],
+  'assets/adaptive-icon': [1024, jar(COLOURED, 0.72)],
+  'assets/monochrome-icon': [1024, jar(WHITE, 0.72)],
+  'assets/splash-icon': [512, tile(50) + jar(COLOURED, 0.95)],
+  'assets/notification-icon': [96, jar(WHITE, 1.4)],
+  'assets/favicon': [64, tile(22) + jar(COLOURED, 1.2)],
+  'public/icon-192': [192, tile(22) + jar(COLOURED, 1.05)],
+  'public/icon-512': [512, tile(22) + jar(COLOURED, 1.05)],
+  'public/icon-maskable': [512, tile(0) + jar(COLOURED, 0.9)],
 };
 
 async function main() {
@@ -41,8 +44,8 @@ async function main() {
   for (const [name, [size, drawing]] of Object.entries(ICONS)) {
     await page.setViewportSize({ width: size, height: size });
     await page.setContent(`<body style="margin:0"><svg viewBox="0 0 100 100">${drawing}</svg>`);
-    const file = path.join(__dirname, '../assets', `${name}.png`);
-    await page.screenshot({ path: file, omitBackground: name !== 'icon' });
+    const file = path.join(__dirname, '..', `${name}.png`);
+    await page.screenshot({ path: file, omitBackground: name !== 'assets/icon' });
   }
   await browser.close();
 }

@@ -2,6 +2,8 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
+const { WORKER, writeWorker } = require('./worker');
+
 const SCRIPTS = '_expo/static/js/web';
 const SHARED_CHUNK = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
 
@@ -26,7 +28,10 @@ function deferSharedChunk(html) {
 
 function finish(folder) {
   hintEagerCompilation(folder);
-  edit(path.join(folder, 'index.html'), deferSharedChunk);
+  edit(path.join(folder, 'index.html'), (html) =>
+    withMeta(deferSharedChunk(html), 'service-worker', `/${WORKER}`),
+  );
+  return writeWorker(folder);
 }
 
 finish(process.argv[2]);

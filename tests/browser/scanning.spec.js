@@ -7,7 +7,11 @@ const { locationRecord } = require('../support/records');
 const test = appTest.extend({
   picture: [['ean13', '3600523307586'], { option: true }],
 
-  async context({ playwright, picture, viewport, timezoneId, locale }, provide, info) {
+  async context(
+    { playwright, picture, viewport, timezoneId, locale, serviceWorkers },
+    provide,
+    info,
+  ) {
     const video = info.outputPath('barcode.y4m');
     writeBarcodeVideo(video, ...picture);
     const browser = await playwright.chromium.launch(
@@ -20,6 +24,7 @@ const test = appTest.extend({
       viewport,
       timezoneId,
       locale,
+      serviceWorkers,
       permissions: ['camera'],
     });
     await context.addInitScript(() => {

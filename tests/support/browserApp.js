@@ -84,15 +84,12 @@ function appIn(page, url) {
 }
 
 const test = base.test.extend({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
-    async ({}, provide) => {
-      const server = await serveBuild();
-      await provide(server);
-      server.close();
-    },
-    { scope: 'worker' },
-  ],
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
+  async server({}, provide) {
+    const server = await serveBuild();
+    await provide(server);
+    server.close();
+  },
 
   // Starts on 5 January 2027. No request leaves this machine, and a test fails if the app tries any
   // host but the lookup's or throws.

@@ -7,6 +7,7 @@ import { onChangedElsewhere } from '@/services/device/storageEvents';
 import { useStore } from '@/services/state/store';
 import { dayOf } from '@/utils/calendar/days';
 import { followLanguage, refreshLanguage } from './language';
+import { refreshStoredApp, stayAvailable } from './offline';
 import { followCollection, refreshReminders } from './reminders';
 import { refreshPro, startPro } from './sync';
 import { noteTimeZone, restartIfTravelled } from './travel';
@@ -58,12 +59,14 @@ export function startApp() {
     followLanguage(),
     followCollection(),
     startPro(),
+    stayAvailable(),
     onChangedElsewhere(reloadKey),
     onForeground(() => {
       clock.tick();
       refreshReminders();
       refreshLanguage();
       refreshPro();
+      refreshStoredApp();
     }),
   ];
   loadCollection();
