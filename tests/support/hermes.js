@@ -1,6 +1,6 @@
-import { execFileSync } from 'node:child_process';
-import { transformSync } from '@babel/core';
-import { buildSync } from 'esbuild';
+const { execFileSync } = require('node:child_process');
+const { transformSync } = require('@babel/core');
+const { buildSync } = require('esbuild');
 
 const BINARY = {
   linux: 'linux64-bin/hermes',
@@ -9,7 +9,7 @@ const BINARY = {
 }[process.platform];
 
 /** Runs a module in the Hermes VM, and returns the JSON that it prints. */
-export function runInHermes(source, timeZone) {
+function runInHermes(source, timeZone) {
   const { outputFiles } = buildSync({
     stdin: {
       contents: `import './tests/support/hermesGlobals';\n${source}`,
@@ -41,3 +41,5 @@ export function runInHermes(source, timeZone) {
   });
   return JSON.parse(output);
 }
+
+module.exports = { runInHermes };
