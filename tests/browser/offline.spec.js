@@ -34,7 +34,7 @@ const test = base.extend({
       async release() {
         await writeNextVersion(info.outputPath('next'));
         server.close();
-        server = await serveBuild(info.outputPath('next'), new URL(server.url).port);
+        server = await serveBuild(info.outputPath('next'), { port: new URL(server.url).port });
       },
     });
     server.close();
