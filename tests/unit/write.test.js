@@ -26,7 +26,22 @@ test('a batch is published once', async () => {
   expect(shown()).toHaveLength(5000);
 });
 
-test('a batch that is cut off shows what was stored, and can be run again', async () => {
+test('a batch that fails for one record is taken back whole', async () => {
+  const [first, second] = [productRecord({ name: 'First' }), productRecord({ name: 'Second' })];
+  await write([adding(first)]);
+  const before = new Map(disk.items);
+  disk.fails = (call, key) => call === 'write' && key === `product:${second.id}`;
+  const result = await write([
+    changeOf('location', 'bag', () => locationRecord('bag', 'Bag')),
+    changeOf('product', first.id, (current) => ({ ...current, locationId: 'bag' })),
+    adding(second),
+    ...batchOf(3),
+  ]);
+  expect([result.ok, disk.items]).toEqual([false, before]);
+  expect(shown()).toMatchObject([{ name: 'First', locationId: null }]);
+});
+
+test('a batch that cannot even be taken back shows what was stored, and can be run again', async () => {
   const batch = batchOf(10);
   disk.fails = (call) => call === 'write' && disk.writes >= 4;
   expect((await write(batch)).ok).toBe(false);

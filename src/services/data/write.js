@@ -1,3 +1,4 @@
+import { logFailure } from '@/services/device/log';
 import * as storage from '@/services/device/storage';
 import { useStore } from '@/services/state/store';
 import { groupBy } from '@/utils/groupBy';
@@ -25,6 +26,23 @@ async function storeByKind(writes) {
 }
 
 /**
+ * Takes back the part of a failed batch that was stored, so that "Could not save" is true of all of it.
+ * @param {readonly import('@/utils/records/decoding').Entry[]} before
+ * @param {Map<string, string | null>} writes
+ */
+async function takeBack(before, writes) {
+  const stored = new Map(await storage.readMany([...writes.keys()]));
+  /** @type {Map<string, string | null>} */
+  const earlier = new Map();
+  // In reverse, so that a location outlasts the products that name it.
+  for (const [key, json] of [...before].reverse()) {
+    if (writes.has(key) && stored.get(key) === writes.get(key) && !(json instanceof Error))
+      earlier.set(key, json);
+  }
+  await storeByKind(earlier);
+}
+
+/**
  * The one way in which records change: read them, apply pure rules, validate, store, and only then
  * show them, all at once. If any rule refuses, nothing is written. A rule that finds its work done
  * writes nothing, so a batch that was cut off can be run again.
@@ -38,6 +56,7 @@ export const write = (changes) =>
     try {
       await storeByKind(writes);
     } catch (error) {
+      await takeBack(entries, writes).catch((cause) => logFailure('taking a batch back', cause));
       await publishStored(keys);
       throw error;
     }
