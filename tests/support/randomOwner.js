@@ -1,0 +1,292 @@
+// Seeded runs of the services over the real adapters, with a model of what the owner was told had
+// been saved.
+import { shareAsync } from 'expo-sharing';
+import * as fc from 'fast-check';
+
+import { exportData } from '@/services/actions/allData';
+import { openImport, storeImport } from '@/services/actions/importing';
+import { startApp } from '@/services/actions/lifecycle';
+import { locationNamed, renameLocation } from '@/services/actions/locations';
+import { markProduct, markProducts, relocateProducts } from '@/services/actions/marking';
+import { discardPhotos, pickPhoto } from '@/services/actions/pickPhoto';
+import { addProduct, deleteProduct, editProduct } from '@/services/actions/products';
+import { saveForm } from '@/services/actions/saveForm';
+import { changeSettings } from '@/services/actions/settings';
+import { useStore } from '@/services/state/store';
+import { dismissToast, useToast } from '@/services/state/toasts';
+import { en } from '@/utils/locale/en';
+import { MOVES } from '@/utils/product/states';
+import { collect, findById } from '@/utils/records/collection';
+import { forgetMemory, resetDevice, returnToForeground } from './device';
+import { iCloud } from './fakeCloudKit';
+import { files, volume } from './fakeFiles';
+import { phone } from './fakeNotifications';
+import { gallery, photoNames, storedPhoto } from './fakePhotos';
+import { appStore } from './fakePurchases';
+import { disk } from './fakeStorage';
+import { readable } from './importer';
+import { anyDay, check, dayAt } from './property';
+import { entriesOf, locationRecord, productRecord } from './records';
+import { setTimeZone, ZONES } from './timeZone';
+
+const HOUR_MS = 3_600_000;
+// Long enough for the pass that a write asks for.
+const SYNC_MS = 3000;
+const FINAL = ['usedUp', 'discarded'];
+const PHOTO_FIELDS = ['photoPath', 'receiptPhotoPath'];
+
+const target = fc.nat(5);
+const targets = fc.uniqueArray(target, { minLength: 2 });
+const undo = fc.boolean();
+const place = fc.constantFrom('Bag', 'Tote', 'Fridge');
+const step = (kind, fields, weight = 1) => ({
+  weight,
+  arbitrary: fc.record({ kind: fc.constant(kind), ...fields }),
+});
+const anyAction = fc.oneof(
+  step('add', { shelfLifeDate: anyDay(0, 200), paoMonths: fc.integer({ min: 1, max: 6 }) }),
+  step('edit', { target, shelfLifeDate: anyDay(0, 200) }),
+  step('photograph', { target, field: fc.constantFrom(...PHOTO_FIELDS), width: fc.nat(600) }, 3),
+  step('mark', { target, move: fc.constantFrom(...MOVES), undo }, 2),
+  step('markMany', { targets, move: fc.constantFrom(...FINAL), undo }),
+  step('moveMany', { targets, place, undo }),
+  step('importSheet', { dates: fc.array(anyDay(0, 200), { minLength: 1, maxLength: 4 }), undo }),
+  step('importOwnExport'),
+  step('remove', { target }),
+  step('rename', { place }),
+  step('setClock', { hours: fc.integer({ min: -48, max: 0 }) }),
+  step('settings', {
+    reminderTime: fc.constantFrom('00:00', '02:30', '09:00', '23:59'),
+    weeklyDay: fc.nat(6),
+  }),
+  step('pass', { hours: fc.integer({ min: 1, max: 24 * 40 }) }),
+  step('fly', { zone: fc.constantFrom(...ZONES) }),
+  step('restart'),
+);
+const FAULTS = ['write', 'secondKey', 'read', 'schedule', 'cancel', 'files', 'cloud'];
+const anyFault = fc.oneof(fc.constant('none'), fc.constantFrom(...FAULTS));
+const anyRun = fc.tuple(
+  fc.constantFrom(3, 3, 150),
+  fc.array(fc.tuple(anyAction, anyFault), { minLength: 10, maxLength: 25 }),
+);
+
+/** What the model holds of each product, read from a collection and the photo files. */
+export const summaryOf = ({ products }) =>
+  Object.fromEntries(
+    products.map(({ name, state, shelfLifeDate, locationId, history, ...rest }) => [
+      name,
+      {
+        state,
+        shelfLifeDate,
+        locationId,
+        events: history.filter(({ deletedAt }) => !deletedAt).length,
+        ...Object.fromEntries(
+          PHOTO_FIELDS.map((field) => [field, rest[field] && storedPhoto(rest[field]).width]),
+        ),
+      },
+    ]),
+  );
+
+export const storedShelf = () => collect([...disk.items]);
+
+function setFault(fault) {
+  // One key that storage will not take, though it takes the others of its batch.
+  const keys = new Set();
+  const isSecondProduct = (key) => key.startsWith('product:') && [...keys.add(key)][1] === key;
+  phone.fails = (call) => call === fault;
+  disk.fails = (call, key) =>
+    call === fault || (fault === 'secondKey' && call === 'write' && isSecondProduct(key));
+  volume.isFull = fault === 'files';
+  let calls = 0;
+  iCloud.device.fault = () => (fault === 'cloud' && (calls += 1) > 3 ? 'is cut off' : undefined);
+}
+
+/** Moves the fake clock on until the promise has settled. */
+async function finished(promise) {
+  let isDone = false;
+  const result = Promise.resolve(promise).finally(() => (isDone = true));
+  await jest.advanceTimersByTimeAsync(0);
+  while (!isDone) await jest.advanceTimersByTimeAsync(100);
+  return result;
+}
+
+/** Undoes the last change, once it has synced. False where she was told that this failed. */
+async function tapUndo() {
+  await new Promise((resolve) => setTimeout(resolve, SYNC_MS));
+  await useToast.getState().toast.onUndo();
+  return useToast.getState().toast === null;
+}
+
+async function importFile(bytes) {
+  const opened = await openImport(readable(bytes));
+  if (!opened.ok) return opened;
+  const shelf = { ...useStore.getState(), keys: opened.value.keys };
+  const context = { words: en, today: shelf.today, now: new Date(), currency: 'EUR', answers: {} };
+  const plan = opened.value.plan(shelf, context);
+  return storeImport(opened.value, plan, { steps: new Map(), onProgress() {} });
+}
+
+/** One owner, who remembers only what the app acknowledged. */
+function createOwner(count, isSynced) {
+  resetDevice();
+  setTimeZone('UTC');
+  const products = Array.from({ length: count }, (_, index) =>
+    productRecord({
+      id: `${index}`,
+      name: `[${index}]`,
+      shelfLifeDate: dayAt(20 + ((index * 37) % 200)),
+      paoMonths: 2,
+    }),
+  );
+  const settings = { syncEnabled: isSynced };
+  disk.reset(entriesOf({ products, locations: [locationRecord('bag', 'Bag')], settings }));
+  if (isSynced) Object.assign(appStore, { owned: 'pro.P1Y', isLinked: true });
+
+  const told = summaryOf(storedShelf());
+  const toldOf = (id) => told[`[${id}]`];
+  const remember = (id, change) => Object.assign(toldOf(id), change);
+  const rememberMove = (id, state) => remember(id, { state, events: toldOf(id).events + 1 });
+  const rememberNew = (id, shelfLifeDate) => {
+    const nothing = { locationId: null, events: 0, photoPath: null, receiptPhotoPath: null };
+    told[`[${id}]`] = { state: 'unopened', shelfLifeDate, ...nothing };
+  };
+  /** Whether the change stands: it was offered an Undo, and she did not take it back. */
+  const stands = async (wantsUndo) =>
+    useToast.getState().toast?.onUndo && !(wantsUndo && (await tapUndo()));
+  let added = count;
+  let stop = startApp();
+
+  const actions = {
+    async add({ shelfLifeDate, paoMonths }) {
+      const id = `${added++}`;
+      const fields = { name: `[${id}]`, category: 'makeup', state: 'unopened' };
+      if ((await addProduct(id, { ...fields, shelfLifeDate, paoMonths })).ok)
+        rememberNew(id, shelfLifeDate);
+    },
+    async edit({ target, shelfLifeDate }) {
+      if ((await editProduct(`${target}`, { shelfLifeDate })).ok)
+        remember(target, { shelfLifeDate });
+    },
+    async photograph({ target, field, width }) {
+      const saved = findById(useStore.getState().products, `${target}`);
+      if (!saved) return;
+      // The disk fills up between the pick and Save.
+      const { isFull } = volume;
+      volume.isFull = false;
+      gallery.next = { width: width + 1, height: 1 };
+      const { value: name } = await pickPhoto('library', { params: {}, edits: {}, field });
+      volume.isFull = isFull;
+      const fields = { ...saved, [field]: name };
+      if ((await saveForm({ id: saved.id, saved, fields, newLocation: '' })).ok)
+        remember(target, { [field]: width + 1 });
+      discardPhotos([name]);
+    },
+    async mark({ target, move, undo }) {
+      await Promise.all([markProduct(`${target}`, move), markProduct(`${target}`, move)]);
+      if (await stands(undo)) rememberMove(target, move);
+    },
+    async markMany({ targets, move, undo }) {
+      await markProducts(targets.map(String), move);
+      if (!(await stands(undo))) return;
+      for (const id of targets)
+        if (toldOf(id) && !FINAL.includes(toldOf(id).state)) rememberMove(id, move);
+    },
+    async moveMany({ targets, place, undo }) {
+      const location = locationNamed(place);
+      await relocateProducts(targets.map(String), location);
+      if (!(await stands(undo))) return;
+      for (const id of targets.filter(toldOf)) remember(id, { locationId: location.id });
+    },
+    async importSheet({ dates, undo }) {
+      const rows = dates.map((date) => [`row ${added++}`, date]);
+      const lines = rows.map(([name, date]) => `[${name}],Makeup,${date}`);
+      await importFile(Buffer.from(['Name,Category,Expiry date', ...lines].join('\n')));
+      if (!(await stands(undo))) return;
+      for (const [name, date] of rows) rememberNew(name, date);
+    },
+    /** It holds nothing that she lacks, so nothing may change. */
+    async importOwnExport() {
+      shareAsync.mockClear();
+      await exportData();
+      if (shareAsync.mock.lastCall) await importFile(files.get(shareAsync.mock.lastCall[0]));
+    },
+    async remove({ target }) {
+      if ((await deleteProduct(`${target}`)).ok) delete told[`[${target}]`];
+    },
+    settings: ({ reminderTime, weeklyDay }) => changeSettings({ reminderTime, weeklyDay }),
+    rename: ({ place }) => renameLocation('bag', place),
+    setClock({ hours }) {
+      jest.setSystemTime(Date.now() + hours * HOUR_MS);
+      returnToForeground();
+    },
+    pass({ hours }) {
+      jest.setSystemTime(Date.now() + hours * HOUR_MS);
+      phone.deliverDue();
+      returnToForeground();
+    },
+    fly({ zone }) {
+      setTimeZone(zone);
+      returnToForeground();
+    },
+    restart() {
+      stop();
+      forgetMemory();
+      stop = startApp();
+    },
+  };
+
+  const settle = () => jest.advanceTimersByTimeAsync(isSynced ? SYNC_MS : 1);
+
+  async function perform(action, fault) {
+    dismissToast();
+    setFault(fault);
+    await finished(actions[action.kind](action));
+    await settle();
+    setFault('none');
+    // A batch that is taken back restores the versions before it.
+    if (fault === 'secondKey') disk.overwrites = [];
+    // After a fault that the app has owned up to, she opens it again.
+    const { status, remindersFailed } = useStore.getState();
+    if (status === 'failed' || remindersFailed) actions.restart();
+    await settle();
+  }
+  return { told, perform, settle, leave: () => stop() };
+}
+
+/** Calls `afterStep` with what she was told after every step, and `atEnd` with the owner. */
+export const runRandomly = ({ afterStep, atEnd, isSynced = false, runs = 30 }) =>
+  check(
+    fc.asyncProperty(anyRun, async ([count, steps]) => {
+      const owner = createOwner(count, isSynced);
+      await owner.settle();
+      try {
+        for (const [action, fault] of steps) {
+          await owner.perform(action, fault);
+          afterStep(owner.told);
+        }
+        await atEnd?.(owner);
+      } finally {
+        owner.leave();
+      }
+    }),
+    runs,
+  );
+
+export function expectWhatSheWasTold(told) {
+  const stored = storedShelf();
+  expect(stored.unreadable).toEqual([]);
+  expect(JSON.stringify(useStore.getState().products)).toBe(JSON.stringify(stored.products));
+  expect(summaryOf(stored)).toEqual(told);
+  for (const { state, openedDate, history, locationId } of stored.products) {
+    const events = history.filter(({ deletedAt }) => !deletedAt);
+    expect([state, openedDate !== null]).toEqual([
+      events.at(-1)?.toState ?? 'unopened',
+      events.some(({ toState }) => toState === 'inUse'),
+    ]);
+    if (locationId) expect(findById(stored.locations, locationId)).toBeDefined();
+  }
+  const named = stored.products.flatMap((product) =>
+    PHOTO_FIELDS.flatMap((field) => product[field] ?? []),
+  );
+  expect(photoNames().sort()).toEqual(named.sort());
+}
