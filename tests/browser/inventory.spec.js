@@ -170,3 +170,11 @@ test('typing into Search returns to the top, and keeps the focus', async ({ app,
   await app.field('Search').fill('');
   await expect.poll(() => middleRow(page)).toBe(top);
 });
+
+test('Search takes 80 characters of a huge paste', async ({ app, page }) => {
+  await openInventory(app, LARGE);
+  await app.field('Search').focus();
+  await page.keyboard.insertText('rose '.repeat(1e5));
+  await expect(app.field('Search')).toHaveValue('rose '.repeat(16));
+  await expect(app.rows().first()).toContainText('Rose');
+});

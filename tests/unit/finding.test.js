@@ -86,6 +86,12 @@ describe('search', () => {
     ]);
   });
 
+  test('only the first 80 characters of a huge paste are looked for', () => {
+    const products = [product({ name: 'Rose Balm' })];
+    const paste = 'rose '.repeat(16) + 'nothing like it '.repeat(1e5);
+    expect(find(products, { search: paste })).toEqual(products);
+  });
+
   test('filters combine with each other and with the search', () => {
     const wanted = {
       name: 'Rose Blush',
