@@ -71,7 +71,7 @@ const anyRun = fc.tuple(
 );
 
 /** What the model holds of each product, read from a collection and the photo files. */
-export const summaryOf = ({ products }) =>
+const summaryOf = ({ products }) =>
   Object.fromEntries(
     products.map(({ name, state, shelfLifeDate, locationId, history, ...rest }) => [
       name,

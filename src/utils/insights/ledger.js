@@ -24,7 +24,7 @@ import { periodOf } from './periods';
 const localDayOf = (instant) => dayOf(new Date(instant));
 
 /** @type {(product: Product) => Day} */
-export const spentOn = oncePerRecord(
+const spentOn = oncePerRecord(
   (/** @type {Product} */ product) => product.purchaseDate ?? localDayOf(product.createdAt),
 );
 
