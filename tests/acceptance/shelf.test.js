@@ -183,6 +183,14 @@ describe('Select', () => {
     return products;
   }
 
+  test('is not offered where nothing matches', async () => {
+    await selectAll();
+    await type('Search', 'zzz');
+    expect(screen.queryByRole('button', { name: /^Select/ })).toBeNull();
+    await tap('Cancel');
+    expect(screen.queryByRole('button', { name: /^Select/ })).toBeNull();
+  });
+
   test('marks those that are ticked, with their reminders and one Undo', async () => {
     await selectAll();
     await tap(/^B/, 'checkbox');

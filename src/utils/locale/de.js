@@ -327,7 +327,7 @@ export const de = {
     moveThere: 'Dorthin räumen',
     moveTitle: (count) => `${products(count)} umräumen`,
     noMatchesTitle: 'Keine Treffer',
-    noMatches: 'Nichts passt zu dieser Suche und diesen Filtern.',
+    noMatches: 'Nichts aus deinem Bestand passt dazu.',
     showAll: 'Alle Produkte zeigen',
     closeMatches: (count) => `Kein genauer Treffer. Ähnlich geschrieben: ${grouped(count)}`,
     hiddenTitle: 'Von Filtern verborgen',

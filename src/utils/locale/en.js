@@ -365,7 +365,7 @@ export const en = {
     /** @param {number} count */
     moveTitle: (count) => `Move ${products(count)}`,
     noMatchesTitle: 'No matches',
-    noMatches: 'Nothing that you own fits this search and these filters.',
+    noMatches: 'Nothing that you own fits.',
     showAll: 'Show all products',
     /** @param {number} count */
     closeMatches: (count) => `No exact match. ${products(count)} spelt much like it:`,

@@ -334,7 +334,7 @@ export const es = {
     moveThere: 'Mover ahí',
     moveTitle: (count) => `Mover ${products(count)}`,
     noMatchesTitle: 'Sin resultados',
-    noMatches: 'Nada de lo que tienes coincide con esta búsqueda y estos filtros.',
+    noMatches: 'Nada de lo que tienes coincide.',
     showAll: 'Ver todos los productos',
     closeMatches: (count) => `Nada exacto. Con escritura parecida: ${grouped(count)}`,
     hiddenTitle: 'Ocultos por tus filtros',

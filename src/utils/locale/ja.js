@@ -306,7 +306,7 @@ export const ja = {
     moveThere: 'ここに移動',
     moveTitle: (count) => `${products(count)}を移動`,
     noMatchesTitle: '見つかりません',
-    noMatches: 'この検索と条件に合うコスメはありません。',
+    noMatches: '条件に合うコスメはありません。',
     showAll: 'すべて表示',
     closeMatches: (count) => `完全一致なし。表記の近いもの${products(count)}：`,
     hiddenTitle: '絞り込みで隠れています',

@@ -309,7 +309,7 @@ export const ko = {
     moveThere: '여기로 옮기기',
     moveTitle: (count) => `${products(count)} 옮기기`,
     noMatchesTitle: '결과가 없어요',
-    noMatches: '검색어와 필터에 맞는 제품이 없어요.',
+    noMatches: '조건에 맞는 제품이 없어요.',
     showAll: '모든 제품 보기',
     closeMatches: (count) => `일치하는 결과 없음. 비슷한 ${products(count)}:`,
     hiddenTitle: '필터에 가려져 있어요',

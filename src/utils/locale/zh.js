@@ -298,7 +298,7 @@ export const zh = {
     moveThere: '移到这里',
     moveTitle: (count) => `移动${products(count)}`,
     noMatchesTitle: '没有结果',
-    noMatches: '没有符合搜索和筛选条件的产品。',
+    noMatches: '没有符合条件的产品。',
     showAll: '显示全部产品',
     closeMatches: (count) => `没有完全匹配，有${grouped(count)}件写法相近：`,
     hiddenTitle: '被筛选条件隐藏了',

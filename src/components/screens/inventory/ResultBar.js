@@ -9,10 +9,11 @@ import { useLocale } from '@/components/ui/useLocale';
 import { changeQuery, useInventoryQuery } from '@/services/state/inventoryQuery';
 import { select, stopSelecting, useSelection } from '@/services/state/selection';
 import { useStore } from '@/services/state/store';
-import { space } from '@/styles/tokens';
+import { size, space } from '@/styles/tokens';
 import { isActive } from '@/utils/product/states';
 
 const Bar = styled(Row)`
+  min-height: ${size.touch + space.xs}px;
   padding: 0 ${space.sm}px ${space.xs}px ${space.lg}px;
 `;
 
@@ -21,25 +22,29 @@ const Link = styled(Button)`
 `;
 
 // Apart from the count, so that a key typed into Search does not draw these again.
-const Controls = memo(function Controls() {
-  const { words } = useLocale();
-  const isFinished = useInventoryQuery((query) => query.isFinished);
-  const hasFinished = useStore(
-    ({ products }) => products.length > 0 && !isActive(products[products.length - 1]),
-  );
-  return (
-    <>
-      {(hasFinished || isFinished) && (
-        <Link
-          preset="plain"
-          label={isFinished ? words.inventory.owned : words.inventory.finished}
-          onPress={() => changeQuery({ isFinished: !isFinished, state: null, tier: null })}
-        />
-      )}
-      <Link preset="plain" label={words.inventory.select} onPress={() => select([])} />
-    </>
-  );
-});
+const Controls = memo(
+  /** @param {{ canSelect: boolean }} props */ function Controls({ canSelect }) {
+    const { words } = useLocale();
+    const isFinished = useInventoryQuery((query) => query.isFinished);
+    const hasFinished = useStore(
+      ({ products }) => products.length > 0 && !isActive(products[products.length - 1]),
+    );
+    return (
+      <>
+        {(hasFinished || isFinished) && (
+          <Link
+            preset="plain"
+            label={isFinished ? words.inventory.owned : words.inventory.finished}
+            onPress={() => changeQuery({ isFinished: !isFinished, state: null, tier: null })}
+          />
+        )}
+        {canSelect && (
+          <Link preset="plain" label={words.inventory.select} onPress={() => select([])} />
+        )}
+      </>
+    );
+  },
+);
 
 /**
  * How many match, and the ways to see the finished ones and to select.
@@ -64,15 +69,17 @@ export function ResultBar({ results: { query, shown, among, isExact } }) {
       </Fill>
       {ids ? (
         <>
-          <Link
-            preset="plain"
-            label={hasAll ? words.inventory.selectNone : words.inventory.selectAll}
-            onPress={() => select(hasAll ? [] : [...ids, ...shown.map(({ id }) => id)])}
-          />
+          {shown.length > 0 && (
+            <Link
+              preset="plain"
+              label={hasAll ? words.inventory.selectNone : words.inventory.selectAll}
+              onPress={() => select(hasAll ? [] : [...ids, ...shown.map(({ id }) => id)])}
+            />
+          )}
           <Link preset="plain" label={words.actions.cancel} onPress={stopSelecting} />
         </>
       ) : (
-        <Controls />
+        <Controls canSelect={shown.length > 0} />
       )}
     </Bar>
   );
