@@ -31,7 +31,7 @@ test.each([
   [[], 'Toner: × 2', ['Toner', 'Toner']],
   [['Previous month'], 'Waste: €30.00, 1 product', ['Toner']],
   [['Previous month'], 'Expired, still owned: €30.00, 1 product', ['Toner']],
-  [['Previous month'], 'Finished: 1 product', ['Sample']],
+  [['Previous month'], 'Used up: 1 product', ['Sample']],
   [['Previous month'], /^Spent: 1 has no purchase date/, ['Toner']],
 ])('after %j a screen reader has "%s", which opens its products', async (steps, figure, names) => {
   await openInsights();

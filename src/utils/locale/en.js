@@ -489,7 +489,7 @@ export const en = {
       spent: 'Spent',
       spentUndated: 'No purchase date',
       bought: 'Bought',
-      finished: 'Finished',
+      finished: 'Used up',
       waste: 'Waste',
       discarded: 'Discarded',
       expired: 'Expired, still owned',
