@@ -105,6 +105,17 @@ test('a new time zone keeps 09:00 local', async () => {
   expect(reminderTimes()[0]).toBe('2027-01-15T00:00');
 });
 
+test('a flight east, past the hour of today’s reminder, does not lose it', async () => {
+  await launchWith(expiringIn(8));
+  jest.setSystemTime(new Date('2027-01-06T03:00:00Z'));
+  setTimeZone('Asia/Seoul');
+  await restart();
+  expect(reminderTimes()).toEqual(['2027-01-06T09:00']);
+  await openProduct('Jar 0');
+  await tap('Used up');
+  expect(reminderTimes()).toEqual([]);
+});
+
 test('a reminder that Android is delivering late is left alone while it is true', async () => {
   await launchWith(expiringIn(8));
   jest.setSystemTime(new Date('2027-01-06T09:40:00Z'));
@@ -112,6 +123,13 @@ test('a reminder that Android is delivering late is left alone while it is true'
   expect(reminderTimes()).toEqual(['2027-01-06T09:00']);
   await openProduct('Jar 0');
   await tap('Used up');
+  expect(reminderTimes()).toEqual([]);
+});
+
+test('a reminder that is more than two hours overdue is given up', async () => {
+  await launchWith(expiringIn(8));
+  jest.setSystemTime(new Date('2027-01-06T11:01:00Z'));
+  await restart();
   expect(reminderTimes()).toEqual([]);
 });
 
