@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useDeferredValue, useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useOpenProduct } from '@/components/product/useOpenProduct';
@@ -18,8 +18,9 @@ import { useResults } from './useResults';
 
 // About two rows. Every row that is drawn ahead is drawn again for each key typed into Search.
 const DRAW_AHEAD = 200;
-// A screenful at once. Two rows at a time would lay the screen out four times.
-const FIRST_PASS = { initialDrawBatchSize: 8 };
+const SCREENFUL = 8;
+// All at once. Two rows at a time would lay the screen out four times.
+const FIRST_PASS = { initialDrawBatchSize: SCREENFUL };
 const CONTENT = { paddingBottom: space.sm };
 // A row that moves after a swipe must not take the list with it.
 const STAY_PUT = { disabled: true };
@@ -28,6 +29,9 @@ const STAY_PUT = { disabled: true };
 export function ProductList() {
   const results = useResults();
   const { query, shown, among, hidden } = results;
+
+  // The list works out a place for every row that it is given, before it shows any.
+  const isFirstFrame = useDeferredValue(false, true);
 
   const list = useRef(/** @type {FlashListRef<Product> | null} */ (null));
   useEffect(() => {
@@ -49,7 +53,7 @@ export function ProductList() {
       <ResultBar results={results} />
       <FlashList
         ref={list}
-        data={shown}
+        data={isFirstFrame ? shown.slice(0, SCREENFUL) : shown}
         renderItem={renderItem}
         renderScrollComponent={renderListScroll}
         overrideProps={FIRST_PASS}
