@@ -81,6 +81,11 @@ for (const [colorScheme, viewport] of [
       await see('No matches', app.heading('No matches'));
       await app.openTab('Add');
       await see('Add', app.heading('Add a product'));
+      await app.addProduct({ Name: 'Jar 2', Category: 'Makeup', 'Period after opening': '6' });
+      await see('Duplicate', app.button('Save anyway'));
+      await app.tap('Cancel');
+      await app.tap('Back');
+      await app.tap('Leave');
       await app.tap('Scan');
       await see('Scan', app.button('Enter manually'));
       await app.tap('Back');
@@ -94,6 +99,11 @@ for (const [colorScheme, viewport] of [
 
       await app.openTab('Settings');
       await see('Settings', app.heading('About'));
+      await app.tap('Language');
+      await see('Language', app.radio('Deutsch'));
+      await app.tap('Delete all data');
+      await see('Delete all data', app.button('Cancel'));
+      await app.tap('Cancel');
       await app.syncToggle().click();
       await see('Sync', app.heading('Sync needs the iPhone app'));
       await app.tap('Back');

@@ -1,5 +1,6 @@
 // Barcode pictures go through Chromium's camera, the real expo-camera and the real decoder.
 const { launchOptions } = require('../../scripts/chromium');
+const { expectAccessible } = require('../support/accessible');
 const { writeBarcodeVideo } = require('../support/barcodeVideo');
 const { expect, LOOKUP_HOST, test: appTest } = require('../support/browserApp');
 const { locationRecord } = require('../support/records');
@@ -28,6 +29,8 @@ const test = appTest.extend({
       permissions: ['camera'],
     });
     await context.addInitScript(() => {
+      // axe works in a blank page, which has no camera.
+      if (!navigator.mediaDevices) return;
       const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
       window.tracks = [];
       navigator.mediaDevices.getUserMedia = async (constraints) => {
@@ -110,6 +113,14 @@ test('8. with no network, an unknown barcode is kept and can be saved', async ({
   await app.tap('Back');
   await app.tap('Scan');
   await expect(app.text('You already own this')).toBeVisible();
+});
+
+test('the viewfinder is accessible', async ({ app, page }) => {
+  await app.openWith();
+  await page.evaluate(() => (window.warmUp = () => new Promise(() => {})));
+  await app.tap('Scan');
+  await expect(page.locator('video')).toBeVisible();
+  await expectAccessible(page, 'Viewfinder');
 });
 
 test('leaving while the camera is still starting stops it too', async ({ app, page }) => {
