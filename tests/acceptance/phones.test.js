@@ -82,6 +82,7 @@ test('after a flight the app starts afresh, but not while a form is open', async
   expect(reloadAppAsync).not.toHaveBeenCalled();
   await tap('Save');
   expect(disk.all('product')).toHaveLength(1);
+  await wait(300);
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 
   await restart();

@@ -121,6 +121,35 @@ test('a new version leaves an open tab as it is, and takes over at the next star
   await expect(app.rows()).toHaveText([/Serum/, /Half a thought/]);
 });
 
+test('a version that is slow to take over waits for the open form', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.openWith(SERUM);
+  await untilStored(page);
+  await server.release();
+  await untilNextIsStored(page);
+  await page.addInitScript(() => {
+    const { postMessage } = ServiceWorker.prototype;
+    ServiceWorker.prototype.postMessage = function held(message) {
+      window.takeOver = () =>
+        new Promise((resolve) => {
+          navigator.serviceWorker.addEventListener('controllerchange', resolve);
+          postMessage.call(this, message);
+        });
+    };
+  });
+  await page.reload();
+  await app.fillForm({ Name: 'Half a thought', 'Shelf-life date': '2027-02-01' });
+  await page.evaluate(() => window.takeOver());
+  await app.field('Brand').fill('Still here');
+  await app.tap('Save');
+  await expect(nextScripts(page)).toHaveCount(1);
+  await expect(app.heading('Half a thought')).toBeVisible();
+  await expect(app.text('Still here')).toBeVisible();
+});
+
 test('a second tab stays with the version that the first is using', async ({
   app,
   page,

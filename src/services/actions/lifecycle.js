@@ -9,8 +9,8 @@ import { dayOf } from '@/utils/calendar/days';
 import { followLanguage, refreshLanguage } from './language';
 import { refreshStoredApp, stayAvailable } from './offline';
 import { followCollection, refreshReminders } from './reminders';
+import { noteTimeZone, restartIfDue } from './restart';
 import { refreshPro, startPro } from './sync';
-import { noteTimeZone, restartIfTravelled } from './travel';
 
 // One long timer would miss a clock that is set, a change of time zone and a laptop's sleep.
 const MINUTE_MS = 60_000;
@@ -33,7 +33,7 @@ function followClock() {
   let timer;
 
   function tick() {
-    restartIfTravelled();
+    restartIfDue();
     const now = new Date();
     const today = dayOf(now);
     if (today !== useStore.getState().today || offset !== now.getTimezoneOffset()) {

@@ -1,6 +1,7 @@
 import { logFailure } from '@/services/device/log';
 import { askToKeepStorage, storeApp, takeWaitingVersion } from '@/services/device/offline';
 import { useStore } from '@/services/state/store';
+import { restartInNewVersion } from './restart';
 
 // Storing fetches every file, which should not compete with the first screens.
 const STORE_AFTER_MS = 1500;
@@ -12,7 +13,7 @@ export const refreshStoredApp = () => quietly(storeApp);
 
 /** Keeps the app and her data in a browser. Returns the function that stops it. */
 export function stayAvailable() {
-  quietly(takeWaitingVersion);
+  quietly(() => takeWaitingVersion(restartInNewVersion));
   const timer = setTimeout(refreshStoredApp, STORE_AFTER_MS);
   // Firefox puts the question to her, which makes sense only once there is something to lose.
   const unsubscribe = useStore.subscribe(({ products }) => {

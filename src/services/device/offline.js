@@ -3,7 +3,10 @@
 /** Stores the app for use offline, or looks for a newer version to store. */
 export async function storeApp() {}
 
-/** Restarts in a newer version that is stored already, unless another tab needs the old one. */
-export async function takeWaitingVersion() {}
+/**
+ * Puts a newer version that is stored already in charge, unless another tab needs the old one.
+ * @type {(onTaken: () => void) => Promise<void>}
+ */
+export const takeWaitingVersion = async () => {};
 
 export async function askToKeepStorage() {}

@@ -19,7 +19,7 @@ export async function storeApp() {
  * The browser alone would keep the old version through every reload, until the last tab closes.
  * @type {typeof Phone.takeWaitingVersion}
  */
-export async function takeWaitingVersion() {
+export async function takeWaitingVersion(onTaken) {
   if (!workerUrl()) return;
   const { serviceWorker, locks } = navigator;
   // Held for as long as this tab lives, so that the tabs can be counted.
@@ -30,7 +30,7 @@ export async function takeWaitingVersion() {
   if (!waiting) return;
   const { held = [] } = await locks.query();
   if (held.filter(({ name }) => name === OPEN_TAB).length > 1) return;
-  serviceWorker.addEventListener('controllerchange', () => location.reload());
+  serviceWorker.addEventListener('controllerchange', onTaken);
   waiting.postMessage({ type: 'SKIP_WAITING' });
 }
 

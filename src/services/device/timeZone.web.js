@@ -2,6 +2,3 @@
 
 /** @type {typeof import('./timeZone').systemTimeZone} */
 export const systemTimeZone = () => null;
-
-/** @type {typeof import('./timeZone').restartApp} */
-export const restartApp = async () => {};

@@ -5,7 +5,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { FormPage } from '@/components/ui/FormPage';
 import { useLocale } from '@/components/ui/useLocale';
 import { newProductId } from '@/services/actions/products';
-import { holdRestart } from '@/services/actions/travel';
+import { holdRestart } from '@/services/actions/restart';
 import { DuplicateDialog } from './DuplicateDialog';
 import { FormSection } from './FormSection';
 import { LookupBanner } from './LookupBanner';

@@ -10,7 +10,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { useLocale } from '@/components/ui/useLocale';
 import { openImport } from '@/services/actions/importing';
 import { pickImport, releasePickedFile, usePickedFile } from '@/services/actions/pickImport';
-import { holdRestart } from '@/services/actions/travel';
+import { holdRestart } from '@/services/actions/restart';
 import { Preview } from './Preview';
 
 /** @param {{ title: string, message: string, action: string }} props */

@@ -13,7 +13,7 @@ import { NameEditor } from '@/components/ui/NameEditor';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { addLocation, deleteLocation, renameLocation } from '@/services/actions/locations';
-import { holdRestart } from '@/services/actions/travel';
+import { holdRestart } from '@/services/actions/restart';
 import { useStore } from '@/services/state/store';
 import { countStoredIn } from '@/utils/inventory/locations';
 import { findById } from '@/utils/records/collection';
