@@ -8,6 +8,15 @@ const { seedBrowser } = require('../tests/support/seedBrowser');
 const { launchOptions } = require('./chromium');
 const { serveBuild } = require('./serve');
 
+const PURCHASES = [
+  ['14.90', '2026-10-08'],
+  ['12.99', '2026-09-20'],
+  ['17.00', '2026-11-02'],
+  ['21.50', '2026-07-04'],
+  ['62.00', '2026-12-12'],
+  ['23.00', '2026-06-01'],
+];
+
 const SHELF = [
   {
     name: 'Vitamin C Serum',
@@ -20,6 +29,8 @@ const SHELF = [
     name: 'Lash Paradise',
     brand: 'L’Oréal',
     shade: '01 Black',
+    type: 'mascara',
+    swatch: 'black',
     category: 'makeup',
     openedDate: '2026-10-24',
     paoMonths: 3,
@@ -31,11 +42,17 @@ const SHELF = [
     name: 'Retro Matte',
     brand: 'M·A·C',
     shade: 'Ruby Woo',
+    type: 'lip',
+    swatch: 'ruby',
     category: 'makeup',
     openedDate: '2026-06-01',
     paoMonths: 18,
   },
-].map((fields) => productRecord({ ...fields, createdAt: '2026-06-01T09:00:00.000Z' }));
+].map((fields, index) => {
+  const [price, purchaseDate] = PURCHASES[index];
+  const createdAt = '2026-06-01T09:00:00.000Z';
+  return productRecord({ ...fields, price, currency: 'GBP', purchaseDate, createdAt });
+});
 
 async function main() {
   const server = await serveBuild();
@@ -60,6 +77,10 @@ async function main() {
   await page.emulateMedia({ colorScheme: 'dark' });
   await shoot('inventory', '/?/inventory');
   await page.emulateMedia({ colorScheme: 'light' });
+  await shoot('insights', '/?/insights', async () => {
+    await page.getByRole('radio', { name: 'Year' }).click();
+    await page.getByRole('button', { name: 'Previous year' }).click();
+  });
   await shoot('form', '/?/form', async () => {
     await page.getByLabel('Name').fill('Night Cream');
     await page.getByRole('radio', { name: 'Skincare' }).click();
