@@ -51,6 +51,13 @@ async function untilNextIsStored(page) {
     .toBe(true);
 }
 
+async function openBeforeRelease(app, server) {
+  await app.openWith(SERUM);
+  await untilStored(app.page);
+  await server.release();
+  await untilNextIsStored(app.page);
+}
+
 const nextScripts = (page) => page.locator('script[src*="/index-next-"]');
 
 test('with the server stopped, it opens at any address and does all its work', async ({
@@ -126,10 +133,7 @@ test('a version that is slow to take over waits for the open form', async ({
   page,
   server,
 }) => {
-  await app.openWith(SERUM);
-  await untilStored(page);
-  await server.release();
-  await untilNextIsStored(page);
+  await openBeforeRelease(app, server);
   await page.addInitScript(() => {
     const { postMessage } = ServiceWorker.prototype;
     ServiceWorker.prototype.postMessage = function held(message) {
@@ -156,10 +160,7 @@ test('a second tab stays with the version that the first is using', async ({
   server,
   context,
 }) => {
-  await app.openWith(SERUM);
-  await untilStored(page);
-  await server.release();
-  await untilNextIsStored(page);
+  await openBeforeRelease(app, server);
 
   const second = appIn(await context.newPage(), server.url);
   await second.page.goto(server.url);
