@@ -60,6 +60,20 @@ async function openBeforeRelease(app, server) {
 
 const nextScripts = (page) => page.locator('script[src*="/index-next-"]');
 
+/**
+ * An old worker that is woken as it hands over stays until the browser stops it as idle, which does
+ * not happen while Playwright is attached to it. This stops it instead.
+ */
+async function despiteIdleWorker(page, takeover) {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('ServiceWorker.enable');
+  const timer = setTimeout(() => devtools.send('ServiceWorker.stopAllWorkers'), 5000);
+  await takeover().finally(() => clearTimeout(timer));
+}
+
+const expectNextVersion = (page) =>
+  despiteIdleWorker(page, () => expect(nextScripts(page)).toHaveCount(1));
+
 test('with the server stopped, it opens at any address and does all its work', async ({
   app,
   page,
@@ -124,7 +138,7 @@ test('a new version leaves an open tab as it is, and takes over at the next star
 
   server.stop();
   await page.goto(server.url);
-  await expect(nextScripts(page)).toHaveCount(1);
+  await expectNextVersion(page);
   await expect(app.rows()).toHaveText([/Serum/, /Half a thought/]);
 });
 
@@ -146,7 +160,7 @@ test('a version that is slow to take over waits for the open form', async ({
   });
   await page.reload();
   await app.fillForm({ Name: 'Half a thought', 'Shelf-life date': '2027-02-01' });
-  await page.evaluate(() => window.takeOver());
+  await despiteIdleWorker(page, () => page.evaluate(() => window.takeOver()));
   await app.field('Brand').fill('Still here');
   await app.tap('Save');
   await expect(nextScripts(page)).toHaveCount(1);
@@ -171,8 +185,11 @@ test('a second tab stays with the version that the first is using', async ({
   await expect(nextScripts(second.page)).toHaveCount(0);
 
   await page.close();
+  await expect
+    .poll(() => second.page.evaluate(async () => (await navigator.locks.query()).held))
+    .toHaveLength(1);
   await second.page.reload();
-  await expect(nextScripts(second.page)).toHaveCount(1);
+  await expectNextVersion(second.page);
 });
 
 test('Chromium finds the manifest fit to install', async ({
