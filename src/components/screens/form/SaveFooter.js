@@ -1,7 +1,7 @@
 import { FooterToast } from '@/components/navigation/Toasts';
 import { Button } from '@/components/ui/Button';
+import { FooterProblem } from '@/components/ui/FooterProblem';
 import { Row } from '@/components/ui/layout';
-import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { space } from '@/styles/tokens';
 import { Choices } from './Choices';
@@ -25,11 +25,7 @@ export function SaveFooter({ form, isEditing, failure, onSave }) {
   return (
     <>
       <FooterToast />
-      {problem ? (
-        <Text role="alert" preset="small" color="red" align="center">
-          {problem}
-        </Text>
-      ) : null}
+      <FooterProblem problem={problem} />
       {/* Beside Save, neither the footer nor the keyboard can cover the choices. */}
       {question && <Choices form={form} field={question} />}
       <Row gap="sm" style={{ alignItems: 'stretch' }}>

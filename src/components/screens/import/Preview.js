@@ -6,6 +6,7 @@ import { ProductSummary } from '@/components/product/ProductSummary';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
+import { FooterProblem } from '@/components/ui/FooterProblem';
 import { FormPage } from '@/components/ui/FormPage';
 import { Card, Stack } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Page';
@@ -96,11 +97,7 @@ export function Preview({ name, opened, onDone }) {
   const footer = (
     <>
       <FooterToast />
-      {problem ? (
-        <Text role="alert" preset="small" color="red" align="center">
-          {problem}
-        </Text>
-      ) : null}
+      <FooterProblem problem={problem} />
       {isStoring && <ProgressBar label={words.importing.storing} share={progress} />}
       {count + photoCount > 0 && !isTooMany ? (
         <Button
