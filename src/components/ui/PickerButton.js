@@ -32,7 +32,7 @@ const Centred = styled(Stack)`
  * }} props `value` is a Day or a Time, and `latest` a Day.
  */
 export function PickerButton({ mode, label, value, latest, onPick, children }) {
-  const { words, region } = useLocale();
+  const { words, tag } = useLocale();
   const { colors, isDark } = useTheme();
   const [pending, setPending] = useState(/** @type {Date | null} */ (null));
   const maximumDate = latest ? instantOf(latest, '23:59') : undefined;
@@ -76,7 +76,7 @@ export function PickerButton({ mode, label, value, latest, onPick, children }) {
               mode={mode}
               display={mode === 'date' ? 'inline' : 'spinner'}
               value={pending}
-              locale={region ? `${words.language}-${region}` : words.language}
+              locale={tag}
               maximumDate={maximumDate}
               accentColor={colors.accent}
               themeVariant={isDark ? 'dark' : 'light'}

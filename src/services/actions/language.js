@@ -23,8 +23,9 @@ export async function refreshLanguage() {
     if (wantedLanguage() !== language) return;
     if (loaded.ok) words = loaded.value;
   }
-  if (words !== inUse.words || region !== inUse.region) {
-    useLocaleStore.setState(localeOf(words, region));
+  const locale = localeOf(words, region);
+  if (words !== inUse.words || locale.tag !== inUse.tag) {
+    useLocaleStore.setState(locale);
     declareLanguage(words.language);
     refreshReminders();
   }

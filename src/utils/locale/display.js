@@ -12,7 +12,7 @@ import { expiryOf, isExpiryEstimated, shelfMonthsOf } from '@/utils/product/expi
 /** @import { Message } from '@/utils/result' */
 /** @import { Words } from './en' */
 
-/** @typedef {{ words: Words, region?: string | null, format: ReturnType<typeof formatsIn> }} Locale */
+/** @typedef {{ words: Words, tag: string, format: ReturnType<typeof formatsIn> }} Locale */
 
 const MOST_NAMES_IN_A_LINE = 10;
 
@@ -32,10 +32,9 @@ export const fullName = (product) =>
 /**
  * How values and codes read in one language and region.
  * @param {Words} words
- * @param {string | null} region
+ * @param {string} tag
  */
-function formatsIn(words, region) {
-  const tag = region ? `${words.language}-${region}` : words.language;
+function formatsIn(words, tag) {
   // Plain English would be America's, which puts the month first.
   const dateTag = tag === 'en' ? 'en-GB' : tag;
 
@@ -193,8 +192,7 @@ function formatsIn(words, region) {
 }
 
 /** @type {(words: Words, region?: string | null) => Locale} */
-export const localeOf = (words, region = null) => ({
-  words,
-  region,
-  format: formatsIn(words, region),
-});
+export function localeOf(words, region) {
+  const tag = region ? `${words.language}-${region}` : words.language;
+  return { words, tag, format: formatsIn(words, tag) };
+}

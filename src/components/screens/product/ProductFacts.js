@@ -12,9 +12,10 @@ import { decidingField } from '@/utils/product/expiry';
  * @param {{ product: import('@/utils/records/schema').Product, card: import('@/utils/form/fields').Card, children?: import('react').ReactNode }} props
  */
 export function ProductFacts({ product, card, children }) {
-  const { words, format } = useLocale();
+  const locale = useLocale();
+  const { words } = locale;
   const locations = useStore((state) => state.locations);
-  const facts = factsOn(card, product, { words, format, locations });
+  const facts = factsOn(card, product, { ...locale, locations });
   if (facts.length === 0 && !children) return null;
   return (
     <Section title={words.detail[card]}>
