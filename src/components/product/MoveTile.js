@@ -22,6 +22,8 @@ const LOOKS = /** @type {const} */ ({
 const NARROWEST = 56;
 // Three tiles must fit behind a swiped row, whatever the text size.
 const MOST_SCALE = 1.4;
+// Such as Entsorgen, which fits a tile only in smaller type.
+const LONG_WORD = /\S{8}/;
 
 const Box = styled(Tappable)`
   flex: 1;
@@ -53,7 +55,7 @@ export function Tile({ glyph, tone, label, onPress }) {
     >
       <Icon glyph={glyph} color={ink} size={22} />
       <Text
-        preset={/\S{8}/.test(label) ? 'tag' : 'label'}
+        preset={LONG_WORD.test(label) ? 'tag' : 'label'}
         color={ink}
         align="center"
         maxFontSizeMultiplier={MOST_SCALE}

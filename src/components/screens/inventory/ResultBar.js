@@ -23,7 +23,8 @@ const Link = styled(Button)`
 
 // Apart from the count, so that a key typed into Search does not draw these again.
 const Controls = memo(
-  /** @param {{ canSelect: boolean }} props */ function Controls({ canSelect }) {
+  /** @param {{ canSelect: boolean }} props */
+  function Controls({ canSelect }) {
     const { words } = useLocale();
     const isFinished = useInventoryQuery((query) => query.isFinished);
     const hasFinished = useStore(
