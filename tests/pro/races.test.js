@@ -27,18 +27,18 @@ test('an event that could not be sent outlives a deletion that a later edit over
   await jest.advanceTimersByTimeAsync(1000);
   await b.deleteProduct(serum.id);
   await syncInTurn(b);
-  account.roomFor = 0;
+  a.iCloud.device.roomFor = 0;
   await syncInTurn(a);
-  account.roomFor = Infinity;
+  a.iCloud.device.roomFor = Infinity;
   await jest.advanceTimersByTimeAsync(1000);
   await c.editProduct(serum.id, { name: 'Kept' });
   await syncInTurn(c, a, b);
   expect(b.state().products).toMatchObject([{ name: 'Kept', history: [{ toState: 'inUse' }] }]);
 });
 
-test('a full iCloud does not stop what she receives', async () => {
+test('an iCloud that refuses writes does not stop what she receives', async () => {
   await b.addLocation('Bag');
-  account.roomFor = 0;
+  b.iCloud.device.roomFor = 0;
   await syncInTurn(b);
   expect([await b.sync(), b.state().products.length]).toEqual(['cloudFull', 1]);
 });

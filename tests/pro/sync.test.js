@@ -1,16 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
-import { addProduct, launch, openProduct, openTab, rowNames, tap, wait } from '../support/app';
-import { forgetMemory, productReminders, returnToForeground } from '../support/device';
+import { addProduct, openProduct, openTab, rowNames, tap, wait } from '../support/app';
+import { productReminders, returnToForeground } from '../support/device';
 import { iCloud } from '../support/fakeCloudKit';
-import { files } from '../support/fakeFiles';
 import { createAccount } from '../support/fakeICloud';
-import { phone } from '../support/fakeNotifications';
 import { photoNames, storePhoto, temporaryFiles } from '../support/fakePhotos';
-import { appStore } from '../support/fakePurchases';
 import { disk } from '../support/fakeStorage';
-import { flipSync, isSyncShownOn, launchAsPro } from '../support/proApp';
+import { changePhone, flipSync, isSyncShownOn, launchAsPro } from '../support/proApp';
 import { locationRecord, productRecord } from '../support/records';
 
 const PHOTO = '1-serum.jpg';
@@ -26,18 +23,6 @@ const serum = productRecord({
 async function launchWithSerum() {
   storePhoto(PHOTO);
   await launchAsPro({ products: [serum], locations: [locationRecord('bag', 'Handbag')] });
-}
-
-/** Leaves only the Apple Account, and starts the app for the first time. */
-async function changePhone() {
-  screen.unmount();
-  forgetMemory();
-  disk.reset();
-  files.clear();
-  phone.reset();
-  iCloud.reset(iCloud.device.account);
-  appStore.isLinked = false;
-  await launch();
 }
 
 const lastSyncAt = () => disk.read('settings').lastSyncAt ?? null;
@@ -117,7 +102,7 @@ test('a pass with nothing to do touches no file, and one edit writes two', async
 test.each([
   ['signed out', (device) => (device.account = null), /iCloud is off/],
   ['offline', (device) => (device.isOnline = false), /You are offline/],
-  ['full', (device) => (device.account.roomFor = 0), /may be full/],
+  ['refusing writes', (device) => (device.roomFor = 0), /may be full/],
   ['hanging', (device) => (device.fault = () => 'hangs'), /not answering/],
   ['failing', (device) => (device.fault = () => 'fails'), /Could not sync/],
 ])(
@@ -139,8 +124,8 @@ test.each([
     expect(screen.getByText(reason)).toBeVisible();
     expect(lastSyncAt()).toBe(before);
 
-    Object.assign(device, { account, isOnline: true, fault: () => {} });
-    account.roomFor = Infinity;
+    Object.assign(device, { account, isOnline: true, roomFor: Infinity, fault: () => {} });
+    device.unblock();
     await wait(100_000);
     expect(screen.queryByText('Sync is paused')).toBeNull();
     expect(iCloud.names('product~')).toHaveLength(2);

@@ -23,12 +23,13 @@ async function startSandbox(port = 0) {
   let signedInTo = account;
 
   // A call's bytes stand in for the file on the device.
-  const transfer = { bytes: null };
+  const transfers = new Map();
   const disk = {
-    exists: (name) => name === 'source',
-    read: () => transfer.bytes,
-    write: (_, bytes) => (transfer.bytes = bytes),
+    exists: (name) => transfers.has(name),
+    read: (name) => transfers.get(name),
+    write: (name, bytes) => transfers.set(name, bytes),
   };
+  const setRoomOnDevices = (room) => devices.forEach((device) => (device.roomFor = room));
 
   function signIn(next) {
     signedInTo = next;
@@ -41,24 +42,25 @@ async function startSandbox(port = 0) {
     'Sign in to iCloud': () => signIn(account),
     'Fill iCloud': () => (account.roomFor = 0),
     'Make room in iCloud': () => (account.roomFor = Infinity),
+    'Make the devices refuse writes': () => setRoomOnDevices(0),
+    'Let the devices write again': () => setRoomOnDevices(Infinity),
     'Delete the iCloud copy': () => account.files.clear(),
   };
 
   async function callICloud(method, query, body) {
     const id = query.get('device');
     if (!devices.has(id)) devices.set(id, createDevice(signedInTo, disk));
-    const extra = {
-      createFile: [body.toString()],
-      uploadFile: ['source'],
-      downloadFile: ['target'],
-    };
-    transfer.bytes = body;
-    const answer = devices
-      .get(id)
-      .native[method](query.get('path'), ...(extra[method] ?? []), query.get('scope'));
-    const { bytes } = transfer;
-    const result = await answer;
-    return method === 'downloadFile' ? bytes : JSON.stringify(result ?? null);
+    const file = Symbol(method);
+    const extra = { createFile: [body.toString()], uploadFile: [file], downloadFile: [file] };
+    if (method === 'uploadFile') transfers.set(file, body);
+    try {
+      const result = await devices
+        .get(id)
+        .native[method](query.get('path'), ...(extra[method] ?? []), query.get('scope'));
+      return method === 'downloadFile' ? transfers.get(file) : JSON.stringify(result ?? null);
+    } finally {
+      transfers.delete(file);
+    }
   }
 
   const files = sirv(BUILD);

@@ -13,6 +13,8 @@ export const appStore = {
       owned: null,
       isLinked: false,
       failsWith: null,
+      /** Set it to have the SDK answer from its cache once, and refresh two seconds later. */
+      cachedAt: null,
       listener: null,
       calls: [],
     }),
@@ -30,6 +32,15 @@ function customerInfo() {
     entitlements: { active: appStore.owned && appStore.isLinked ? { pro } : {} },
     requestDate: new Date().toISOString(),
   };
+}
+
+/** The cache keeps its request's date, but its entitlement has run out by the device's clock. */
+function cachedCustomerInfo() {
+  const requestDate = appStore.cachedAt;
+  if (!requestDate) return customerInfo();
+  appStore.cachedAt = null;
+  setTimeout(() => appStore.failsWith || appStore.listener(customerInfo()), 2000);
+  return { entitlements: { active: {} }, requestDate };
 }
 
 const call = (name, answer) => async (argument) => {
@@ -50,7 +61,7 @@ export default {
   addCustomerInfoUpdateListener(listener) {
     appStore.listener = listener;
   },
-  getCustomerInfo: call('getCustomerInfo', customerInfo),
+  getCustomerInfo: call('getCustomerInfo', cachedCustomerInfo),
   getOfferings: call('getOfferings', () => ({
     current: {
       availablePackages: [

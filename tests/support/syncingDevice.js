@@ -22,7 +22,11 @@ export function loadDevice() {
     ...require('@/services/actions/locations'),
     ...require('@/services/state/toasts'),
     state: () => useStore.getState(),
-    restart: loadCollection,
+
+    restart() {
+      iCloud.device.unblock();
+      return loadCollection();
+    },
 
     async reset(account, entries) {
       disk.reset(entries);
