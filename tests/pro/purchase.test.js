@@ -1,7 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { choose, exported, launch, launchWith, openTab, restart, tap, wait } from '../support/app';
+import {
+  choose,
+  exported,
+  launch,
+  launchWith,
+  openTab,
+  restart,
+  showsWithin,
+  tap,
+  wait,
+} from '../support/app';
 import { returnToForeground } from '../support/device';
 import { iCloud } from '../support/fakeCloudKit';
 import { appStore } from '../support/fakePurchases';
@@ -149,6 +159,29 @@ test('an answer from before the purchase does not take it back', async () => {
     appStore.listener({ entitlements: { active: {} }, requestDate: '2027-01-05T09:59:00Z' }),
   );
   expect(disk.read('entitlement').isPro).toBe(true);
+});
+
+describe('RevenueCat’s stale cache', () => {
+  async function openAfterExpiry() {
+    await launchAsPro();
+    appStore.cachedAt = disk.read('entitlement').checkedAt;
+    jest.setSystemTime(new Date('2027-03-01T10:00:00Z'));
+    await restart();
+    await openTab('Settings');
+  }
+
+  test('does not end a subscription that was renewed', async () => {
+    await openAfterExpiry();
+    expect(await showsWithin(5000, /Pro has ended/)).toBe(false);
+    expect(isSyncShownOn()).toBe(true);
+  });
+
+  test('is overruled by the fresh answer that it has ended', async () => {
+    await openAfterExpiry();
+    appStore.owned = null;
+    await wait(5000);
+    expect([isSyncShownOn(), disk.read('entitlement').isPro]).toEqual([false, false]);
+  });
 });
 
 test('a restore that finds nothing says so, and stays in onboarding', async () => {

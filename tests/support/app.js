@@ -105,3 +105,12 @@ export const homeList = () =>
         (node.props.testID === 'product-row' || node.props['aria-level'] === 2),
     )
     .map((node) => textOf(node)[0]);
+
+/** Lets the time pass, and says whether the text showed at any moment. */
+export async function showsWithin(ms, text) {
+  for (let passed = 0; passed < ms; passed += 1000) {
+    await wait(1000);
+    if (screen.queryByText(text)) return true;
+  }
+  return false;
+}

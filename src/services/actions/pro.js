@@ -15,14 +15,19 @@ export const proLinks = pro?.links ?? null;
 
 /** @type {Promise<typeof import('@/services/device/purchases')> | null} */
 let configured = null;
-let lastCheckedAt = 0;
+/** @type {Promise<unknown> | undefined} */
+let loading;
+/** @type {Entitlement | null} */
+let known = null;
 
 /** @param {Entitlement} entitlement */
 async function accept(entitlement) {
-  const checkedAt = Date.parse(entitlement.checkedAt);
-  // A slow answer from before a purchase must not take it back.
-  if (checkedAt < lastCheckedAt) return;
-  lastCheckedAt = checkedAt;
+  await loading;
+  // A slow answer must not take a purchase back. Nor must the SDK's cache, which keeps the date of
+  // its request and lets the entitlement run out by the clock, although it may have been renewed.
+  const age = known ? Date.parse(known.checkedAt) - Date.parse(entitlement.checkedAt) : -1;
+  if (age > 0 || (age === 0 && (known?.isPro || !entitlement.isPro))) return;
+  known = entitlement;
   // Shown first: what she has paid for is hers even when storage is too full to note it.
   useProStore.setState({ isPro: entitlement.isPro });
   await write([{ key: 'entitlement', replacesUnreadable: true, rule: () => entitlement }]);
@@ -46,11 +51,12 @@ const askStore = (call) =>
   }, 'storeUnreachable');
 
 /** The stored answer holds until the service gives another, however old it is. */
-export async function loadEntitlement() {
+export function loadEntitlement() {
   configured = null;
-  lastCheckedAt = 0;
-  const cached = await readRecord('entitlement');
-  if (lastCheckedAt === 0) useProStore.setState({ isPro: cached?.isPro ?? false });
+  loading = readRecord('entitlement').then((stored) => {
+    known = stored;
+    useProStore.setState({ isPro: stored?.isPro ?? false });
+  });
 }
 
 export const checkEntitlement = () => askStore((purchases) => purchases.check().then(accept));
