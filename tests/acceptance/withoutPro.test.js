@@ -1,11 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
-import { exported, launch, launchWith, openTab, wait } from '../support/app';
+import { exported, launch, launchWith, openTab, tap, wait } from '../support/app';
 import { returnToForeground } from '../support/device';
 import { iCloud } from '../support/fakeCloudKit';
 import { appStore } from '../support/fakePurchases';
 import { flipSync, isSyncShownOn } from '../support/proApp';
+
+jest.mock('@/services/device/legalLinks', () => ({
+  legalLinks: { privacy: 'https://example.com/privacy' },
+}));
 
 // Android has a key here, and iOS has none.
 jest.mock('@/services/device/pro', () => {
@@ -32,4 +36,13 @@ test('nothing is sold and no one is contacted, whatever a restored backup says',
   expect(await exported()).toHaveProperty('products');
   expect([appStore.calls, iCloud.device.calls]).toEqual([[], []]);
   expect('EXPO_PUBLIC_REVENUECAT_KEY' in process.env).toBe(Platform.OS === 'android');
+});
+
+test('Settings has the privacy policy and the terms, and links to those that have an address', async () => {
+  await launchWith();
+  await openTab('Settings');
+  await tap('Privacy policy', 'link');
+  expect(Linking.openURL.mock.calls).toEqual([['https://example.com/privacy']]);
+  expect(screen.getByText('Terms of use')).toBeVisible();
+  expect(screen.queryByRole('link', { name: 'Terms of use' })).toBeNull();
 });

@@ -1,6 +1,7 @@
 import { attempt } from '@/services/data/failures';
 import { readRecord } from '@/services/data/loading';
 import { write } from '@/services/data/write';
+import { legalLinks } from '@/services/device/legalLinks';
 import { pro } from '@/services/device/pro';
 import { useProStore } from '@/services/state/pro';
 import { reportFailure, showToast } from '@/services/state/toasts';
@@ -12,6 +13,8 @@ import { fail, message } from '@/utils/result';
 
 /** The paywall's legal links. Null where nothing is sold. */
 export const proLinks = pro?.links ?? null;
+
+export const publisherLinks = proLinks ?? legalLinks;
 
 /** @type {Promise<typeof import('@/services/device/purchases')> | null} */
 let configured = null;

@@ -1,6 +1,7 @@
+import { legalLinks } from './legalLinks';
+
 const key = process.env.EXPO_PUBLIC_REVENUECAT_KEY;
-const terms = process.env.EXPO_PUBLIC_TERMS_URL;
-const privacy = process.env.EXPO_PUBLIC_PRIVACY_URL;
+const { terms, privacy } = legalLinks;
 
 /** @type {typeof import('./pro').pro} */
 export const pro =

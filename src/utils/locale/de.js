@@ -525,6 +525,8 @@ export const de = {
       'Die App sendet nur Barcodes, die du scannst oder eintippst, und zwar an Open Beauty Facts. Unter Android liest Googles ML Kit den Barcode. Deine Produkte und Fotos bleiben auf diesem Gerät und im Backup deines Handys; das Cloud-Backup von Android lässt Fotos aus. Fotos werden ohne Standortdaten gespeichert.',
     privacyWithPro:
       'Barcodes, die du scannst oder eintippst, gehen an Open Beauty Facts. RevenueCat prüft Abos und erhält dafür eine zufällige Kennung, deine Käufe, deine IP-Adresse und den Gerätetyp, aber nichts aus deiner Sammlung. Mit Sync werden Produkte, Verlauf, Orte und Fotos in deine eigene iCloud kopiert, die wir nicht lesen können. Sonst bleiben sie auf diesem Gerät und im Backup deines Handys. Fotos werden ohne Standortdaten gespeichert.',
+    terms:
+      'Daten und Erinnerungen werden aus deinen Angaben berechnet. Sie sind ein Anhaltspunkt und sagen nicht, dass ein Produkt sicher ist: Die Packung und dein eigenes Urteil gehen vor.',
     credit: 'Produktnamen stammen von Open Beauty Facts, unter der Open Database License (ODbL).',
     creditLink: 'Open Beauty Facts',
     version: (version) => `Version ${version}`,

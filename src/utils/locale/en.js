@@ -603,6 +603,8 @@ export const en = {
       'The only thing that the app sends anywhere is a barcode that you scan or type, to Open Beauty Facts. On Android, Google’s ML Kit reads the barcode. Your products and the photos that you add stay on this device and in your phone’s own backup; Android’s cloud backup leaves photos out. Photos are saved without their location data.',
     privacyWithPro:
       'A barcode that you scan or type is sent to Open Beauty Facts. RevenueCat, which checks subscriptions, gets a random id, your purchases, your network address and the kind of device, and nothing of your shelf. With sync on, your products, history, locations and photos are copied to your own iCloud, which we cannot read. Otherwise they stay on this device and in your phone’s own backup. Photos are saved without their location data.',
+    terms:
+      'Dates and reminders are worked out from what you enter. They are a guide, and do not say that a product is safe: the pack and your own judgement come first.',
     credit: 'Product names come from Open Beauty Facts, under the Open Database License (ODbL).',
     creditLink: 'Open Beauty Facts',
     /** @param {string} version */

@@ -533,6 +533,8 @@ export const es = {
       'Lo único que envía la app son los códigos de barras que escaneas o escribes, a Open Beauty Facts. En Android los lee ML Kit, de Google. Tus productos y fotos se quedan en este dispositivo y en la copia de seguridad de tu teléfono; la copia en la nube de Android omite las fotos. Las fotos se guardan sin datos de ubicación.',
     privacyWithPro:
       'Los códigos de barras que escaneas o escribes se envían a Open Beauty Facts. RevenueCat, que comprueba las suscripciones, recibe un identificador aleatorio, tus compras, tu dirección IP y el tipo de dispositivo, y nada de tu colección. Al sincronizar, tus productos, historial, lugares y fotos se copian a tu propio iCloud, que no podemos leer. Si no, se quedan en este dispositivo y en la copia de seguridad de tu teléfono. Las fotos se guardan sin datos de ubicación.',
+    terms:
+      'Las fechas y los avisos se calculan con lo que introduces. Son orientativos y no indican que un producto sea seguro: mandan el envase y tu propio criterio.',
     credit:
       'Los nombres de los productos proceden de Open Beauty Facts, con la licencia Open Database License (ODbL).',
     creditLink: 'Open Beauty Facts',

@@ -485,6 +485,8 @@ export const zh = {
       '本应用只会把你扫描或输入的条形码发送给 Open Beauty Facts。在 Android 上，条形码由 Google 的 ML Kit 识别。你的产品和照片只保存在本设备和手机自带的备份中；Android 云备份不含照片。照片保存时会去除位置信息。',
     privacyWithPro:
       '你扫描或输入的条形码会发送给 Open Beauty Facts。负责验证订阅的 RevenueCat 会收到随机标识、购买记录、网络地址和设备类型，不含任何库存内容。开启同步后，产品、记录、位置和照片会复制到你自己的 iCloud，我们无法读取；否则只保存在本设备和手机自带的备份中。照片保存时会去除位置信息。',
+    terms:
+      '日期和提醒根据你输入的内容计算，仅供参考，并不表示产品安全。请以包装说明和你自己的判断为准。',
     credit: '产品名称来自 Open Beauty Facts，依据开放数据库许可（ODbL）使用。',
     creditLink: 'Open Beauty Facts',
     version: (version) => `版本 ${version}`,

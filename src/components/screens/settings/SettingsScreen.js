@@ -1,22 +1,17 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Share from 'lucide-react-native/icons/share';
 import Table from 'lucide-react-native/icons/table';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { Linking } from 'react-native';
 
-import { Card, Divider } from '@/components/ui/layout';
+import { Divider } from '@/components/ui/layout';
 import { Page, PageTitle, Section } from '@/components/ui/Page';
 import { Tappable } from '@/components/ui/Tappable';
-import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { exportData, exportSpreadsheet } from '@/services/actions/allData';
 import { pickImport } from '@/services/actions/pickImport';
-import { proLinks } from '@/services/actions/pro';
-import { LOOKUP_HOME_PAGE } from '@/utils/product/lookupService';
-import { version } from '@package';
+import { About } from './About';
 import { CurrencySetting } from './CurrencySetting';
 import { DeleteAllDialog } from './DeleteAllDialog';
 import { LanguageSetting } from './LanguageSetting';
@@ -60,20 +55,7 @@ export function SettingsScreen({ navigation }) {
           </Tappable>
         </SettingsCard>
       </Section>
-      <Section title={words.settings.about}>
-        <Card gap="md">
-          <Text preset="small">
-            {proLinks ? words.settings.privacyWithPro : words.settings.privacy}
-          </Text>
-          <Text preset="small">{words.settings.credit}</Text>
-          <Tappable role="link" onPress={() => Linking.openURL(LOOKUP_HOME_PAGE)}>
-            <SettingRow label={words.settings.creditLink} glyph={ExternalLink} />
-          </Tappable>
-          <Text preset="small" color="muted">
-            {words.settings.version(version)}
-          </Text>
-        </Card>
-      </Section>
+      <About />
       {isConfirming && <DeleteAllDialog onClose={() => setConfirming(false)} />}
     </Page>
   );
