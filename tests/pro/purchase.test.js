@@ -60,6 +60,7 @@ test('the SDK is configured once, after Home has drawn', async () => {
 test('the paywall has the renewal terms and both links', async () => {
   await openPaywall();
   expect(screen.getByText(/renews by itself/)).toBeVisible();
+  expect(screen.getByText(/^Pro is the app’s backup and sync/)).toBeVisible();
   for (const name of ['Terms of use', 'Privacy policy']) await tap(name, 'link');
   expect(Linking.openURL.mock.calls).toEqual([
     ['https://example.com/terms'],

@@ -576,8 +576,9 @@ export const de = {
   pro: {
     title: 'Pro',
     headline: 'Sichere deine Sammlung',
-    intro: 'Alles andere in der App bleibt kostenlos.',
-    backupTitle: 'In deiner iCloud gesichert',
+    intro:
+      'Pro ist Backup und Sync dieser App. Es bringt keinen iCloud-Speicher, und alles andere bleibt kostenlos.',
+    backupTitle: 'Automatisches Backup',
     backup: 'Produkte, Verlauf und Fotos, bereit fürs nächste Handy.',
     syncTitle: 'Auf zwei Geräten gleich',
     sync: 'Auf dem einen eintragen, auf dem anderen sehen.',

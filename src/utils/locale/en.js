@@ -672,8 +672,9 @@ export const en = {
   pro: {
     title: 'Pro',
     headline: 'Keep your shelf safe',
-    intro: 'Everything else in the app stays free.',
-    backupTitle: 'Backed up in your iCloud',
+    intro:
+      'Pro is the app’s backup and sync. It adds no iCloud storage, and everything else stays free.',
+    backupTitle: 'Automatic backup',
     backup: 'Products, history and photos, ready for your next phone.',
     syncTitle: 'The same on two devices',
     sync: 'Add it on one, and see it on the other.',

@@ -587,8 +587,9 @@ export const es = {
   pro: {
     title: 'Pro',
     headline: 'Pon tu colección a salvo',
-    intro: 'Todo lo demás sigue siendo gratis.',
-    backupTitle: 'Con copia en tu iCloud',
+    intro:
+      'Pro es la copia de seguridad y la sincronización de la app. No añade espacio en iCloud, y todo lo demás sigue siendo gratis.',
+    backupTitle: 'Copia automática',
     backup: 'Productos, historial y fotos, listos para tu próximo teléfono.',
     syncTitle: 'Igual en dos dispositivos',
     sync: 'Añádelo en uno y lo verás en el otro.',

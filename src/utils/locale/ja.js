@@ -550,8 +550,9 @@ export const ja = {
   pro: {
     title: 'Pro',
     headline: '大切な記録を守る',
-    intro: 'ほかの機能はずっと無料です。',
-    backupTitle: 'iCloudにバックアップ',
+    intro:
+      'Proは、このアプリのバックアップと同期の機能です。iCloudの容量は増えません。ほかの機能は無料のままです。',
+    backupTitle: '自動バックアップ',
     backup: 'コスメも履歴も写真も、次のスマホへ。',
     syncTitle: '2台でいつも同じ',
     sync: '片方で追加すれば、もう片方にも。',

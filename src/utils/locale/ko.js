@@ -551,8 +551,9 @@ export const ko = {
   pro: {
     title: 'Pro',
     headline: '내 화장대를 안전하게',
-    intro: '나머지 기능은 계속 무료예요.',
-    backupTitle: '내 iCloud에 백업',
+    intro:
+      'Pro는 이 앱의 백업과 동기화 기능이에요. iCloud 저장 공간은 늘지 않으며, 나머지는 계속 무료예요.',
+    backupTitle: '자동 백업',
     backup: '제품, 기록, 사진을 다음 휴대폰으로.',
     syncTitle: '두 기기에서 똑같이',
     sync: '한쪽에 추가하면 다른 쪽에도 보여요.',

@@ -532,8 +532,8 @@ export const zh = {
   pro: {
     title: 'Pro',
     headline: '让收藏安心备份',
-    intro: '其他功能依然全部免费。',
-    backupTitle: '备份到你的 iCloud',
+    intro: 'Pro 是本应用的备份与同步功能，不含 iCloud 储存空间。其他功能一直免费。',
+    backupTitle: '自动备份',
     backup: '产品、记录和照片，换手机也不丢。',
     syncTitle: '两台设备保持一致',
     sync: '这台添加，那台就能看到。',
