@@ -5,6 +5,7 @@ import * as fc from 'fast-check';
 import { deleteAllData, exportData } from '@/services/actions/allData';
 import { openImport, storeImport } from '@/services/actions/importing';
 import { editProduct } from '@/services/actions/products';
+import { finishOnboarding } from '@/services/actions/settings';
 import { loadCollection } from '@/services/data/loading';
 import { useStore } from '@/services/state/store';
 import { exportFileOf } from '@/utils/transfer/exportFile';
@@ -261,6 +262,7 @@ test('Export, Delete all data and Import give back every record and photo', () =
         const archive = shared();
         await deleteAllData({ deletesCopy: false });
         expect([disk.items.size, photoNames()]).toEqual([0, []]);
+        await finishOnboarding();
         const { value: opened } = await openImport(readable(archive));
         const plan = opened.plan({ ...useStore.getState(), keys: opened.keys });
         storeImport(opened, plan, { steps: new Map(), onProgress() {} });

@@ -13,17 +13,19 @@ import { searchProducts } from '@/utils/inventory/search';
 import { sortProducts } from '@/utils/inventory/sortOrders';
 import { localeOf } from '@/utils/locale/display';
 import { en } from '@/utils/locale/en';
-import { moved } from '@/utils/product/changes';
+import { edited, moved } from '@/utils/product/changes';
 import { findDuplicate } from '@/utils/product/duplicates';
 import { readLookupReply } from '@/utils/product/lookupReply';
 import { timelineOf } from '@/utils/product/timeline';
 import { typesWith } from '@/utils/product/types';
 import { applyBatch, changeOf } from '@/utils/records/batch';
 import { collect } from '@/utils/records/collection';
-import { hashOf, mergeVersions } from '@/utils/records/merging';
+import { mergeVersions } from '@/utils/records/merging';
 import { withSettings } from '@/utils/reminders/changeOfTime';
 import { planReminders } from '@/utils/reminders/plan';
-import { FILES_OF, readRecordFile, textOfFile } from '@/utils/sync/recordFiles';
+import { namePartOf } from '@/utils/sync/names';
+import { filesOf, readRecordFile, textOfFile } from '@/utils/sync/recordFiles';
+import { hashOf } from '@/utils/text/hash';
 import { writeArchive } from '@/utils/transfer/archive';
 import { exportFileOf } from '@/utils/transfer/exportFile';
 
@@ -92,9 +94,12 @@ export async function probe(entries) {
       tallyOf(ledgerOf(products, TODAY), { measure, period: '2026' }),
     ),
     cloudFiles: products
-      .flatMap(FILES_OF.product)
+      .flatMap((product) => filesOf('product', product))
       .map((file) => [file.name, readRecordFile(file, textOfFile(file))]),
-    merged: mergeVersions(first, moved(first, 'usedUp', 'e', NOW)),
+    longId: namePartOf('Ü'.repeat(64)),
+    merged: mergeVersions('product', edited(first, { notes: 'New' }, '', NOW), [
+      moved(first, 'usedUp', 'e', NOW),
+    ]),
     photoHash: hashOf(Uint8Array.of(1, 2, 255)),
     archive: await archiveOf(exportFileOf(entries, NOW)),
     exported: exportFileOf(entries, NOW),

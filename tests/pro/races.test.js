@@ -1,16 +1,12 @@
 // Meetings that are too rare to leave to the simulation's dice.
 import { createAccount } from '../support/fakeICloud';
 import { entriesOf, productRecord } from '../support/records';
-import { loadDevice } from '../support/syncingDevice';
+import { loadDevice, syncInTurn } from '../support/syncingDevice';
 
 const [a, b, c] = [loadDevice(), loadDevice(), loadDevice()];
 const PHOTO = '1-a.jpg';
 const serum = productRecord({ name: 'Serum', photoPath: PHOTO });
 let account;
-
-async function syncInTurn(...devices) {
-  for (const device of devices) for (let round = 0; round < 4; round += 1) await device.sync();
-}
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-05T10:00:00Z') });

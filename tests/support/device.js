@@ -1,6 +1,7 @@
 import { get } from 'axios';
 import { AppState } from 'react-native';
 
+import { usePendingImport } from '@/services/data/pendingImport';
 import { staged } from '@/services/data/photos';
 import { useInventoryQuery } from '@/services/state/inventoryQuery';
 import { useLocaleStore } from '@/services/state/locale';
@@ -30,6 +31,7 @@ export function forgetMemory() {
   dismissToast();
   stopSelecting();
   staged.clear();
+  usePendingImport.setState({ log: null });
   useStore.setState(useStore.getInitialState(), true);
   useLocaleStore.setState(useLocaleStore.getInitialState(), true);
   useProStore.setState(useProStore.getInitialState(), true);

@@ -4,27 +4,44 @@
  */
 export function loadDevice() {
   jest.resetModules();
+  const { shareAsync } = require('expo-sharing');
   const { disk } = require('./fakeStorage');
   const { files } = require('./fakeFiles');
   const { iCloud } = require('./fakeCloudKit');
+  const { readable } = require('./importer');
+  const { exportData, exportSpreadsheet } = require('@/services/actions/allData');
+  const { openImport, storeImport } = require('@/services/actions/importing');
   const { useStore } = require('@/services/state/store');
+  const toasts = require('@/services/state/toasts');
   const { loadCollection } = require('@/services/data/loading');
   const { attempt } = require('@/services/data/failures');
   const { runPass } = require('@/services/sync/pass');
   const cloud = require('@/services/device/cloud');
+  const { en } = require('@/utils/locale/en');
+  let memory = {};
 
-  return {
+  const shared = (share) => async () => {
+    await share();
+    return files.get(shareAsync.mock.lastCall[0]);
+  };
+
+  const device = {
     disk,
     iCloud,
     photoFiles: require('@/services/device/photoFiles'),
     ...require('@/services/actions/products'),
     ...require('@/services/actions/marking'),
     ...require('@/services/actions/locations'),
-    ...require('@/services/state/toasts'),
+    ...require('@/services/actions/settings'),
+    ...toasts,
     state: () => useStore.getState(),
+    exportData: shared(exportData),
+    exportSpreadsheet: shared(exportSpreadsheet),
 
     restart() {
       iCloud.device.unblock();
+      toasts.dismissToast();
+      memory = {};
       return loadCollection();
     },
 
@@ -32,22 +49,51 @@ export function loadDevice() {
       disk.reset(entries);
       files.clear();
       iCloud.reset(account);
-      await loadCollection();
+      await device.restart();
     },
 
     /** One pass. Gives the code of what it left undone, or null. */
     async sync(options) {
-      const pass = () => runPass(cloud, { isStopped: () => false, ...options });
+      const pass = () => runPass({ cloud, isStopped: () => false }, memory, options);
       const result = await finished(attempt(pass, 'syncFailed'));
       return result.ok ? null : result.message.code;
     },
+
+    /** Imports the file, and gives its plan. Undo is then on offer. */
+    async importFile(content) {
+      const { value: opened } = await openImport(readable(Buffer.from(content)));
+      const shelf = { ...useStore.getState(), keys: opened.keys };
+      const context = {
+        words: en,
+        today: shelf.today,
+        now: new Date(),
+        currency: 'EUR',
+        answers: {},
+      };
+      const plan = opened.plan(shelf, context);
+      await finished(storeImport(opened, plan, { steps: new Map(), onProgress() {} }));
+      return plan;
+    },
+
+    /** Taps Undo. Gives what the app then says, if anything. */
+    async undo() {
+      await toasts.useToast.getState().toast.onUndo();
+      return toasts.useToast.getState().toast?.message ?? null;
+    },
   };
+  return device;
 }
 
-/** Moves the fake clock on until the promise has settled. */
-async function finished(promise) {
+/** Enough passes on each device in turn for it to get and send all there is. */
+export async function syncInTurn(...devices) {
+  for (const device of devices) for (let round = 0; round < 4; round += 1) await device.sync();
+}
+
+/** Moves the fake clock on until the promise has settled, and no further. */
+export async function finished(promise) {
   let isDone = false;
-  promise.then(() => (isDone = true));
+  const result = Promise.resolve(promise).finally(() => (isDone = true));
+  await jest.advanceTimersByTimeAsync(0);
   while (!isDone) await jest.advanceTimersToNextTimerAsync();
-  return promise;
+  return result;
 }

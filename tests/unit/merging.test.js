@@ -1,16 +1,18 @@
 import * as fc from 'fast-check';
 
-import { ledgerOf } from '@/utils/insights/ledger';
-import { edited } from '@/utils/product/changes';
+import { edited, undone } from '@/utils/product/changes';
 import { applyBatch } from '@/utils/records/batch';
+import { revived, rowInstant, tombstoneOf } from '@/utils/records/changeTimes';
 import { collect } from '@/utils/records/collection';
 import { decode } from '@/utils/records/decoding';
-import { mergeVersions, versionIn } from '@/utils/records/merging';
-import { ProductSchema } from '@/utils/records/schema';
-import { tombstoneOf } from '@/utils/records/versions';
+import { liveEvents } from '@/utils/records/history';
+import { kindOf } from '@/utils/records/kinds';
+import { mergeVersions } from '@/utils/records/merging';
+import { ProductSchema, STATES } from '@/utils/records/schema';
+import { versionIn } from '@/utils/records/versions';
 import { planPruning } from '@/utils/sync/pruning';
-import { FILES_OF, readRecordFile, recordFileNamed, textOfFile } from '@/utils/sync/recordFiles';
-import { joinTwinLocations } from '@/utils/sync/twinLocations';
+import { filesOf, readRecordFile, recordFileNamed, textOfFile } from '@/utils/sync/recordFiles';
+import { repairsOf } from '@/utils/sync/repairs';
 import { check } from '../support/property';
 import { entriesOf, locationRecord, productRecord } from '../support/records';
 
@@ -18,57 +20,163 @@ const day = (number) => new Date(Date.UTC(2027, 0, number, 12));
 const product = (fields) =>
   ProductSchema.parse(productRecord({ id: 'p', name: 'Serum', ...fields }));
 const base = product();
+const merge = (own, ...others) => mergeVersions('product', own, others);
 
-test('versions merge to the same, in whatever order they meet', () => {
-  const anyVersion = fc
-    .tuple(fc.constantFrom('inUse', 'idle', 'usedUp'), fc.integer({ min: 1, max: 3 }), fc.boolean())
-    .map(([state, date, isUndone]) => {
-      const version = edited(base, { state }, `${state}${date}`, day(date));
-      if (isUndone) version.history[0].deletedAt = day(0).toISOString();
-      return version;
-    });
-  check(
-    fc.property(fc.array(anyVersion, { minLength: 1 }), (versions) => {
-      const merged = versions.reduce(mergeVersions);
-      expect([...versions].reverse().reduce(mergeVersions)).toEqual(merged);
-      expect(versions.reduce(mergeVersions, merged)).toBe(merged);
-      const undone = (events) =>
-        new Set(events.filter((event) => event.deletedAt).map(({ id }) => id));
-      expect(undone(merged.history)).toEqual(undone(versions.flatMap(({ history }) => history)));
-    }),
+describe('merging', () => {
+  const anyChange = fc.oneof(
+    ...Object.entries({
+      state: STATES,
+      openedDate: ['2026-10-01', '2026-11-01', null],
+      notes: ['A', 'B', null],
+      price: ['1.00', '2.00'],
+      currency: ['EUR', 'USD'],
+      photoPath: ['a.jpg', null],
+      later: [1, { a: 2 }],
+    }).map(([field, values]) => fc.record({ [field]: fc.constantFrom(...values) })),
   );
+  const STEPS = {
+    edit: (version, { change, now, id }) => edited(version, change, id, now),
+    undo(version, { now }) {
+      const eventId = liveEvents(version).at(-1)?.id;
+      return eventId ? undone(version, { eventId, wasOpened: false }, now) : version;
+    },
+    editIn020: ({ overruled, ...version }, { change: { state, openedDate, ...change }, now }) => ({
+      ...version,
+      ...change,
+      updatedAt: new Date(Math.max(now, Date.parse(version.updatedAt) + 1)).toISOString(),
+    }),
+    importRow: (_, { change, now }) =>
+      product({
+        ...change,
+        state: 'idle',
+        createdAt: now.toISOString(),
+        updatedAt: rowInstant(now.getTime()),
+      }),
+    merge: (version, { other }) => merge(version, other),
+  };
+  /** Versions that grew from one another on devices with few distinct times, so that ties are common. */
+  const anyVersions = fc
+    .array(
+      fc.tuple(
+        fc.constantFrom('edit', 'edit', ...Object.keys(STEPS)),
+        fc.nat(),
+        fc.nat(),
+        anyChange,
+        fc.nat(4),
+      ),
+      { minLength: 3, maxLength: 12 },
+    )
+    .map((steps) =>
+      steps.reduce(
+        (all, [step, from, other, change, date], index) => [
+          ...all,
+          STEPS[step](all[from % all.length], {
+            change,
+            now: day(date),
+            id: `e${index}`,
+            other: all[other % all.length],
+          }),
+        ],
+        [base],
+      ),
+    );
+  const shuffled = (versions) => fc.shuffledSubarray(versions, { minLength: versions.length });
+  const withAnOrder = (arbitrary) =>
+    arbitrary.chain((all) => fc.tuple(fc.constant(all), shuffled(all), fc.nat()));
+  const stored = (version) => versionIn(decode(['product:p', JSON.stringify(version)]));
+
+  test('gives the same in any order and grouping, and nothing more the second time', () =>
+    check(
+      fc.property(withAnOrder(anyVersions), ([versions, others, number]) => {
+        const merged = merge(...versions);
+        const cut = 1 + (number % (others.length - 1));
+        expect(stored(others.reduce((own, other) => merge(own, other)))).toEqual(stored(merged));
+        expect(stored(merge(merge(...others.slice(cut)), merge(...others.slice(0, cut))))).toEqual(
+          stored(merged),
+        );
+        expect(others.reduce((own, other) => merge(own, other), merged)).toBe(merged);
+      }),
+      1000,
+    ));
+
+  test('gives the same in any order with deletions among the versions', () => {
+    const withDeletions = fc
+      .tuple(anyVersions, fc.array(fc.nat(4), { minLength: 1, maxLength: 2 }))
+      .map(([all, dates]) => [...all, ...dates.map((date) => tombstoneOf(base, day(date)))]);
+    check(
+      fc.property(withAnOrder(withDeletions), ([versions, others]) =>
+        expect(stored(merge(...others))).toEqual(stored(merge(...versions))),
+      ),
+    );
+  });
+
+  test('keeps every event, and ends in the state in which they end', () =>
+    check(
+      fc.property(anyVersions, (versions) => {
+        const merged = merge(...versions);
+        const events = versions.flatMap(({ history }) => history);
+        const ids = (some) => new Set(some.map(({ id }) => id));
+        const isUndone = ({ deletedAt }) => deletedAt;
+        expect(ids(merged.history)).toEqual(ids(events));
+        expect(ids(merged.history.filter(isUndone))).toEqual(ids(events.filter(isUndone)));
+        expect(merged.state).toBe(liveEvents(merged).at(-1)?.toState ?? merged.state);
+        if (merged.state === 'unopened') expect(merged.openedDate).toBeNull();
+      }),
+      500,
+    ));
+});
+
+test.each([
+  [{ price: '2', currency: 'JPY' }, { price: '3' }],
+  [{ volume: 2, volumeUnit: 'g' }, { volume: 3 }],
+  [{ shelfLifeDate: '2029-03-01', madeDate: '2026-03-01' }, { shelfLifeDate: '2028-01-01' }],
+  [{ openedDate: '2026-10-01' }, { state: 'idle' }],
+])('%j counts as one field, and gives way whole to %j', (first, second) => {
+  const [earlier, later] = [first, second].map((change, index) =>
+    edited(base, change, `e${index}`, day(index)),
+  );
+  const merged = merge(edited(earlier, { notes: 'Kept' }, '', day(5)), later);
+  for (const field of Object.keys(first)) expect(merged[field]).toBe(later[field]);
+  expect(merged.notes).toBe('Kept');
 });
 
 test('a deletion wins against an edit of the same instant, and loses to a later one', () => {
   const tombstone = tombstoneOf(base, day(2));
   for (const name of ['A', 'B', 'C', 'D']) {
-    expect(mergeVersions(edited(base, { name }, 'e', day(2)), tombstone)).toBe(tombstone);
-    expect(mergeVersions(tombstone, edited(base, { name }, 'e', day(3))).name).toBe(name);
+    expect(merge(edited(base, { name }, 'e', day(2)), tombstone)).toBe(tombstone);
+    expect(merge(tombstone, edited(base, { name }, 'e', day(3))).name).toBe(name);
   }
+});
+
+test('a product that is brought back beats its deletion, and no other change', () => {
+  const tombstone = tombstoneOf(base, day(3));
+  const back = revived(base, tombstone, day(4));
+  expect(merge(tombstone, back)).toEqual(back);
+  expect(merge(back, edited(base, { name: 'New' }, 'e', day(2))).name).toBe('New');
 });
 
 test('an event behind a slow clock stays after those that it followed', () => {
   const opened = edited(base, { state: 'inUse' }, 'z', day(9));
   const finished = edited(opened, { state: 'usedUp' }, 'a', day(1));
   const elsewhere = edited(base, { state: 'idle' }, 'm', day(5));
-  expect(mergeVersions(elsewhere, finished).history.map(({ id }) => id)).toEqual(['m', 'z', 'a']);
+  expect(merge(elsewhere, finished).history.map(({ id }) => id)).toEqual(['m', 'z', 'a']);
 });
 
-test('a finished product is dated by its own event, though a joined history goes on', () => {
+test('a mark follows an event that came ahead of its version, from a fast clock', () => {
+  const elsewhere = edited(base, { state: 'idle' }, 'a', day(9));
   const finished = edited(
-    edited(base, { state: 'usedUp' }, 'a', day(1)),
-    { name: 'B' },
-    '',
-    day(70),
+    mergeVersions('product', base, [], elsewhere.history),
+    { state: 'usedUp' },
+    'b',
+    day(1),
   );
-  const merged = mergeVersions(finished, edited(base, { state: 'idle' }, 'b', day(40)));
-  expect([...ledgerOf([merged], '2027-04-01').finished.keys()]).toEqual(['2027-01']);
+  expect(merge(elsewhere, finished).state).toBe('usedUp');
 });
 
 test('any record comes back from its files, whose names are safe and change with the content', () =>
   check(
     fc.property(
-      fc.string({ minLength: 1, unit: 'binary' }),
+      fc.string({ minLength: 1, maxLength: 64, size: 'max', unit: 'binary' }),
       fc.string({ minLength: 1, unit: 'binary' }),
       (id, notes) => {
         const record = edited(
@@ -77,19 +185,21 @@ test('any record comes back from its files, whose names are safe and change with
           id,
           new Date(0),
         );
-        const files = FILES_OF.product(record);
+        const files = filesOf('product', record);
         const read = files.map((file) =>
           readRecordFile(recordFileNamed(file.name), textOfFile(file)),
         );
-        expect({ ...read[0].record, history: [read[1].event] }).toEqual(record);
-        expect(files.filter(({ name }) => /[^a-z\d_~.-]/.test(name))).toEqual([]);
-        expect(FILES_OF.product({ ...record, notes: `${notes}!` })[0].name).not.toBe(files[0].name);
+        expect({ ...read[0].version, history: [read[1].event] }).toEqual(record);
+        expect(files.filter(({ name }) => !/^[a-z\d_~.-]{1,241}$/.test(name))).toEqual([]);
+        expect(filesOf('product', { ...record, notes: `${notes}!` })[0].name).not.toBe(
+          files[0].name,
+        );
       },
     ),
   ));
 
 test('the cloud format is as docs/pro.md gives it', () => {
-  const [file] = FILES_OF.location(locationRecord('bag', 'Bag'));
+  const [file] = filesOf('location', locationRecord('bag', 'Bag'));
   expect([file.name, textOfFile(file)]).toEqual([
     'location~bag~001795165200000~000~58a0a254.json',
     '{"id":"bag","name":"Bag","sortOrder":0,"updatedAt":"2026-11-20T09:00:00.000Z","v":1}',
@@ -103,7 +213,7 @@ test.each([
   ['newer', (text) => text.replace('"v":1', '"v":2'), 'unknown'],
   ['altered', (text) => text.replace('idle', 'usedUp'), 'unknown'],
 ])('a file that is %s is not taken', (_, spoil, problem) => {
-  for (const file of FILES_OF.product(edited(base, { state: 'idle' }, 'e', day(1))))
+  for (const file of filesOf('product', edited(base, { state: 'idle' }, 'e', day(1))))
     expect(readRecordFile(file, spoil(textOfFile(file)))).toEqual({ problem });
 });
 
@@ -111,12 +221,14 @@ describe('two locations of one name', () => {
   /** Applies the joining to these entries, and gives the new ones. */
   function joined(entries) {
     const collection = collect(entries);
-    const locations = entries
-      .filter(([key]) => key.startsWith('location:'))
-      .map(decode)
-      .map(versionIn);
+    const records = new Map(
+      entries.map((entry) => [
+        entry[0],
+        { kind: kindOf(entry[0]), version: versionIn(decode(entry)) },
+      ]),
+    );
     const { writes } = applyBatch(
-      joinTwinLocations(locations, collection.products),
+      repairsOf({ records }, collection.products),
       entries,
       collection,
       day(5),
@@ -145,17 +257,19 @@ describe('two locations of one name', () => {
 
   test('never outrank what she has done on another device, however slow its clock', () => {
     const [refiled] = collect(entries).products;
-    expect(mergeVersions(inB, refiled)).toBe(refiled);
-    expect(mergeVersions(refiled, edited(inB, { name: 'New' }, 'e', new Date(0))).name).toBe('New');
-    expect(mergeVersions(refiled, tombstoneOf(inB, new Date(0)))).toHaveProperty('deletedAt');
+    const hers = (change) => edited(inB, change, 'e', new Date(0));
+    expect(merge(inB, refiled)).toEqual(refiled);
+    expect(merge(refiled, hers({ name: 'New' }))).toMatchObject({ name: 'New', locationId: 'a' });
+    expect(merge(refiled, hers({ locationId: 'c' })).locationId).toBe('c');
+    expect(merge(refiled, tombstoneOf(inB, new Date(0)))).toHaveProperty('deletedAt');
   });
 });
 
 test('a file is pruned only when it has been obsolete for the whole grace period', () => {
-  let notes = { obsolete: [], obsoleteSince: null };
+  let watched = { obsolete: [], obsoleteSince: null };
   const dueOn = (date, found) => {
-    const plan = planPruning(notes, found, day(date));
-    notes = plan.notes;
+    const plan = planPruning(watched, found, day(date));
+    watched = plan;
     return plan.due;
   };
   expect(dueOn(1, ['old', 'needed again'])).toEqual([]);

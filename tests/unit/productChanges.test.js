@@ -1,4 +1,5 @@
-import { edited, liveEvents, moved, undone } from '@/utils/product/changes';
+import { edited, moved, undone } from '@/utils/product/changes';
+import { liveEvents } from '@/utils/records/history';
 import { canMove, MOVES } from '@/utils/product/states';
 import { timelineOf } from '@/utils/product/timeline';
 import { STATES } from '@/utils/records/schema';

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
 import { edited } from '@/utils/product/changes';
+import { tombstoneOf } from '@/utils/records/changeTimes';
 import { collect, withEntries } from '@/utils/records/collection';
 import { decode } from '@/utils/records/decoding';
-import { tombstoneOf } from '@/utils/records/versions';
 import { exportFileOf } from '@/utils/transfer/exportFile';
 import format1 from '../support/format1.json';
 import { product } from '../support/products';
@@ -74,6 +74,12 @@ test.each([
 ])('a record that is %s is unreadable', (_, json) =>
   expect(decode([`product:${full.id}`, json])).toEqual({ kind: 'unreadable' }),
 );
+
+test('an unreadable record is named by its words, and not by when they changed', () => {
+  const { changedAt } = edited(product(), { name: 'Toner', brand: 'Acme' }, '', NOW);
+  const json = JSON.stringify({ changedAt, name: 'Toner' });
+  expect(collect([['product:x', json]]).unreadable).toMatchObject([{ name: 'Toner' }]);
+});
 
 test('the export holds everything, with unreadable records as they are', () => {
   const { name, text } = exportFileOf([...ENTRIES, ['product:x', '{"v":1,']], NOW);

@@ -2,7 +2,7 @@ import { loadCollection } from '@/services/data/loading';
 import { write } from '@/services/data/write';
 import { useStore } from '@/services/state/store';
 import { changeOf } from '@/utils/records/batch';
-import { tombstoneOf } from '@/utils/records/versions';
+import { tombstoneOf } from '@/utils/records/changeTimes';
 import { disk } from '../support/fakeStorage';
 import { locationRecord, productRecord } from '../support/records';
 
@@ -39,6 +39,20 @@ test('a batch that fails for one record is taken back whole', async () => {
   ]);
   expect([result.ok, disk.items]).toEqual([false, before]);
   expect(shown()).toMatchObject([{ name: 'First', locationId: null }]);
+});
+
+test('a batch is taken back in reverse, so that no product is left naming a location that is gone', async () => {
+  const [first, second] = [productRecord({ locationId: 'bag' }), productRecord()];
+  // The second cannot be stored, and then the first cannot be removed.
+  disk.fails = (call, key) =>
+    call === 'write' &&
+    (key === `product:${second.id}` || (key === `product:${first.id}` && disk.items.has(key)));
+  await write([
+    changeOf('location', 'bag', () => locationRecord('bag', 'Bag')),
+    adding(first),
+    adding(second),
+  ]);
+  expect([...disk.items.keys()]).toEqual(['location:bag', `product:${first.id}`]);
 });
 
 test('a batch that cannot even be taken back shows what was stored, and can be run again', async () => {

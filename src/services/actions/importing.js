@@ -1,21 +1,22 @@
 import { attempt } from '@/services/data/failures';
 import { pause } from '@/services/data/pause';
+import { usePendingImport } from '@/services/data/pendingImport';
 import { announcePhotos, incoming, releasePhotos } from '@/services/data/photos';
 import { write } from '@/services/data/write';
 import * as photoFiles from '@/services/device/photoFiles';
 import * as storage from '@/services/device/storage';
 import { useLocaleStore } from '@/services/state/locale';
-import { isSyncOn } from '@/services/state/pro';
 import { useStore } from '@/services/state/store';
-import { showUndo } from '@/services/state/toasts';
+import { dismissToast, showUndo } from '@/services/state/toasts';
 import { chunked } from '@/utils/chunked';
 import { photosOf } from '@/utils/product/photos';
+import { kindOf } from '@/utils/records/kinds';
 import { fail, message, Refusal } from '@/utils/result';
-import { noting, undoing } from '@/utils/transfer/undoImport';
+import { logged, photosBefore, undoing } from '@/utils/transfer/undoImport';
 
 /** @import { Plan } from '@/utils/transfer/importPlan' */
 /** @import { Source } from '@/utils/transfer/source' */
-/** @import { Step } from '@/utils/transfer/undoImport' */
+/** @import { ImportLog } from '@/utils/transfer/undoImport' */
 
 /** @typedef {Source & { keys: Set<string>, storedPhotos: Set<string> }} OpenedImport */
 
@@ -48,22 +49,48 @@ export const photosToImport = ({ photos, storedPhotos }, plan, products) =>
         (name) => photos.has(name) && !storedPhotos.has(name),
       );
 
-/** @type {(steps: Map<string, Step>, photos: string[]) => Promise<import('@/utils/result').Result<unknown>>} */
-async function undoImport(steps, photos) {
-  let kept = 0;
-  const result = await write(undoing(steps, { isSynced: isSyncOn(), onKept: () => (kept += 1) }));
-  await releasePhotos(photos);
-  return result.ok && kept > 0 ? fail('partlyUndone', kept) : result;
+/**
+ * Sync may now send the import as it is, and the photos that it replaced or did not need can go.
+ * @type {(log: ImportLog, photos: string[]) => Promise<void>}
+ */
+function endImport(log, photos) {
+  if (usePendingImport.getState().log === log) usePendingImport.setState({ log: null });
+  return releasePhotos([...photos, ...photosBefore(log)]);
+}
+
+/** @param {string} key */
+const isProduct = (key) => kindOf(key) === 'product';
+
+/** @type {(log: ImportLog, photos: string[]) => Promise<import('@/utils/result').Result<unknown>>} */
+async function undoImport(log, photos) {
+  const { changes, kept } = undoing(log, () => useStore.getState().products);
+  const result = await write(changes);
+  await endImport(log, photos);
+  const count = [...kept].filter(isProduct).length;
+  if (!result.ok || count === 0) return result;
+  const isInCloud = [...kept].some((key) => log.steps.get(key)?.isInCloud);
+  return fail(isInCloud ? 'importPartlyUndone' : 'partlyUndone', count);
+}
+
+/** @type {(log: ImportLog, photos: string[]) => import('@/utils/result').Message} */
+function summaryOf({ steps }, photos) {
+  const count = [...steps].filter(([key, { after }]) => isProduct(key) && !after.deletedAt).length;
+  if (count > 0) return message('imported', count);
+  return photos.length > 0 ? message('importedPhotos', photos.length) : message('importDone');
 }
 
 /**
  * Photos first, and then the records, a part at a time. If it is cut off, it can be run again.
  * @param {OpenedImport} opened
  * @param {Plan} plan
- * @param {{ steps: Map<string, Step>, onProgress: (share: number) => void }} run `steps` is shared by
+ * @param {{ steps: ImportLog['steps'], onProgress: (share: number) => void }} run `steps` is shared by
  *   the tries at one file, so that Undo takes back all of them.
  */
 export async function storeImport(opened, plan, { steps, onProgress }) {
+  // Only one import can be undone at a time.
+  dismissToast();
+  const log = { steps, at: Date.now() };
+  usePendingImport.setState({ log });
   const photos = photosToImport(opened, plan, useStore.getState().products);
   const parts = chunked(plan.changes, RECORDS_AT_ONCE);
   let done = 0;
@@ -81,20 +108,19 @@ export async function storeImport(opened, plan, { steps, onProgress }) {
     }
     for (const part of parts) {
       await advance();
-      const written = await write(part.map((change) => noting(change, steps)));
+      const written = await write(part.map((change) => logged(change, log)));
       if (!written.ok) throw new Refusal(CUT_OFF[written.message.code] ?? written);
     }
   }, 'importFailed');
   incoming.clear();
   if (photos.length > 0) announcePhotos();
 
-  if (!result.ok) await releasePhotos(photos);
-  else {
-    const count = [...steps].filter(
-      ([key, { after }]) => key.startsWith('product:') && !after.deletedAt,
-    ).length;
-    const said = count > 0 ? message('imported', count) : message('importedPhotos', photos.length);
-    showUndo(said, () => undoImport(steps, photos), { isSuccess: true, isLong: true });
-  }
+  if (!result.ok) await endImport(log, photos);
+  else
+    showUndo(summaryOf(log, photos), () => undoImport(log, photos), {
+      isSuccess: true,
+      isLong: true,
+      onExpire: () => endImport(log, photos),
+    });
   return result;
 }

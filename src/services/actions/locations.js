@@ -4,7 +4,7 @@ import { useStore } from '@/services/state/store';
 import { reportFailure } from '@/services/state/toasts';
 import { findLocationNamed, newLocation, renamed } from '@/utils/inventory/locations';
 import { changeOf, existing } from '@/utils/records/batch';
-import { tombstoneOf } from '@/utils/records/versions';
+import { tombstoneOf } from '@/utils/records/changeTimes';
 import { oneLine } from '@/utils/text/cleaning';
 
 const allLocations = () => useStore.getState().locations;

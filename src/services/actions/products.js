@@ -5,7 +5,7 @@ import { reportFailure, showToast } from '@/services/state/toasts';
 import { edited, newProduct } from '@/utils/product/changes';
 import { photosOf } from '@/utils/product/photos';
 import { changeOf, existing } from '@/utils/records/batch';
-import { tombstoneOf } from '@/utils/records/versions';
+import { tombstoneOf } from '@/utils/records/changeTimes';
 import { message } from '@/utils/result';
 
 /** @import { Change, Rule } from '@/utils/records/batch' */

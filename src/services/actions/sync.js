@@ -27,16 +27,16 @@ async function schedule() {
 
 /**
  * Its outcome shows in Settings.
- * @param {{ anew?: boolean }} [options]
+ * @param {import('@/services/sync/schedule').Request} [request]
  */
-export async function syncNow(options) {
-  const result = await attempt(async () => (await schedule()).syncNow(options), 'syncFailed');
+export async function syncNow(request) {
+  const result = await attempt(async () => (await schedule()).syncNow(request), 'syncFailed');
   if (!result.ok) useProStore.setState({ notice: result.message });
 }
 
 /** @param {boolean} syncEnabled */
 export async function switchSync(syncEnabled) {
-  if ((await changeSettings({ syncEnabled })).ok && syncEnabled) syncNow();
+  if ((await changeSettings({ syncEnabled })).ok && syncEnabled) syncNow({ isAsked: true });
 }
 
 /** For launch and for a return to the foreground. */

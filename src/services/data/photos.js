@@ -2,6 +2,8 @@ import { logFailure } from '@/services/device/log';
 import * as photoFiles from '@/services/device/photoFiles';
 import { useStore } from '@/services/state/store';
 import { isOldPhoto, photosOf } from '@/utils/product/photos';
+import { photosBefore } from '@/utils/transfer/undoImport';
+import { usePendingImport } from './pendingImport';
 
 /**
  * The photos of open forms, by the name that each will have. They stay temporary files until Save.
@@ -45,7 +47,10 @@ export function removeTemporary(uri) {
  */
 export async function releasePhotos(names) {
   if (names.length === 0) return;
-  const needed = new Set(useStore.getState().products.flatMap(photosOf));
+  const needed = new Set([
+    ...useStore.getState().products.flatMap(photosOf),
+    ...photosBefore(usePendingImport.getState().log),
+  ]);
   await photoFiles
     .removeMany(names.filter((name) => !needed.has(name) && !incoming.has(name)))
     .catch((cause) => logFailure('deleting photos', cause));

@@ -10,7 +10,8 @@ import { logFailure } from './log';
 const FOLDER = '/shelf';
 const PLACEHOLDER = /^\.(.+)\.icloud$/;
 const PATIENCE_MS = 30_000;
-const NOT_HERE = ['ERR_FILE_NOT_FOUND', 'ERR_READ_ERROR'];
+// The library words a download that fails as a write.
+const NOT_HERE = ['ERR_FILE_NOT_FOUND', 'ERR_READ_ERROR', 'ERR_WRITE_ERROR'];
 
 // Named, because the library's default elsewhere is Google Drive.
 const iCloud = new CloudStorage(CloudStorageProvider.ICloud, { scope: CloudStorageScope.AppData });
@@ -19,7 +20,8 @@ const iCloud = new CloudStorage(CloudStorageProvider.ICloud, { scope: CloudStora
 const pathOf = (name) => `${FOLDER}/${name}`;
 
 /**
- * After she has signed out and in, a call may never answer.
+ * After a sign-out and in, a call may never answer. Calls are serial, so make one at a time: the
+ * time-out would otherwise count the wait for the others.
  * @type {<T>(call: Promise<T>) => Promise<T>}
  */
 const inTime = (call) =>
@@ -60,7 +62,7 @@ export async function ensureReachable() {
   if (isConnected === false) throw new Refusal(fail('cloudOffline'));
 }
 
-/** @returns {Promise<import('@/utils/sync/comparison').Listing>} */
+/** @returns {Promise<import('@/utils/sync/names').Listing>} */
 export async function list() {
   const names = (await inTime(iCloud.exists(FOLDER))) ? await inTime(iCloud.readdir(FOLDER)) : [];
   return new Map(
@@ -84,7 +86,10 @@ export const removeFolder = async () => {
 export const request = (name) =>
   orNullOn(iCloud.triggerSync(pathOf(name)), ['ERR_FILE_NOT_DOWNLOADABLE']);
 
-/** @param {string} name */
+/**
+ * From iOS 17 a read blocks until the file is downloaded.
+ * @param {string} name
+ */
 export const readText = (name) => orNullOn(iCloud.readFile(pathOf(name)), NOT_HERE);
 
 /** @type {(name: string, text: string) => Promise<void>} */
@@ -109,7 +114,7 @@ export const writeBytes = (name, bytes, mimeType) =>
 
 /**
  * Another device may have removed it first.
- * @type {(name: string, isDownloaded: boolean) => Promise<unknown>}
+ * @type {(name: string, isPlaceholder: boolean) => Promise<unknown>}
  */
-export const remove = (name, isDownloaded) =>
-  orNullOn(iCloud.unlink(pathOf(isDownloaded ? name : `.${name}.icloud`)), ['ERR_DELETE_ERROR']);
+export const remove = (name, isPlaceholder) =>
+  orNullOn(iCloud.unlink(pathOf(isPlaceholder ? `.${name}.icloud` : name)), ['ERR_DELETE_ERROR']);

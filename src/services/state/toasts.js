@@ -11,6 +11,7 @@ import { create } from 'zustand';
  * @property {() => void} [onUndo]
  * @property {boolean} [isSuccess]
  * @property {Offer} [offer]
+ * @property {() => void} [onExpire] It has gone, and its Undo was not tapped.
  */
 
 const MESSAGE_MS = 4000;
@@ -25,9 +26,16 @@ let lastId = 0;
 /** @type {ReturnType<typeof setTimeout> | undefined} */
 let timer;
 
-export function dismissToast() {
+/** @param {Toast | null} toast */
+function replaceToast(toast) {
   clearTimeout(timer);
-  useToast.setState({ toast: null });
+  const replaced = useToast.getState().toast;
+  useToast.setState({ toast });
+  return replaced;
+}
+
+export function dismissToast() {
+  replaceToast(null)?.onExpire?.();
 }
 
 /**
@@ -35,10 +43,9 @@ export function dismissToast() {
  * @type {(toast: Omit<Toast, 'id'>, duration: number) => void}
  */
 function show(toast, duration) {
-  clearTimeout(timer);
-  timer = setTimeout(dismissToast, duration);
   lastId += 1;
-  useToast.setState({ toast: { ...toast, id: lastId } });
+  replaceToast({ ...toast, id: lastId })?.onExpire?.();
+  timer = setTimeout(dismissToast, duration);
 }
 
 /** @param {Message} message */
@@ -53,10 +60,10 @@ export const reportFailure = (result) => {
   return result;
 };
 
-/** @type {(message: Message, undo: () => Promise<Result<unknown>>, more?: Pick<Toast, 'isSuccess' | 'offer'> & { isLong?: boolean }) => void} */
+/** @type {(message: Message, undo: () => Promise<Result<unknown>>, more?: Pick<Toast, 'isSuccess' | 'offer' | 'onExpire'> & { isLong?: boolean }) => void} */
 export function showUndo(message, undo, { isLong, ...more } = {}) {
   const onUndo = async () => {
-    dismissToast();
+    replaceToast(null);
     reportFailure(await undo());
   };
   show({ message, onUndo, ...more }, isLong ? LONG_UNDO_MS : UNDO_MS);

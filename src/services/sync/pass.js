@@ -1,94 +1,99 @@
 import { useStore } from '@/services/state/store';
-import { SETTINGS_KEY } from '@/utils/records/kinds';
 import { fail, Refusal } from '@/utils/result';
-import { compare } from '@/utils/sync/comparison';
+import { compare, digestOf, unsentFiles, unsentRecords } from '@/utils/sync/comparison';
 import { obsoleteFiles, planPruning } from '@/utils/sync/pruning';
-import { joinTwinLocations } from '@/utils/sync/twinLocations';
-import { takeHoldings } from './holdings';
-import { claimFolder, keepNotes } from './notes';
-import { receivePhotos, sendPhotos, unsentPhotos } from './photos';
-import { answerPleas, photosNamedBy, receiveRecords, sendRecords, unsentRecords } from './records';
-import { ifFull, removeListed, store, workThrough } from './run';
+import { repairsOf } from '@/utils/sync/repairs';
+import { receivePhotos, receiveRecords } from './receiving';
+import { answerResendRequests, requestResends, send } from './sending';
+import { takeSnapshot } from './snapshot';
+import { removeListed, store, workThrough } from './steps';
+import { claimFolder, saveState } from './syncState';
 
-/** @import { SyncNotes } from '@/utils/records/schema' */
-/** @import { Holdings } from '@/utils/sync/comparison' */
-/** @import { Run } from './run' */
+/** @import { Snapshot } from '@/utils/sync/comparison' */
+/** @import { Listing } from '@/utils/sync/names' */
+/** @import { Pass } from './steps' */
 
 /**
- * A record goes after its photos, so that whatever device has it can get them.
- * @param {Run} run
- * @param {Holdings} holdings
- * @returns {Promise<Refusal | null>} A full cloud.
+ * What one pass leaves for the next, for as long as the app runs.
+ * @typedef {{ snapshot?: Snapshot, hasSeenCopy?: boolean }} Memory
  */
-async function send(run, holdings) {
-  const noRoomForPhotos = await sendPhotos(run, holdings).catch(ifFull);
-  const unsent = new Set(unsentPhotos(run, holdings));
-  const ready = unsentRecords(run, holdings).filter(
-    ({ record }) => !photosNamedBy(record).some((name) => unsent.has(name)),
-  );
-  return (await sendRecords(run, ready).catch(ifFull)) ?? noRoomForPhotos ?? null;
-}
 
-/** @type {(run: Run, holdings: Holdings) => Promise<Holdings>} */
-async function joinLocations(run, holdings) {
-  const locations = [...holdings.records.values()].flatMap(({ kind, record }) =>
-    kind === 'location' ? record : [],
-  );
-  const changes = joinTwinLocations(locations, useStore.getState().products);
-  await store(run, changes);
-  return changes.length > 0 ? takeHoldings() : holdings;
-}
+/**
+ * Sends, receives, and sends what merging has made of the two.
+ * @param {Pass} pass
+ * @param {{ snapshot: Snapshot, listing: Listing, merged: string[], earlier?: Snapshot }} start
+ */
+async function exchangeRecords(pass, { snapshot, listing, merged, earlier }) {
+  const sent = await send(pass, snapshot, listing);
+  await answerResendRequests(pass, snapshot, sent.listing);
 
-/** @type {(run: Run, notes: SyncNotes, obsolete: string[]) => Promise<void>} */
-async function prune(run, notes, obsolete) {
-  const plan = planPruning(notes, obsolete, new Date());
-  await workThrough(run, null, plan.due, (name) => removeListed(run, name));
-  if (plan.notes !== notes) await keepNotes(run, plan.notes);
+  const comparison = compare(snapshot, sent.listing, new Set(merged));
+  const received = await receiveRecords(pass, comparison.incoming, sent.listing, earlier);
+  const afterMerging = comparison.incoming.length > 0 ? await takeSnapshot(listing) : snapshot;
+  const repairs = repairsOf(afterMerging, useStore.getState().products);
+  await store(pass, repairs);
+  const afterRepairs = repairs.length > 0 ? await takeSnapshot(listing) : afterMerging;
+  if (afterRepairs === snapshot) return { ...sent, snapshot, comparison, bad: received.bad };
+
+  const sentAgain = await send(pass, afterRepairs, sent.listing);
+  const allMerged = new Set([...comparison.merged, ...received.merged]);
+  return {
+    ...sentAgain,
+    snapshot: afterRepairs,
+    comparison: compare(afterRepairs, sentAgain.listing, allMerged),
+    bad: received.bad,
+  };
 }
 
 /**
  * Makes this device and the cloud hold the same. It can be cut off at any call and run again.
  * Throws a Refusal that says why, unless nothing is left pending.
- * @param {Run['cloud']} cloud
- * @param {{ isStopped: () => boolean, startsAnew: boolean, awaitsShelf: boolean }} options
- *   `awaitsShelf`: a new phone's first listings may be empty, though her shelf is there.
+ * @param {Pass} pass
+ * @param {Memory} memory
+ * @param {{ startsAnew?: boolean }} [options]
+ * @returns {Promise<{ hasMoved: boolean }>} Whether anything was sent or received.
  */
-export async function runPass(cloud, { isStopped, startsAnew, awaitsShelf }) {
-  await cloud.ensureReachable();
-  /** @type {Run} */
-  const run = { cloud, listing: await cloud.list(), problems: new Map(), isStopped };
-  let holdings = await takeHoldings();
-  const notes = await claimFolder(run, { hasRecords: holdings.records.size > 0, startsAnew });
+export async function runPass(pass, memory, { startsAnew } = {}) {
+  await pass.cloud.ensureReachable();
+  const listed = await pass.cloud.list();
+  const before = await takeSnapshot(listed);
+  const state = await claimFolder(pass, listed, {
+    hasRecords: before.records.size > 0,
+    startsAnew,
+    isReady: Boolean(memory.hasSeenCopy),
+  });
+  memory.hasSeenCopy = state.marker !== null;
 
-  let noRoom = await send(run, holdings);
-  await answerPleas(run, holdings).catch(ifFull);
-  let comparison = compare(holdings, run.listing);
-  if (comparison.news.length > 0) {
-    await receiveRecords(run, comparison.news);
-    holdings = await takeHoldings();
-  }
-  const joined = await joinLocations(run, holdings);
-  if (joined !== holdings || comparison.news.length > 0) {
-    holdings = joined;
-    noRoom ??= await send(run, holdings);
-    comparison = compare(holdings, run.listing);
-  }
-  const missingPhotos = await receivePhotos(run, holdings);
+  const { snapshot, listing, comparison, refusal, ...records } = await exchangeRecords(pass, {
+    snapshot: before,
+    listing: listed,
+    merged: state.merged,
+    earlier: memory.snapshot,
+  });
+  memory.snapshot = snapshot;
+  const photos = await receivePhotos(pass, snapshot, listing);
 
-  const cutShort = [...run.problems].flatMap(([name, why]) => (why === 'cutShort' ? name : []));
-  await prune(run, notes, obsoleteFiles(holdings, run.listing, comparison, cutShort));
+  const bad = [...records.bad, ...photos.bad];
+  const cutShort = bad.flatMap(({ name, problem }) => (problem === 'cutShort' ? name : []));
+  await requestResends(pass, cutShort, listing);
 
-  if (noRoom) throw noRoom;
-  const pending = comparison.news.length + missingPhotos + unsentRecords(run, holdings).length;
-  if (pending > run.problems.size) throw new Refusal(fail('cloudWaiting', pending));
-  if (pending > 0) throw new Refusal(fail('cloudUnreadable', run.problems.size));
-  if (awaitsShelf && useStore.getState().products.length === 0)
-    throw new Refusal(fail('cloudLooking'));
+  const found = obsoleteFiles(snapshot, listing, comparison, cutShort);
+  const { due, ...watched } = planPruning(state, found, new Date());
+  await workThrough(pass, null, due, (name) => removeListed(pass, listing, name));
+  const handedOver = [...snapshot.records.values()]
+    .filter((record) => unsentFiles(record, listing).length === 0)
+    .map(digestOf);
+  await saveState(pass, {
+    ...state,
+    ...watched,
+    merged: comparison.merged.sort(),
+    handedOver: handedOver.sort(),
+  });
 
-  await store(run, [
-    {
-      key: SETTINGS_KEY,
-      rule: (settings, now) => ({ ...settings, lastSyncAt: now.toISOString() }),
-    },
-  ]);
+  if (refusal) throw refusal;
+  const pending =
+    comparison.incoming.length + photos.missing + unsentRecords(snapshot, listing).length;
+  if (pending > bad.length) throw new Refusal(fail('cloudWaiting', pending));
+  if (pending > 0) throw new Refusal(fail('cloudUnreadable', bad.length));
+  return { hasMoved: snapshot !== before || listing !== listed };
 }

@@ -1,18 +1,62 @@
 import pLimit from 'p-limit';
 
 import { attempt } from '@/services/data/failures';
+import { usePendingImport } from '@/services/data/pendingImport';
 import { isSyncOn, useProStore } from '@/services/state/pro';
 import { useStore } from '@/services/state/store';
+import { KINDS, SETTINGS_KEY, SYNCED_KINDS } from '@/utils/records/kinds';
+import { fail, Refusal } from '@/utils/result';
 import { runPass } from './pass';
+import { store } from './steps';
+import { FIRST_LISTING_MS } from './syncState';
+
+/** @import { Pass } from './steps' */
+
+export { countBackedUp } from './syncState';
+
+/**
+ * What the user has asked of the next pass. `startsAnew` is the answer when the copy was found gone.
+ * @typedef {{ isAsked?: boolean, startsAnew?: boolean }} Request
+ */
 
 const AFTER_A_WRITE_MS = 2000;
 const FIRST_RETRY_MS = 2000;
 // iCloud tells of no change, and lists late what other devices have written.
 const LOOK_AGAIN_MS = 60_000;
+// On iOS each write of the settings rewrites all short records, so an idle pass seldom notes its time.
+const NOTE_IDLE_PASS_MS = 3_600_000;
+
+/**
+ * Notes the time of a pass that left nothing pending. The next time that sync stops is news again.
+ * @type {(pass: Pass, isWorthNoting: boolean) => Promise<void>}
+ */
+const noteSuccess = (pass, isWorthNoting) =>
+  store(pass, [
+    {
+      key: SETTINGS_KEY,
+      rule(current, now) {
+        const { dismissedSyncStop, ...settings } = current;
+        const isRecent =
+          Math.abs(now.getTime() - Date.parse(settings.lastSyncAt)) < NOTE_IDLE_PASS_MS;
+        return isRecent && !isWorthNoting && !dismissedSyncStop
+          ? current
+          : { ...settings, lastSyncAt: now.toISOString() };
+      },
+    },
+  ]);
+
+/** @type {(state: Record<string, any>, before: Record<string, any>) => boolean} */
+const hasChangeToSend = (state, before) =>
+  SYNCED_KINDS.some((kind) => {
+    const { name, isSingle } = KINDS[kind];
+    return isSingle
+      ? state[name].updatedAt !== before[name].updatedAt
+      : state[name] !== before[name];
+  });
 
 /**
  * Runs passes, one at a time, for as long as sync is on.
- * @param {import('./run').Run['cloud']} cloud
+ * @param {Pass['cloud']} cloud
  */
 export function startSchedule(cloud) {
   const queue = pLimit(1);
@@ -21,7 +65,12 @@ export function startSchedule(cloud) {
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let timer;
   let retryMs = FIRST_RETRY_MS;
-  let startsAnew = false;
+  /** @type {Request} */
+  let asked = {};
+  /** @type {import('./pass').Memory} */
+  let memory = {};
+  /** When a restore first found iCloud empty. */
+  let emptySince = 0;
   /** Grows each time that sync goes off, which ends the pass that is running. */
   let stops = 0;
   let isHeld = false;
@@ -34,24 +83,39 @@ export function startSchedule(cloud) {
     if (isOn()) timer = setTimeout(() => syncNow(), ms);
   }
 
-  async function pass() {
+  /** @type {(pass: Pass, request: Request) => Promise<void>} */
+  async function runAndNote(pass, { isAsked, startsAnew }) {
+    const { hasMoved } = await runPass(pass, memory, { startsAnew });
+    // A new phone's first listings may be empty, though the shelf is there.
+    if (useProStore.getState().isRestoring && useStore.getState().products.length === 0) {
+      emptySince ||= Date.now();
+      throw new Refusal(
+        fail(Date.now() - emptySince < FIRST_LISTING_MS ? 'cloudLooking' : 'cloudNoCopy'),
+      );
+    }
+    await noteSuccess(pass, hasMoved || Boolean(isAsked));
+  }
+
+  async function runNext() {
     waiting = null;
     if (!isOn()) return;
     clearTimeout(timer);
     timer = undefined;
     const stopsBefore = stops;
     const isStopped = () => stops !== stopsBefore;
-    const { isRestoring, notice: before } = useProStore.getState();
-    const options = { isStopped, startsAnew, awaitsShelf: isRestoring };
-    startsAnew = false;
+    const before = useProStore.getState().notice;
+    const request = asked;
+    asked = {};
 
     useProStore.setState({ isSyncing: true });
-    const result = await attempt(() => runPass(cloud, options), 'syncFailed');
+    const result = await attempt(() => runAndNote({ cloud, isStopped }, request), 'syncFailed');
     useProStore.setState({ isSyncing: false, progress: null });
     if (isStopped()) return;
 
     const notice = result.ok ? null : result.message;
     useProStore.setState(notice ? { notice } : { notice, isRestoring: false });
+    // After signing in again, the copy takes a while to be listed.
+    if (notice?.code === 'cloudSignedOut') memory.hasSeenCopy = false;
     const isStuck = JSON.stringify(notice) === JSON.stringify(before);
     retryMs = isStuck ? Math.min(2 * retryMs, LOOK_AGAIN_MS) : FIRST_RETRY_MS;
     // A write during the pass has asked for the next one already.
@@ -60,11 +124,11 @@ export function startSchedule(cloud) {
 
   /**
    * A burst of calls shares one pass, which starts after all of them.
-   * @param {{ anew?: boolean }} [options] `anew` is her answer when the copy was found gone.
+   * @param {Request} [request]
    */
-  function syncNow({ anew = false } = {}) {
-    startsAnew ||= anew;
-    return (waiting ??= queue(pass));
+  function syncNow(request) {
+    asked = { ...asked, ...request };
+    return (waiting ??= queue(runNext));
   }
 
   let wasOn = false;
@@ -73,7 +137,9 @@ export function startSchedule(cloud) {
     wasOn = isOn();
     if (wasOn) return void syncNow();
     stops += 1;
-    startsAnew = false;
+    asked = {};
+    memory = {};
+    emptySince = 0;
     clearTimeout(timer);
     useProStore.setState({ notice: null, progress: null, isRestoring: false });
   }
@@ -88,9 +154,9 @@ export function startSchedule(cloud) {
     useProStore.subscribe(followSwitch),
     useStore.subscribe((state, before) => {
       followSwitch();
-      if (state.products !== before.products || state.locations !== before.locations)
-        syncIn(AFTER_A_WRITE_MS);
+      if (hasChangeToSend(state, before)) syncIn(AFTER_A_WRITE_MS);
     }),
+    usePendingImport.subscribe(() => syncIn(AFTER_A_WRITE_MS)),
   ];
   followSwitch();
 

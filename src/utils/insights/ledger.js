@@ -1,9 +1,9 @@
 import { dayOf } from '@/utils/calendar/days';
 import { groupBy } from '@/utils/groupBy';
 import { priceOf } from '@/utils/money/price';
-import { liveEvents } from '@/utils/product/changes';
 import { expiryOf } from '@/utils/product/expiry';
 import { isActive } from '@/utils/product/states';
+import { liveEvents } from '@/utils/records/history';
 import { oncePerRecord } from '@/utils/records/oncePerRecord';
 import { periodOf } from './periods';
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/utils/limits';
+import { revised } from '@/utils/records/changeTimes';
 import { FORMAT_VERSION } from '@/utils/records/schema';
-import { nextUpdatedAt } from '@/utils/records/versions';
 import { fail, Refusal } from '@/utils/result';
 import { readLine } from '@/utils/text/cleaning';
 import { nameKey } from '@/utils/text/folding';
@@ -44,7 +44,5 @@ export function newLocation(id, typed, locations, now) {
 export function renamed(location, typed, locations, now) {
   const others = locations.filter(({ id }) => id !== location.id);
   const name = uniqueName(typed, others);
-  return name === location.name
-    ? location
-    : { ...location, name, updatedAt: nextUpdatedAt(location, now) };
+  return name === location.name ? location : revised('location', location, { name }, now);
 }

@@ -543,12 +543,16 @@ export const de = {
     refusedTitle: 'Nichts wurde importiert',
     added: (count) => counted(count, 'neues Produkt', 'neue Produkte'),
     nothingNew: 'Nichts Neues',
+    changesOnly: 'Änderungen an deiner Sammlung',
     revived: (count) =>
       `${counted(count, 'inzwischen gelöschtes Produkt kommt', 'inzwischen gelöschte Produkte kommen')} zurück.`,
     updated: (count) =>
       `${counted(count, 'Produkt wird', 'Produkte werden')} aktualisiert, weil die Datei Neueres enthält.`,
+    removed: (count) =>
+      `Aus einer Tabelle wird entfernt, was im Backup gelöscht ist: ${products(count)}.`,
     known: (count) => `Schon in deinem Regal: ${products(count)}.`,
     photos: (count) => `Mit ${photos(count)}.`,
+    others: (count) => `Dazu weitere Einträge, etwa Orte: ${grouped(count)}.`,
     settings: 'Auch Erinnerungszeiten, Währung und Sprache werden übernommen.',
     action: (count) => `${products(count)} importieren`,
     photosAction: (count) => `${photos(count)} importieren`,
@@ -603,11 +607,14 @@ export const de = {
     running: 'Läuft …',
     last: 'Zuletzt abgeglichen',
     never: 'Noch nie',
+    handedOver:
+      'Da hat iCloud auf diesem Handy zuletzt alles übernommen. Die App sieht nicht, ob der Upload fertig ist, und eine volle iCloud lädt nichts hoch.',
     lapsed: 'Pro ist abgelaufen, daher ruht der Sync. Deine Sammlung bleibt auf diesem Gerät.',
     pausedTitle: 'Sync pausiert',
     uploadAnew: 'Diese Sammlung hochladen',
     turnOff: 'Sync ausschalten',
     restoringTitle: 'Deine Sammlung wird geladen',
+    noCopyTitle: 'Nichts zum Wiederherstellen',
     steps: {
       sending: 'Sichern',
       sendingPhotos: 'Fotos sichern',
@@ -699,6 +706,9 @@ export const de = {
     languageFailed: 'Die Sprache ließ sich nicht laden. Versuch es erneut.',
     imported: (count) => `${products(count)} importiert`,
     importedPhotos: (count) => `${photos(count)} importiert`,
+    importDone: 'Import abgeschlossen',
+    importPartlyUndone: (count) =>
+      `Rückgängig gemacht, bis auf das, was auch in deiner iCloud liegt oder inzwischen geändert wurde: ${products(count)}.`,
     importFailed: 'Der Import wurde unterbrochen. Versuch es erneut: Nichts wird doppelt angelegt.',
     noRoomToImport:
       'Der Speicher ist zu voll. Schaff Platz und versuch es erneut: Nichts wird doppelt angelegt.',
@@ -754,6 +764,8 @@ export const de = {
       'In dieser iCloud gibt es keine Kopie deiner Sammlung: Sie wurde gelöscht, oder es ist ein anderer Apple Account. Bis du entscheidest, wird nichts hochgeladen.',
     cloudLooking:
       'Deine Sammlung wird in iCloud gesucht. Auf einem neuen Handy kann das einige Minuten dauern.',
+    cloudNoCopy:
+      'In dieser iCloud wurde keine Kopie deiner Sammlung gefunden. Prüfe, ob es derselbe Apple Account ist, oder importiere eine exportierte Datei. Taucht noch eine Kopie auf, wird sie geholt.',
     cloudWaiting: (count) => `Warten auf iCloud: noch ${counted(count, 'Eintrag', 'Einträge')}.`,
     cloudUnreadable: (count) =>
       `${counted(count, 'Datei in iCloud ist', 'Dateien in iCloud sind')} unvollständig oder aus einer neueren Version. Der Rest ist abgeglichen.`,

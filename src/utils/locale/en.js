@@ -626,14 +626,20 @@ export const en = {
     /** @param {number} count */
     added: (count) => `${grouped(count)} new ${count === 1 ? 'product' : 'products'}`,
     nothingNew: 'Nothing new',
+    changesOnly: 'Updates to your shelf',
     /** @param {number} count */
     revived: (count) => `${products(count)} that you deleted since will come back.`,
     /** @param {number} count */
     updated: (count) => `${products(count)} will be updated, since the file has something newer.`,
     /** @param {number} count */
+    removed: (count) =>
+      `${products(count)} from a spreadsheet will go: the backup has ${count === 1 ? 'it' : 'them'} as deleted.`,
+    /** @param {number} count */
     known: (count) => `Already on your shelf: ${products(count)}.`,
     /** @param {number} count */
     photos: (count) => `With ${counted(count, 'photo')}.`,
+    /** @param {number} count */
+    others: (count) => `With ${counted(count, 'other record')}, such as locations.`,
     settings: 'Your reminder times, currency and language are restored too.',
     /** @param {number} count */
     action: (count) => `Import ${products(count)}`,
@@ -702,11 +708,14 @@ export const en = {
     running: 'Syncing…',
     last: 'Last synced',
     never: 'Not yet',
+    handedOver:
+      'That is when iCloud on this phone last took everything. The app cannot see whether the upload has finished, and a full iCloud uploads nothing.',
     lapsed: 'Pro has ended, so sync has stopped. Your shelf stays on this device.',
     pausedTitle: 'Sync is paused',
     uploadAnew: 'Upload this shelf',
     turnOff: 'Turn sync off',
     restoringTitle: 'Restoring your shelf',
+    noCopyTitle: 'Nothing to restore',
     steps: {
       sending: 'Backing up',
       sendingPhotos: 'Backing up photos',
@@ -819,6 +828,10 @@ export const en = {
     imported: (count) => `Imported ${products(count)}`,
     /** @param {number} count */
     importedPhotos: (count) => `Imported ${counted(count, 'photo')}`,
+    importDone: 'Import finished',
+    /** @param {number} count */
+    importPartlyUndone: (count) =>
+      `Undone, but for ${products(count)} that your iCloud has too, or that changed since.`,
     importFailed: 'The import was cut off. Try again: nothing will be added twice.',
     noRoomToImport:
       'Storage is too full to finish. Free some space and try again: nothing will be added twice.',
@@ -876,6 +889,8 @@ export const en = {
     cloudCopyGone:
       'This iCloud has no copy of your shelf: it was deleted, or this is another Apple Account. Nothing is uploaded until you choose.',
     cloudLooking: 'Looking for your shelf in iCloud. On a new phone that can take some minutes.',
+    cloudNoCopy:
+      'No copy of your shelf was found in this iCloud. Check that this is the same Apple Account, or import a file from Export data. If a copy turns up, it is still restored.',
     /** @param {number} count */
     cloudWaiting: (count) => `Waiting for iCloud: ${counted(count, 'item')} to go.`,
     /** @param {number} count */

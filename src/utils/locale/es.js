@@ -552,14 +552,18 @@ export const es = {
     refusedTitle: 'No se ha importado nada',
     added: (count) => counted(count, 'producto nuevo', 'productos nuevos'),
     nothingNew: 'Nada nuevo',
+    changesOnly: 'Cambios en tu colección',
     revived: (count) =>
       count === 1
         ? 'Volverá 1 producto que eliminaste.'
         : `Volverán ${products(count)} que eliminaste.`,
     updated: (count) =>
       `El archivo tiene datos más recientes de ${products(count)}, que se aplicarán.`,
+    removed: (count) =>
+      `De una hoja de cálculo, se quita lo que la copia da por eliminado: ${products(count)}.`,
     known: (count) => `Ya los tienes: ${products(count)}.`,
     photos: (count) => `Con ${photos(count)}.`,
+    others: (count) => `Con otros registros, como ubicaciones: ${grouped(count)}.`,
     settings: 'También se restauran las horas de los avisos, la moneda y el idioma.',
     action: (count) => `Importar ${products(count)}`,
     photosAction: (count) => `Importar ${photos(count)}`,
@@ -614,11 +618,14 @@ export const es = {
     running: 'En curso…',
     last: 'Última sincronización',
     never: 'Todavía no',
+    handedOver:
+      'Es la última vez que el iCloud de este teléfono lo recibió todo. La app no puede ver si la subida ha terminado, y un iCloud lleno no sube nada.',
     lapsed: 'Pro ha terminado y ya no se sincroniza. Tu colección se queda en este dispositivo.',
     pausedTitle: 'Sincronización en pausa',
     uploadAnew: 'Subir esta colección',
     turnOff: 'Dejar de sincronizar',
     restoringTitle: 'Restaurando tu colección',
+    noCopyTitle: 'Nada que restaurar',
     steps: {
       sending: 'Copiando',
       sendingPhotos: 'Copiando fotos',
@@ -708,6 +715,9 @@ export const es = {
     languageFailed: 'No se ha podido cargar el idioma. Vuelve a intentarlo.',
     imported: (count) => `Has importado ${products(count)}`,
     importedPhotos: (count) => `Has importado ${photos(count)}`,
+    importDone: 'Importación terminada',
+    importPartlyUndone: (count) =>
+      `Deshecho, salvo lo que también está en tu iCloud o ha cambiado después: ${products(count)}.`,
     importFailed: 'La importación se ha cortado. Vuelve a intentarlo: nada se añadirá dos veces.',
     noRoomToImport:
       'No queda espacio para terminar. Libera un poco y vuelve a intentarlo: nada se añadirá dos veces.',
@@ -762,6 +772,8 @@ export const es = {
       'En este iCloud no hay copia de tu colección: se eliminó o es otra cuenta de Apple. No se subirá nada hasta que elijas.',
     cloudLooking:
       'Buscando tu colección en iCloud. En un teléfono nuevo puede tardar unos minutos.',
+    cloudNoCopy:
+      'No se ha encontrado ninguna copia de tu colección en este iCloud. Comprueba que es la misma cuenta de Apple o importa un archivo exportado. Si aparece una copia, se restaurará.',
     cloudWaiting: (count) =>
       `Esperando a iCloud: ${counted(count, 'elemento pendiente', 'elementos pendientes')}.`,
     cloudUnreadable: (count) =>

@@ -519,10 +519,14 @@ export const ja = {
     refusedTitle: '読み込めませんでした',
     added: (count) => `新しいコスメ${products(count)}`,
     nothingNew: '新しいものはありません',
+    changesOnly: '手持ちのデータを更新',
     revived: (count) => `その後に削除した${products(count)}が戻ります。`,
     updated: (count) => `ファイルの方が新しい${products(count)}を更新します。`,
+    removed: (count) =>
+      `表から取り込んだ${products(count)}は、バックアップでは削除済みのため削除します。`,
     known: (count) => `${products(count)}は登録済みです。`,
     photos: (count) => `写真${grouped(count)}枚を含みます。`,
+    others: (count) => `保管場所など、ほかの記録${grouped(count)}件を含みます。`,
     settings: 'お知らせの時刻、通貨、言語も復元します。',
     action: (count) => `${products(count)}を読み込む`,
     photosAction: (count) => `写真${grouped(count)}枚を読み込む`,
@@ -576,11 +580,14 @@ export const ja = {
     running: '同期中…',
     last: '前回の同期',
     never: 'まだありません',
+    handedOver:
+      'この端末のiCloudに最後にすべてを渡した時刻です。アップロードが済んだかはアプリから確認できず、iCloudが満杯だと送られません。',
     lapsed: 'Proが終了したため、同期を停止しました。データはこの端末に残ります。',
     pausedTitle: '同期を一時停止中',
     uploadAnew: 'この端末のデータを送る',
     turnOff: '同期をオフにする',
     restoringTitle: 'データを復元中',
+    noCopyTitle: '復元できるデータがありません',
     steps: {
       sending: 'バックアップ中',
       sendingPhotos: '写真をバックアップ中',
@@ -664,6 +671,9 @@ export const ja = {
     languageFailed: '言語を読み込めませんでした。もう一度お試しください。',
     imported: (count) => `${products(count)}を読み込みました`,
     importedPhotos: (count) => `写真${grouped(count)}枚を読み込みました`,
+    importDone: '取り込みが完了しました',
+    importPartlyUndone: (count) =>
+      `元に戻しました。iCloudにもある、またはその後に変更された${products(count)}はそのままです。`,
     importFailed: '読み込みが中断されました。やり直しても重複はしません。',
     noRoomToImport: '空き容量が足りません。増やしてやり直してください。重複はしません。',
     fileUnopened: 'ファイルを開けません。もう一度試すか、先に端末へ保存してください。',
@@ -708,6 +718,8 @@ export const ja = {
     cloudCopyGone:
       'このiCloudにコピーがありません。削除されたか、別のApple Accountです。選ぶまで何も送信しません。',
     cloudLooking: 'iCloudでデータを探しています。新しい端末では数分かかることがあります。',
+    cloudNoCopy:
+      'このiCloudにコピーは見つかりませんでした。同じApple Accountか確認するか、書き出したファイルを取り込んでください。後から見つかれば復元します。',
     cloudWaiting: (count) => `iCloudを待っています。残り${grouped(count)}件。`,
     cloudUnreadable: (count) =>
       `iCloudのファイル${grouped(count)}件が不完全か、新しいバージョンのものです。ほかは同期済みです。`,

@@ -520,10 +520,14 @@ export const ko = {
     refusedTitle: '가져오지 못했어요',
     added: (count) => `새 ${products(count)}`,
     nothingNew: '새 제품이 없어요',
+    changesOnly: '기존 데이터 업데이트',
     revived: (count) => `그 뒤에 삭제한 ${products(count)}가 돌아와요.`,
     updated: (count) => `파일 쪽이 더 최신인 ${products(count)}를 업데이트해요.`,
+    removed: (count) =>
+      `스프레드시트에서 가져온 ${products(count)}는 백업에서 삭제된 것이라 지워요.`,
     known: (count) => `${products(count)}는 이미 있어요.`,
     photos: (count) => `사진 ${grouped(count)}장 포함.`,
+    others: (count) => `보관 장소 등 다른 기록 ${grouped(count)}개도 있어요.`,
     settings: '알림 시간, 통화, 언어도 함께 복원돼요.',
     action: (count) => `${products(count)} 가져오기`,
     photosAction: (count) => `사진 ${grouped(count)}장 가져오기`,
@@ -577,11 +581,14 @@ export const ko = {
     running: '진행 중…',
     last: '마지막 동기화',
     never: '아직 없음',
+    handedOver:
+      '이 기기의 iCloud에 마지막으로 모두 넘긴 시각이에요. 업로드가 끝났는지는 앱에서 알 수 없고, iCloud가 가득 차면 올라가지 않아요.',
     lapsed: 'Pro가 끝나 동기화가 멈췄어요. 데이터는 이 기기에 남아 있어요.',
     pausedTitle: '동기화 일시 중지',
     uploadAnew: '이 기기의 데이터 올리기',
     turnOff: '동기화 끄기',
     restoringTitle: '화장대 복원 중',
+    noCopyTitle: '복원할 데이터가 없어요',
     steps: {
       sending: '백업 중',
       sendingPhotos: '사진 백업 중',
@@ -667,6 +674,9 @@ export const ko = {
     languageFailed: '언어를 불러오지 못했어요. 다시 시도해 주세요.',
     imported: (count) => `${products(count)}를 가져왔어요`,
     importedPhotos: (count) => `사진 ${grouped(count)}장을 가져왔어요`,
+    importDone: '가져오기를 마쳤어요',
+    importPartlyUndone: (count) =>
+      `되돌렸어요. iCloud에도 있거나 그 뒤에 바뀐 ${products(count)}는 그대로예요.`,
     importFailed: '가져오기가 중단됐어요. 다시 해도 중복되지 않아요.',
     noRoomToImport: '공간이 부족해요. 비운 뒤 다시 해도 중복되지 않아요.',
     fileUnopened: '파일을 열지 못했어요. 다시 시도하거나 먼저 기기에 저장해 주세요.',
@@ -710,6 +720,8 @@ export const ko = {
     cloudCopyGone:
       '이 iCloud에 사본이 없어요. 삭제됐거나 다른 Apple 계정이에요. 선택하기 전에는 아무것도 올리지 않아요.',
     cloudLooking: 'iCloud에서 데이터를 찾고 있어요. 새 휴대폰에서는 몇 분 걸릴 수 있어요.',
+    cloudNoCopy:
+      '이 iCloud에서 사본을 찾지 못했어요. 같은 Apple 계정인지 확인하거나 내보낸 파일을 가져오세요. 나중에 사본이 나타나면 복원해요.',
     cloudWaiting: (count) => `iCloud를 기다리는 중이에요. ${grouped(count)}개 남음.`,
     cloudUnreadable: (count) =>
       `iCloud의 파일 ${grouped(count)}개가 불완전하거나 더 새로운 버전이에요. 나머지는 동기화됐어요.`,

@@ -503,10 +503,13 @@ export const zh = {
     refusedTitle: '未导入任何内容',
     added: (count) => `${grouped(count)}件新产品`,
     nothingNew: '没有新产品',
+    changesOnly: '更新现有收藏',
     revived: (count) => `之后删除的${products(count)}将会恢复。`,
     updated: (count) => `文件中有更新的内容，${products(count)}将被更新。`,
+    removed: (count) => `来自表格的${products(count)}在备份中已删除，将被移除。`,
     known: (count) => `库存中已有${products(count)}。`,
     photos: (count) => `含${grouped(count)}张照片。`,
+    others: (count) => `另有${grouped(count)}条其他记录，如存放位置。`,
     settings: '提醒时间、货币和语言也会一并恢复。',
     action: (count) => `导入${products(count)}`,
     photosAction: (count) => `导入${grouped(count)}张照片`,
@@ -557,11 +560,14 @@ export const zh = {
     running: '同步中…',
     last: '上次同步',
     never: '尚未同步',
+    handedOver:
+      '这是本机的 iCloud 上次接收全部更改的时间。应用无法得知上传是否完成；iCloud 空间已满时不会上传。',
     lapsed: 'Pro 已到期，同步已停止。数据仍保留在本设备上。',
     pausedTitle: '同步已暂停',
     uploadAnew: '上传本机数据',
     turnOff: '关闭同步',
     restoringTitle: '正在恢复你的收藏',
+    noCopyTitle: '没有可恢复的内容',
     steps: {
       sending: '正在备份',
       sendingPhotos: '正在备份照片',
@@ -642,6 +648,9 @@ export const zh = {
     languageFailed: '语言加载失败，请重试。',
     imported: (count) => `已导入${products(count)}`,
     importedPhotos: (count) => `已导入${grouped(count)}张照片`,
+    importDone: '导入完成',
+    importPartlyUndone: (count) =>
+      `已撤销，但有${products(count)}在 iCloud 中也有或之后被改动，保持不变。`,
     importFailed: '导入中断了。请重试，不会重复添加。',
     noRoomToImport: '空间不足，无法完成。请清理后重试，不会重复添加。',
     fileUnopened: '无法打开文件。请重试，或先保存到本设备。',
@@ -683,6 +692,8 @@ export const zh = {
     cloudCopyGone:
       '这个 iCloud 中没有你的副本：可能已被删除，或换了 Apple 账户。在你选择之前不会上传任何内容。',
     cloudLooking: '正在 iCloud 中查找你的收藏，新手机上可能需要几分钟。',
+    cloudNoCopy:
+      '在这个 iCloud 中没有找到你的副本。请确认是同一个 Apple 账户，或导入之前导出的文件。如果副本稍后出现，仍会恢复。',
     cloudWaiting: (count) => `正在等待 iCloud，还剩${grouped(count)}项。`,
     cloudUnreadable: (count) =>
       `iCloud 中有${grouped(count)}个文件不完整或来自更新的版本，其余已同步。`,

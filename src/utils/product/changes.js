@@ -1,10 +1,11 @@
 import { dayOf } from '@/utils/calendar/days';
+import { revised } from '@/utils/records/changeTimes';
+import { followingHistory, liveEvents } from '@/utils/records/history';
 import { FORMAT_VERSION } from '@/utils/records/schema';
-import { nextUpdatedAt } from '@/utils/records/versions';
 import { fail, Refusal } from '@/utils/result';
 import { canMove, openingAfter } from './states';
 
-/** @import { Product, ProductFields } from '@/utils/records/schema' */
+/** @import { Product, ProductFields, UsageEvent } from '@/utils/records/schema' */
 /** @import { Move } from './states' */
 
 // A rule that has nothing to change returns the record that it was given, and nothing is written.
@@ -42,6 +43,20 @@ export const changedFields = (before, after) =>
   );
 
 /**
+ * A state or opened date that the user sets replaces what History had overruled.
+ * @type {(product: Product, change: Partial<ProductFields>, now: Date) => Product}
+ */
+function changed(product, change, now) {
+  const { overruled, ...shown } = product;
+  return revised(
+    'product',
+    'state' in change || 'openedDate' in change ? shown : product,
+    /** @type {Partial<Product>} */ (change),
+    now,
+  );
+}
+
+/**
  * An edit may correct the state to any other, and records that as an event.
  * @param {Product} product
  * @param {Partial<ProductFields>} change
@@ -56,13 +71,19 @@ export function edited(product, change, eventId, now) {
   });
   if (Object.keys(fields).length === 0) return product;
 
-  const at = now.toISOString();
-  const updatedAt = nextUpdatedAt(product, now);
-  if (!fields.state) return { ...product, ...fields, updatedAt };
-  const event = { id: eventId, fromState: product.state, toState: fields.state, at };
+  const next = changed(product, fields, now);
+  if (!fields.state) return next;
+  /** @type {UsageEvent} */
+  const event = {
+    id: eventId,
+    fromState: product.state,
+    toState: fields.state,
+    at: now.toISOString(),
+  };
+  if (fields.openedDate && fields.openedDate !== dayOf(now)) event.openedDate = fields.openedDate;
   // Behind a slow clock, `at` would sort it before the events that it follows.
-  const placed = updatedAt === at ? event : { ...event, updatedAt };
-  return { ...product, ...fields, history: [...product.history, placed], updatedAt };
+  if (next.updatedAt !== event.at) event.updatedAt = next.updatedAt;
+  return { ...next, history: [...product.history, event] };
 }
 
 /**
@@ -77,9 +98,6 @@ export function moved(product, move, eventId, now) {
   return edited(product, { state: move }, eventId, now);
 }
 
-/** @param {Product} product */
-export const liveEvents = (product) => product.history.filter((event) => !event.deletedAt);
-
 /**
  * Takes back one event, provided that it is still the latest.
  * @param {Product} product
@@ -92,13 +110,11 @@ export function undone(product, { eventId, wasOpened }, now) {
   if (event?.deletedAt) return product;
   if (!event || event !== liveEvents(product).pop()) throw new Refusal(fail('staleUndo'));
 
-  return {
-    ...product,
-    state: event.fromState,
-    openedDate: wasOpened ? product.openedDate : null,
+  const before = { state: event.fromState, openedDate: wasOpened ? product.openedDate : null };
+  return followingHistory({
+    ...changed(product, before, now),
     history: product.history.map((other) =>
       other === event ? { ...event, deletedAt: now.toISOString() } : other,
     ),
-    updatedAt: nextUpdatedAt(product, now),
-  };
+  });
 }

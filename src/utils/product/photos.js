@@ -16,7 +16,7 @@ export function photoIn(product, field) {
   return name && BARE_NAME.test(name) ? name : null;
 }
 
-/** @param {Partial<ProductFields>} product */
+/** @param {object} product Any other record names none. */
 export const photosOf = (product) => PHOTO_FIELDS.flatMap((field) => photoIn(product, field) ?? []);
 
 /** @type {(id: string, extension: string, now: Date) => string} */

@@ -1,5 +1,5 @@
 import { dayOf } from '@/utils/calendar/days';
-import { liveEvents } from './changes';
+import { liveEvents } from '@/utils/records/history';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { Product, State } from '@/utils/records/schema' */

@@ -1,6 +1,7 @@
 import { fail, Refusal } from '@/utils/result';
+import { recordsOf } from './collection';
 import { decode } from './decoding';
-import { KIND_NAMES, keyOf, kindOf, KINDS } from './kinds';
+import { keyOf, kindOf, KINDS, SYNCED_KINDS } from './kinds';
 import { keptAsItIs } from './unreadable';
 
 /** @import { Collection } from './collection' */
@@ -14,7 +15,7 @@ import { keptAsItIs } from './unreadable';
  * @param {Values[K] | null} current The stored record, not a screen's copy, which may be stale.
  * @param {Date} now
  * @param {Tombstone | null} tombstone Set where the record has been deleted.
- * @returns {object | null} `current` to write nothing. Null removes it without a tombstone.
+ * @returns {object | null} `current` to write nothing, or `ERASED`.
  */
 
 /**
@@ -24,6 +25,9 @@ import { keptAsItIs } from './unreadable';
  * @property {boolean} [passesLimit] For what she has on another device, which must not be refused.
  * @property {boolean} [replacesUnreadable] What stands there is set aside for the export.
  */
+
+/** What a rule returns to leave nothing under its key, not even a tombstone. */
+export const ERASED = Object.freeze({});
 
 /** @type {<K extends Kind>(kind: K, id: string, rule: Rule<K>) => Change} */
 export const changeOf = (kind, id, rule) => ({ key: keyOf(kind, id), rule });
@@ -68,7 +72,7 @@ export function applyBatch(changes, entries, collection, now) {
     const next = rule(current, now, before.kind === 'deleted' ? before.tombstone : null);
     if (next === current) continue;
 
-    const json = next && JSON.stringify(next);
+    const json = next === ERASED ? null : JSON.stringify(next);
     const after = decode([key, json]);
     if (after.kind === 'unreadable') throw new Error(`Invalid record for ${key}`);
     writes.set(key, json);
@@ -81,12 +85,11 @@ export function applyBatch(changes, entries, collection, now) {
     );
   }
 
-  for (const kind of KIND_NAMES) {
-    const { name, limit } = KINDS[kind];
+  for (const kind of SYNCED_KINDS) {
+    const { limit } = KINDS[kind];
     const added = growth.get(kind) ?? 0;
     if (!limit || added <= 0) continue;
-    const list = /** @type {'products' | 'locations'} */ (name);
-    if (collection[list].length + added > limit.most)
+    if (recordsOf(collection, kind).length + added > limit.most)
       throw new Refusal(fail(limit.code, limit.most));
   }
   return { writes, records };

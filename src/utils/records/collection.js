@@ -1,34 +1,37 @@
 import { groupBy } from '@/utils/groupBy';
 import { merged, sortedBy } from '@/utils/text/sorting';
 import { decode } from './decoding';
-import { idOf, kindOf, KINDS, SETTINGS_KEY } from './kinds';
-import { DEFAULT_SETTINGS } from './schema';
+import { idOf, isSynced, kindOf, KINDS, SETTINGS_KEY, SYNCED_KINDS } from './kinds';
+import { DEFAULT_SETTINGS, FORMAT_VERSION } from './schema';
 import { describeUnreadable } from './unreadable';
 
 /** @import { Decoded, Entry } from './decoding' */
-/** @import { Location, Product, Settings } from './schema' */
+/** @import { SyncedKind } from './kinds' */
+/** @import { Version } from './versions' */
 
 /**
- * What the owner has stored, without the deleted records.
- * @typedef {object} Collection
- * @property {Product[]} products In use-first order, so that no screen has to sort them by expiry.
- * @property {Location[]} locations
- * @property {Settings} settings
- * @property {import('./unreadable').Unreadable[]} unreadable
+ * What the owner has stored, without the deleted records. Products are in use-first order, so that no
+ * screen has to sort them by expiry.
+ * @typedef {import('./kinds').SyncedRecords & { unreadable: import('./unreadable').Unreadable[] }} Collection
  */
 
-/** @type {Collection} */
-export const EMPTY_COLLECTION = {
-  products: [],
-  locations: [],
-  settings: DEFAULT_SETTINGS,
-  unreadable: [],
-};
+export const EMPTY_COLLECTION = /** @type {Collection} */ (
+  Object.fromEntries([
+    ['unreadable', []],
+    ...SYNCED_KINDS.map((kind) => {
+      const { name, isSingle, schema } = KINDS[kind];
+      return [name, isSingle ? schema.parse({ v: FORMAT_VERSION }) : []];
+    }),
+  ])
+);
 
 /** @param {string} key */
-export function isInCollection(key) {
-  const kind = kindOf(key);
-  return kind !== null && Boolean(KINDS[kind].isLoaded);
+export const isInCollection = (key) => isSynced(kindOf(key));
+
+/** @type {(collection: Collection, kind: SyncedKind) => Version[]} */
+export function recordsOf(collection, kind) {
+  const held = /** @type {Record<string, any>} */ (collection)[KINDS[kind].name];
+  return KINDS[kind].isSingle ? [held] : held;
 }
 
 /**
@@ -48,15 +51,15 @@ export function withEntries(collection, entries, read = decode) {
   const next = { ...collection, unreadable };
 
   for (const [kind, changed] of byKind) {
-    if (!kind || !KINDS[kind].isLoaded) continue;
-    const { name, sortKey } = KINDS[kind];
+    if (!isSynced(kind)) continue;
+    const { name, isSingle, sortKey = ({ id }) => id } = KINDS[kind];
     const found = [];
     for (const entry of changed) {
       const record = read(entry);
       if ('value' in record) found.push(record.value);
       else if (record.kind === 'unreadable') unreadable.push(describeUnreadable(entry));
     }
-    if (sortKey) {
+    if (!isSingle) {
       const ids = new Set(next[name].length > 0 ? changed.map(([key]) => idOf(key)) : []);
       const kept = next[name].filter((/** @type {{ id: string }} */ { id }) => !ids.has(id));
       next[name] = merged(kept, sortedBy(found, sortKey), sortKey);

@@ -1,4 +1,4 @@
-import { idOf, kindOf, KINDS } from './kinds';
+import { idOf, isSynced, kindOf, KINDS } from './kinds';
 import { TombstoneSchema } from './schema';
 
 /** @import { Kind, Values } from './kinds' */
@@ -22,11 +22,12 @@ export function decode([key, json]) {
   const kind = kindOf(key);
   if (kind === null || json === null) return { kind: 'absent' };
   if (typeof json !== 'string') return { kind: 'unreadable' };
-  const { schema, sortKey } = KINDS[kind];
+  const { schema, isSingle } = KINDS[kind];
+  const hasId = isSynced(kind) && !isSingle;
   try {
     const data = JSON.parse(json);
-    if (sortKey && data.id !== idOf(key)) return { kind: 'unreadable' };
-    if (sortKey && data.deletedAt) {
+    if (hasId && data.id !== idOf(key)) return { kind: 'unreadable' };
+    if (hasId && data.deletedAt) {
       const tombstone = TombstoneSchema.parse(data);
       const updatedAt = tombstone.updatedAt ?? tombstone.deletedAt;
       return { kind: 'deleted', tombstone: { ...tombstone, updatedAt } };

@@ -1,5 +1,6 @@
 import { placeOf, rankOf } from '@/utils/inventory/sortOrders';
 import { LIMITS } from '@/utils/limits';
+import { hashOf } from '@/utils/text/hash';
 import {
   EntitlementSchema,
   LocationSchema,
@@ -7,70 +8,123 @@ import {
   ProductSchema,
   SetAsideSchema,
   SettingsSchema,
-  SyncNotesSchema,
+  SyncStateSchema,
 } from './schema';
 
-/** @import { Infer, Type } from '@badrap/valita' */
+/** @import { Infer, ObjectType } from '@badrap/valita' */
 
 /**
  * @typedef {object} RecordKind
- * @property {Type} schema
- * @property {string} name Its place in the export and, if it is loaded, in the collection.
- * @property {boolean} [isLoaded] Read at launch. Any other is read by its key when it is needed.
+ * @property {ObjectType<any, any>} schema
+ * @property {string} name Its section in the export and, if it is synced, its place in the collection.
+ * @property {'sync' | 'export' | 'never'} travels How it leaves the device. A synced kind is also exported,
+ *   is loaded at launch, merges by field and leaves a tombstone. Any other is read when it is needed.
  * @property {boolean} [isSingle] There is one, and its key is the kind alone.
- * @property {boolean} [staysOnDevice] It is true of this device alone, and is left out of the export.
- * @property {(record: any) => string} [sortKey] Set for a list of records that have an id. A deleted
- *   one of those leaves a tombstone.
+ * @property {(record: any) => string} [sortKey] The order of its list in the collection.
+ * @property {(record: any) => string} [idOf] The id in its key, where that is not its `id` field.
+ * @property {readonly (readonly string[])[]} [fieldGroups] Fields that merge as one, since they mean
+ *   something only together.
+ * @property {readonly string[]} [deviceFields] True of this device alone, so never synced or imported.
  * @property {{ most: number, code: 'tooManyProducts' | 'tooManyLocations' }} [limit]
  */
 
-/** Everything that the app stores. Loading, writing, export and Delete all data go by this table. */
+/**
+ * Everything that the app stores. Loading, writing, sync, export, import, its Undo and Delete all data
+ * go by this table. A kind comes after those that its records name.
+ */
 const TABLE = /** @type {const} @satisfies {Record<string, RecordKind>} */ ({
-  settings: { schema: SettingsSchema, name: 'settings', isLoaded: true, isSingle: true },
+  settings: {
+    schema: SettingsSchema,
+    name: 'settings',
+    travels: 'sync',
+    isSingle: true,
+    deviceFields: [
+      'onboarded',
+      'syncEnabled',
+      'lastSyncAt',
+      'dismissedSyncStop',
+      'dismissedKeys',
+      'heldReminderAt',
+      'heldSummaryAt',
+    ],
+  },
   location: {
     schema: LocationSchema,
     name: 'locations',
-    isLoaded: true,
+    travels: 'sync',
     sortKey: placeOf,
     limit: { most: LIMITS.locations, code: 'tooManyLocations' },
   },
   product: {
     schema: ProductSchema,
     name: 'products',
-    isLoaded: true,
+    travels: 'sync',
     sortKey: rankOf,
+    fieldGroups: [
+      ['state', 'openedDate'],
+      ['shelfLifeDate', 'madeDate'],
+      ['price', 'currency'],
+      ['volume', 'volumeUnit'],
+      ['locationId', 'refilings'],
+    ],
     limit: { most: LIMITS.products, code: 'tooManyProducts' },
   },
-  lookup: { schema: LookupSchema, name: 'lookups' },
-  entitlement: {
-    schema: EntitlementSchema,
-    name: 'entitlement',
-    isSingle: true,
-    staysOnDevice: true,
+  lookup: {
+    schema: LookupSchema,
+    name: 'lookups',
+    travels: 'export',
+    idOf: ({ barcode }) => barcode,
   },
-  sync: { schema: SyncNotesSchema, name: 'sync', isSingle: true, staysOnDevice: true },
-  setAside: { schema: SetAsideSchema, name: 'unreadable' },
+  setAside: {
+    schema: SetAsideSchema,
+    name: 'unreadable',
+    travels: 'export',
+    idOf: ({ key, value }) => hashOf(JSON.stringify({ key, value })),
+  },
+  entitlement: { schema: EntitlementSchema, name: 'entitlement', travels: 'never', isSingle: true },
+  sync: { schema: SyncStateSchema, name: 'sync', travels: 'never', isSingle: true },
 });
 
 /** @typedef {keyof typeof TABLE} Kind */
 /** @typedef {{ [K in Kind]: Infer<typeof TABLE[K]['schema']> }} Values */
+/** @typedef {{ [K in Kind]: typeof TABLE[K]['travels'] extends 'sync' ? K : never }[Kind]} SyncedKind */
+
+/**
+ * The records of each synced kind, by its name.
+ * @typedef {{
+ *   [K in SyncedKind as typeof TABLE[K]['name']]: typeof TABLE[K] extends { isSingle: true } ? Values[K] : Values[K][]
+ * }} SyncedRecords
+ */
 
 /** @type {Record<Kind, RecordKind>} */
 export const KINDS = TABLE;
 export const KIND_NAMES = /** @type {Kind[]} */ (Object.keys(KINDS));
 
+/**
+ * @param {Kind | null} kind
+ * @returns {kind is SyncedKind}
+ */
+export const isSynced = (kind) => kind !== null && KINDS[kind].travels === 'sync';
+
+export const SYNCED_KINDS = KIND_NAMES.filter(isSynced);
+export const EXPORTED_KINDS = KIND_NAMES.filter((kind) => KINDS[kind].travels !== 'never');
+
 export const SETTINGS_KEY = 'settings';
 
 /** @type {(kind: Kind, id: string) => string} */
-export const keyOf = (kind, id) => `${kind}:${id}`;
+export const keyOf = (kind, id) => (KINDS[kind].isSingle ? kind : `${kind}:${id}`);
 
-/** @param {string} key */
+/** @type {(kind: Kind, record: any) => string} */
+export const keyOfRecord = (kind, record) => keyOf(kind, KINDS[kind].idOf?.(record) ?? record.id);
+
+/**
+ * A single record's id is its kind.
+ * @param {string} key
+ */
 export const idOf = (key) => key.slice(key.indexOf(':') + 1);
 
 /** By a key's start, up to and with its colon. */
-const BY_PREFIX = new Map(
-  KIND_NAMES.map((kind) => [KINDS[kind].isSingle ? kind : `${kind}:`, kind]),
-);
+const BY_PREFIX = new Map(KIND_NAMES.map((kind) => [keyOf(kind, ''), kind]));
 
 /**
  * Null for a key that is not this app's: a browser shares storage among all pages of one origin.

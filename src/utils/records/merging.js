@@ -1,95 +1,94 @@
-import CRC32 from 'crc-32';
+import { changeTimesOf, groupOf, lastChangeOf, withChangeTimes } from './changeTimes';
+import { followingHistory, withEvents } from './history';
+import { KINDS } from './kinds';
+import { defaultsOf } from './schema';
+import {
+  contentOf,
+  deviceFieldsOf,
+  isDeleted,
+  rankOfVersion,
+  sortable,
+  textOf,
+  timeOf,
+} from './versions';
 
-import { groupBy } from '@/utils/groupBy';
-import { sortedBy } from '@/utils/text/sorting';
-import { FORMAT_VERSION } from './schema';
+/** @import { ChangeTimes } from './changeTimes' */
+/** @import { SyncedKind } from './kinds' */
+/** @import { Product, UsageEvent } from './schema' */
+/** @import { Content, Version } from './versions' */
 
-/** @import { Location, Product, Tombstone, UsageEvent } from './schema' */
-
-/** @typedef {Product | Location | Tombstone} Version One state of a record. */
-/** @typedef {{ updatedAt: string | null, deletedAt?: string | null, refilings?: number }} Ordered */
-
-/** @param {string | Uint8Array} content */
-export const hashOf = (content) =>
-  ((typeof content === 'string' ? CRC32.str(content) : CRC32.buf(content)) >>> 0)
-    .toString(16)
-    .padStart(8, '0');
-
-/**
- * The same text for equal records on every device. A history is joined, and is no part of a version.
- * @param {Record<string, unknown>} record
- */
-export function textOf(record) {
-  const fields = Object.keys(record)
-    .filter((key) => key !== 'history' && record[key] !== null && record[key] !== undefined)
-    .sort();
-  return `{${fields.map((key) => `${JSON.stringify(key)}:${JSON.stringify(record[key])}`).join()}}`;
-}
-
-/** @param {string | null} instant */
-const sortable = (instant) => String(Math.max(Date.parse(instant ?? '') || 0, 0)).padStart(15, '0');
+/** @type {<T>(items: T[], keyOf: (item: T) => string) => T} The first of those with the greatest key. */
+const greatest = (items, keyOf) =>
+  items.reduce((best, item) => (keyOf(item) > keyOf(best) ? item : best));
 
 /**
- * Sorts the versions of one record: by time, then by standing, then by content. A deletion wins a
- * tie, which two slow clocks make easily, since each adds 1 ms to the version that it saw.
- * @param {Ordered} record
+ * Of each field, the later change. Of two at one time a value beats none, and then the lesser text
+ * wins, which for a location's id is the one that the other was joined into.
+ * @type {(kind: SyncedKind, versions: Version[]) => Version} One of them, if it has all there is.
  */
-export function rankOfVersion(record) {
-  const standing = record.deletedAt ? 'x' : String(record.refilings ?? 0).padStart(3, '0');
-  return `${sortable(record.updatedAt)}~${standing}~${hashOf(textOf(record))}`;
-}
+function mergeFields(kind, versions) {
+  if (versions.length === 1) return versions[0];
+  const sides = versions.map((version) => ({
+    values: contentOf(kind, version),
+    ...changeTimesOf(version),
+  }));
+  /** @type {Content} */
+  const values = { ...defaultsOf(KINDS[kind].schema) };
+  /** @type {ChangeTimes} */
+  const times = { others: Math.max(...sides.map(({ others }) => others)), fields: {} };
+  const named = sides.flatMap((side) => Object.keys({ ...side.values, ...side.fields }));
 
-/** @type {(record: Ordered, than: Ordered) => boolean} */
-const isLater = (record, than) => rankOfVersion(record) > rankOfVersion(than);
+  for (const field of new Set(named)) {
+    const group = groupOf(kind, field);
+    const [latest] = sides
+      .map((side) => ({
+        value: side.values[field],
+        time: side.fields[group[0]] ?? side.others,
+        text: group.map((member) => JSON.stringify(side.values[member]) ?? '~').join('\n'),
+      }))
+      .sort((a, b) => b.time - a.time || (a.text < b.text ? -1 : 1));
+    if (latest.value !== undefined) values[field] = latest.value;
+    times.fields[group[0]] = latest.time;
+  }
 
-/**
- * An event as a record of its own. Undo leaves its time alone, so the undone version always wins.
- * @type {(productId: string, event: UsageEvent) => UsageEvent & Ordered & { v: number, productId: string }}
- */
-export const eventRecordOf = (productId, event) => ({
-  ...event,
-  v: FORMAT_VERSION,
-  productId,
-  updatedAt: event.updatedAt ?? event.at,
-});
-
-/** @type {(decoded: import('./decoding').Decoded) => Version | null} */
-export function versionIn(decoded) {
-  if (decoded.kind === 'deleted') return decoded.tombstone;
-  return decoded.kind === 'product' || decoded.kind === 'location' ? decoded.value : null;
-}
-
-/** @param {Version} record */
-export const isDeleted = (record) => 'deletedAt' in record && Boolean(record.deletedAt);
-
-/** @param {Version} record */
-export const historyOf = (record) => ('history' in record ? record.history : []);
-
-/** @param {UsageEvent[]} events */
-export const inOrder = (events) =>
-  sortedBy(events, (event) => `${sortable(event.updatedAt ?? event.at)} ${event.id}`);
-
-/** @type {(product: Product, events: UsageEvent[]) => Product} */
-function withEvents(product, events) {
-  const { id, history } = product;
-  /** @type {(own: UsageEvent, other: UsageEvent) => UsageEvent} */
-  const laterEvent = (own, other) =>
-    isLater(eventRecordOf(id, other), eventRecordOf(id, own)) ? other : own;
-  const joined = [...groupBy([...history, ...events], (event) => event.id).values()].map((same) =>
-    same.reduce(laterEvent),
+  const { updatedAt } = greatest(versions, (version) => sortable(timeOf(version.updatedAt)));
+  const merged = withChangeTimes(/** @type {Version} */ (values), times, updatedAt);
+  const text = textOf(contentOf(kind, merged));
+  const same = versions.filter(
+    (version) =>
+      textOf(
+        contentOf(kind, withChangeTimes(version, changeTimesOf(version), version.updatedAt)),
+      ) === text,
   );
-  if (joined.every((event) => history.includes(event))) return product;
-  return { ...product, history: inOrder(joined) };
+  return same.length > 0 ? greatest(same, (version) => rankOfVersion(kind, version)) : merged;
 }
 
 /**
- * The later version, with the events of both. The order in which versions meet does not matter.
- * @param {Version | null} own
- * @param {Version} other
- * @returns {Version} `own` itself when the other brings nothing new.
+ * Merges versions of one record by field, with the events of all. Their order does not matter, and
+ * merging one again changes nothing. A deletion wins unless there is a later change. It wins a tie,
+ * which two slow clocks make easily, since each adds 1 ms to the version that it saw.
+ * @param {SyncedKind} kind
+ * @param {Version | null} own What this device has.
+ * @param {Version[]} others At least one, if it has nothing.
+ * @param {UsageEvent[]} [events] Those that came apart from any version.
+ * @returns {Version} `own` itself when the others bring nothing new.
  */
-export function mergeVersions(own, other) {
-  const winner = !own || isLater(other, own) ? other : own;
-  if (!own || !('history' in winner)) return winner;
-  return withEvents(winner, historyOf(winner === own ? other : own));
+export function mergeVersions(kind, own, others, events = []) {
+  const all = own ? [own, ...others] : others;
+  const live = all.filter((version) => !isDeleted(version));
+  const last = greatest(
+    all,
+    (version) =>
+      sortable(lastChangeOf(version)) + (isDeleted(version) ? rankOfVersion(kind, version) : ''),
+  );
+  if (isDeleted(last)) return last;
+
+  const merged = mergeFields(kind, live);
+  const record = merged === own ? own : { ...merged, ...deviceFieldsOf(kind, own) };
+  if (!record.history) return record;
+  const joined = withEvents(
+    /** @type {Product} */ (record === own ? own : { ...record, history: live[0].history }),
+    [...live.flatMap(({ history }) => history ?? []), ...events],
+  );
+  return followingHistory(joined);
 }

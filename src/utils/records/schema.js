@@ -2,10 +2,9 @@ import * as v from '@badrap/valita';
 
 import { isDay } from '@/utils/calendar/days';
 import { LIMITS } from '@/utils/limits';
+import { oncePerRecord } from './oncePerRecord';
 
 export const FORMAT_VERSION = 1;
-
-export const MOST_REFILINGS = 999;
 
 export const CATEGORIES = /** @type {const} */ (['skincare', 'makeup', 'fragrance', 'tool']);
 export const STATES = /** @type {const} */ (['unopened', 'inUse', 'idle', 'usedUp', 'discarded']);
@@ -54,11 +53,15 @@ const instant = textThat(
 );
 const state = oneOf(STATES);
 
+/** When each field was last changed. It holds only while `asOf` is the record's `updatedAt`. */
+const changedAt = loose({ asOf: instant, others: instant, fields: v.record(instant) }).optional();
+
 export const UsageEventSchema = loose({
   id: requiredText,
   fromState: state,
   toState: state,
   at: instant,
+  openedDate: textThat(isDay).optional(),
   updatedAt: instant.optional(),
   deletedAt: instant.nullable().optional(),
 });
@@ -92,7 +95,9 @@ export const ProductSchema = loose({
   photoPath: optionalText,
   createdAt: instant,
   updatedAt: instant,
-  refilings: wholeNumber(0, MOST_REFILINGS).optional(),
+  changedAt,
+  refilings: wholeNumber(0, 999).optional(),
+  overruled: loose({ state, openedDate: optionalDay }).optional(),
   history: orElse(v.array(UsageEventSchema), []),
 });
 
@@ -102,6 +107,7 @@ export const LocationSchema = loose({
   name: requiredText,
   sortOrder: orElse(v.number(), 0),
   updatedAt: orNull(instant),
+  changedAt,
   deletedAt: orNull(instant),
 });
 
@@ -115,9 +121,12 @@ export const SettingsSchema = loose({
   locale: optionalText,
   syncEnabled: orElse(v.boolean(), false),
   lastSyncAt: orNull(instant),
+  dismissedSyncStop: v.string().optional(),
   dismissedKeys: orElse(v.array(v.string()), []),
   heldReminderAt: orNull(instant),
   heldSummaryAt: orNull(instant),
+  updatedAt: instant.optional(),
+  changedAt,
 });
 
 export const LookupSchema = loose({
@@ -134,9 +143,14 @@ export const EntitlementSchema = loose({
   checkedAt: instant,
 });
 
-export const SyncNotesSchema = loose({
+const textList = orElse(v.array(v.string()), []);
+
+export const SyncStateSchema = loose({
   marker: optionalText,
-  obsolete: orElse(v.array(v.string()), []),
+  markerMissingSince: orNull(instant),
+  merged: textList,
+  handedOver: textList,
+  obsolete: textList,
   obsoleteSince: orNull(instant),
 });
 
@@ -157,13 +171,24 @@ export const TombstoneSchema = loose({
 /** @typedef {typeof STATES[number]} State */
 /** @typedef {typeof VOLUME_UNITS[number]} VolumeUnit */
 /** @typedef {v.Infer<typeof ProductSchema>} Product */
-/** @typedef {Omit<Product, 'v' | 'id' | 'createdAt' | 'updatedAt' | 'refilings' | 'history'>} ProductFields */
+/** @typedef {Omit<Product, 'v' | 'id' | 'createdAt' | 'updatedAt' | 'changedAt' | 'refilings' | 'overruled' | 'history'>} ProductFields */
+/** @typedef {NonNullable<Product['changedAt']>} ChangedAt */
 /** @typedef {v.Infer<typeof UsageEventSchema>} UsageEvent */
 /** @typedef {v.Infer<typeof EntitlementSchema>} Entitlement */
-/** @typedef {v.Infer<typeof SyncNotesSchema>} SyncNotes */
+/** @typedef {v.Infer<typeof SyncStateSchema>} SyncState */
 /** @typedef {v.Infer<typeof LocationSchema>} Location */
 /** @typedef {v.Infer<typeof SettingsSchema>} Settings */
 /** @typedef {v.Infer<typeof TombstoneSchema> & { updatedAt: string }} Tombstone */
+
+/** What each field that may be absent then reads as. */
+export const defaultsOf = oncePerRecord((/** @type {v.ObjectType} */ { shape }) =>
+  Object.fromEntries(
+    Object.entries(shape).flatMap(([field, type]) => {
+      const read = v.object({ [field]: type }).try({});
+      return read.ok ? Object.entries(read.value) : [];
+    }),
+  ),
+);
 
 /** @type {Settings} */
 export const DEFAULT_SETTINGS = SettingsSchema.parse({ v: FORMAT_VERSION });

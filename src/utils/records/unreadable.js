@@ -6,8 +6,12 @@ import { kindOf } from './kinds';
 
 /** @typedef {{ key: string, kind: Kind | null, name: string | null }} Unreadable */
 
-/** @type {(json: string, field: string) => string} */
-const legible = (json, field) => new RegExp(`"${field}" ?: ?"([^"\\\\]*)`).exec(json)?.[1] ?? '';
+/**
+ * Passes over the instant that `changedAt` holds under the same name.
+ * @type {(json: string, field: string) => string}
+ */
+const legible = (json, field) =>
+  new RegExp(`"${field}" ?: ?"(?![\\d-]{10}T)([^"\\\\]*)`).exec(json)?.[1] ?? '';
 
 /**
  * What can still be made out of a record, so that she knows which one to enter again.

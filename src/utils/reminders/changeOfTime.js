@@ -1,4 +1,5 @@
 import { dayOf, instantOf } from '@/utils/calendar/days';
+import { revised } from '@/utils/records/changeTimes';
 import { planReminders } from './plan';
 
 /** @import { Product, Settings } from '@/utils/records/schema' */
@@ -17,7 +18,7 @@ const SERIES = /** @type {const} */ ([
  * @returns {Settings}
  */
 export function withSettings({ products, settings }, change, now) {
-  const next = { ...settings, ...change };
+  const next = revised('settings', settings, change, now);
   const today = dayOf(now);
   const lastNight = new Date(instantOf(today, '00:00').getTime() - 1);
 

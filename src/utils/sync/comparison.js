@@ -1,68 +1,99 @@
 import { groupBy } from '@/utils/groupBy';
-import { isDeleted } from '@/utils/records/merging';
-import { FILES_OF, recordFileNamed } from './recordFiles';
+import { lastChangeOf } from '@/utils/records/changeTimes';
+import { SYNCED_KINDS } from '@/utils/records/kinds';
+import { isDeleted } from '@/utils/records/versions';
+import { hashOf } from '@/utils/text/hash';
+import { filesOf, isEvent, recordFileNamed } from './recordFiles';
 
-/** @import { Version } from '@/utils/records/merging' */
-/** @import { OwnFile, RecordFile, SyncedKind } from './recordFiles' */
+/** @import { SyncedKind } from '@/utils/records/kinds' */
+/** @import { Version } from '@/utils/records/versions' */
+/** @import { Listing } from './names' */
+/** @import { RecordFile } from './recordFiles' */
 
-/** @typedef {{ kind: SyncedKind, record: Version }} Held */
+/** @typedef {{ kind: SyncedKind, version: Version }} LocalRecord */
 
 /**
  * What one device holds at one moment.
- * @typedef {object} Holdings
- * @property {Map<string, Held>} records By subject, tombstones included.
- * @property {Set<string>} unreadable The subjects that must not be written over.
+ * @typedef {object} Snapshot
+ * @property {Map<string, LocalRecord>} records By their names in the cloud, tombstones included.
+ * @property {Set<string>} unreadable The records that must not be written over.
  * @property {Set<string>} photos The files that it has.
  * @property {Set<string>} neededPhotos Those that its products name.
  */
 
-/** @typedef {Map<string, boolean>} Listing The cloud's names, and whether each is downloaded. */
-
 /**
- * What the cloud has for one stored record that this device lacks. Each list is the latest first.
- * @typedef {{ kind: SyncedKind, held?: Version, versions: RecordFile[], events: RecordFile[][] }} News
+ * The cloud's files of one record that this device has yet to merge.
+ * @typedef {{ kind: SyncedKind, own?: Version, files: RecordFile[] }} Incoming
  */
 
-/** @type {(held: Held) => OwnFile[]} */
-export const filesOf = ({ kind, record }) => FILES_OF[kind](record);
+/**
+ * @typedef {object} Comparison
+ * @property {Incoming[]} incoming In the order of the table of kinds.
+ * @property {string[]} merged The other versions that this device's own ones contain.
+ * @property {string[]} superseded Files that say nothing more than a listed file of its own.
+ * @property {boolean} knowsAll No record in the cloud or on the device is unread.
+ */
 
-/** @type {(files: RecordFile[], held: Version | undefined) => News} */
-function newsOf(files, held) {
-  const subjects = [...groupBy(files, ({ subject }) => subject).values()].map((versions) =>
-    versions.sort((a, b) => (a.rank < b.rank ? 1 : -1)),
-  );
-  return {
-    kind: files[0].kind === 'location' ? 'location' : 'product',
-    held,
-    versions: subjects.find(([{ kind }]) => kind !== 'event') ?? [],
-    events: subjects.filter(([{ kind }]) => kind === 'event'),
-  };
-}
+/** @type {(record: LocalRecord, listing: Listing) => ReturnType<typeof filesOf>} */
+export const unsentFiles = ({ kind, version }, listing) =>
+  filesOf(kind, version).filter(({ name }) => !listing.has(name));
+
+/** @type {(snapshot: Snapshot, listing: Listing) => LocalRecord[]} */
+export const unsentRecords = ({ records }, listing) =>
+  [...records.values()].filter((record) => unsentFiles(record, listing).length > 0);
 
 /**
- * What the cloud has that is later than this device's, and what this device's has replaced. A file
- * that is absent says nothing.
- * @param {Holdings} holdings
+ * Short enough to store one for every record.
+ * @param {LocalRecord} record
+ */
+export const digestOf = ({ kind, version }) => hashOf(filesOf(kind, version)[0].name);
+
+/**
+ * Such a version is neither read nor counted as merged: if a later edit overrules the deletion, its
+ * changes are wanted again.
+ * @type {(file: RecordFile, own: Version) => boolean}
+ */
+const isBeforeDeletion = ({ rank }, own) =>
+  isDeleted(own) && parseInt(rank, 10) <= lastChangeOf(own);
+
+/**
+ * A file that is absent says nothing. An older version may hold a change that the newest lacks, so
+ * each is read once.
+ * @param {Snapshot} snapshot
  * @param {Listing} listing
- * @returns {{ news: News[], superseded: string[] }} Locations come first, since products name them.
+ * @param {Set<string>} wasMerged
+ * @returns {Comparison}
  */
-export function compare({ records, unreadable }, listing) {
-  const own = [...records.values()].flatMap(filesOf);
-  const ownNames = new Set(own.map(({ name }) => name));
-  const bySubject = new Map(own.map((file) => [file.subject, file]));
-  const later = [];
-  const superseded = [];
+export function compare({ records, unreadable }, listing, wasMerged) {
+  const ownFiles = [...records.values()].flatMap(({ kind, version }) => filesOf(kind, version));
+  const ownNames = new Set(ownFiles.map(({ name }) => name));
+  const bySubject = new Map(ownFiles.map((file) => [file.subject, file]));
+  /** @type {[RecordFile[], string[], string[]]} */
+  const [unread, merged, superseded] = [[], [], []];
+
   for (const name of listing.keys()) {
     const file = ownNames.has(name) ? null : recordFileNamed(name);
-    if (!file || unreadable.has(file.owner)) continue;
-    const held = bySubject.get(file.subject);
-    if (!held || file.rank > held.rank) later.push(file);
-    else if (listing.has(held.name)) superseded.push(name);
-  }
-  const news = [...groupBy(later, ({ owner }) => owner)]
-    .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([owner, files]) => newsOf(files, records.get(owner)?.record))
+    if (!file || unreadable.has(file.record)) continue;
+    const own = records.get(file.record)?.version;
     // A deleted product's events stay in the cloud, for a later edit that may bring it back.
-    .filter(({ held, versions }) => versions.length > 0 || !held || !isDeleted(held));
-  return { news, superseded };
+    if (own && isDeleted(own) && isEvent(file)) continue;
+    const successor = bySubject.get(file.subject);
+    if (!own || !successor || file.rank > successor.rank) unread.push(file);
+    else if (!isEvent(file) && !isBeforeDeletion(file, own) && !wasMerged.has(name))
+      unread.push(file);
+    else {
+      if (!isEvent(file) && !isBeforeDeletion(file, own)) merged.push(name);
+      if (listing.has(successor.name)) superseded.push(name);
+    }
+  }
+
+  const byKind = groupBy(groupBy(unread, ({ record }) => record).values(), ([{ kind }]) => kind);
+  const incoming = SYNCED_KINDS.flatMap((kind) =>
+    (byKind.get(kind) ?? []).map((files) => ({
+      kind,
+      own: records.get(files[0].record)?.version,
+      files,
+    })),
+  );
+  return { incoming, merged, superseded, knowsAll: unread.length + unreadable.size === 0 };
 }

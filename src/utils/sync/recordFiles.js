@@ -1,101 +1,119 @@
 import { decode } from '@/utils/records/decoding';
-import { keyOf } from '@/utils/records/kinds';
-import {
-  eventRecordOf,
-  historyOf,
-  rankOfVersion,
-  textOf,
-  versionIn,
-} from '@/utils/records/merging';
-import { oncePerRecord } from '@/utils/records/oncePerRecord';
+import { contentOfEvent } from '@/utils/records/history';
+import { idOf, keyOfRecord, SYNCED_KINDS } from '@/utils/records/kinds';
 import { FORMAT_VERSION, UsageEventSchema } from '@/utils/records/schema';
+import { contentOf, rankOfContent, textOf, versionIn } from '@/utils/records/versions';
+import { hashOf } from '@/utils/text/hash';
+import { namePartOf, shortened } from './names';
 
-/** @import { Ordered, Version } from '@/utils/records/merging' */
+/** @import { SyncedKind } from '@/utils/records/kinds' */
 /** @import { UsageEvent } from '@/utils/records/schema' */
-
-/** @typedef {'location' | 'product'} SyncedKind */
+/** @import { Content, Version } from '@/utils/records/versions' */
 
 /**
- * One version of a record or an event, as its file's name tells it. docs/pro.md has the format.
+ * One version of a record or of an event, as its file's name tells it. docs/pro.md has the format.
  * @typedef {object} RecordFile
  * @property {string} name
- * @property {SyncedKind | 'event'} kind
- * @property {string} subject What it is a version of.
- * @property {string} owner The subject of the stored record that it belongs in.
+ * @property {SyncedKind | null} kind That of the record. Null for one that a later release has added.
+ * @property {string} record The record that it belongs to, as `recordNameOf` gives it.
+ * @property {string} subject What it is a version of: that record, or one of its events.
  * @property {string} rank
  */
 
-/** @typedef {RecordFile & { content: Ordered }} OwnFile */
+/** @typedef {RecordFile & { content: Content }} OwnFile */
 
-const RECORD_FILE = /^((location|product|event)~([\w-]+)(?:\.[\w-]+)?)~(\d{15}~\w+~\w{8})\.json$/;
+const RECORD_FILE = /^([a-zA-Z]+)~([\w-]+)(?:\.([\w-]+))?~(\d{15}~\w+~\w{8})\.json$/;
 
-/**
- * Any id as part of a name, on a file system that may not tell capitals apart.
- * @param {string} id
- */
-const escaped = (id) =>
-  id.replace(/[^a-z\d-]/g, (unit) => `_${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+/** @type {(kind: SyncedKind, key: string) => string} */
+export const recordNameOf = (kind, key) => `${kind}~${namePartOf(idOf(key))}`;
 
-/** @type {(kind: SyncedKind, id: string) => string} */
-export const subjectOf = (kind, id) => `${kind}~${escaped(id)}`;
+/** @type {(productId: string, eventId: string) => string} */
+const eventNameOf = (productId, eventId) => `event~${namePartOf(productId)}.${namePartOf(eventId)}`;
+
+/** @param {RecordFile} file */
+export const isEvent = ({ record, subject }) => subject !== record;
 
 /** @type {(name: string) => RecordFile | null} */
 export function recordFileNamed(name) {
-  const [, subject, found, id, rank] = RECORD_FILE.exec(name) ?? [];
-  const kind = /** @type {RecordFile['kind']} */ (found);
-  if (!subject) return null;
-  return { name, kind, subject, owner: kind === 'event' ? `product~${id}` : subject, rank };
+  const [, start, id, eventId, rank] = RECORD_FILE.exec(name) ?? [];
+  if (!start || (start === 'event') !== Boolean(eventId)) return null;
+  const kindName = eventId ? 'product' : start;
+  // 0.2.0 did not shorten long ids.
+  const record = `${kindName}~${shortened(id)}`;
+  const subject = eventId ? `event~${shortened(id)}.${shortened(eventId)}` : record;
+  return {
+    name,
+    kind: SYNCED_KINDS.find((kind) => kind === kindName) ?? null,
+    record,
+    subject,
+    rank,
+  };
 }
 
-/** @type {(kind: RecordFile['kind'], subject: string, owner: string, content: Ordered) => OwnFile} */
-function ownFile(kind, subject, owner, content) {
-  const rank = rankOfVersion(content);
-  return { name: `${subject}~${rank}.json`, kind, subject, owner, rank, content };
+/** @type {WeakMap<Version, OwnFile[]>} */
+const knownFiles = new WeakMap();
+
+/**
+ * The files that hold a stored record: its own, and then one for each event.
+ * @type {(kind: SyncedKind, version: Version) => OwnFile[]}
+ */
+export function filesOf(kind, version) {
+  const known = knownFiles.get(version);
+  if (known) return known;
+  const key = keyOfRecord(kind, version);
+  const record = recordNameOf(kind, key);
+  /** @type {(subject: string, content: Content) => OwnFile} */
+  function fileOf(subject, content) {
+    const rank = rankOfContent(content);
+    return { name: `${subject}~${rank}.json`, kind, record, subject, rank, content };
+  }
+  const files = [
+    fileOf(record, contentOf(kind, version)),
+    ...(version.history ?? []).map((event) =>
+      fileOf(eventNameOf(idOf(key), event.id), contentOfEvent(idOf(key), event)),
+    ),
+  ];
+  knownFiles.set(version, files);
+  return files;
 }
-
-/** @type {(productId: string, event: UsageEvent) => OwnFile} */
-const eventFile = (productId, event) =>
-  ownFile(
-    'event',
-    `event~${escaped(productId)}.${escaped(event.id)}`,
-    subjectOf('product', productId),
-    eventRecordOf(productId, event),
-  );
-
-/** @param {SyncedKind} kind */
-const filesOfKind = (kind) =>
-  oncePerRecord((/** @type {Version} */ record) => {
-    const subject = subjectOf(kind, record.id);
-    const events = historyOf(record).map((event) => eventFile(record.id, event));
-    return [ownFile(kind, subject, subject, record), ...events];
-  });
-
-/** The files that hold a stored record: its own, and then one for each event. */
-export const FILES_OF = { location: filesOfKind('location'), product: filesOfKind('product') };
 
 /** @param {OwnFile} file */
 export const textOfFile = ({ content }) => textOf(content);
 
+/** @type {(file: RecordFile, data: any) => { event: UsageEvent } | null} */
+function eventIn({ subject, rank }, { v, productId, updatedAt, ...fields }) {
+  const read = UsageEventSchema.try(updatedAt === fields.at ? fields : { ...fields, updatedAt });
+  const isThatEvent =
+    read.ok &&
+    v === FORMAT_VERSION &&
+    eventNameOf(String(productId), read.value.id) === subject &&
+    rankOfContent(contentOfEvent(productId, read.value)) === rank;
+  return isThatEvent ? { event: read.value } : null;
+}
+
+/** @type {(file: RecordFile, data: any, text: string) => { version: Version } | null} */
+function versionOfFile({ kind, record }, data, text) {
+  if (!kind) return null;
+  const key = keyOfRecord(kind, data);
+  const version = versionIn(decode([key, text]));
+  return version && recordNameOf(kind, key) === record ? { version } : null;
+}
+
 /**
- * Anything that would not be given this very name again is not taken, and so cannot go back and forth.
+ * A file is taken only if its text, as it was written, has the hash in its name.
  * @param {RecordFile} file
  * @param {string} text
- * @returns {{ record: Version } | { event: UsageEvent } | { problem: 'cutShort' | 'unknown' }}
+ * @returns {{ version: Version } | { event: UsageEvent } | { problem: 'cutShort' | 'unknown' }}
  */
-export function readRecordFile({ name, kind }, text) {
+export function readRecordFile(file, text) {
   let data;
   try {
-    data = JSON.parse(text);
+    data = JSON.parse(text) ?? {};
   } catch {
     return { problem: 'cutShort' };
   }
-  if (kind === 'event') {
-    const { v, productId, updatedAt, ...fields } = data ?? {};
-    const read = UsageEventSchema.try(updatedAt === fields.at ? fields : { ...fields, updatedAt });
-    return read.ok && v === FORMAT_VERSION && eventFile(String(productId), read.value).name === name
-      ? { event: read.value }
-      : { problem: 'unknown' };
-  }
-  const record = versionIn(decode([keyOf(kind, data?.id), text]));
-  return record && FILES_OF[kind](record)[0].name === name ? { record } : { problem: 'unknown' };
+  const read =
+    file.rank.endsWith(hashOf(text)) &&
+    (isEvent(file) ? eventIn(file, data) : versionOfFile(file, data, text));
+  return read || { problem: 'unknown' };
 }

@@ -1,6 +1,6 @@
 import { dayOf } from '@/utils/calendar/days';
 import { decode } from '@/utils/records/decoding';
-import { KIND_NAMES, kindOf, KINDS } from '@/utils/records/kinds';
+import { EXPORTED_KINDS, kindOf, KINDS } from '@/utils/records/kinds';
 import { DEFAULT_SETTINGS } from '@/utils/records/schema';
 import { keptAsItIs } from '@/utils/records/unreadable';
 
@@ -20,16 +20,16 @@ const list = (items) => `[\n${items.join(',\n')}\n]`;
  */
 export function exportFileOf(entries, now) {
   /** @type {Record<string, string[]>} */
-  const texts = Object.fromEntries(KIND_NAMES.map((kind) => [kind, []]));
+  const texts = Object.fromEntries(EXPORTED_KINDS.map((kind) => [kind, []]));
   for (const [key, json] of entries) {
     const kind = kindOf(key);
-    if (kind === null || json === null || KINDS[kind].staysOnDevice) continue;
+    if (kind === null || json === null || !texts[kind]) continue;
     if (typeof json === 'string' && decode([key, json]).kind !== 'unreadable')
       texts[kind].push(json);
     else texts.setAside.push(keptAsItIs([key, json]));
   }
   texts.settings[0] ??= JSON.stringify(DEFAULT_SETTINGS);
-  const sections = KIND_NAMES.filter((kind) => !KINDS[kind].staysOnDevice).map((kind) => {
+  const sections = EXPORTED_KINDS.map((kind) => {
     const { name, isSingle } = KINDS[kind];
     return `"${name}": ${isSingle ? (texts[kind][0] ?? null) : list(texts[kind])}`;
   });

@@ -1,9 +1,6 @@
-import { changeOf } from '@/utils/records/batch';
-import { nextUpdatedAt } from '@/utils/records/versions';
-
 /** @import { Change } from '@/utils/records/batch' */
 /** @import { Collection } from '@/utils/records/collection' */
-/** @import { Location, Product, Tombstone } from '@/utils/records/schema' */
+/** @import { Location, Product } from '@/utils/records/schema' */
 /** @import { Question } from './sheet/cells' */
 /** @import { Column, Problem } from './sheet/table' */
 
@@ -12,7 +9,7 @@ import { nextUpdatedAt } from '@/utils/records/versions';
  * @typedef {object} Plan
  * @property {Product[]} products Those that it adds or changes, as they will look.
  * @property {Location[]} locations Those that come with them.
- * @property {{ added: number, revived: number, updated: number, known: number }} counts
+ * @property {typeof NO_COUNTS} counts
  * @property {Change[]} changes Each can be run again, and then does nothing.
  * @property {Problem[]} problems
  * @property {Question[]} questions
@@ -28,19 +25,5 @@ import { nextUpdatedAt } from '@/utils/records/versions';
  * @typedef {Collection & { keys: Set<string> }} Shelf
  */
 
-/**
- * What she has deleted since comes back, as a later version than its deletion.
- * @type {<R extends Product | Location>(record: R, tombstone: Tombstone | null, now: Date) => R}
- */
-export const revived = (record, tombstone, now) =>
-  tombstone ? { ...record, updatedAt: nextUpdatedAt(tombstone, now) } : record;
-
-/** @type {(kind: 'product' | 'location', record: Product | Location) => Change} */
-export const adding = (kind, record) => ({
-  ...changeOf(
-    kind,
-    record.id,
-    (current, now, tombstone) => current ?? revived(record, tombstone, now),
-  ),
-  replacesUnreadable: true,
-});
+/** Of products, but for `others`, which counts the records of other synced kinds that a backup brings. */
+export const NO_COUNTS = { added: 0, revived: 0, updated: 0, known: 0, removed: 0, others: 0 };

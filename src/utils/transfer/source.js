@@ -4,7 +4,8 @@ import { LIMITS, MEGABYTE } from '@/utils/limits';
 import { LANGUAGES, withTypesOf } from '@/utils/locale/languages';
 import { photosOf } from '@/utils/product/photos';
 import { fail, Refusal } from '@/utils/result';
-import { planBackup, readBackup } from './backup';
+import { readBackup } from './backup';
+import { planBackup } from './restoring';
 import { readCsv, textIn } from './sheet/csv';
 import { planSheet, usableSheets } from './sheet/plan';
 
@@ -52,9 +53,7 @@ function backupSource(bytes, folder = new Map()) {
   const backup = readBackup(legacyHookDecode(bytes));
   const photos = new Map();
   // Looked up by what the records name, so no name in the archive ever becomes a path.
-  for (const name of backup.products.flatMap((version) =>
-    'history' in version ? photosOf(version) : [],
-  )) {
+  for (const name of [...backup.records.values()].flatMap(photosOf)) {
     const entry = folder.get(`photos/${name}`);
     if (entry && entry.size > LIMITS.photoMegabytes * MEGABYTE)
       throw new Refusal(fail('photoTooLarge', LIMITS.photoMegabytes));

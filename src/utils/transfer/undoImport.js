@@ -1,47 +1,101 @@
-import { kindOf } from '@/utils/records/kinds';
-import { rankOfVersion } from '@/utils/records/merging';
-import { nextUpdatedAt, tombstoneOf } from '@/utils/records/versions';
+import { photosOf } from '@/utils/product/photos';
+import { ERASED } from '@/utils/records/batch';
+import { provisionalInstant, tombstoneAt } from '@/utils/records/changeTimes';
+import { isSynced, kindOf, KINDS } from '@/utils/records/kinds';
+import { deviceFieldsOf, isDeleted } from '@/utils/records/versions';
 
 /** @import { Change } from '@/utils/records/batch' */
+/** @import { Product } from '@/utils/records/schema' */
+/** @import { Version } from '@/utils/records/versions' */
 
-/** @typedef {{ before: any, after: any, wasDeleted: boolean }} Step What an import did to one key. */
+/**
+ * What an import did to one key.
+ * @typedef {object} ImportStep
+ * @property {any} before The record or its tombstone. Null where the import added it.
+ * @property {any} after
+ * @property {boolean} [isInCloud] iCloud has it from elsewhere, so it is not this import's to take back.
+ */
+
+/**
+ * @typedef {object} ImportLog
+ * @property {Map<string, ImportStep>} steps
+ * @property {number} at When it began.
+ * @property {boolean} [wasSynced] What it added may have been sent, as provisional versions.
+ */
 
 /**
  * The same change, which also notes what it did.
- * @type {(change: Change, steps: Map<string, Step>) => Change}
+ * @type {(change: Change, log: ImportLog) => Change}
  */
-export const noting = (change, steps) => ({
+export const logged = (change, { steps }) => ({
   ...change,
-  rule(before, now, tombstone) {
-    const after = change.rule(before, now, tombstone);
-    if (after !== before) steps.set(change.key, { before, after, wasDeleted: tombstone !== null });
+  rule(current, now, tombstone) {
+    const after = change.rule(current, now, tombstone);
+    if (after !== current) steps.set(change.key, { before: current ?? tombstone, after });
     return after;
   },
 });
 
-/**
- * Takes back each step, unless she has changed that record since.
- * @param {Map<string, Step>} steps
- * @param {{ isSynced: boolean, onKept: () => void }} options Without sync, what was added leaves no
- *   tombstone, which would one day delete the same product on her other devices.
- * @returns {Change[]}
- */
-export const undoing = (steps, { isSynced, onKept }) =>
-  [...steps].reverse().map(([key, { before, after, wasDeleted }]) => ({
-    key,
-    passesLimit: true,
-    rule(current, now) {
-      if (!current) return current;
-      if (kindOf(key) !== 'product' && kindOf(key) !== 'location')
-        return before && { ...before, ...deviceSettingsOf(current) };
-      if (rankOfVersion(current) !== rankOfVersion(after)) {
-        onKept();
-        return current;
-      }
-      if (before) return { ...before, updatedAt: nextUpdatedAt(current, now) };
-      return isSynced || wasDeleted ? tombstoneOf(current, now) : null;
-    },
-  }));
+/** @param {ImportLog | null} log */
+export const photosBefore = (log) =>
+  [...(log?.steps.values() ?? [])].flatMap(({ before }) => photosOf(before ?? {}));
 
-/** @param {import('@/utils/records/schema').Settings} settings */
-const deviceSettingsOf = ({ syncEnabled, lastSyncAt }) => ({ syncEnabled, lastSyncAt });
+/** @type {(version: Version, step: ImportStep) => boolean} */
+export const canUndo = (version, { after, isInCloud }) =>
+  !isInCloud && version.updatedAt === after.updatedAt && isDeleted(version) === isDeleted(after);
+
+/**
+ * What sync may share of a record while its import can be undone: what it was before or, if it is
+ * new, a provisional version. Deleting that one cannot touch the same record on another device.
+ * @type {(version: Version, step: ImportStep, log: ImportLog) => Version}
+ */
+export function whileUndoable({ changedAt, ...version }, { before }, { at }) {
+  const updatedAt = provisionalInstant(at);
+  return (
+    before ?? (version.deletedAt ? tombstoneAt(version, updatedAt) : { ...version, updatedAt })
+  );
+}
+
+/**
+ * Puts each record back exactly as it was, so that Undo is no change that could outrank another
+ * device's. It keeps a record that has changed since or that iCloud has, and a location that is still named.
+ * @param {ImportLog} log
+ * @param {() => Product[]} productsNow Called when the changes are applied.
+ * @returns {{ changes: Change[], kept: Set<string> }} `kept` fills with keys as they are applied.
+ */
+export function undoing(log, productsNow) {
+  /** @type {Set<string>} */
+  const kept = new Set();
+  /** @type {Set<string> | undefined} */
+  let named;
+  // Products are undone first, so their fates are known by the time that a location asks.
+  const namedLocations = () =>
+    (named ??= new Set(
+      productsNow().map((product) => {
+        const key = `product:${product.id}`;
+        const step = kept.has(key) ? undefined : log.steps.get(key);
+        return `location:${(step ? step.before : product)?.locationId}`;
+      }),
+    ));
+
+  /** @type {(key: string, step: ImportStep) => Change['rule']} */
+  const ruleFor = (key, step) => (current, _, tombstone) => {
+    const { before } = step;
+    const kind = kindOf(key);
+    const stored = current ?? tombstone;
+    if (!stored || !isSynced(kind)) return stored && (before ?? ERASED);
+    const wouldGo = !before || isDeleted(before);
+    if (!canUndo(stored, step) || (wouldGo && kind === 'location' && namedLocations().has(key))) {
+      if (current) kept.add(key);
+      return current;
+    }
+    if (before || KINDS[kind].isSingle)
+      return { v: stored.v, ...before, ...deviceFieldsOf(kind, stored) };
+    return log.wasSynced ? tombstoneAt(stored, provisionalInstant(log.at)) : ERASED;
+  };
+
+  const changes = [...log.steps]
+    .reverse()
+    .map(([key, step]) => ({ key, passesLimit: true, rule: ruleFor(key, step) }));
+  return { changes, kept };
+}

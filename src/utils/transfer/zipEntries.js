@@ -1,7 +1,7 @@
 import { Inflate, strFromU8 } from 'fflate';
 
-import { hashOf } from '@/utils/records/merging';
 import { fail, Refusal } from '@/utils/result';
+import { hashOf } from '@/utils/text/hash';
 
 // fflate's own readers need the whole archive in memory, or else find an entry's end by looking for
 // four bytes that a photo can hold by chance. So the directory is read here, and fflate inflates.

@@ -52,7 +52,7 @@ function RestoringNotice() {
     <Banner
       glyph={CloudDownload}
       tone="accent"
-      title={words.sync.restoringTitle}
+      title={notice?.code === 'cloudNoCopy' ? words.sync.noCopyTitle : words.sync.restoringTitle}
       message={
         progress ? format.progress(progress) : format.message(notice ?? message('cloudLooking'))
       }

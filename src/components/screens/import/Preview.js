@@ -26,27 +26,26 @@ import { usePreview } from './usePreview';
 const FIRST_PRODUCTS = 3;
 
 /** @param {{ name: string, preview: ReturnType<typeof usePreview> }} props */
-function Summary({ name, preview: { plan, photoCount } }) {
+function Summary({ name, preview: { plan, photoCount, hasWork } }) {
   const { importing } = useLocale().words;
-  const { added, revived, updated, known } = plan.counts;
+  const { added, revived, updated, known, removed, others } = plan.counts;
   const lines = [
     revived > 0 && importing.revived(revived),
     updated > 0 && importing.updated(updated),
+    removed > 0 && importing.removed(removed),
     known > 0 && importing.known(known),
     photoCount > 0 && importing.photos(photoCount),
+    others > 0 && plan.products.length === 0 && importing.others(others),
     plan.restoresSettings && importing.settings,
   ].filter(Boolean);
+  const noNewProducts = hasWork ? importing.changesOnly : importing.nothingNew;
   return (
     <Stack gap="xs">
       <Text preset="small" color="muted" numberOfLines={1}>
         {name}
       </Text>
       <Text role="heading" preset="title">
-        {plan.needsName
-          ? importing.needsName
-          : added > 0
-            ? importing.added(added)
-            : importing.nothingNew}
+        {plan.needsName ? importing.needsName : added > 0 ? importing.added(added) : noNewProducts}
       </Text>
       {lines.length > 0 && <Text color="muted">{lines.join('\n')}</Text>}
     </Stack>
@@ -57,7 +56,7 @@ function Summary({ name, preview: { plan, photoCount } }) {
 export function Preview({ name, opened, onDone }) {
   const { words, format } = useLocale();
   const preview = usePreview(opened);
-  const { plan, answers, answer, photoCount, countAfter } = preview;
+  const { plan, answers, answer, photoCount, countAfter, hasWork } = preview;
   const [isStoring, run] = useBusy();
   const [progress, setProgress] = useState(0);
   const [failure, setFailure] = useState(
@@ -92,14 +91,15 @@ export function Preview({ name, opened, onDone }) {
     else setFailure(result.message);
   }
 
-  const action =
-    count > 0 ? words.importing.action(count) : words.importing.photosAction(photoCount);
+  let action = words.actions.import;
+  if (count > 0) action = words.importing.action(count);
+  else if (photoCount > 0) action = words.importing.photosAction(photoCount);
   const footer = (
     <>
       <FooterToast />
       <FooterProblem problem={problem} />
       {isStoring && <ProgressBar label={words.importing.storing} share={progress} />}
-      {count + photoCount > 0 && !isTooMany ? (
+      {hasWork && !isTooMany ? (
         <Button
           label={isStoring ? words.importing.storing : action}
           aria-busy={isStoring}

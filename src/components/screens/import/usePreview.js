@@ -26,12 +26,15 @@ export function usePreview(opened) {
     [opened, shelf, words, now, currency, answers],
   );
   const photos = useMemo(() => photosToImport(opened, plan, shelf.products), [opened, plan, shelf]);
+  const { added, revived, removed, others } = plan.counts;
 
   return {
     plan,
     answers,
     photoCount: photos.length,
-    countAfter: shelf.products.length + plan.counts.added + plan.counts.revived,
+    hasWork:
+      plan.products.length + photos.length + removed + others > 0 || Boolean(plan.restoresSettings),
+    countAfter: shelf.products.length + added + revived - removed,
     /** @param {Answers} more */
     answer: (more) => setAnswers({ ...('sheet' in more ? {} : answers), ...more }),
   };

@@ -21,7 +21,7 @@ import { space } from '@/styles/tokens';
 import { SettingRow, SettingsCard } from './SettingRow';
 
 /** With these, sync is at work and not paused. */
-const UNDER_WAY = ['cloudWaiting', 'cloudLooking', 'cloudUnreadable'];
+const UNDER_WAY = ['cloudWaiting', 'cloudLooking', 'cloudNoCopy', 'cloudUnreadable'];
 
 function SyncNotice() {
   const { words, format } = useLocale();
@@ -31,7 +31,7 @@ function SyncNotice() {
   if (UNDER_WAY.includes(notice.code))
     return <Banner glyph={CloudDownload} tone="neutral" message={text} />;
   const choices = [
-    { label: words.sync.uploadAnew, onPress: () => syncNow({ anew: true }) },
+    { label: words.sync.uploadAnew, onPress: () => syncNow({ isAsked: true, startsAnew: true }) },
     { label: words.sync.turnOff, onPress: () => switchSync(false) },
   ];
   return (
@@ -52,7 +52,11 @@ function SyncNow() {
   return (
     <>
       <Divider />
-      <Tappable aria-label={words.sync.now} aria-busy={isSyncing} onPress={() => syncNow()}>
+      <Tappable
+        aria-label={words.sync.now}
+        aria-busy={isSyncing}
+        onPress={() => syncNow({ isAsked: true })}
+      >
         <SettingRow
           label={words.sync.now}
           value={isSyncing ? words.sync.running : undefined}
@@ -102,6 +106,11 @@ export function SyncSettings() {
               <Text preset="small" color="muted">
                 {lastSyncAt ? format.moment(new Date(lastSyncAt)) : words.sync.never}
               </Text>
+              {lastSyncAt && (
+                <Text preset="small" color="muted">
+                  {words.sync.handedOver}
+                </Text>
+              )}
             </Stack>
           </>
         )}

@@ -2,12 +2,14 @@ import { v5 as idFrom } from 'uuid';
 
 import { groupBy } from '@/utils/groupBy';
 import { LIMITS } from '@/utils/limits';
+import { changeOf } from '@/utils/records/batch';
+import { revived, rowInstant } from '@/utils/records/changeTimes';
 import { keyOf } from '@/utils/records/kinds';
 import { oncePerRecord } from '@/utils/records/oncePerRecord';
 import { CATEGORIES, FORMAT_VERSION } from '@/utils/records/schema';
 import { fail, message, Refusal } from '@/utils/result';
 import { nameKey } from '@/utils/text/folding';
-import { adding } from '@/utils/transfer/importPlan';
+import { NO_COUNTS } from '@/utils/transfer/importPlan';
 import { readRows } from './rows';
 import { findHeadings, tableOf } from './table';
 import { SHEET_FIELDS } from './vocabulary';
@@ -82,7 +84,7 @@ function placesIn({ locations }, now) {
           id,
           name,
           sortOrder: last + 1 + added.length,
-          updatedAt: now.toISOString(),
+          updatedAt: rowInstant(now.getTime()),
           deletedAt: null,
         });
       }
@@ -90,6 +92,19 @@ function placesIn({ locations }, now) {
     },
   };
 }
+
+/**
+ * The preview has said which deleted products come back.
+ * @type {(kind: 'product' | 'location', record: Product | Location) => import('@/utils/records/batch').Change}
+ */
+const adding = (kind, record) => ({
+  ...changeOf(
+    kind,
+    record.id,
+    (current, now, tombstone) => current ?? revived(record, tombstone, now),
+  ),
+  replacesUnreadable: true,
+});
 
 /** @type {(sheets: Sheet[], context: Context) => number} */
 function chosenSheet(sheets, { words, answers }) {
@@ -136,7 +151,6 @@ export function planSheet(sheets, shelf, context) {
   const category = CATEGORIES.find((one) => one === answers.category) ?? CATEGORIES[0];
 
   const places = placesIn(shelf, now);
-  const at = now.toISOString();
   const products = rows.map(({ id, row, location, fields }) => {
     const locationId = location ? places.idOf(location) : null;
     const isPlaced = !location || locationId !== null;
@@ -158,20 +172,20 @@ export function planSheet(sheets, shelf, context) {
       category: fields.category ?? category,
       locationId,
       notes,
-      createdAt: at,
-      updatedAt: at,
+      createdAt: now.toISOString(),
+      updatedAt: rowInstant(now.getTime()),
       history: [],
     });
   });
 
-  const revived = products.filter(({ id }) => shelf.keys.has(keyOf('product', id))).length;
+  const deleted = products.filter(({ id }) => shelf.keys.has(keyOf('product', id))).length;
   return {
     products,
     locations: places.added,
     counts: {
-      added: products.length - revived,
-      revived,
-      updated: 0,
+      ...NO_COUNTS,
+      added: products.length - deleted,
+      revived: deleted,
       known: read.length - rows.length,
     },
     changes: [

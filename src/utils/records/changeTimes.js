@@ -1,0 +1,161 @@
+// When each field of a record was last changed, which is what merging goes by.
+import { KINDS } from './kinds';
+import { FORMAT_VERSION } from './schema';
+import { isDeleted, timeOf } from './versions';
+
+/** @import { SyncedKind } from './kinds' */
+/** @import { Content, Version } from './versions' */
+
+/**
+ * In milliseconds. `fields` has a group under its first field, and `others` stands for all the rest.
+ * @typedef {{ others: number, fields: Record<string, number> }} ChangeTimes
+ */
+
+/** @param {number} time */
+const instantAt = (time) => new Date(time).toISOString();
+
+// Two kinds of version must lose to everything that the user has done, on any device. They are dated
+// long before the app existed, with a millisecond for each real second.
+const ROWS_FROM = Date.UTC(1971, 0);
+const ROWS_UNTIL = Date.UTC(1972, 0);
+
+/**
+ * The time of a spreadsheet's row. It runs backwards, so that the first import of a row beats a later one.
+ * @param {number} importedAt
+ */
+export const rowInstant = (importedAt) => instantAt(ROWS_UNTIL - Math.floor(importedAt / 1000));
+
+/**
+ * The time of what an import has added, for as long as it can be undone. It loses even to a row.
+ * @param {number} importedAt
+ */
+export const provisionalInstant = (importedAt) => instantAt(Math.floor(importedAt / 1000));
+
+const ID_FROM_CELLS = /^\w{8}-\w{4}-5/;
+
+/**
+ * For a version that does not say which fields changed. 0.2.0 dated a row at its import.
+ * @param {Content} version
+ */
+const timeOfAllFields = ({ id, createdAt, updatedAt }) =>
+  timeOf(
+    createdAt && createdAt === updatedAt && ID_FROM_CELLS.test(id)
+      ? rowInstant(timeOf(createdAt))
+      : updatedAt,
+  );
+
+/** @type {(version: Version) => ChangeTimes} */
+export function changeTimesOf(version) {
+  const { changedAt, updatedAt } = version;
+  // 0.2.0 keeps `changedAt` through an edit without bringing it up to date.
+  if (!changedAt || changedAt.asOf !== updatedAt)
+    return { others: timeOfAllFields(version), fields: {} };
+  return {
+    others: timeOf(changedAt.others),
+    fields: Object.fromEntries(
+      Object.entries(changedAt.fields).map(([field, instant]) => [field, timeOf(instant)]),
+    ),
+  };
+}
+
+/** @type {<V extends Version>(version: V, times: ChangeTimes, updatedAt: Version['updatedAt']) => V} */
+export function withChangeTimes({ changedAt, ...rest }, { others, fields }, updatedAt) {
+  const version = /** @type {any} */ ({ ...rest, updatedAt });
+  const later = Object.keys(fields).filter((field) => fields[field] > others);
+  if (later.length === 0 && others === timeOfAllFields(version)) return version;
+  version.changedAt = {
+    asOf: updatedAt,
+    others: instantAt(others),
+    fields: Object.fromEntries(later.sort().map((field) => [field, instantAt(fields[field])])),
+  };
+  return version;
+}
+
+/**
+ * When the user last changed or deleted it. `updatedAt` can be later, since it also orders versions.
+ * @param {Version} version
+ */
+export function lastChangeOf(version) {
+  if (isDeleted(version)) return timeOf(version.deletedAt);
+  const { others, fields } = changeTimesOf(version);
+  return Math.max(others, ...Object.values(fields));
+}
+
+/** @type {(time: number, from: number, until: number) => boolean} */
+const isBetween = (time, from, until) => time > from && time < until;
+
+/** @param {Version} version */
+export const isUntouchedRow = (version) => isBetween(lastChangeOf(version), ROWS_FROM, ROWS_UNTIL);
+
+/** @param {Version} version */
+export const isProvisional = (version) => isBetween(lastChangeOf(version), 0, ROWS_FROM);
+
+/** @type {(kind: SyncedKind, field: string) => readonly string[]} */
+export const groupOf = (kind, field) =>
+  KINDS[kind].fieldGroups?.find((group) => group.includes(field)) ?? [field];
+
+/**
+ * A record's next `updatedAt`, which never runs backwards even when the clock does.
+ * @param {Version} version
+ * @param {Date} now
+ */
+export function nextUpdatedAt({ updatedAt, history }, now) {
+  // An event can arrive from another device ahead of its version.
+  const event = history?.[history.length - 1];
+  const latest = Math.max(timeOf(updatedAt), timeOf(event?.updatedAt ?? event?.at));
+  return instantAt(Math.max(now.getTime(), latest + 1));
+}
+
+/** @type {<V extends Version>(version: V, changed: string[], at: string) => V} */
+function stamped(version, changed, at) {
+  const times = changeTimesOf(version);
+  for (const field of changed) times.fields[field] = timeOf(at);
+  return withChangeTimes(version, times, at);
+}
+
+/**
+ * Applies the user's change, and notes when these fields changed. Every edit of a synced record
+ * goes through here.
+ * @type {<V extends Version>(kind: SyncedKind, record: V, change: Partial<V>, now: Date) => V}
+ */
+export function revised(kind, record, change, now) {
+  const changed = Object.entries(change)
+    .filter(([field, value]) => value !== /** @type {Content} */ (record)[field])
+    .filter(([field]) => !KINDS[kind].deviceFields?.includes(field))
+    .map(([field]) => groupOf(kind, field)[0]);
+  if (changed.length === 0) return { ...record, ...change };
+  return { ...stamped(record, changed, nextUpdatedAt(record, now)), ...change };
+}
+
+/**
+ * The same changes under a later `updatedAt`, for what the app does by itself. It then sorts after
+ * these versions, and still loses to any later edit or deletion.
+ * @type {<V extends Version>(version: V, earlier: Version[]) => V}
+ */
+export function sortedAfter(version, earlier) {
+  const at = instantAt(Math.max(...earlier.map(({ updatedAt }) => timeOf(updatedAt))) + 1);
+  return isDeleted(version)
+    ? { ...version, updatedAt: at }
+    : withChangeTimes(version, changeTimesOf(version), at);
+}
+
+/**
+ * Brings back a record that this deletion would beat. Its fields stay as old as they are.
+ * @type {<V extends Version>(record: V, tombstone: Version | null, now: Date) => V}
+ */
+export const revived = (record, tombstone, now) =>
+  tombstone && lastChangeOf(tombstone) >= lastChangeOf(record)
+    ? stamped(record, ['deletedAt'], nextUpdatedAt(tombstone, now))
+    : record;
+
+/** @type {(record: Content, at: string) => import('./schema').Tombstone} */
+export const tombstoneAt = ({ id, createdAt }, at) => ({
+  v: FORMAT_VERSION,
+  id,
+  ...(createdAt && { createdAt }),
+  updatedAt: at,
+  deletedAt: at,
+});
+
+/** @type {(record: Version, now: Date) => import('./schema').Tombstone} */
+export const tombstoneOf = (record, now) => tombstoneAt(record, nextUpdatedAt(record, now));

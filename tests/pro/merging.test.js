@@ -1,0 +1,368 @@
+// Changes made apart on two devices, and what imports and their Undo do to them.
+import { createDevice020 } from '../support/device020';
+import { createAccount } from '../support/fakeICloud';
+import { entriesOf, productRecord } from '../support/records';
+import { CLOUD, CSV, SHEET, STORE, ZIP } from '../support/release020';
+import { loadDevice, syncInTurn } from '../support/syncingDevice';
+
+const [a, b, c] = [loadDevice(), loadDevice(), loadDevice()];
+const MONTH_MS = 31 * 86_400_000;
+let account;
+
+const later = (ms = 5000) => jest.setSystemTime(Date.now() + ms);
+const named = (device, name) => device.state().products.find((product) => product.name === name);
+const namesOn = (device) =>
+  device
+    .state()
+    .products.map(({ name }) => name)
+    .sort();
+const shelfOf = async (device) => ({
+  products: device.state().products,
+  locations: device.state().locations,
+  photos: (await device.photoFiles.list()).sort(),
+});
+const lastMove = ({ history }) => history.filter(({ deletedAt }) => !deletedAt).at(-1).toState;
+
+async function photograph(device, id, field, more) {
+  const name = `${Date.now()}-${field}.jpg`;
+  await device.photoFiles.write(name, Buffer.from(name));
+  await device.editProduct(id, { [field]: name, ...more });
+  return name;
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-06T10:00:00Z') });
+  account = createAccount();
+  for (const device of [a, b, c]) await device.reset(account, entriesOf());
+});
+
+describe('changes made apart', () => {
+  const serum = productRecord({ name: 'Serum', price: '10.00', currency: 'EUR' });
+  const { id } = serum;
+
+  beforeEach(async () => {
+    await a.reset(account, entriesOf({ products: [serum] }));
+    await syncInTurn(a, b);
+  });
+
+  /** The product once all have synced, and a new phone too. */
+  async function outcome() {
+    await syncInTurn(a, b, a, c);
+    for (const device of [b, c]) expect(await shelfOf(device)).toEqual(await shelfOf(a));
+    return a.state().products[0];
+  }
+
+  test('a receipt and a price here, and Used up there, are all kept', async () => {
+    const receipt = await photograph(a, id, 'receiptPhotoPath', { price: '12.50' });
+    later();
+    await b.markProduct(id, 'usedUp');
+    expect(await outcome()).toMatchObject({
+      price: '12.50',
+      receiptPhotoPath: receipt,
+      state: 'usedUp',
+    });
+    expect(await a.photoFiles.list()).toEqual([receipt]);
+  });
+
+  test.each([
+    ['a note', () => b.editProduct(id, { notes: 'Stings' }), { notes: 'Stings' }],
+    ['a mark that is undone', () => b.markProduct(id, 'idle').then(b.undo), {}],
+    ['a note from 0.2.0', (old) => old.edit(id, { notes: 'Stings' }), { notes: 'Stings' }],
+  ])('Open and Used up outlast %s', async (_, change, kept) => {
+    const old = createDevice020(account);
+    old.download();
+    await a.editProduct(id, { openedDate: '2026-10-01' });
+    await a.markProduct(id, 'usedUp');
+    later();
+    await change(old);
+    const product = await outcome();
+    expect(product).toMatchObject({ state: 'usedUp', openedDate: '2026-10-01', ...kept });
+    expect(lastMove(product)).toBe('usedUp');
+  });
+
+  test('a price goes with its currency', async () => {
+    await a.editProduct(id, { price: '1500', currency: 'JPY' });
+    later();
+    await b.editProduct(id, { price: '11.00' });
+    expect(await outcome()).toMatchObject({ price: '11.00', currency: 'EUR' });
+  });
+
+  test('0.2.0 is given both, and its own edit then counts for every field', async () => {
+    const old = createDevice020(account);
+    for (let round = 0; round < 8; round += 1) {
+      await a.editProduct(id, { brand: `Brand ${round}` });
+      later();
+      await b.editProduct(id, { notes: `Note ${round}` });
+      await outcome();
+      old.download();
+      expect(old.products()).toMatchObject([{ brand: `Brand ${round}`, notes: `Note ${round}` }]);
+    }
+    await a.editProduct(id, { shade: 'Lost', brand: 'Lost' });
+    later();
+    old.edit(id, { notes: 'Last' });
+    expect(await outcome()).toMatchObject({ brand: 'Brand 7', shade: null, notes: 'Last' });
+  });
+
+  test('an edit that overrules a deletion brings the changes before it back', async () => {
+    const photo = await photograph(a, id, 'photoPath');
+    await syncInTurn(a);
+    later();
+    await a.deleteProduct(id);
+    await syncInTurn(a, c);
+    later();
+    await b.editProduct(id, { notes: 'Still here' });
+    expect(await outcome()).toMatchObject({ photoPath: photo, notes: 'Still here' });
+    expect(await a.photoFiles.list()).toEqual([photo]);
+  });
+
+  test('reminder times and the currency merge, and what is true of one device stays there', async () => {
+    await a.changeSettings({ reminderTime: '07:30', syncEnabled: true, dismissedKeys: ['x'] });
+    await b.changeSettings({ currency: 'JPY', weeklyDay: 3 });
+    await outcome();
+    const shared = { reminderTime: '07:30', currency: 'JPY', weeklyDay: 3, onboarded: true };
+    expect(a.state().settings).toMatchObject({ ...shared, syncEnabled: true });
+    expect(c.state().settings).toMatchObject({ ...shared, syncEnabled: false, dismissedKeys: [] });
+    await c.changeSettings({ reminderTime: '09:00' });
+    await syncInTurn(c, a);
+    expect(a.state().settings.reminderTime).toBe('09:00');
+  });
+});
+
+describe('a spreadsheet’s row', () => {
+  /** Imports the sheet on A and works on it. Gives the app's own spreadsheet from before the deletion. */
+  async function workOnSheet() {
+    await a.importFile(SHEET);
+    later();
+    await photograph(a, named(a, 'Crème Légère').id, 'photoPath', { name: 'Crème Riche' });
+    await a.markProduct(named(a, 'Soft Matte Lip Cream').id, 'usedUp');
+    await a.renameLocation(named(a, 'N°19').locationId, 'Office');
+    const csv = await a.exportSpreadsheet();
+    await a.deleteProduct(named(a, 'N°19').id);
+    later();
+    return csv;
+  }
+  /** Joining two locations of one name may change an id, and nothing that she sees. */
+  const asSeen = ({ products, locations, photos }) => ({
+    products: products.map(({ locationId, updatedAt, changedAt, ...fields }) => ({
+      ...fields,
+      location: locations.find(({ id }) => id === locationId)?.name,
+    })),
+    locations: locations.map(({ name }) => name).sort(),
+    photos,
+  });
+
+  test.each(['the same sheet', 'the app’s own CSV'])(
+    'of %s loses to her work on another device',
+    async (which) => {
+      const csv = await workOnSheet();
+      await syncInTurn(a);
+      const hers = await shelfOf(a);
+      await b.importFile(which === 'the same sheet' ? SHEET : csv);
+      b.dismissToast();
+      await syncInTurn(b, a, b);
+      expect(await shelfOf(b)).toEqual(await shelfOf(a));
+      expect(asSeen(await shelfOf(a))).toEqual(asSeen(hers));
+    },
+  );
+
+  test('that 0.2.0 imported later loses too', async () => {
+    await workOnSheet();
+    await syncInTurn(a);
+    const hers = asSeen(await shelfOf(a));
+    const at = new Date().toISOString();
+    const { products } = await c.importFile(SHEET);
+    await b.reset(
+      account,
+      entriesOf({ products: products.map((row) => ({ ...row, createdAt: at, updatedAt: at })) }),
+    );
+    await syncInTurn(b, a, b);
+    for (const device of [a, b]) expect(asSeen(await shelfOf(device))).toEqual(hers);
+  });
+
+  test.each(['the same sheet', 'the app’s own CSV'])('of %s loses to a backup', async (which) => {
+    const csv = await workOnSheet();
+    await a.changeSettings({ reminderTime: '07:30' });
+    const zip = await a.exportData();
+    await b.importFile(which === 'the same sheet' ? SHEET : csv);
+    const { counts } = await b.importFile(zip);
+    expect(counts).toMatchObject({ added: 0, removed: 1 });
+    expect(asSeen(await shelfOf(b))).toEqual(asSeen(await shelfOf(a)));
+    expect(b.state().settings.reminderTime).toBe('07:30');
+  });
+
+  test('of 0.2.0’s CSV loses to 0.2.0’s ZIP and cloud copy', async () => {
+    account.files = new Map(CLOUD);
+    await a.reset(account, STORE);
+    await syncInTurn(a);
+    const hers = asSeen(await shelfOf(a));
+    for (const device of [b, c]) await device.importFile(CSV);
+    await b.importFile(ZIP);
+    c.dismissToast();
+    await syncInTurn(c);
+    for (const device of [b, c]) expect(asSeen(await shelfOf(device))).toEqual(hers);
+  });
+
+  test('comes back after its deletion where the preview has said so', async () => {
+    await workOnSheet();
+    await syncInTurn(a, b);
+    expect((await b.importFile(SHEET)).counts).toMatchObject({ revived: 1 });
+    b.dismissToast();
+    await syncInTurn(b, a);
+    expect(namesOn(a)).toContain('N°19');
+  });
+});
+
+describe('Undo of an import', () => {
+  async function herShelf() {
+    await a.importFile(ZIP);
+    a.dismissToast();
+    return shelfOf(a);
+  }
+
+  test('keeps what iCloud has from another device', async () => {
+    const hers = await herShelf();
+    await syncInTurn(a);
+    await b.importFile(ZIP);
+    await syncInTurn(b);
+    expect(await b.undo()).toEqual({ code: 'importPartlyUndone', values: [7] });
+    await syncInTurn(b, a);
+    for (const device of [a, b]) expect(await shelfOf(device)).toEqual(hers);
+  });
+
+  test.each(['the backup', 'the sheet'])(
+    'of %s spares a shelf that iCloud had not listed yet',
+    async (which) => {
+      const hers = await herShelf();
+      await b.importFile(which === 'the backup' ? ZIP : SHEET);
+      await syncInTurn(b);
+      expect([await b.undo(), namesOn(b)]).toEqual([null, []]);
+      await syncInTurn(b, a, b);
+      for (const device of [a, b]) expect(await shelfOf(device)).toEqual(hers);
+    },
+  );
+
+  test('takes back from every device what the import alone brought', async () => {
+    await b.importFile(SHEET);
+    await syncInTurn(b, a);
+    expect(namesOn(a)).toHaveLength(6);
+    await b.undo();
+    await syncInTurn(b, a);
+    expect(await shelfOf(a)).toEqual({ products: [], locations: [], photos: [] });
+
+    later();
+    await b.importFile(SHEET);
+    b.dismissToast();
+    await syncInTurn(b, a);
+    expect([namesOn(a).length, a.state().locations.length]).toEqual([6, 4]);
+  });
+
+  test('keeps a location that a kept product names', async () => {
+    await b.addProduct('own', { name: 'Own', category: 'tool', state: 'unopened' });
+    await b.importFile(SHEET);
+    await b.editProduct(named(b, 'N°19').id, { notes: 'Mine' });
+    await b.editProduct('own', { locationId: named(b, 'Crème Légère').locationId });
+    expect(await b.undo()).toEqual({ code: 'partlyUndone', values: [1] });
+    expect([namesOn(b), b.state().locations.map(({ name }) => name)]).toEqual([
+      ['N°19', 'Own'],
+      ['Shower', 'Desk'],
+    ]);
+  });
+
+  test('puts records, tombstones and photos back exactly, and so outranks nothing', async () => {
+    await herShelf();
+    await syncInTurn(a, b);
+    const { id } = named(a, 'Retro Matte Lipstick');
+    await photograph(a, id, 'photoPath', { notes: 'Newer' });
+    const zip = await a.exportData();
+    await b.deleteProduct(named(b, '자음생크림').id);
+    const stored = () =>
+      Object.fromEntries(
+        [...b.disk.items]
+          .filter(([key]) => key !== 'sync')
+          .map(([key, json]) => [key, JSON.parse(json)]),
+      );
+    await syncInTurn(b);
+    const [before, shelf] = [stored(), await shelfOf(b)];
+    later();
+    expect((await b.importFile(zip)).counts).toMatchObject({ updated: 1, revived: 1 });
+    await syncInTurn(b);
+    await b.undo();
+    expect([stored(), await shelfOf(b)]).toEqual([before, shelf]);
+    await syncInTurn(b, a, b);
+    expect([named(b, 'Retro Matte Lipstick').notes, named(a, '자음생크림')]).toEqual([
+      'Newer',
+      undefined,
+    ]);
+  });
+});
+
+describe('pruning', () => {
+  const serum = productRecord({ name: 'Serum', photoPath: '1-a.jpg' });
+  const versions = () => [...account.files.keys()].filter((name) => name.startsWith('product~'));
+
+  async function monthsPass(device) {
+    for (let month = 0; month < 3; month += 1) {
+      await syncInTurn(device);
+      later(MONTH_MS);
+    }
+  }
+
+  beforeEach(async () => {
+    await a.reset(account, entriesOf({ products: [serum] }));
+    await a.photoFiles.write('1-a.jpg', Buffer.from('A picture'));
+    await syncInTurn(a, b);
+  });
+
+  test('leaves one version, which has the changes of all', async () => {
+    await b.editProduct(serum.id, { brand: 'Acme' });
+    await b.sync();
+    later();
+    await a.editProduct(serum.id, { notes: 'Later' });
+    await monthsPass(a);
+    await syncInTurn(c);
+    expect([versions().length, c.state().products]).toMatchObject([
+      1,
+      [{ brand: 'Acme', notes: 'Later' }],
+    ]);
+  });
+
+  test('spares an older version that it has not been able to read', async () => {
+    await b.editProduct(serum.id, { brand: 'Acme' });
+    await b.sync();
+    const unread = versions().at(-1);
+    later();
+    await a.editProduct(serum.id, { notes: 'Later' });
+    a.iCloud.device.canDownload = (name) => name !== unread;
+    await monthsPass(a);
+    expect([await a.sync(), versions()]).toEqual([
+      'cloudWaiting',
+      expect.arrayContaining([unread]),
+    ]);
+  });
+
+  test('spares a version whose successor is not listed', async () => {
+    const before = versions();
+    await a.editProduct(serum.id, { notes: 'Unsent' });
+    a.iCloud.device.roomFor = 0;
+    await monthsPass(a);
+    expect(versions()).toEqual(before);
+  });
+
+  test.each([
+    [
+      'is unreadable here',
+      () => b.reset(account, entriesOf({ raw: { [`product:${serum.id}`]: '{' } })),
+    ],
+    [
+      'is of a later kind',
+      async () => {
+        await b.deleteProduct(serum.id);
+        account.files.set('look~a~001800000000000~000~00000000.json', Buffer.from('{}'));
+      },
+    ],
+  ])('spares all photos while a record %s', async (_, arrange) => {
+    await arrange();
+    await monthsPass(b);
+    expect([...account.files.keys()].filter((name) => name.includes('1-a.jpg'))).toHaveLength(2);
+  });
+});
