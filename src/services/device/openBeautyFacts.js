@@ -1,3 +1,5 @@
+import pTimeout from 'p-timeout';
+
 import { LOOKUP_FIELDS, LOOKUP_HOME_PAGE } from '@/utils/product/lookupService';
 import { lookupHeaders } from './lookupHeaders';
 
@@ -10,7 +12,7 @@ const TIMEOUT_MS = 5000;
  */
 export async function fetchProduct(barcode, signal) {
   const { default: axios } = await import('axios');
-  const reply = await axios.get(`/api/v0/product/${barcode}.json`, {
+  const request = axios.get(`/api/v0/product/${barcode}.json`, {
     baseURL: process.env.EXPO_PUBLIC_LOOKUP_URL || LOOKUP_HOME_PAGE,
     headers: lookupHeaders,
     params: { fields: LOOKUP_FIELDS.join() },
@@ -19,5 +21,6 @@ export async function fetchProduct(barcode, signal) {
     timeout: TIMEOUT_MS,
     signal,
   });
-  return reply.data;
+  // axios's own time-out is native, and on iOS does not start while an iCloud call holds the queue.
+  return (await pTimeout(request, { milliseconds: TIMEOUT_MS })).data;
 }
