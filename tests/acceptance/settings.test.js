@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 
 import {
   addProduct,
   choose,
+  exported,
   field,
   launchWith,
   openTab,
@@ -11,10 +12,12 @@ import {
   restart,
   tap,
   type,
+  wait,
 } from '../support/app';
 import { reminderTimes } from '../support/device';
-import { files } from '../support/fakeFiles';
+import { files, volume } from '../support/fakeFiles';
 import { phone } from '../support/fakeNotifications';
+import { sheet } from '../support/fakeSharing';
 import { disk } from '../support/fakeStorage';
 import { dayAt } from '../support/property';
 import { locationRecord, productRecord } from '../support/records';
@@ -159,4 +162,23 @@ test('Delete all data leaves nothing on screen, without a restart', async () => 
   await tap('Continue');
   expect(screen.getByText('No products yet')).toBeVisible();
   expect(reminderTimes()).toEqual([]);
+});
+
+test('Delete all data offers an export first, says if that fails, and waits for it', async () => {
+  await launchWith({ products: [productRecord()] });
+  await openTab('Settings');
+  await tap('Delete all data');
+  await wait(1000);
+  volume.isFull = true;
+  await tap('Export data');
+  expect(screen.getAllByRole('alert').at(-1)).toHaveTextContent(/Could not export/);
+
+  volume.isFull = false;
+  sheet.staysOpen = true;
+  await wait(1000);
+  expect((await exported()).products).toHaveLength(1);
+  await wait(1000);
+  await tap('Delete everything');
+  expect(disk.all('product')).toHaveLength(1);
+  await act(async () => sheet.close());
 });

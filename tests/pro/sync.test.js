@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
 import { Image } from 'react-native';
 
 import { addProduct, openProduct, openTab, rowNames, tap, wait } from '../support/app';
@@ -6,6 +7,7 @@ import { productReminders, returnToForeground } from '../support/device';
 import { iCloud } from '../support/fakeCloudKit';
 import { createAccount } from '../support/fakeICloud';
 import { photoNames, storePhoto, temporaryFiles } from '../support/fakePhotos';
+import { appStore } from '../support/fakePurchases';
 import { disk } from '../support/fakeStorage';
 import { changePhone, flipSync, isSyncShownOn, launchAsPro } from '../support/proApp';
 import { locationRecord, productRecord } from '../support/records';
@@ -206,14 +208,40 @@ test('a file of a newer version is reported, and neither it nor any photo is pru
 });
 
 describe('Delete all data', () => {
-  async function deleteAll(choice) {
+  async function confirmDeleting() {
     await openTab('Settings');
     await tap('Delete all data');
     await wait(1000);
     await tap('Delete everything');
     await wait(1000);
+  }
+
+  async function deleteAll(choice) {
+    await confirmDeleting();
     await tap(choice);
   }
+
+  test.each([
+    ['signed out', (device) => device.signIn(null), 1, 2],
+    ['refusing writes', (device) => (device.roomFor = 0), 1, 2],
+    ['full', (device) => (device.account.roomFor = 0), 0, 3],
+    ['without the copy', (device) => device.account.files.clear(), 3, 0],
+    ['out of reach since Pro ended', () => appStore.announce(null), 1, 2],
+  ])('with iCloud %s, it says what is not known to be there', async (_, trouble, unsent, taken) => {
+    await launchWithSerum();
+    await act(async () => trouble(iCloud.device));
+    await addProduct({ Name: 'Toner', 'Shelf-life date': '2030-01-01' });
+    await wait(5000);
+    await tap('Back');
+    await confirmDeleting();
+    const countIn = (text) => Number(/\d+/.exec(screen.queryByText(text)?.props.children) ?? 0);
+    expect([countIn(/not known to be in iCloud/), countIn(/cannot see what was uploaded/)]).toEqual(
+      [unsent, taken],
+    );
+    await tap('Export data');
+    expect(shareAsync.mock.lastCall[0]).toMatch(/\.zip$/);
+    expect(disk.all('product')).toHaveLength(2);
+  });
 
   test.each([
     ['Keep the iCloud copy', 6],

@@ -39,7 +39,9 @@ export const exportData = oneAtATime(async () => {
     'exportFailed',
   );
   // Outside the queue: the share sheet stays open for as long as she likes.
-  reportFailure(file.ok ? await attempt(() => shareExport(file.value), 'exportFailed') : file);
+  return reportFailure(
+    file.ok ? await attempt(() => shareExport(file.value), 'exportFailed') : file,
+  );
 });
 
 export const exportSpreadsheet = oneAtATime(async () => {

@@ -1,11 +1,12 @@
 /**
  * A second tap joins the first: the system refuses a share while another is open.
  * @template {unknown[]} Args
- * @param {(...args: Args) => Promise<void>} action
- * @returns {(...args: Args) => Promise<void>}
+ * @template T
+ * @param {(...args: Args) => Promise<T>} action
+ * @returns {(...args: Args) => Promise<T>}
  */
 export function oneAtATime(action) {
-  /** @type {Promise<void> | null} */
+  /** @type {Promise<T> | null} */
   let running = null;
   return (...args) => (running ??= action(...args).finally(() => (running = null)));
 }

@@ -79,6 +79,17 @@ export function mayHaveCloudCopy() {
   return Boolean(pro && (syncEnabled || lastSyncAt));
 }
 
+/** If that cannot be worked out, nothing is known to be backed up. */
+export async function countBackedUp() {
+  const counted = await attempt(
+    async () => (await import('@/services/sync/schedule')).countBackedUp(),
+    'syncFailed',
+  );
+  return counted.ok
+    ? counted.value
+    : { unsent: useStore.getState().products.length, handedOver: 0 };
+}
+
 /**
  * Turns sync off, deletes the iCloud copy if she has asked for that, and only then runs the task.
  * @param {{ deletesCopy: boolean }} options

@@ -63,8 +63,8 @@ export async function claimFolder(pass, listing, { hasRecords, startsAnew, isRea
  * makes no call to iCloud. Whether those that it took were uploaded cannot be known.
  */
 export async function countBackedUp() {
-  const handedOver = new Set((await readState()).handedOver);
+  const digests = new Set((await readState()).handedOver);
   const records = [...(await takeSnapshot(null)).records.values()];
-  const handed = records.filter((record) => handedOver.has(digestOf(record))).length;
-  return { unsent: records.length - handed, handed };
+  const handedOver = records.filter((record) => digests.has(digestOf(record))).length;
+  return { unsent: records.length - handedOver, handedOver };
 }

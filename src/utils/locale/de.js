@@ -517,7 +517,11 @@ export const de = {
     deleteAllAction: 'Alles löschen',
     deleteCopyTitle: 'Auch die Kopie in iCloud löschen?',
     deleteCopy:
-      'Behältst du sie, holt der Sync deine Sammlung zurück. Deine anderen Geräte behalten ihre Produkte in jedem Fall.',
+      'Behältst du die Kopie, holt der Sync zurück, was iCloud erreicht hat. Exportiere deine Daten, um sicherzugehen. Deine anderen Geräte behalten ihre Produkte.',
+    unsent: (count) =>
+      `Änderungen, die nicht nachweislich in iCloud sind und verloren gehen können: ${grouped(count)}.`,
+    unconfirmed: (count) =>
+      `iCloud auf diesem Handy hat ${counted(count, 'Änderung', 'Änderungen')} übernommen, aber die App sieht nicht, was hochgeladen wurde. Ist iCloud voll, womöglich nichts.`,
     deleteCopyAction: 'Kopie auch löschen',
     keepCopyAction: 'Kopie behalten',
     about: 'Über die App',

@@ -525,7 +525,11 @@ export const es = {
     deleteAllAction: 'Eliminarlo todo',
     deleteCopyTitle: '¿Eliminar también la copia de iCloud?',
     deleteCopy:
-      'Si la conservas, al sincronizar volverá tu colección. Tus otros dispositivos conservan sus productos en cualquier caso.',
+      'Si conservas la copia, al sincronizar volverá lo que sí llegó a iCloud. Exporta los datos para asegurarlo todo. Tus otros dispositivos conservan sus productos.',
+    unsent: (count) =>
+      `Cambios que no constan en iCloud y pueden perderse para siempre: ${grouped(count)}.`,
+    unconfirmed: (count) =>
+      `El iCloud de este teléfono recibió ${counted(count, 'cambio')}, pero la app no puede ver qué se subió. Si iCloud está lleno, puede que nada.`,
     deleteCopyAction: 'Eliminar también la copia',
     keepCopyAction: 'Conservar la copia',
     about: 'Acerca de',

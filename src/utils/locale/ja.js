@@ -492,7 +492,11 @@ export const ja = {
     deleteAllAction: 'すべて削除',
     deleteCopyTitle: 'iCloudのコピーも削除しますか？',
     deleteCopy:
-      '残しておくと、同期をオンにした時にデータが戻ります。どちらでも、ほかの端末のコスメは残ります。',
+      'コピーを残すと、同期をオンにした時にiCloudへ届いた分が戻ります。確実に残すにはデータを書き出してください。ほかの端末のコスメはどちらでも残ります。',
+    unsent: (count) =>
+      `${grouped(count)}件の変更はiCloudにあると確認できず、失われるおそれがあります。`,
+    unconfirmed: (count) =>
+      `${grouped(count)}件の変更はこの端末のiCloudに渡しましたが、アップロード済みかは確認できません。iCloudが満杯だと送られていない可能性があります。`,
     deleteCopyAction: 'コピーも削除',
     keepCopyAction: 'コピーを残す',
     about: 'このアプリについて',

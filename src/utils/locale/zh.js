@@ -477,7 +477,11 @@ export const zh = {
       `将删除${products(count)}以及所有记录、照片、位置、设置和提醒，且无法撤销。`,
     deleteAllAction: '全部删除',
     deleteCopyTitle: '同时删除 iCloud 副本？',
-    deleteCopy: '如果保留，开启同步后数据会恢复。无论如何，其他设备上的产品都不受影响。',
+    deleteCopy:
+      '如果保留副本，开启同步后可恢复已传到 iCloud 的内容。要确保万无一失，请先导出数据。其他设备上的产品不受影响。',
+    unsent: (count) => `${grouped(count)}项更改无法确认已在 iCloud 中，可能永久丢失。`,
+    unconfirmed: (count) =>
+      `本机的 iCloud 已接收${grouped(count)}项更改，但应用无法得知是否已上传。iCloud 空间已满时可能都未上传。`,
     deleteCopyAction: '同时删除副本',
     keepCopyAction: '保留副本',
     about: '关于',
