@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { Image } from 'react-native';
 
+import { editProduct } from '@/services/actions/products';
 import { addProduct, openProduct, openTab, rowNames, tap, wait } from '../support/app';
 import { productReminders, returnToForeground } from '../support/device';
 import { iCloud } from '../support/fakeCloudKit';
@@ -265,15 +266,28 @@ describe('Delete all data', () => {
     expect([...disk.items.keys()].filter((key) => key !== 'entitlement')).toEqual([]);
   });
 
-  test('a copy that cannot be deleted stops it, with sync off', async () => {
+  test('a copy that cannot be deleted stops it, and sync goes on', async () => {
     await launchWithSerum();
     iCloud.device.isOnline = false;
     await deleteAll('Delete the iCloud copy too');
     expect(screen.getByText(/copy could not be deleted/)).toBeVisible();
     expect([isSyncShownOn(), disk.all('product').length, iCloud.names().length]).toEqual([
-      false,
+      true,
       1,
       6,
     ]);
+
+    iCloud.device.isOnline = true;
+    await act(() => editProduct(serum.id, { notes: 'Still synced' }));
+    await wait(5000);
+    expect(iCloud.names('product~')).toHaveLength(2);
+  });
+
+  test('where the device’s own data cannot be deleted, it says that sync is off', async () => {
+    await launchWithSerum();
+    disk.fails = (call, key) => call === 'write' && key.startsWith('product:');
+    await deleteAll('Keep the iCloud copy');
+    expect(screen.getByText(/Sync is off until you turn it on/)).toBeVisible();
+    expect(isSyncShownOn()).toBe(false);
   });
 });

@@ -91,18 +91,21 @@ export async function countBackedUp() {
 }
 
 /**
- * Turns sync off, deletes the iCloud copy if she has asked for that, and only then runs the task.
+ * Deletes the iCloud copy if she has asked for that, turns sync off, and only then runs the task. If
+ * the copy cannot be deleted, sync goes on as it was.
  * @param {{ deletesCopy: boolean }} options
  * @param {() => Promise<Result<unknown>>} task
  */
 export async function endingSync({ deletesCopy }, task) {
-  // Held as well, since storage may be too full to take the setting.
-  started?.hold(true);
-  if (useStore.getState().settings.syncEnabled) await changeSettings({ syncEnabled: false });
   const copy = deletesCopy
     ? await attempt(async () => (await schedule()).deleteCopy(), 'cloudDeleteFailed')
     : ok(null);
+  // Held as well, since storage may be too full to take the setting.
+  started?.hold(true);
+  const wasOn = useStore.getState().settings.syncEnabled;
+  if (copy.ok && wasOn) await changeSettings({ syncEnabled: false });
   const result = copy.ok ? await task() : fail('cloudDeleteFailed');
   started?.hold(false);
-  return result;
+  const isLeftOff = wasOn && !useStore.getState().settings.syncEnabled;
+  return !result.ok && isLeftOff ? fail('deleteAllFailedSyncOff') : result;
 }

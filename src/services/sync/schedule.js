@@ -164,12 +164,14 @@ export function startSchedule(cloud) {
     syncNow,
     hold,
 
-    /** After the pass that is running, which could put files back. */
-    deleteCopy: () =>
-      queue(async () => {
+    /** Holds sync, and waits for the pass that is running, which could put files back. */
+    deleteCopy() {
+      hold(true);
+      return queue(async () => {
         await cloud.ensureReachable();
         await cloud.removeFolder();
-      }),
+      });
+    },
 
     stop() {
       hold(true);

@@ -778,6 +778,8 @@ export const de = {
     syncFailed: 'Der Sync hat nicht geklappt. Nichts ging verloren, die App versucht es erneut.',
     syncStopped: 'Der Sync ist aus.',
     deleteAllFailed: 'Nicht alles ließ sich löschen. Versuch es erneut.',
+    deleteAllFailedSyncOff:
+      'Nicht alles ließ sich löschen. Versuch es erneut. Der Sync ist aus, bis du ihn einschaltest.',
     unreadable: 'Der gespeicherte Eintrag ist nicht lesbar und bleibt, wie er ist.',
     gone: 'Nicht gespeichert: Es wurde gelöscht.',
     finished: 'Dieses Produkt ist im Archiv. Korrigiere den Status unter „Ändern“.',

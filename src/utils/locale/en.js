@@ -908,6 +908,8 @@ export const en = {
     syncStopped: 'Sync is off.',
 
     deleteAllFailed: 'Could not delete everything. Try again.',
+    deleteAllFailedSyncOff:
+      'Could not delete everything. Try again. Sync is off until you turn it on.',
     unreadable: 'The stored record cannot be read, so it is left as it is.',
     gone: 'Not saved: it has been deleted.',
     finished: 'This product is finished. Correct its status under Edit.',

@@ -787,6 +787,8 @@ export const es = {
     syncFailed: 'No se ha podido sincronizar. No se ha perdido nada y la app volverá a intentarlo.',
     syncStopped: 'La sincronización está desactivada.',
     deleteAllFailed: 'No se ha podido eliminar todo. Vuelve a intentarlo.',
+    deleteAllFailedSyncOff:
+      'No se ha podido eliminar todo. Vuelve a intentarlo. La sincronización queda desactivada hasta que la actives.',
     unreadable: 'El registro guardado no se puede leer, así que se deja como está.',
     gone: 'No se ha guardado: se ha eliminado.',
     finished: 'Este producto está terminado. Corrige su estado en Editar.',

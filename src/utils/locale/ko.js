@@ -734,6 +734,8 @@ export const ko = {
     syncFailed: '동기화하지 못했어요. 잃은 것은 없고, 자동으로 다시 시도해요.',
     syncStopped: '동기화가 꺼져 있어요.',
     deleteAllFailed: '모두 삭제하지 못했어요. 다시 시도해 주세요.',
+    deleteAllFailedSyncOff:
+      '모두 삭제하지 못했어요. 다시 시도해 주세요. 동기화는 다시 켤 때까지 꺼져 있어요.',
     unreadable: '저장된 기록을 읽을 수 없어 그대로 뒀어요.',
     gone: '삭제된 제품이라 저장하지 못했어요.',
     finished: '지난 제품이에요. ‘수정’에서 상태를 바꿔 주세요.',

@@ -705,6 +705,7 @@ export const zh = {
     syncFailed: '同步失败。数据没有丢失，稍后会自动重试。',
     syncStopped: '同步已关闭。',
     deleteAllFailed: '未能全部删除，请重试。',
+    deleteAllFailedSyncOff: '未能全部删除，请重试。同步已关闭，需手动重新开启。',
     unreadable: '无法读取已存的记录，因此保持原样。',
     gone: '未保存：它已被删除。',
     finished: '这件产品已结束，可在“编辑”中更正状态。',
