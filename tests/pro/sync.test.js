@@ -3,8 +3,19 @@ import { shareAsync } from 'expo-sharing';
 import { Image } from 'react-native';
 
 import { editProduct } from '@/services/actions/products';
-import { addProduct, openProduct, openTab, rowNames, tap, wait } from '../support/app';
-import { productReminders, returnToForeground } from '../support/device';
+import { changeSettings } from '@/services/actions/settings';
+import {
+  addProduct,
+  openProduct,
+  openTab,
+  pickImport,
+  restart,
+  rowNames,
+  showsWithin,
+  tap,
+  wait,
+} from '../support/app';
+import { productReminders, reminderTimes, returnToForeground } from '../support/device';
 import { iCloud } from '../support/fakeCloudKit';
 import { createAccount } from '../support/fakeICloud';
 import { photoNames, storePhoto, temporaryFiles } from '../support/fakePhotos';
@@ -135,6 +146,86 @@ test.each([
     expect(lastSyncAt() > before).toBe(true);
   },
 );
+
+describe('Home, when backup has stopped,', () => {
+  const isShown = () => screen.queryByText('Sync is paused') !== null;
+
+  async function stopBackup(trouble) {
+    await launchWithSerum();
+    await act(async () => trouble(iCloud.device));
+    await act(() => editProduct(serum.id, { notes: 'Unsent' }));
+    await wait(5000);
+  }
+
+  test.each([
+    [/Pro has ended/, () => appStore.announce(null)],
+    [/iCloud is off/, (device) => device.signIn(null)],
+    [/may be full/, (device) => (device.roomFor = 0)],
+    [/no copy of your shelf/, (device) => device.account.files.clear()],
+  ])('says %s, and she can turn sync off', async (reason, trouble) => {
+    await stopBackup(trouble);
+    expect(screen.getByText(reason)).toBeVisible();
+    await tap('Turn sync off');
+    expect([isShown(), disk.read('settings').syncEnabled]).toEqual([false, false]);
+  });
+
+  test('stays dismissed over a restart, and speaks again when it stops anew', async () => {
+    await stopBackup((device) => (device.roomFor = 0));
+    await tap('Dismiss');
+    await restart();
+    await wait(5000);
+    expect(isShown()).toBe(false);
+
+    iCloud.device.roomFor = Infinity;
+    await wait(60_000);
+    iCloud.device.roomFor = 0;
+    await act(() => editProduct(serum.id, { notes: 'Unsent again' }));
+    await wait(5000);
+    expect(isShown()).toBe(true);
+  });
+
+  test('says nothing of being offline', async () => {
+    await stopBackup((device) => (device.isOnline = false));
+    expect(isShown()).toBe(false);
+  });
+});
+
+test('a restore with no copy says so after five minutes, and still takes one that turns up', async () => {
+  await launchWithSerum();
+  await changePhone();
+  iCloud.device.isPrompt = false;
+  await tap('New phone? Restore from iCloud');
+  expect(await showsWithin(290_000, /No copy of your shelf was found/)).toBe(false);
+  expect(await showsWithin(80_000, /No copy of your shelf was found/)).toBe(true);
+  expect(screen.queryByText('Restoring your shelf')).toBeNull();
+  iCloud.device.isPrompt = true;
+  await wait(60_000);
+  expect([rowNames(), screen.queryByText('Nothing to restore')]).toEqual([['Serum'], null]);
+});
+
+test('a new phone gets her reminder times and currency', async () => {
+  await launchWithSerum();
+  await act(() => changeSettings({ reminderTime: '07:30', currency: 'JPY' }));
+  await wait(5000);
+  await changePhone();
+  await tap('New phone? Restore from iCloud');
+  await wait(5000);
+  expect(disk.read('settings')).toMatchObject({ currency: 'JPY', syncEnabled: true });
+  expect(reminderTimes()[0]).toBe('2027-01-15T07:30');
+});
+
+test('what an import adds is sent for good once its Undo has gone', async () => {
+  await launchAsPro();
+  await pickImport('Name,Category\nToner,Skincare');
+  await tap('Import 1 product');
+  await wait(65_000);
+  await changePhone();
+  await tap('New phone? Restore from iCloud');
+  await wait(5000);
+  expect(disk.all('product')).toMatchObject([
+    { name: 'Toner', updatedAt: expect.stringMatching(/^1971/) },
+  ]);
+});
 
 test('a long pass shows how far it is', async () => {
   let writes = 0;

@@ -1,7 +1,7 @@
 import { edited, moved, undone } from '@/utils/product/changes';
-import { liveEvents } from '@/utils/records/history';
 import { canMove, MOVES } from '@/utils/product/states';
 import { timelineOf } from '@/utils/product/timeline';
+import { liveEvents } from '@/utils/records/history';
 import { STATES } from '@/utils/records/schema';
 import { product, TODAY } from '../support/products';
 import { setTimeZone } from '../support/timeZone';

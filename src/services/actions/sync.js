@@ -36,7 +36,8 @@ export async function syncNow(request) {
 
 /** @param {boolean} syncEnabled */
 export async function switchSync(syncEnabled) {
-  if ((await changeSettings({ syncEnabled })).ok && syncEnabled) syncNow({ isAsked: true });
+  if ((await changeSettings({ syncEnabled, dismissedSyncStop: undefined })).ok && syncEnabled)
+    syncNow({ isAsked: true });
 }
 
 /** For launch and for a return to the foreground. */

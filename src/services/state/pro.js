@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { message } from '@/utils/result';
 import { useStore } from './store';
 
 /** @import { Message } from '@/utils/result' */
@@ -7,7 +8,8 @@ import { useStore } from './store';
 /** @typedef {{ step: 'sending' | 'sendingPhotos' | 'receiving' | 'receivingPhotos', done: number, total: number }} Progress */
 
 export const useProStore = create(() => ({
-  isPro: false,
+  /** Null until it is known, and where Pro is not sold. */
+  isPro: /** @type {boolean | null} */ (null),
   isSyncing: false,
   /** From the restore in onboarding until her shelf has arrived. */
   isRestoring: false,
@@ -18,4 +20,13 @@ export const useProStore = create(() => ({
 
 /** When Pro lapses the setting stays, so that sync goes on when she renews. */
 export const isSyncOn = () =>
-  useProStore.getState().isPro && useStore.getState().settings.syncEnabled;
+  Boolean(useProStore.getState().isPro) && useStore.getState().settings.syncEnabled;
+
+const PRO_ENDED = message('proEnded');
+
+/** Why sync, which she has turned on, has left something undone. */
+export function useSyncNotice() {
+  const syncEnabled = useStore((state) => state.settings.syncEnabled);
+  const notice = useProStore(({ isPro, notice }) => (isPro === false ? PRO_ENDED : notice));
+  return syncEnabled ? notice : null;
+}

@@ -613,7 +613,6 @@ export const de = {
     never: 'Noch nie',
     handedOver:
       'Da hat iCloud auf diesem Handy zuletzt alles übernommen. Die App sieht nicht, ob der Upload fertig ist, und eine volle iCloud lädt nichts hoch.',
-    lapsed: 'Pro ist abgelaufen, daher ruht der Sync. Deine Sammlung bleibt auf diesem Gerät.',
     pausedTitle: 'Sync pausiert',
     uploadAnew: 'Diese Sammlung hochladen',
     turnOff: 'Sync ausschalten',
@@ -758,6 +757,7 @@ export const de = {
       'Der Kauf ist durch, aber Pro ist noch nicht aktiv. Versuch „Käufe wiederherstellen“.',
     proRestored: 'Pro wiederhergestellt',
     nothingToRestore: 'Dieser Apple Account hat kein aktives Pro-Abo.',
+    proEnded: 'Pro ist abgelaufen, daher ruht der Sync. Deine Sammlung bleibt auf diesem Gerät.',
     cloudSignedOut:
       'iCloud ist aus. Melde dich in den Einstellungen deines Handys an und erlaube iCloud Drive.',
     cloudOffline: 'Du bist offline. Der Sync geht weiter, sobald du online bist.',

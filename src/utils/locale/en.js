@@ -716,7 +716,6 @@ export const en = {
     never: 'Not yet',
     handedOver:
       'That is when iCloud on this phone last took everything. The app cannot see whether the upload has finished, and a full iCloud uploads nothing.',
-    lapsed: 'Pro has ended, so sync has stopped. Your shelf stays on this device.',
     pausedTitle: 'Sync is paused',
     uploadAnew: 'Upload this shelf',
     turnOff: 'Turn sync off',
@@ -888,6 +887,7 @@ export const en = {
     proRestored: 'Pro restored',
     nothingToRestore: 'This Apple Account has no active Pro subscription.',
 
+    proEnded: 'Pro has ended, so sync has stopped. Your shelf stays on this device.',
     cloudSignedOut: 'iCloud is off. Sign in, and allow iCloud Drive, in your phone’s settings.',
     cloudOffline: 'You are offline. Sync goes on when you are back online.',
     cloudFull: 'iCloud took no more files. Your iCloud or this device may be full.',

@@ -624,7 +624,6 @@ export const es = {
     never: 'Todavía no',
     handedOver:
       'Es la última vez que el iCloud de este teléfono lo recibió todo. La app no puede ver si la subida ha terminado, y un iCloud lleno no sube nada.',
-    lapsed: 'Pro ha terminado y ya no se sincroniza. Tu colección se queda en este dispositivo.',
     pausedTitle: 'Sincronización en pausa',
     uploadAnew: 'Subir esta colección',
     turnOff: 'Dejar de sincronizar',
@@ -766,6 +765,7 @@ export const es = {
       'La compra se ha hecho, pero Pro aún no está activo. Prueba Restaurar compras.',
     proRestored: 'Pro restaurado',
     nothingToRestore: 'Esta cuenta de Apple no tiene una suscripción Pro activa.',
+    proEnded: 'Pro ha terminado y ya no se sincroniza. Tu colección se queda en este dispositivo.',
     cloudSignedOut:
       'iCloud está desactivado. Inicia sesión y permite iCloud Drive en los ajustes del teléfono.',
     cloudOffline: 'No tienes conexión. Se sincronizará cuando vuelvas a tenerla.',

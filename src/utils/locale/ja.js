@@ -586,7 +586,6 @@ export const ja = {
     never: 'まだありません',
     handedOver:
       'この端末のiCloudに最後にすべてを渡した時刻です。アップロードが済んだかはアプリから確認できず、iCloudが満杯だと送られません。',
-    lapsed: 'Proが終了したため、同期を停止しました。データはこの端末に残ります。',
     pausedTitle: '同期を一時停止中',
     uploadAnew: 'この端末のデータを送る',
     turnOff: '同期をオフにする',
@@ -715,6 +714,7 @@ export const ja = {
       '購入は完了しましたが、Proがまだ有効ではありません。「購入を復元」をお試しください。',
     proRestored: 'Proを復元しました',
     nothingToRestore: 'このApple Accountに有効なProの登録はありません。',
+    proEnded: 'Proが終了したため、同期を停止しました。データはこの端末に残ります。',
     cloudSignedOut: 'iCloudがオフです。端末の設定でサインインし、iCloud Driveを許可してください。',
     cloudOffline: 'オフラインです。接続が戻ると同期を再開します。',
     cloudFull: 'iCloudに書き込めません。iCloudかこの端末の容量がいっぱいかもしれません。',

@@ -587,7 +587,6 @@ export const ko = {
     never: '아직 없음',
     handedOver:
       '이 기기의 iCloud에 마지막으로 모두 넘긴 시각이에요. 업로드가 끝났는지는 앱에서 알 수 없고, iCloud가 가득 차면 올라가지 않아요.',
-    lapsed: 'Pro가 끝나 동기화가 멈췄어요. 데이터는 이 기기에 남아 있어요.',
     pausedTitle: '동기화 일시 중지',
     uploadAnew: '이 기기의 데이터 올리기',
     turnOff: '동기화 끄기',
@@ -716,6 +715,7 @@ export const ko = {
     purchaseNotActive: '구매는 됐지만 Pro가 아직 켜지지 않았어요. ‘구매 복원’을 눌러 보세요.',
     proRestored: 'Pro를 복원했어요',
     nothingToRestore: '이 Apple 계정에는 이용 중인 Pro 구독이 없어요.',
+    proEnded: 'Pro가 끝나 동기화가 멈췄어요. 데이터는 이 기기에 남아 있어요.',
     cloudSignedOut:
       'iCloud가 꺼져 있어요. 휴대폰 설정에서 로그인하고 iCloud Drive를 허용해 주세요.',
     cloudOffline: '오프라인이에요. 연결되면 동기화를 이어 가요.',

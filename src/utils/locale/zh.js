@@ -566,7 +566,6 @@ export const zh = {
     never: '尚未同步',
     handedOver:
       '这是本机的 iCloud 上次接收全部更改的时间。应用无法得知上传是否完成；iCloud 空间已满时不会上传。',
-    lapsed: 'Pro 已到期，同步已停止。数据仍保留在本设备上。',
     pausedTitle: '同步已暂停',
     uploadAnew: '上传本机数据',
     turnOff: '关闭同步',
@@ -689,6 +688,7 @@ export const zh = {
     purchaseNotActive: '购买已完成，但 Pro 尚未生效。请试试“恢复购买”。',
     proRestored: 'Pro 已恢复',
     nothingToRestore: '此 Apple 账户没有有效的 Pro 订阅。',
+    proEnded: 'Pro 已到期，同步已停止。数据仍保留在本设备上。',
     cloudSignedOut: 'iCloud 未开启。请在手机设置中登录并允许 iCloud 云盘。',
     cloudOffline: '当前没有网络，联网后将继续同步。',
     cloudFull: 'iCloud 无法写入更多文件，iCloud 或本设备的空间可能已满。',

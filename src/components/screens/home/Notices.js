@@ -2,12 +2,13 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { ReminderNotice } from '@/components/reminders/ReminderNotice';
+import { BackupStopped } from '@/components/sync/BackupStopped';
 import { Banner } from '@/components/ui/Banner';
 import { useLocale } from '@/components/ui/useLocale';
 import { exportData } from '@/services/actions/allData';
-import { dismissUnreadable } from '@/services/actions/settings';
+import { changeSettings, dismissUnreadable } from '@/services/actions/settings';
 import { dismissRestoring } from '@/services/actions/sync';
-import { useProStore } from '@/services/state/pro';
+import { useProStore, useSyncNotice } from '@/services/state/pro';
 import { useStore } from '@/services/state/store';
 import { message } from '@/utils/result';
 
@@ -61,10 +62,29 @@ function RestoringNotice() {
   );
 }
 
+/** These last until she does something. Being offline, or one pass that fails, passes by itself. */
+const LASTING = ['proEnded', 'cloudSignedOut', 'cloudFull', 'cloudCopyGone', 'cloudSilent'];
+
+function BackupNotice() {
+  const notice = useSyncNotice();
+  const isRestoring = useProStore((state) => state.isRestoring);
+  const dismissed = useStore((state) => state.settings.dismissedSyncStop);
+  if (!notice || isRestoring || !LASTING.includes(notice.code) || notice.code === dismissed)
+    return null;
+  return (
+    <BackupStopped
+      reason={notice}
+      tone="neutral"
+      onDismiss={() => changeSettings({ dismissedSyncStop: notice.code })}
+    />
+  );
+}
+
 export function Notices() {
   return (
     <>
       <RestoringNotice />
+      <BackupNotice />
       <ReminderNotice />
       <UnreadableNotice />
     </>

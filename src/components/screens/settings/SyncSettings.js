@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 
+import { BackupStopped } from '@/components/sync/BackupStopped';
 import { Banner } from '@/components/ui/Banner';
 import { Divider, Stack } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Page';
@@ -15,7 +15,7 @@ import { useBusy } from '@/components/ui/useBusy';
 import { useLocale } from '@/components/ui/useLocale';
 import { proLinks, restorePurchases } from '@/services/actions/pro';
 import { switchSync, syncNow } from '@/services/actions/sync';
-import { useProStore } from '@/services/state/pro';
+import { useProStore, useSyncNotice } from '@/services/state/pro';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
 import { SettingRow, SettingsCard } from './SettingRow';
@@ -24,25 +24,11 @@ import { SettingRow, SettingsCard } from './SettingRow';
 const UNDER_WAY = ['cloudWaiting', 'cloudLooking', 'cloudNoCopy', 'cloudUnreadable'];
 
 function SyncNotice() {
-  const { words, format } = useLocale();
-  const notice = useProStore((state) => state.notice);
+  const { format } = useLocale();
+  const notice = useSyncNotice();
   if (!notice) return null;
-  const text = format.message(notice);
-  if (UNDER_WAY.includes(notice.code))
-    return <Banner glyph={CloudDownload} tone="neutral" message={text} />;
-  const choices = [
-    { label: words.sync.uploadAnew, onPress: () => syncNow({ isAsked: true, startsAnew: true }) },
-    { label: words.sync.turnOff, onPress: () => switchSync(false) },
-  ];
-  return (
-    <Banner
-      glyph={CloudAlert}
-      tone="caution"
-      title={words.sync.pausedTitle}
-      message={text}
-      actions={notice.code === 'cloudCopyGone' ? choices : []}
-    />
-  );
+  if (!UNDER_WAY.includes(notice.code)) return <BackupStopped reason={notice} tone="caution" />;
+  return <Banner glyph={CloudDownload} tone="neutral" message={format.message(notice)} />;
 }
 
 function SyncNow() {
@@ -85,13 +71,10 @@ export function SyncSettings() {
   const syncEnabled = useStore((state) => state.settings.syncEnabled);
   const lastSyncAt = useStore((state) => state.settings.lastSyncAt);
   const [isRestoring, run] = useBusy();
-  const isOn = isPro && syncEnabled;
+  const isOn = Boolean(isPro) && syncEnabled;
   return (
     <Section title={words.pro.title}>
-      {isOn && <SyncNotice />}
-      {proLinks && syncEnabled && !isPro && (
-        <Banner glyph={CloudAlert} tone="caution" message={words.sync.lapsed} />
-      )}
+      <SyncNotice />
       <SettingsCard>
         <Toggle
           label={words.sync.toggle}
