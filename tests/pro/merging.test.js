@@ -1,7 +1,7 @@
 // Changes made apart on two devices, and what imports and their Undo do to them.
 import { createDevice020 } from '../support/device020';
 import { createAccount } from '../support/fakeICloud';
-import { entriesOf, productRecord } from '../support/records';
+import { entriesOf, locationRecord, productRecord } from '../support/records';
 import { CLOUD, CSV, SHEET, STORE, ZIP } from '../support/release020';
 import { loadDevice, syncInTurn } from '../support/syncingDevice';
 
@@ -78,6 +78,14 @@ describe('changes made apart', () => {
     const product = await outcome();
     expect(product).toMatchObject({ state: 'usedUp', openedDate: '2026-10-01', ...kept });
     expect(lastMove(product)).toBe('usedUp');
+  });
+
+  test('a state that 0.2.0 left at odds with History is put right on every device', async () => {
+    const history = [{ id: 'e', fromState: 'idle', toState: 'usedUp', at: serum.updatedAt }];
+    account.files.clear();
+    await a.reset(account, entriesOf({ products: [{ ...serum, state: 'idle', history }] }));
+    await b.reset(account, entriesOf());
+    expect((await outcome()).state).toBe('usedUp');
   });
 
   test('a price goes with its currency', async () => {
@@ -256,6 +264,16 @@ describe('Undo of an import', () => {
     expect([namesOn(a).length, a.state().locations.length]).toEqual([6, 4]);
   });
 
+  test('spares another device’s location of the same name', async () => {
+    // Its id is the greater, so it is the one that would be joined into the other.
+    await a.reset(account, entriesOf({ locations: [locationRecord('z', 'Desk')] }));
+    await b.importFile(SHEET);
+    await syncInTurn(b, a);
+    await b.undo();
+    await syncInTurn(b, a);
+    expect(a.state().locations).toMatchObject([{ id: 'z' }]);
+  });
+
   test('keeps a location that a kept product names', async () => {
     await b.addProduct('own', { name: 'Own', category: 'tool', state: 'unopened' });
     await b.importFile(SHEET);
@@ -283,9 +301,10 @@ describe('Undo of an import', () => {
       );
     await syncInTurn(b);
     const [before, shelf] = [stored(), await shelfOf(b)];
-    later();
+    later(MONTH_MS);
     expect((await b.importFile(zip)).counts).toMatchObject({ updated: 1, revived: 1 });
     await syncInTurn(b);
+    await b.sweepPhotos();
     await b.undo();
     expect([stored(), await shelfOf(b)]).toEqual([before, shelf]);
     await syncInTurn(b, a, b);

@@ -34,6 +34,7 @@ export function loadDevice() {
     ...require('@/services/actions/locations'),
     ...require('@/services/actions/settings'),
     ...toasts,
+    sweepPhotos: require('@/services/data/photos').sweepPhotos,
     state: () => useStore.getState(),
     exportData: shared(exportData),
     exportSpreadsheet: shared(exportSpreadsheet),
