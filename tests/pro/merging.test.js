@@ -88,6 +88,27 @@ describe('changes made apart', () => {
     expect((await outcome()).state).toBe('usedUp');
   });
 
+  test.each([
+    ['move', () => b.relocateProducts([id], { id: 'fridge', name: 'Fridge' })],
+    ['mark', () => b.markProduct(id, 'usedUp')],
+  ])('a %s that is undone reverses neither a change nor a deletion', async (_, act) => {
+    await a.editProduct(id, { locationId: 'bath' });
+    later();
+    await act().then(b.undo);
+    expect(await outcome()).toMatchObject({ locationId: 'bath', state: 'unopened' });
+    await a.deleteProduct(id);
+    later();
+    await act().then(b.undo);
+    expect(await outcome()).toBeUndefined();
+  });
+
+  test('a move that is undone after it was sent is undone everywhere', async () => {
+    await b.relocateProducts([id], { id: 'fridge', name: 'Fridge' });
+    await syncInTurn(b, a);
+    await b.undo();
+    expect((await outcome()).locationId).toBeNull();
+  });
+
   test('a price goes with its currency', async () => {
     await a.editProduct(id, { price: '1500', currency: 'JPY' });
     later();

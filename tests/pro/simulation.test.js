@@ -118,10 +118,14 @@ const EDITS = {
   async undo(device, number) {
     const { id, state } = pick(device.state().products, number) ?? {};
     if (!id) return;
+    const noted = world.changes.length;
     await noting(device, id, () => device.markProduct(id, state === 'inUse' ? 'usedUp' : 'inUse'));
     const { onUndo } = device.useToast.getState().toast;
+    const markedAt = stored(device, id).updatedAt;
     if (number % 2 && !world.isInPass) await device.sync();
     await noting(device, id, async () => onUndo?.());
+    // Where no pass saw the mark, neither it nor its Undo is a change.
+    if (!(stored(device, id).changedAt?.fields.state >= markedAt)) world.changes.length = noted;
   },
   delete: toProduct((device, { id }) => {
     excuseUnsent(device, (_, { productId }) => productId === id);

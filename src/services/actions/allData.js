@@ -1,6 +1,7 @@
 import { attempt } from '@/services/data/failures';
 import { loadCollection } from '@/services/data/loading';
 import { enqueue } from '@/services/data/queue';
+import { noteSharing } from '@/services/data/sharing';
 import * as files from '@/services/device/files';
 import * as notifications from '@/services/device/notifications';
 import * as photoFiles from '@/services/device/photoFiles';
@@ -34,10 +35,10 @@ async function shareExport(file) {
 }
 
 export const exportData = oneAtATime(async () => {
-  const file = await enqueue(
-    async () => exportFileOf(await storage.readMany(await ownKeys()), new Date()),
-    'exportFailed',
-  );
+  const file = await enqueue(async () => {
+    noteSharing();
+    return exportFileOf(await storage.readMany(await ownKeys()), new Date());
+  }, 'exportFailed');
   // Outside the queue: the share sheet stays open for as long as she likes.
   return reportFailure(
     file.ok ? await attempt(() => shareExport(file.value), 'exportFailed') : file,

@@ -2,6 +2,7 @@ import { attempt } from '@/services/data/failures';
 import { pause } from '@/services/data/pause';
 import { usePendingImport } from '@/services/data/pendingImport';
 import { announcePhotos, incoming, releasePhotos } from '@/services/data/photos';
+import { watchSharing } from '@/services/data/sharing';
 import { write } from '@/services/data/write';
 import * as photoFiles from '@/services/device/photoFiles';
 import * as storage from '@/services/device/storage';
@@ -89,7 +90,7 @@ function summaryOf({ steps }, photos) {
 export async function storeImport(opened, plan, { steps, onProgress }) {
   // Only one import can be undone at a time.
   dismissToast();
-  const log = { steps, at: Date.now() };
+  const log = { steps, at: Date.now(), wasShared: watchSharing() };
   usePendingImport.setState({ log });
   const photos = photosToImport(opened, plan, useStore.getState().products);
   const parts = chunked(plan.changes, RECORDS_AT_ONCE);

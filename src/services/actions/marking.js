@@ -1,9 +1,11 @@
+import { watchSharing } from '@/services/data/sharing';
 import { write } from '@/services/data/write';
 import { randomId } from '@/services/device/ids';
 import { reportFailure, showToast, showUndo } from '@/services/state/toasts';
 import { shadedName } from '@/utils/locale/display';
 import { edited, moved, undone } from '@/utils/product/changes';
 import { changeOf, existing } from '@/utils/records/batch';
+import { asNeverChanged } from '@/utils/records/changeTimes';
 import { fail, message, ok, Refusal } from '@/utils/result';
 
 /** @import { Offer } from '@/services/state/toasts' */
@@ -51,6 +53,7 @@ async function changeEach(steps, needed = []) {
  * }} how
  */
 async function changeWithUndo(ids, { step, back, said, needed, isSuccess, offer }) {
+  const wasShared = watchSharing();
   const { result, changed, refusals } = await changeEach(
     ids.map((id) => [id, step]),
     needed,
@@ -61,8 +64,14 @@ async function changeWithUndo(ids, { step, back, said, needed, isSuccess, offer 
     return ids.length > 1 ? result : reportFailure(refusals[0] ?? result);
   }
 
+  /** @type {(before: Product) => Step} */
+  const takingBack = (before) => (product, now) => {
+    const next = back(before)(product, now);
+    return next === product || wasShared() ? next : asNeverChanged(next, before);
+  };
+
   async function undo() {
-    const undoing = await changeEach(changed.map((before) => [before.id, back(before)]));
+    const undoing = await changeEach(changed.map((before) => [before.id, takingBack(before)]));
     if (!undoing.result.ok || undoing.refusals.length === 0) return undoing.result;
     return changed.length === 1
       ? undoing.refusals[0]

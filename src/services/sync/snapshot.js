@@ -1,6 +1,7 @@
 import { pause } from '@/services/data/pause';
 import { usePendingImport } from '@/services/data/pendingImport';
 import { enqueue } from '@/services/data/queue';
+import { noteSharing } from '@/services/data/sharing';
 import * as photoFiles from '@/services/device/photoFiles';
 import * as storage from '@/services/device/storage';
 import { useStore } from '@/services/state/store';
@@ -64,7 +65,7 @@ export async function takeSnapshot(listing) {
   // Inside the queue, so that the records and the photos are those of one moment.
   const read = await enqueue(async () => {
     const { log } = usePendingImport.getState();
-    if (log && listing) log.wasSynced = true;
+    if (listing) noteSharing();
     return { log, versions: await readVersions(), photos: new Set(await photoFiles.list()) };
   }, 'syncFailed');
   if (!read.ok) throw new Refusal(read);

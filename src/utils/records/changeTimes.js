@@ -128,6 +128,20 @@ export function revised(kind, record, change, now) {
 }
 
 /**
+ * For the Undo of a change that no other device has seen. The fields that it has just put back get
+ * their earlier times, so that a change which was taken back outranks nothing.
+ * @type {<V extends Version>(undone: V, before: Version) => V}
+ */
+export function asNeverChanged(undone, before) {
+  const [times, earlier] = [changeTimesOf(undone), changeTimesOf(before)];
+  for (const [field, time] of Object.entries(times.fields)) {
+    if (time === timeOf(undone.updatedAt))
+      times.fields[field] = earlier.fields[field] ?? earlier.others;
+  }
+  return withChangeTimes(undone, times, undone.updatedAt);
+}
+
+/**
  * The same changes under a later `updatedAt`, for what the app does by itself. It then sorts after
  * these versions, and still loses to any later edit or deletion.
  * @type {<V extends Version>(version: V, earlier: Version[]) => V}

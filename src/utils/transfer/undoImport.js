@@ -20,7 +20,7 @@ import { deviceFieldsOf, isDeleted } from '@/utils/records/versions';
  * @typedef {object} ImportLog
  * @property {Map<string, ImportStep>} steps
  * @property {number} at When it began.
- * @property {boolean} [wasSynced] What it added may have been sent, as provisional versions.
+ * @property {() => boolean} wasShared Whether what it added may have been sent, as provisional versions.
  */
 
 /**
@@ -91,7 +91,7 @@ export function undoing(log, productsNow) {
     }
     if (before || KINDS[kind].isSingle)
       return { v: stored.v, ...before, ...deviceFieldsOf(kind, stored) };
-    return log.wasSynced ? tombstoneAt(stored, provisionalInstant(log.at)) : ERASED;
+    return log.wasShared() ? tombstoneAt(stored, provisionalInstant(log.at)) : ERASED;
   };
 
   const changes = [...log.steps]
