@@ -82,3 +82,13 @@ test.each([
     timelineOf(corrected).map(({ move, day }) => `${move?.toState ?? 'added'} ${day}`),
   ).toEqual(steps);
 });
+
+test('History ends in the product’s state, though its opened date is before an earlier move', () => {
+  const finished = moved(product(), 'usedUp', 'a', new Date('2026-12-20T10:00:00Z'));
+  const reopened = edited(finished, { state: 'inUse', openedDate: '2026-12-01' }, 'b', NOW);
+  expect(timelineOf(reopened).map(({ move }) => move?.toState)).toEqual([
+    undefined,
+    'usedUp',
+    'inUse',
+  ]);
+});

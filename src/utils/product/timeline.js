@@ -25,7 +25,9 @@ export function timelineOf(product) {
   if (!opening || !openedDate) return steps;
 
   const others = steps.filter((step) => step !== opening);
-  const place = steps.findIndex((step) => step === opening || step.day > openedDate);
+  // It goes before the adding at most: the last line must be the move that gave the product its state.
+  const isFirstMove = opening === steps[1];
+  const place = isFirstMove && steps[0].day > openedDate ? 0 : steps.indexOf(opening);
   others.splice(place, 0, { ...opening, day: openedDate });
   return others;
 }
