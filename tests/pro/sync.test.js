@@ -248,6 +248,15 @@ test('on another account, nothing is uploaded until she says so', async () => {
   expect(screen.queryByText('Sync is paused')).toBeNull();
 });
 
+test('a copy that another device has started anew is not called gone', async () => {
+  await launchWithSerum();
+  iCloud.device.account.files = new Map([['marker~other', Buffer.from('')]]);
+  await syncNow();
+  expect(screen.getByText(/holds another copy/)).toBeVisible();
+  await tap('Join that copy');
+  expect([iCloud.names('marker~'), iCloud.names('product~').length]).toEqual([['marker~other'], 1]);
+});
+
 test('switched off, it makes no call', async () => {
   await launchWithSerum();
   await openTab('Settings');

@@ -20,6 +20,7 @@ export function BackupStopped({ reason, tone, onDismiss }) {
       message={format.message(reason)}
       actions={[
         reason.code === 'cloudCopyGone' && { label: words.sync.uploadAnew, onPress: upload },
+        reason.code === 'cloudOtherCopy' && { label: words.sync.joinCopy, onPress: upload },
         { label: words.sync.turnOff, onPress: () => switchSync(false) },
         onDismiss ? { label: words.actions.dismiss, onPress: onDismiss } : null,
       ]}

@@ -15,6 +15,9 @@ const MARKER = 'marker~';
 /** How long iCloud may take to list anything on a phone that is new or restored. */
 export const FIRST_LISTING_MS = 5 * 60_000;
 
+/** @param {Listing} listing */
+export const markersIn = (listing) => [...listing.keys()].filter((name) => name.startsWith(MARKER));
+
 const readState = async () => (await readRecord('sync')) ?? SyncStateSchema.parse({});
 
 /** @type {(pass: Pass, state: SyncState) => Promise<void>} */
@@ -44,10 +47,11 @@ export async function claimFolder(pass, listing, { hasRecords, startsAnew, isRea
     await saveState(pass, { ...state, markerMissingSince, handedOver: [] });
     const isGone =
       isReady || Math.abs(Date.now() - Date.parse(markerMissingSince)) >= FIRST_LISTING_MS;
-    throw new Refusal(fail(isGone ? 'cloudCopyGone' : 'cloudLooking'));
+    if (!isGone) throw new Refusal(fail('cloudLooking'));
+    throw new Refusal(fail(markersIn(listing).length > 0 ? 'cloudOtherCopy' : 'cloudCopyGone'));
   }
 
-  let marker = [...listing.keys()].find((name) => name.startsWith(MARKER)) ?? null;
+  let marker = /** @type {string | null} */ (markersIn(listing)[0] ?? null);
   if (!marker && hasRecords) {
     marker = MARKER + randomId();
     await pass.cloud.createFolder();

@@ -615,6 +615,7 @@ export const de = {
       'Da hat iCloud auf diesem Handy zuletzt alles übernommen. Die App sieht nicht, ob der Upload fertig ist, und eine volle iCloud lädt nichts hoch.',
     pausedTitle: 'Sync pausiert',
     uploadAnew: 'Diese Sammlung hochladen',
+    joinCopy: 'Zusammenführen',
     turnOff: 'Sync ausschalten',
     restoringTitle: 'Deine Sammlung wird geladen',
     noCopyTitle: 'Nichts zum Wiederherstellen',
@@ -766,6 +767,8 @@ export const de = {
     cloudSilent: 'iCloud antwortet nicht. Bleibt das so, starte die App neu.',
     cloudCopyGone:
       'In dieser iCloud gibt es keine Kopie deiner Sammlung: Sie wurde gelöscht, oder es ist ein anderer Apple Account. Bis du entscheidest, wird nichts hochgeladen.',
+    cloudOtherCopy:
+      'In dieser iCloud liegt eine andere Kopie als die, mit der dieses Gerät abgeglichen hat. Beim Zusammenführen bleiben die Produkte beider erhalten. Bis du entscheidest, wird nichts hochgeladen.',
     cloudLooking:
       'Deine Sammlung wird in iCloud gesucht. Auf einem neuen Handy kann das einige Minuten dauern.',
     cloudNoCopy:

@@ -718,6 +718,7 @@ export const en = {
       'That is when iCloud on this phone last took everything. The app cannot see whether the upload has finished, and a full iCloud uploads nothing.',
     pausedTitle: 'Sync is paused',
     uploadAnew: 'Upload this shelf',
+    joinCopy: 'Join that copy',
     turnOff: 'Turn sync off',
     restoringTitle: 'Restoring your shelf',
     noCopyTitle: 'Nothing to restore',
@@ -894,6 +895,8 @@ export const en = {
     cloudSilent: 'iCloud is not answering. If that lasts, close the app and open it again.',
     cloudCopyGone:
       'This iCloud has no copy of your shelf: it was deleted, or this is another Apple Account. Nothing is uploaded until you choose.',
+    cloudOtherCopy:
+      'This iCloud holds another copy than the one that this device synced with. Joining it keeps the products of both. Nothing is uploaded until you choose.',
     cloudLooking: 'Looking for your shelf in iCloud. On a new phone that can take some minutes.',
     cloudNoCopy:
       'No copy of your shelf was found in this iCloud. Check that this is the same Apple Account, or import a file from Export data. If a copy turns up, it is still restored.',

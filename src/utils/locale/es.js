@@ -626,6 +626,7 @@ export const es = {
       'Es la última vez que el iCloud de este teléfono lo recibió todo. La app no puede ver si la subida ha terminado, y un iCloud lleno no sube nada.',
     pausedTitle: 'Sincronización en pausa',
     uploadAnew: 'Subir esta colección',
+    joinCopy: 'Unirlas',
     turnOff: 'Dejar de sincronizar',
     restoringTitle: 'Restaurando tu colección',
     noCopyTitle: 'Nada que restaurar',
@@ -774,6 +775,8 @@ export const es = {
     cloudSilent: 'iCloud no responde. Si sigue así, cierra la app y ábrela de nuevo.',
     cloudCopyGone:
       'En este iCloud no hay copia de tu colección: se eliminó o es otra cuenta de Apple. No se subirá nada hasta que elijas.',
+    cloudOtherCopy:
+      'En este iCloud hay una copia distinta de la que sincronizaba este dispositivo. Al unirlas se conservan los productos de ambas. No se subirá nada hasta que elijas.',
     cloudLooking:
       'Buscando tu colección en iCloud. En un teléfono nuevo puede tardar unos minutos.',
     cloudNoCopy:

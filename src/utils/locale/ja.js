@@ -588,6 +588,7 @@ export const ja = {
       'この端末のiCloudに最後にすべてを渡した時刻です。アップロードが済んだかはアプリから確認できず、iCloudが満杯だと送られません。',
     pausedTitle: '同期を一時停止中',
     uploadAnew: 'この端末のデータを送る',
+    joinCopy: '統合する',
     turnOff: '同期をオフにする',
     restoringTitle: 'データを復元中',
     noCopyTitle: '復元できるデータがありません',
@@ -721,6 +722,8 @@ export const ja = {
     cloudSilent: 'iCloudが応答しません。続く場合はアプリを開き直してください。',
     cloudCopyGone:
       'このiCloudにコピーがありません。削除されたか、別のApple Accountです。選ぶまで何も送信しません。',
+    cloudOtherCopy:
+      'このiCloudには、この端末が同期していたものとは別のコピーがあります。統合すると両方のコスメが残ります。選ぶまで何も送信しません。',
     cloudLooking: 'iCloudでデータを探しています。新しい端末では数分かかることがあります。',
     cloudNoCopy:
       'このiCloudにコピーは見つかりませんでした。同じApple Accountか確認するか、書き出したファイルを取り込んでください。後から見つかれば復元します。',

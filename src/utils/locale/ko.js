@@ -589,6 +589,7 @@ export const ko = {
       '이 기기의 iCloud에 마지막으로 모두 넘긴 시각이에요. 업로드가 끝났는지는 앱에서 알 수 없고, iCloud가 가득 차면 올라가지 않아요.',
     pausedTitle: '동기화 일시 중지',
     uploadAnew: '이 기기의 데이터 올리기',
+    joinCopy: '합치기',
     turnOff: '동기화 끄기',
     restoringTitle: '화장대 복원 중',
     noCopyTitle: '복원할 데이터가 없어요',
@@ -723,6 +724,8 @@ export const ko = {
     cloudSilent: 'iCloud가 응답하지 않아요. 계속되면 앱을 다시 열어 주세요.',
     cloudCopyGone:
       '이 iCloud에 사본이 없어요. 삭제됐거나 다른 Apple 계정이에요. 선택하기 전에는 아무것도 올리지 않아요.',
+    cloudOtherCopy:
+      '이 iCloud에는 이 기기가 동기화하던 것과 다른 사본이 있어요. 합치면 양쪽 제품이 모두 남아요. 선택하기 전에는 아무것도 올리지 않아요.',
     cloudLooking: 'iCloud에서 데이터를 찾고 있어요. 새 휴대폰에서는 몇 분 걸릴 수 있어요.',
     cloudNoCopy:
       '이 iCloud에서 사본을 찾지 못했어요. 같은 Apple 계정인지 확인하거나 내보낸 파일을 가져오세요. 나중에 사본이 나타나면 복원해요.',

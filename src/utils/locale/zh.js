@@ -568,6 +568,7 @@ export const zh = {
       '这是本机的 iCloud 上次接收全部更改的时间。应用无法得知上传是否完成；iCloud 空间已满时不会上传。',
     pausedTitle: '同步已暂停',
     uploadAnew: '上传本机数据',
+    joinCopy: '合并',
     turnOff: '关闭同步',
     restoringTitle: '正在恢复你的收藏',
     noCopyTitle: '没有可恢复的内容',
@@ -695,6 +696,8 @@ export const zh = {
     cloudSilent: 'iCloud 没有响应。如持续如此，请重新打开应用。',
     cloudCopyGone:
       '这个 iCloud 中没有你的副本：可能已被删除，或换了 Apple 账户。在你选择之前不会上传任何内容。',
+    cloudOtherCopy:
+      '这个 iCloud 中的副本不是本机之前同步的那一份。合并后两边的产品都会保留。在你选择之前不会上传任何内容。',
     cloudLooking: '正在 iCloud 中查找你的收藏，新手机上可能需要几分钟。',
     cloudNoCopy:
       '在这个 iCloud 中没有找到你的副本。请确认是同一个 Apple 账户，或导入之前导出的文件。如果副本稍后出现，仍会恢复。',

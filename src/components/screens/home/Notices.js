@@ -63,7 +63,14 @@ function RestoringNotice() {
 }
 
 /** These last until she does something. Being offline, or one pass that fails, passes by itself. */
-const LASTING = ['proEnded', 'cloudSignedOut', 'cloudFull', 'cloudCopyGone', 'cloudSilent'];
+const LASTING = [
+  'proEnded',
+  'cloudSignedOut',
+  'cloudFull',
+  'cloudCopyGone',
+  'cloudOtherCopy',
+  'cloudSilent',
+];
 
 function BackupNotice() {
   const notice = useSyncNotice();
