@@ -203,6 +203,17 @@ test('a restore with no copy says so after five minutes, and still takes one tha
   expect([rowNames(), screen.queryByText('Nothing to restore')]).toEqual([['Serum'], null]);
 });
 
+test('a product that she adds meanwhile does not pass for a restored shelf', async () => {
+  await launchAsPro();
+  await changePhone();
+  await tap('New phone? Restore from iCloud');
+  await addProduct({ Name: 'Toner', 'Shelf-life date': '2030-01-01' });
+  await tap('Back');
+  await wait(370_000);
+  expect(screen.getByText('Nothing to restore')).toBeVisible();
+  expect(iCloud.names('product~')).toHaveLength(1);
+});
+
 test('a new phone gets her reminder times and currency', async () => {
   await launchWithSerum();
   await act(() => changeSettings({ reminderTime: '07:30', currency: 'JPY' }));

@@ -7,7 +7,7 @@ import { receivePhotos, receiveRecords } from './receiving';
 import { answerResendRequests, requestResends, send } from './sending';
 import { takeSnapshot } from './snapshot';
 import { removeListed, store, workThrough } from './steps';
-import { claimFolder, saveState } from './syncState';
+import { claimFolder, markersIn, saveState } from './syncState';
 
 /** @import { Snapshot } from '@/utils/sync/comparison' */
 /** @import { Listing } from '@/utils/sync/names' */
@@ -15,7 +15,7 @@ import { claimFolder, saveState } from './syncState';
 
 /**
  * What one pass leaves for the next, for as long as the app runs.
- * @typedef {{ snapshot?: Snapshot, hasSeenCopy?: boolean }} Memory
+ * @typedef {{ snapshot?: Snapshot, hasSeenCopy?: boolean, ownMarker?: string }} Memory
  */
 
 /**
@@ -51,7 +51,8 @@ async function exchangeRecords(pass, { snapshot, listing, merged, earlier }) {
  * @param {Pass} pass
  * @param {Memory} memory
  * @param {{ startsAnew?: boolean }} [options]
- * @returns {Promise<{ hasMoved: boolean }>} Whether anything was sent or received.
+ * @returns {Promise<{ hasMoved: boolean, hasFoundCopy: boolean }>} Whether anything was sent or received,
+ *   and whether iCloud has a copy other than one that this device has just begun.
  */
 export async function runPass(pass, memory, { startsAnew } = {}) {
   await pass.cloud.ensureReachable();
@@ -63,6 +64,7 @@ export async function runPass(pass, memory, { startsAnew } = {}) {
     isReady: Boolean(memory.hasSeenCopy),
   });
   memory.hasSeenCopy = state.marker !== null;
+  if (state.marker && !listed.has(state.marker)) memory.ownMarker = state.marker;
 
   const { snapshot, listing, comparison, refusal, ...records } = await exchangeRecords(pass, {
     snapshot: before,
@@ -95,5 +97,8 @@ export async function runPass(pass, memory, { startsAnew } = {}) {
     comparison.incoming.length + photos.missing + unsentRecords(snapshot, listing).length;
   if (pending > bad.length) throw new Refusal(fail('cloudWaiting', pending));
   if (pending > 0) throw new Refusal(fail('cloudUnreadable', bad.length));
-  return { hasMoved: snapshot !== before || listing !== listed };
+  return {
+    hasMoved: snapshot !== before || listing !== listed,
+    hasFoundCopy: markersIn(listed).some((name) => name !== memory.ownMarker),
+  };
 }

@@ -85,15 +85,17 @@ export function startSchedule(cloud) {
 
   /** @type {(pass: Pass, request: Request) => Promise<void>} */
   async function runAndNote(pass, { isAsked, startsAnew }) {
-    const { hasMoved } = await runPass(pass, memory, { startsAnew });
+    const { hasMoved, hasFoundCopy } = await runPass(pass, memory, { startsAnew });
     // A new phone's first listings may be empty, though the shelf is there.
-    if (useProStore.getState().isRestoring && useStore.getState().products.length === 0) {
-      emptySince ||= Date.now();
-      throw new Refusal(
-        fail(Date.now() - emptySince < FIRST_LISTING_MS ? 'cloudLooking' : 'cloudNoCopy'),
-      );
-    }
-    await noteSuccess(pass, hasMoved || Boolean(isAsked));
+    const isLooking =
+      useProStore.getState().isRestoring &&
+      !(hasFoundCopy && useStore.getState().products.length > 0);
+    if (hasMoved || !isLooking) await noteSuccess(pass, hasMoved || Boolean(isAsked));
+    if (!isLooking) return;
+    emptySince ||= Date.now();
+    throw new Refusal(
+      fail(Date.now() - emptySince < FIRST_LISTING_MS ? 'cloudLooking' : 'cloudNoCopy'),
+    );
   }
 
   async function runNext() {
