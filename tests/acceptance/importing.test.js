@@ -162,6 +162,29 @@ test('from an export the newer wins, histories join, the deleted come back, and 
   expect(screen.getByText(/but for 1 product/)).toBeVisible();
 });
 
+test('a backup over a spreadsheet’s rows is previewed as it will be, without the earlier Undo', async () => {
+  await launchWith();
+  await pickImport('Name,Category,Location\nToner,Skincare,Bath\nBalm,Skincare,Bath');
+  await tap('Import 2 products');
+  const [[toner, balm], [bath]] = [live(), disk.all('location')];
+  const updatedAt = '2026-12-01T09:00:00.000Z';
+  await importFromSettings(
+    exportOf({
+      products: [
+        { ...toner, notes: 'Mine', updatedAt },
+        { v: 1, id: balm.id, deletedAt: updatedAt },
+      ],
+      locations: [{ ...bath, name: 'Shower', updatedAt }],
+    }),
+  );
+  expect(screen.getByText('Updates to your shelf')).toBeVisible();
+  expect(screen.getByText(/1 product from a spreadsheet will go/)).toBeVisible();
+  expect(screen.getByText('Unopened · Shower')).toBeVisible();
+  expect(screen.queryByText('Undo')).toBeNull();
+  await tap('Import 1 product');
+  expect(live()).toMatchObject([{ name: 'Toner', notes: 'Mine' }]);
+});
+
 test('an export of 0.1.0 restores whole, and neither grants Pro nor turns sync on', async () => {
   await launchWith();
   const records = (kind) =>

@@ -279,7 +279,7 @@ describe('Undo of an import', () => {
     expect(await shelfOf(a)).toEqual({ products: [], locations: [], photos: [] });
 
     later();
-    await b.importFile(SHEET);
+    expect((await b.importFile(SHEET)).counts).toMatchObject({ added: 6, revived: 0 });
     b.dismissToast();
     await syncInTurn(b, a);
     expect([namesOn(a).length, a.state().locations.length]).toEqual([6, 4]);

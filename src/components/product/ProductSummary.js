@@ -33,7 +33,8 @@ export function ProductSummary({ product, aside, location: given }) {
   const tier = tiersOn(today)(product);
   const expiry = tier && expiryOf(product);
   const byline = dotted(product.brand, product.shade);
-  const location = useLocationName(product) ?? given;
+  const stored = useLocationName(product);
+  const location = given ?? stored;
   return (
     <View style={styles.summary}>
       <ProductPicture product={product} />

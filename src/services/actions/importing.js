@@ -11,7 +11,9 @@ import { useStore } from '@/services/state/store';
 import { dismissToast, showUndo } from '@/services/state/toasts';
 import { chunked } from '@/utils/chunked';
 import { photosOf } from '@/utils/product/photos';
-import { kindOf } from '@/utils/records/kinds';
+import { isProvisional } from '@/utils/records/changeTimes';
+import { decode } from '@/utils/records/decoding';
+import { keyOf, kindOf } from '@/utils/records/kinds';
 import { fail, message, Refusal } from '@/utils/result';
 import { logged, photosBefore, undoing } from '@/utils/transfer/undoImport';
 
@@ -26,12 +28,28 @@ const RECORDS_AT_ONCE = 1000;
 /** @type {Record<string, import('@/utils/result').Failure>} */
 const CUT_OFF = { writeFailed: fail('importFailed'), storageFull: fail('noRoomToImport') };
 
+/** @param {string} key */
+const isProduct = (key) => kindOf(key) === 'product';
+
+/** Without the tombstones that Undo of an import has left, which are no deletion of hers. */
+async function keysInUse() {
+  const shown = new Set(useStore.getState().products.map(({ id }) => keyOf('product', id)));
+  const keys = new Set(await storage.allKeys());
+  for (const entry of await storage.readMany(
+    [...keys].filter((key) => isProduct(key) && !shown.has(key)),
+  )) {
+    const record = decode(entry);
+    if (record.kind === 'deleted' && isProvisional(record.tombstone)) keys.delete(entry[0]);
+  }
+  return keys;
+}
+
 /** @param {import('@/utils/transfer/zipEntries').Readable} file */
 export const openImport = (file) =>
   attempt(async () => {
     const { readSource } = await import('@/utils/transfer/source');
     const source = await readSource(file, useLocaleStore.getState().words);
-    const keys = new Set(await storage.allKeys());
+    const keys = await keysInUse();
     return {
       ...source,
       keys,
@@ -58,9 +76,6 @@ function endImport(log, photos) {
   if (usePendingImport.getState().log === log) usePendingImport.setState({ log: null });
   return releasePhotos([...photos, ...photosBefore(log)]);
 }
-
-/** @param {string} key */
-const isProduct = (key) => kindOf(key) === 'product';
 
 /** @type {(log: ImportLog, photos: string[]) => Promise<import('@/utils/result').Result<unknown>>} */
 async function undoImport(log, photos) {

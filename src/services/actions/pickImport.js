@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { attempt } from '@/services/data/failures';
-import { reportFailure } from '@/services/state/toasts';
+import { dismissToast, reportFailure } from '@/services/state/toasts';
 import { oneAtATime } from './oneAtATime';
 
 /** The file that the Import screen is to show. */
@@ -26,6 +26,8 @@ export const pickImport = oneAtATime(async (/** @type {() => void} */ onPicked) 
   reportFailure(picked);
   if (!picked.ok || !picked.value) return;
   releasePickedFile();
+  // The Undo of an earlier import would change the shelf under the preview.
+  dismissToast();
   usePickedFile.setState({ file: picked.value });
   onPicked();
 });
