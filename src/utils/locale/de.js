@@ -517,11 +517,11 @@ export const de = {
     deleteAllAction: 'Alles löschen',
     deleteCopyTitle: 'Auch die Kopie in iCloud löschen?',
     deleteCopy:
-      'Behältst du die Kopie, holt der Sync zurück, was iCloud erreicht hat. Exportiere deine Daten, um sicherzugehen. Deine anderen Geräte behalten ihre Produkte.',
+      'In beiden Fällen wird alles auf diesem Handy gelöscht, und deine anderen Geräte behalten ihre Produkte. Die Kopie stellt nur wieder her, was iCloud erreicht hat. Exportiere zur Sicherheit vorher.',
     unsent: (count) =>
       `Änderungen, die nicht nachweislich in iCloud sind und verloren gehen können: ${grouped(count)}.`,
     unconfirmed: (count) =>
-      `iCloud auf diesem Handy hat ${counted(count, 'Änderung', 'Änderungen')} übernommen, aber die App sieht nicht, was hochgeladen wurde. Ist iCloud voll, womöglich nichts.`,
+      `An iCloud übergebene Änderungen an Produkten, Orten oder Einstellungen: ${grouped(count)}. Die App sieht nicht, was hochgeladen wurde, und eine volle iCloud lädt nichts hoch.`,
     deleteCopyAction: 'Kopie auch löschen',
     keepCopyAction: 'Kopie behalten',
     about: 'Über die App',

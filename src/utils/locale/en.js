@@ -595,13 +595,13 @@ export const en = {
     deleteAllAction: 'Delete everything',
     deleteCopyTitle: 'Delete the iCloud copy too?',
     deleteCopy:
-      'If you keep the copy, turning sync on restores what did reach iCloud. Export data to be sure of everything. Your other devices keep their products either way.',
+      'Either way, everything on this phone is deleted, and your other devices keep their products. A copy that you keep can restore only what reached iCloud. To be sure, export your data first.',
     /** @param {number} count */
     unsent: (count) =>
       `${counted(count, 'change')} ${count === 1 ? 'is' : 'are'} not known to be in iCloud, and may be lost for good.`,
     /** @param {number} count */
     unconfirmed: (count) =>
-      `iCloud on this phone took ${counted(count, 'change')}, but the app cannot see what was uploaded. If iCloud is full, that may be nothing.`,
+      `${counted(count, 'change')} to products, locations or settings went to iCloud, but the app cannot see what was uploaded. A full iCloud uploads nothing.`,
     deleteCopyAction: 'Delete the iCloud copy too',
     keepCopyAction: 'Keep the iCloud copy',
     about: 'About',

@@ -525,11 +525,11 @@ export const es = {
     deleteAllAction: 'Eliminarlo todo',
     deleteCopyTitle: '¿Eliminar también la copia de iCloud?',
     deleteCopy:
-      'Si conservas la copia, al sincronizar volverá lo que sí llegó a iCloud. Exporta los datos para asegurarlo todo. Tus otros dispositivos conservan sus productos.',
+      'En ambos casos se elimina todo de este teléfono, y tus otros dispositivos conservan sus productos. La copia solo puede restaurar lo que llegó a iCloud. Para asegurarte, exporta antes los datos.',
     unsent: (count) =>
       `Cambios que no constan en iCloud y pueden perderse para siempre: ${grouped(count)}.`,
     unconfirmed: (count) =>
-      `El iCloud de este teléfono recibió ${counted(count, 'cambio')}, pero la app no puede ver qué se subió. Si iCloud está lleno, puede que nada.`,
+      `Cambios en productos, ubicaciones o ajustes entregados a iCloud: ${grouped(count)}. La app no puede ver qué se subió, y un iCloud lleno no sube nada.`,
     deleteCopyAction: 'Eliminar también la copia',
     keepCopyAction: 'Conservar la copia',
     about: 'Acerca de',

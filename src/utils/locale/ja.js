@@ -492,11 +492,11 @@ export const ja = {
     deleteAllAction: 'すべて削除',
     deleteCopyTitle: 'iCloudのコピーも削除しますか？',
     deleteCopy:
-      'コピーを残すと、同期をオンにした時にiCloudへ届いた分が戻ります。確実に残すにはデータを書き出してください。ほかの端末のコスメはどちらでも残ります。',
+      'どちらを選んでも、この端末のデータは削除され、ほかの端末のコスメは残ります。残したコピーから戻せるのはiCloudに届いた分だけです。確実に残すには、先に書き出してください。',
     unsent: (count) =>
       `${grouped(count)}件の変更はiCloudにあると確認できず、失われるおそれがあります。`,
     unconfirmed: (count) =>
-      `${grouped(count)}件の変更はこの端末のiCloudに渡しましたが、アップロード済みかは確認できません。iCloudが満杯だと送られていない可能性があります。`,
+      `コスメ・保管場所・設定の変更${grouped(count)}件はiCloudに渡しましたが、アップロード済みかは確認できません。iCloudが満杯だと送られません。`,
     deleteCopyAction: 'コピーも削除',
     keepCopyAction: 'コピーを残す',
     about: 'このアプリについて',

@@ -494,11 +494,11 @@ export const ko = {
     deleteAllAction: '모두 삭제',
     deleteCopyTitle: 'iCloud 사본도 삭제할까요?',
     deleteCopy:
-      '사본을 남기면 동기화를 켤 때 iCloud에 도착한 것만 돌아와요. 확실히 하려면 데이터를 내보내세요. 다른 기기의 제품은 그대로예요.',
+      '어느 쪽이든 이 기기의 데이터는 삭제되고, 다른 기기의 제품은 그대로예요. 남긴 사본으로는 iCloud에 도착한 것만 복원돼요. 확실히 하려면 먼저 내보내세요.',
     unsent: (count) =>
       `변경 ${grouped(count)}건은 iCloud에 있는지 확인되지 않아 영영 사라질 수 있어요.`,
     unconfirmed: (count) =>
-      `변경 ${grouped(count)}건은 이 기기의 iCloud에 넘겼지만 업로드됐는지는 알 수 없어요. iCloud가 가득 찼다면 올라가지 않았을 수 있어요.`,
+      `제품, 보관 장소, 설정의 변경 ${grouped(count)}건은 iCloud에 넘겼지만 업로드됐는지는 알 수 없어요. iCloud가 가득 차면 올라가지 않아요.`,
     deleteCopyAction: '사본도 삭제',
     keepCopyAction: '사본 남기기',
     about: '앱 정보',

@@ -478,10 +478,10 @@ export const zh = {
     deleteAllAction: '全部删除',
     deleteCopyTitle: '同时删除 iCloud 副本？',
     deleteCopy:
-      '如果保留副本，开启同步后可恢复已传到 iCloud 的内容。要确保万无一失，请先导出数据。其他设备上的产品不受影响。',
+      '无论选哪一项，本机数据都会被删除，其他设备上的产品不受影响。保留的副本只能恢复已传到 iCloud 的内容。稳妥起见，请先导出数据。',
     unsent: (count) => `${grouped(count)}项更改无法确认已在 iCloud 中，可能永久丢失。`,
     unconfirmed: (count) =>
-      `本机的 iCloud 已接收${grouped(count)}项更改，但应用无法得知是否已上传。iCloud 空间已满时可能都未上传。`,
+      `产品、位置或设置的${grouped(count)}项更改已交给 iCloud，但应用无法得知是否已上传。iCloud 空间已满时不会上传。`,
     deleteCopyAction: '同时删除副本',
     keepCopyAction: '保留副本',
     about: '关于',

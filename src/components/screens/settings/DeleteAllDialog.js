@@ -85,10 +85,10 @@ export function DeleteAllDialog({ onClose }) {
         {backup.handedOver > 0 && <Text>{words.settings.unconfirmed(backup.handedOver)}</Text>}
         <Text color="muted">{words.settings.deleteCopy}</Text>
       </Stack>
-      <Stack gap="xs">
+      <Stack gap="lg">
         {exporting}
         <Button
-          preset="secondary"
+          preset="danger"
           label={words.settings.keepCopyAction}
           onPress={() => run(() => finish(false))}
         />
