@@ -10,15 +10,25 @@ const WHOLE_LIBRARIES = ['date-fns', 'lucide-react-native'].map((name) => ({
 const NO_CLIMBING = { regex: '^\\.\\./', message: 'Import from another folder through @/.' };
 
 /** What each folder may import besides itself, as docs/architecture.md lists it. */
+const FEATURES = ['app', 'photos', 'pro', 'products', 'reminders', 'transfer'].map(
+  (name) => `services/${name}`,
+);
 const LAYERS = {
   utils: [],
+  'utils/records': ['utils/calendar', 'utils/text', 'utils/\\w+$'],
   styles: [],
   'services/device': ['utils'],
   'services/state': ['utils'],
   'services/data': ['utils', 'services/device', 'services/state'],
-  'services/sync': ['utils', 'services/device', 'services/state', 'services/data'],
-  'services/actions': ['utils', 'services'],
-  components: ['utils', 'styles', 'services/state', 'services/actions', 'services/data/loading'],
+  'services/sync': [
+    'utils',
+    'services/device',
+    'services/state',
+    'services/data',
+    'services/photos',
+  ],
+  ...Object.fromEntries(FEATURES.map((folder) => [folder, ['utils', 'services']])),
+  components: ['utils', 'styles', 'services/state', 'services/data/loading', ...FEATURES],
   'components/ui': ['utils', 'styles'],
 };
 
@@ -35,7 +45,7 @@ const layer = ([folder, allowed]) => ({
             regex: `^@/(?!(${[folder, ...allowed].join('|')})(/|$))`,
             message: `${folder} may import: ${allowed.join(', ') || 'nothing else'}.`,
           },
-          folder === 'utils' && {
+          folder.startsWith('utils') && {
             regex: '^@?(react|expo|zustand|styled)',
             message: 'Rules are pure: no React and no device.',
           },

@@ -11,7 +11,7 @@ import { KeyboardRoot } from '@/components/ui/FormPage';
 import { Fill } from '@/components/ui/layout';
 import { useDisplayFont } from '@/components/ui/useDisplayFont';
 import { LocaleContext } from '@/components/ui/useLocale';
-import { startApp } from '@/services/actions/lifecycle';
+import { startApp } from '@/services/app/lifecycle';
 import { useLocaleStore } from '@/services/state/locale';
 import { useStore } from '@/services/state/store';
 import { color, themes } from '@/styles/themes';

@@ -2,23 +2,24 @@ import { act, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import * as fc from 'fast-check';
 
-import { deleteAllData, exportData } from '@/services/actions/allData';
-import { openImport, storeImport } from '@/services/actions/importing';
-import { editProduct } from '@/services/actions/products';
-import { finishOnboarding } from '@/services/actions/settings';
+import { deleteAllData } from '@/services/app/deleteAll';
+import { finishOnboarding } from '@/services/app/settings';
 import { loadCollection } from '@/services/data/loading';
+import { editProduct } from '@/services/products/editing';
 import { useStore } from '@/services/state/store';
-import { exportFileOf } from '@/utils/transfer/exportFile';
+import { exportData } from '@/services/transfer/exporting';
+import { openImport, storeImport } from '@/services/transfer/importing';
+import { exportFileOf } from '@/utils/backup/writing';
 import { generateCollection } from '../../bench/collections';
 import {
   button,
-  startPress,
   choose,
   launchWith,
   openTab,
   pickImport,
   restart,
   rowNames,
+  startPress,
   tap,
   wait,
 } from '../support/app';

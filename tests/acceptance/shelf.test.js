@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { markProduct } from '@/services/actions/marking';
+import { markProduct } from '@/services/products/marking';
 import {
   button,
   choose,

@@ -2,32 +2,32 @@
 // give the same in both. Add a probe with each new library.
 import { strFromU8, unzipSync } from 'fflate';
 
+import { writeArchive } from '@/utils/backup/archive';
+import { exportFileOf } from '@/utils/backup/writing';
 import { composeDraft, draftOf } from '@/utils/form/draft';
 import { readDraft } from '@/utils/form/reading';
 import { readDate } from '@/utils/input/date';
 import { readPrice } from '@/utils/input/price';
 import { tallyOf } from '@/utils/insights/figures';
 import { ledgerOf } from '@/utils/insights/ledger';
+import { collect } from '@/utils/inventory/collect';
 import { groupForHome } from '@/utils/inventory/homeGroups';
-import { searchProducts } from '@/utils/inventory/search';
 import { sortProducts } from '@/utils/inventory/sortOrders';
 import { localeOf } from '@/utils/locale/display';
 import { en } from '@/utils/locale/en';
+import { findDuplicate } from '@/utils/matching/duplicates';
+import { searchProducts } from '@/utils/matching/search';
 import { edited, moved } from '@/utils/product/changes';
-import { findDuplicate } from '@/utils/product/duplicates';
 import { readLookupReply } from '@/utils/product/lookupReply';
 import { timelineOf } from '@/utils/product/timeline';
 import { typesWith } from '@/utils/product/types';
 import { applyBatch, changeOf } from '@/utils/records/batch';
-import { collect } from '@/utils/records/collection';
 import { mergeVersions } from '@/utils/records/merging';
 import { withSettings } from '@/utils/reminders/changeOfTime';
 import { planReminders } from '@/utils/reminders/plan';
 import { namePartOf } from '@/utils/sync/names';
 import { filesOf, readRecordFile, textOfFile } from '@/utils/sync/recordFiles';
 import { hashOf } from '@/utils/text/hash';
-import { writeArchive } from '@/utils/transfer/archive';
-import { exportFileOf } from '@/utils/transfer/exportFile';
 
 const TODAY = '2027-01-05';
 const NOW = new Date('2027-01-05T07:30:00Z');

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import { zipSync } from 'fflate';
 import { encode } from 'iconv-lite';
 
-import { exportFileOf } from '@/utils/transfer/exportFile';
+import { exportFileOf } from '@/utils/backup/writing';
 import { generateCollection } from '../../bench/collections';
 import { runInHermes } from '../support/hermes';
 import { planOf } from '../support/importer';

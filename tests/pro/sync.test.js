@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { Image } from 'react-native';
 
-import { editProduct } from '@/services/actions/products';
-import { changeSettings } from '@/services/actions/settings';
+import { changeSettings } from '@/services/app/settings';
+import { editProduct } from '@/services/products/editing';
 import {
   addProduct,
   openProduct,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { collect } from '@/utils/records/collection';
+import { collect } from '@/utils/inventory/collect';
 import { launch, launchWith, pickImport, rowNames, tap, wait } from '../support/app';
 import { iCloud } from '../support/fakeCloudKit';
 import { files } from '../support/fakeFiles';

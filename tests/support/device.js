@@ -1,8 +1,8 @@
 import { get } from 'axios';
 import { AppState } from 'react-native';
 
-import { usePendingImport } from '@/services/data/pendingImport';
-import { staged } from '@/services/data/photos';
+import { staged } from '@/services/photos/stored';
+import { usePendingImport } from '@/services/state/importing';
 import { useInventoryQuery } from '@/services/state/inventoryQuery';
 import { useLocaleStore } from '@/services/state/locale';
 import { useProStore } from '@/services/state/pro';

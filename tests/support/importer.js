@@ -1,7 +1,7 @@
 // The importer's rules from bytes to a plan, with nothing of Node or jest: it runs in Hermes too.
+import { readSource } from '@/utils/importing/source';
 import { en } from '@/utils/locale/en';
 import { EMPTY_COLLECTION } from '@/utils/records/collection';
-import { readSource } from '@/utils/transfer/source';
 
 export const readable = (bytes) => ({
   size: bytes.length,

@@ -1,4 +1,4 @@
-import { collect } from '@/utils/records/collection';
+import { collect } from '@/utils/inventory/collect';
 import { entriesOf, productRecord } from './records';
 
 export const TODAY = '2027-01-05';

@@ -9,8 +9,8 @@ export function loadDevice() {
   const { files } = require('./fakeFiles');
   const { iCloud } = require('./fakeCloudKit');
   const { readable } = require('./importer');
-  const { exportData, exportSpreadsheet } = require('@/services/actions/allData');
-  const { openImport, storeImport } = require('@/services/actions/importing');
+  const { exportData, exportSpreadsheet } = require('@/services/transfer/exporting');
+  const { openImport, storeImport } = require('@/services/transfer/importing');
   const { useStore } = require('@/services/state/store');
   const toasts = require('@/services/state/toasts');
   const { loadCollection } = require('@/services/data/loading');
@@ -29,12 +29,12 @@ export function loadDevice() {
     disk,
     iCloud,
     photoFiles: require('@/services/device/photoFiles'),
-    ...require('@/services/actions/products'),
-    ...require('@/services/actions/marking'),
-    ...require('@/services/actions/locations'),
-    ...require('@/services/actions/settings'),
+    ...require('@/services/products/editing'),
+    ...require('@/services/products/marking'),
+    ...require('@/services/products/locations'),
+    ...require('@/services/app/settings'),
     ...toasts,
-    sweepPhotos: require('@/services/data/photos').sweepPhotos,
+    sweepPhotos: require('@/services/photos/stored').sweepPhotos,
     state: () => useStore.getState(),
     exportData: shared(exportData),
     exportSpreadsheet: shared(exportSpreadsheet),

@@ -2,13 +2,13 @@ import { findLocationNamed } from '@/utils/inventory/locations';
 import { filterProducts } from '@/utils/inventory/query';
 import { sortProducts } from '@/utils/inventory/sortOrders';
 import { en } from '@/utils/locale/en';
+import { findDuplicate, findOwned } from '@/utils/matching/duplicates';
 import {
   findByBarcode,
   hasValidCheckDigit,
   isSameBarcode,
   readBarcode,
 } from '@/utils/product/barcodes';
-import { findDuplicate, findOwned } from '@/utils/product/duplicates';
 import { collectionOf, product, TODAY } from '../support/products';
 import { productRecord } from '../support/records';
 

@@ -7,13 +7,14 @@ import * as fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 
+import { writeArchive } from '@/utils/backup/archive';
+import { exportFileOf } from '@/utils/backup/writing';
+import { readSource } from '@/utils/importing/source';
+import { collect } from '@/utils/inventory/collect';
 import { en } from '@/utils/locale/en';
 import { applyBatch } from '@/utils/records/batch';
-import { collect, EMPTY_COLLECTION } from '@/utils/records/collection';
+import { EMPTY_COLLECTION } from '@/utils/records/collection';
 import { Refusal } from '@/utils/result';
-import { writeArchive } from '@/utils/transfer/archive';
-import { exportFileOf } from '@/utils/transfer/exportFile';
-import { readSource } from '@/utils/transfer/source';
 import { generateCollection } from '../../bench/collections';
 import { planOf, readable } from '../support/importer';
 import { check } from '../support/property';

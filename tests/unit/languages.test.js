@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
 
+import { spreadsheetOf } from '@/utils/importing/source';
 import { readDate } from '@/utils/input/date';
 import { readPaoMonths, readVolume } from '@/utils/input/numbers';
 import { readPrice } from '@/utils/input/price';
-import { searchProducts } from '@/utils/inventory/search';
+import { collect } from '@/utils/inventory/collect';
 import { localeOf } from '@/utils/locale/display';
 import { en } from '@/utils/locale/en';
 import { LANGUAGE_CODES, languageFor, loadWords } from '@/utils/locale/languages';
+import { searchProducts } from '@/utils/matching/search';
 import { typeNamedIn } from '@/utils/product/types';
-import { collect } from '@/utils/records/collection';
-import { spreadsheetOf } from '@/utils/transfer/source';
 import { planOf } from '../support/importer';
 import { anyDay, check } from '../support/property';
 import { entriesOf, productRecord } from '../support/records';

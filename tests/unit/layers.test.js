@@ -21,7 +21,8 @@ function complaints(file, source) {
 test.each([
   ['src/services/device/any.js', '@/services/state/store'],
   ['src/services/device/any.js', '../state/store'],
-  ['src/services/data/any.js', '@/services/actions/products'],
+  ['src/services/data/any.js', '@/services/products/editing'],
+  ['src/utils/records/any.js', '@/utils/inventory/sortOrders'],
   ['src/components/screens/any.js', '@/services/data/write'],
   ['src/components/ui/any.js', '@/components/product/ProductRow'],
   ['src/utils/product/any.js', 'react'],

@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { identifyBarcode } from '@/services/actions/lookup';
+import { identifyBarcode } from '@/services/products/lookup';
 import { useStore } from '@/services/state/store';
 import { disk } from '../support/fakeStorage';
 import { product } from '../support/products';

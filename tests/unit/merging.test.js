@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
+import { collect } from '@/utils/inventory/collect';
 import { edited, undone } from '@/utils/product/changes';
 import { applyBatch } from '@/utils/records/batch';
 import { revived, rowInstant, tombstoneOf } from '@/utils/records/changeTimes';
-import { collect } from '@/utils/records/collection';
 import { decode } from '@/utils/records/decoding';
 import { liveEvents } from '@/utils/records/history';
 import { kindOf } from '@/utils/records/kinds';

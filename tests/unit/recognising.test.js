@@ -1,13 +1,13 @@
 import { SWATCH_COLORS } from '@/styles/swatches';
 import { composeDraft, draftOf } from '@/utils/form/draft';
 import { productsLike } from '@/utils/form/suggestions';
+import { collect } from '@/utils/inventory/collect';
 import { groupForHome } from '@/utils/inventory/homeGroups';
 import { filterProducts } from '@/utils/inventory/query';
 import { en } from '@/utils/locale/en';
-import { nextToOpen, othersOf, similarShades } from '@/utils/product/relatives';
+import { nextToOpen, othersOf, similarShades } from '@/utils/matching/relatives';
 import { swatchesFor } from '@/utils/product/swatches';
 import { typeNamedIn, typesWith } from '@/utils/product/types';
-import { collect } from '@/utils/records/collection';
 import { entriesOf, productRecord } from '../support/records';
 
 const TODAY = '2027-01-05';

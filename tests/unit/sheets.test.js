@@ -2,11 +2,11 @@ import * as fc from 'fast-check';
 import { encode } from 'iconv-lite';
 import Papa from 'papaparse';
 
+import { spreadsheetOf } from '@/utils/importing/source';
+import { collect } from '@/utils/inventory/collect';
 import { en } from '@/utils/locale/en';
 import { typesWith } from '@/utils/product/types';
-import { collect } from '@/utils/records/collection';
 import { readNotes, readShortText } from '@/utils/text/cleaning';
-import { spreadsheetOf } from '@/utils/transfer/source';
 import { placed, planOf } from '../support/importer';
 import { anyDay, check } from '../support/property';
 import { entriesOf, locationRecord, productRecord } from '../support/records';

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
+import { exportFileOf } from '@/utils/backup/writing';
+import { collect, withEntries } from '@/utils/inventory/collect';
 import { edited } from '@/utils/product/changes';
 import { tombstoneOf } from '@/utils/records/changeTimes';
-import { collect, withEntries } from '@/utils/records/collection';
 import { decode } from '@/utils/records/decoding';
-import { exportFileOf } from '@/utils/transfer/exportFile';
 import format1 from '../support/format1.json';
 import { product } from '../support/products';
 import { anyDay, check } from '../support/property';

@@ -1,7 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { CrashScreen } from '@/components/screens/failure/CrashScreen';
-import { reportCrash } from '@/services/actions/crashes';
+import { Button } from '@/components/ui/Button';
+import { Message } from '@/components/ui/Message';
+import { Page } from '@/components/ui/Page';
+import { useLocale } from '@/components/ui/useLocale';
+import { reportCrash } from '@/services/app/lifecycle';
+import { exportData } from '@/services/transfer/exporting';
 
 /**
  * Goes around each screen and each tab, so that one that crashes leaves the others usable.
@@ -12,3 +17,20 @@ export const ScreenBoundary = ({ children }) => (
     {children}
   </ErrorBoundary>
 );
+
+/** Offers the export too, in case the screen that fails is Home itself. */
+export function CrashScreen() {
+  const { words } = useLocale();
+  const { reset } = useNavigation();
+  return (
+    <Page>
+      <Message title={words.app.crashTitle} message={words.app.crash}>
+        <Button
+          label={words.actions.backToHome}
+          onPress={() => reset({ index: 0, routes: [{ name: 'Tabs' }] })}
+        />
+        <Button preset="plain" label={words.actions.exportData} onPress={() => exportData()} />
+      </Message>
+    </Page>
+  );
+}

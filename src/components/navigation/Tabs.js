@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { BelowStatusBar } from '@/components/ui/Page';
 import { useLocale } from '@/components/ui/useLocale';
 import { size, space, type } from '@/styles/tokens';
-import { PausedWhenHidden } from './PausedWhenHidden';
+import { PausedWhenHidden } from './platform';
 import { needsToasts, TAB_ROUTES } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
 import { ScreenToast } from './Toasts';

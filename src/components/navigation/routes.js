@@ -8,7 +8,7 @@ import { AddScreen } from '@/components/screens/add/AddScreen';
 import { HomeScreen } from '@/components/screens/home/HomeScreen';
 import { deferred } from './deferred';
 
-/** @import { FormParams, InterruptedForm } from '@/services/actions/interruptedForm' */
+/** @import { FormParams, InterruptedForm } from '@/services/photos/picking' */
 
 /** @typedef {{ Home: undefined, Inventory: undefined, Add: undefined, Insights: undefined, Settings: undefined }} TabParams */
 

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTheme } from 'styled-components/native';
 
-import { Circle, Path, Svg } from '@/components/ui/svg';
+import { Circle, Path, Svg } from '@/components/ui/pictures';
 import { SWATCH_COLORS } from '@/styles/swatches';
 import { TONES } from '@/styles/themes';
 import { CATEGORY_ART, TYPE_ART } from './drawings';

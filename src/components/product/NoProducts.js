@@ -5,7 +5,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { useLocale } from '@/components/ui/useLocale';
-import { pickImport } from '@/services/actions/pickImport';
+import { pickImport } from '@/services/transfer/pickFile';
 import { Shelf } from './Shelf';
 
 /** @param {{ title?: string, message?: string }} props */

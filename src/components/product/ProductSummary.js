@@ -6,9 +6,9 @@ import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
 import { dotted } from '@/utils/locale/display';
 import { expiryOf, tiersOn } from '@/utils/product/expiry';
+import { useLocationName } from './hooks';
 import { ProductPicture } from './ProductPicture';
 import { TierBadge } from './TierBadge';
-import { useLocationName } from './useLocationName';
 
 // Plain styles: a list renders a screenful of these for every key typed into Search.
 const styles = StyleSheet.create({

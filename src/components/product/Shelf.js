@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { Path, Svg } from '@/components/ui/svg';
+import { Path, Svg } from '@/components/ui/pictures';
 import { TYPES } from '@/utils/product/types';
 import { Strokes } from './Drawing';
 import { TYPE_ART } from './drawings';

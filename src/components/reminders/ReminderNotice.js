@@ -1,9 +1,9 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 
-import { openSystemSettings } from '@/components/navigation/systemSettings';
+import { openSystemSettings } from '@/components/navigation/platform';
 import { Banner } from '@/components/ui/Banner';
 import { useLocale } from '@/components/ui/useLocale';
-import { askForReminders, refreshReminders } from '@/services/actions/reminders';
+import { askForReminders, refreshReminders } from '@/services/reminders/scheduling';
 import { useStore } from '@/services/state/store';
 
 /** Says so whenever the planned reminders would not arrive. */

@@ -2,7 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 
 import { Banner } from '@/components/ui/Banner';
 import { useLocale } from '@/components/ui/useLocale';
-import { switchSync, syncNow } from '@/services/actions/sync';
+import { switchSync, syncNow } from '@/services/pro/syncing';
 
 /**
  * @param {{

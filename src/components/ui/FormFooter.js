@@ -3,6 +3,7 @@ import { styled } from 'styled-components/native';
 import { color } from '@/styles/themes';
 import { space } from '@/styles/tokens';
 import { Stack } from './layout';
+import { Text } from './Text';
 
 export const FormFooter = styled(Stack)`
   gap: ${space.sm}px;
@@ -11,3 +12,11 @@ export const FormFooter = styled(Stack)`
   border-color: ${color('hairline')};
   background-color: ${color('background')};
 `;
+
+/** @param {{ problem: string | null }} props What stands in the way of the button below it. */
+export const FooterProblem = ({ problem }) =>
+  problem ? (
+    <Text role="alert" preset="small" color="red" align="center">
+      {problem}
+    </Text>
+  ) : null;

@@ -2,8 +2,8 @@ import { Switch } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { space } from '@/styles/tokens';
-import { Decoration } from './Decoration';
 import { Fill } from './layout';
+import { Decoration } from './pictures';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 

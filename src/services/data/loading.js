@@ -1,6 +1,7 @@
 import * as storage from '@/services/device/storage';
 import { useStore } from '@/services/state/store';
-import { collect, isInCollection, withEntries } from '@/utils/records/collection';
+import { collect, withEntries } from '@/utils/inventory/collect';
+import { isInCollection } from '@/utils/records/collection';
 import { decode } from '@/utils/records/decoding';
 import { enqueue } from './queue';
 

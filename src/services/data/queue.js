@@ -9,3 +9,19 @@ const queue = pLimit(1);
  * @type {typeof attempt}
  */
 export const enqueue = (task, code) => attempt(() => queue(task), code);
+
+/** Lets taps and frames through, in the middle of long work. */
+export const pause = () => new Promise((resolve) => setTimeout(resolve));
+
+/**
+ * A second tap joins the first: the system refuses a share while another is open.
+ * @template {unknown[]} Args
+ * @template T
+ * @param {(...args: Args) => Promise<T>} action
+ * @returns {(...args: Args) => Promise<T>}
+ */
+export function oneAtATime(action) {
+  /** @type {Promise<T> | null} */
+  let running = null;
+  return (...args) => (running ??= action(...args).finally(() => (running = null)));
+}

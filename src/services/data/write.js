@@ -1,9 +1,9 @@
 import { logFailure } from '@/services/device/log';
 import * as storage from '@/services/device/storage';
 import { useStore } from '@/services/state/store';
-import { groupBy } from '@/utils/groupBy';
+import { withEntries } from '@/utils/inventory/collect';
+import { groupBy } from '@/utils/lists';
 import { applyBatch } from '@/utils/records/batch';
-import { withEntries } from '@/utils/records/collection';
 import { decode } from '@/utils/records/decoding';
 import { kindOf } from '@/utils/records/kinds';
 import { publishStored } from './loading';

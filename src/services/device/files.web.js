@@ -1,6 +1,11 @@
-import { download } from './download';
-
 /** @import * as Phone from './files' */
+
+/**
+ * A browser's way of sharing a file.
+ * @type {(href: string, name: string) => void}
+ */
+export const download = (href, name) =>
+  Object.assign(document.createElement('a'), { href, download: name }).click();
 
 /** @type {string | null} */
 let sharedUrl = null;

@@ -1,9 +1,15 @@
 import pTimeout from 'p-timeout';
 
 import { LOOKUP_FIELDS, LOOKUP_HOME_PAGE } from '@/utils/product/lookupService';
-import { lookupHeaders } from './lookupHeaders';
+import { name, version } from '@package';
 
 const TIMEOUT_MS = 5000;
+const CONTACT = process.env.EXPO_PUBLIC_LOOKUP_CONTACT || name;
+// Open Beauty Facts asks each app to name itself in this form. Safari fails a request that does.
+const HEADERS =
+  process.env.EXPO_OS === 'web'
+    ? {}
+    : { 'User-Agent': `CosmeticsExpiryTracker/${version} (${CONTACT})` };
 
 /**
  * @param {string} barcode
@@ -14,7 +20,7 @@ export async function fetchProduct(barcode, signal) {
   const { default: axios } = await import('axios');
   const request = axios.get(`/api/v0/product/${barcode}.json`, {
     baseURL: process.env.EXPO_PUBLIC_LOOKUP_URL || LOOKUP_HOME_PAGE,
-    headers: lookupHeaders,
+    headers: HEADERS,
     params: { fields: LOOKUP_FIELDS.join() },
     // A miss can come as a 404 with the usual body.
     validateStatus: (status) => status === 200 || status === 404,

@@ -1,7 +1,7 @@
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
 
 import { mimeTypeOf } from '@/utils/product/photos';
-import { download } from './download';
+import { download } from './files.web';
 
 /** @import * as Phone from './photoFiles' */
 

@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 /** @returns {string | null} */
 export const deviceCurrency = () => getLocales()[0].currencyCode;
@@ -19,3 +19,6 @@ export function deviceLocale() {
  * @type {(language: string) => void}
  */
 export const declareLanguage = () => {};
+
+/** @returns {string | null} The system's zone, which Hermes does not follow while it runs. */
+export const systemTimeZone = () => getCalendars()[0].timeZone;

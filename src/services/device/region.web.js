@@ -28,3 +28,8 @@ export const deviceLocale = () => ({
 export function declareLanguage(language) {
   document.documentElement.lang = language === 'zh' ? 'zh-Hans' : language;
 }
+
+// A browser's clock follows the system's zone by itself.
+
+/** @type {typeof import('./region').systemTimeZone} */
+export const systemTimeZone = () => null;

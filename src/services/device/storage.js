@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { chunked } from '@/utils/chunked';
+import { chunked } from '@/utils/lists';
 import { logFailure } from './log';
 
 /** @import { Entry } from '@/utils/records/decoding' */

@@ -6,12 +6,12 @@ import { repairsOf } from '@/utils/sync/repairs';
 import { receivePhotos, receiveRecords } from './receiving';
 import { answerResendRequests, requestResends, send } from './sending';
 import { takeSnapshot } from './snapshot';
-import { removeListed, store, workThrough } from './steps';
 import { claimFolder, markersIn, saveState } from './syncState';
+import { removeListed, store, workThrough } from './tasks';
 
 /** @import { Snapshot } from '@/utils/sync/comparison' */
 /** @import { Listing } from '@/utils/sync/names' */
-/** @import { Pass } from './steps' */
+/** @import { Pass } from './tasks' */
 
 /**
  * What one pass leaves for the next, for as long as the app runs.

@@ -1,6 +1,6 @@
-import { usePendingImport } from '@/services/data/pendingImport';
-import { announcePhotos, releasePhotos } from '@/services/data/photos';
 import * as photoFiles from '@/services/device/photoFiles';
+import { announcePhotos, releasePhotos } from '@/services/photos/stored';
+import { usePendingImport } from '@/services/state/importing';
 import { photosOf } from '@/utils/product/photos';
 import { sortedAfter } from '@/utils/records/changeTimes';
 import { keyOfRecord } from '@/utils/records/kinds';
@@ -8,10 +8,10 @@ import { mergeVersions } from '@/utils/records/merging';
 import { isDeleted } from '@/utils/records/versions';
 import { fail, Refusal } from '@/utils/result';
 import { unsentFiles } from '@/utils/sync/comparison';
-import { incomingPhotos } from '@/utils/sync/photoFiles';
+import { incomingPhotos } from '@/utils/sync/photoCopies';
 import { filesOf, isEvent, readRecordFile } from '@/utils/sync/recordFiles';
 import { hashOf } from '@/utils/text/hash';
-import { ensureRunning, store, workThrough } from './steps';
+import { ensureRunning, store, workThrough } from './tasks';
 
 /** @import { Change } from '@/utils/records/batch' */
 /** @import { SyncedKind } from '@/utils/records/kinds' */
@@ -20,7 +20,7 @@ import { ensureRunning, store, workThrough } from './steps';
 /** @import { Incoming, Snapshot } from '@/utils/sync/comparison' */
 /** @import { Listing } from '@/utils/sync/names' */
 /** @import { RecordFile } from '@/utils/sync/recordFiles' */
-/** @import { BadFile, Pass } from './steps' */
+/** @import { BadFile, Pass } from './tasks' */
 
 /** @typedef {{ versions: Map<RecordFile, Version>, events: UsageEvent[], bad: BadFile[] }} Arrived */
 

@@ -1,16 +1,16 @@
 import pLimit from 'p-limit';
 
 import { attempt } from '@/services/data/failures';
-import { usePendingImport } from '@/services/data/pendingImport';
+import { usePendingImport } from '@/services/state/importing';
 import { isSyncOn, useProStore } from '@/services/state/pro';
 import { useStore } from '@/services/state/store';
 import { KINDS, SETTINGS_KEY, SYNCED_KINDS } from '@/utils/records/kinds';
 import { fail, Refusal } from '@/utils/result';
 import { runPass } from './pass';
-import { store } from './steps';
 import { FIRST_LISTING_MS } from './syncState';
+import { store } from './tasks';
 
-/** @import { Pass } from './steps' */
+/** @import { Pass } from './tasks' */
 
 export { countBackedUp } from './syncState';
 

@@ -3,15 +3,15 @@ import * as photoFiles from '@/services/device/photoFiles';
 import { mimeTypeOf, photosOf } from '@/utils/product/photos';
 import { unsentFiles, unsentRecords } from '@/utils/sync/comparison';
 import { filesToResend, resendRequestFor, withWritten } from '@/utils/sync/names';
-import { namesOfCopy, unsentPhotos } from '@/utils/sync/photoFiles';
+import { namesOfCopy, unsentPhotos } from '@/utils/sync/photoCopies';
 import { filesOf, textOfFile } from '@/utils/sync/recordFiles';
 import { hashOf } from '@/utils/text/hash';
-import { ifFull, removeListed, workThrough } from './steps';
+import { ifFull, removeListed, workThrough } from './tasks';
 
 /** @import { Refusal } from '@/utils/result' */
 /** @import { Snapshot } from '@/utils/sync/comparison' */
 /** @import { Listing } from '@/utils/sync/names' */
-/** @import { Pass } from './steps' */
+/** @import { Pass } from './tasks' */
 
 /**
  * Sends what is not listed. A record goes after its photos, so that whatever device has it can get them.

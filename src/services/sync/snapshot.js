@@ -1,11 +1,11 @@
-import { pause } from '@/services/data/pause';
-import { usePendingImport } from '@/services/data/pendingImport';
-import { enqueue } from '@/services/data/queue';
+import { enqueue, pause } from '@/services/data/queue';
 import { noteSharing } from '@/services/data/sharing';
 import * as photoFiles from '@/services/device/photoFiles';
 import * as storage from '@/services/device/storage';
+import { usePendingImport } from '@/services/state/importing';
 import { useStore } from '@/services/state/store';
-import { chunked } from '@/utils/chunked';
+import { canUndo, whileUndoable } from '@/utils/importing/undo';
+import { chunked } from '@/utils/lists';
 import { photosOf } from '@/utils/product/photos';
 import { recordsOf } from '@/utils/records/collection';
 import { decode } from '@/utils/records/decoding';
@@ -13,13 +13,12 @@ import { isSynced, keyOfRecord, kindOf, SYNCED_KINDS } from '@/utils/records/kin
 import { versionIn } from '@/utils/records/versions';
 import { Refusal } from '@/utils/result';
 import { filesOf, recordNameOf } from '@/utils/sync/recordFiles';
-import { canUndo, whileUndoable } from '@/utils/transfer/undoImport';
 
 /** @import { SyncedKind } from '@/utils/records/kinds' */
 /** @import { Version } from '@/utils/records/versions' */
 /** @import { LocalRecord, Snapshot } from '@/utils/sync/comparison' */
 /** @import { Listing } from '@/utils/sync/names' */
-/** @import { ImportLog } from '@/utils/transfer/undoImport' */
+/** @import { ImportLog } from '@/utils/importing/undo' */
 
 const HASHED_AT_ONCE = 250;
 

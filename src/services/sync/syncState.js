@@ -4,11 +4,11 @@ import { SyncStateSchema } from '@/utils/records/schema';
 import { fail, Refusal } from '@/utils/result';
 import { digestOf } from '@/utils/sync/comparison';
 import { takeSnapshot } from './snapshot';
-import { store } from './steps';
+import { store } from './tasks';
 
 /** @import { SyncState } from '@/utils/records/schema' */
 /** @import { Listing } from '@/utils/sync/names' */
-/** @import { Pass } from './steps' */
+/** @import { Pass } from './tasks' */
 
 const MARKER = 'marker~';
 

@@ -2,12 +2,12 @@ import { readVolume } from '@/utils/input/numbers';
 import { inCurrency, readPrice } from '@/utils/input/price';
 import { LIMITS } from '@/utils/limits';
 import { shelfMonthsOf, USUAL_SHELF_MONTHS } from '@/utils/product/expiry';
+import { FIELDS, fieldsWith } from '@/utils/product/fields';
 import { openingAfter } from '@/utils/product/states';
 import { knownType, typeNamedIn, TYPES } from '@/utils/product/types';
 import { oneLine } from '@/utils/text/cleaning';
-import { FIELDS, fieldsWith } from './fields';
 
-/** @import { FieldWith } from './fields' */
+/** @import { FieldWith } from '@/utils/product/fields' */
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { Category, ProductFields } from '@/utils/records/schema' */
 /** @import { Vocabulary } from '@/utils/product/types' */

@@ -3,9 +3,9 @@ import { readDate } from '@/utils/input/date';
 import { readPrice } from '@/utils/input/price';
 import { readLocationName } from '@/utils/inventory/locations';
 import { hasValidCheckDigit } from '@/utils/product/barcodes';
+import { FIELDS, fieldsWith } from '@/utils/product/fields';
 import { fail, message, ok } from '@/utils/result';
 import { draftOf, isSameEntry } from './draft';
-import { FIELDS, fieldsWith } from './fields';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { DateReading, KnownDate } from '@/utils/input/date' */

@@ -1,7 +1,7 @@
-import { groupBy } from '@/utils/groupBy';
-import { oncePerRecord } from '@/utils/records/oncePerRecord';
+import { groupBy } from '@/utils/lists';
+import { oncePerRecord } from '@/utils/oncePerRecord';
+import { fieldsWith } from '@/utils/product/fields';
 import { nameKey, wordsOf } from '@/utils/text/folding';
-import { fieldsWith } from './fields';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { Product, ProductFields } from '@/utils/records/schema' */

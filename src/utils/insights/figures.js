@@ -1,6 +1,6 @@
-import { groupBy } from '@/utils/groupBy';
+import { groupBy } from '@/utils/lists';
+import { duplicateGroups } from '@/utils/matching/duplicates';
 import { priceOf } from '@/utils/money/price';
-import { duplicateGroups } from '@/utils/product/duplicates';
 import { isActive } from '@/utils/product/states';
 
 /** @import { Money } from '@/utils/money/price' */

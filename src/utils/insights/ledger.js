@@ -1,10 +1,10 @@
 import { dayOf } from '@/utils/calendar/days';
-import { groupBy } from '@/utils/groupBy';
+import { groupBy } from '@/utils/lists';
 import { priceOf } from '@/utils/money/price';
+import { oncePerRecord } from '@/utils/oncePerRecord';
 import { expiryOf } from '@/utils/product/expiry';
 import { isActive } from '@/utils/product/states';
 import { liveEvents } from '@/utils/records/history';
-import { oncePerRecord } from '@/utils/records/oncePerRecord';
 import { periodOf } from './periods';
 
 /** @import { Day } from '@/utils/calendar/days' */

@@ -1,8 +1,8 @@
+import { searchProducts } from '@/utils/matching/search';
 import { tiersOn } from '@/utils/product/expiry';
 import { isActive } from '@/utils/product/states';
 import { familyOf } from '@/utils/product/swatches';
 import { typesWith } from '@/utils/product/types';
-import { searchProducts } from './search';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { Tier } from '@/utils/product/expiry' */

@@ -1,6 +1,6 @@
+import { oncePerRecord } from '@/utils/oncePerRecord';
 import { expiryOf } from '@/utils/product/expiry';
 import { isActive } from '@/utils/product/states';
-import { oncePerRecord } from '@/utils/records/oncePerRecord';
 import { alphabetical, padNumbers, sortedBy } from '@/utils/text/sorting';
 
 /** @import { Location, Product } from '@/utils/records/schema' */

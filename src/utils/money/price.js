@@ -1,4 +1,4 @@
-import { oncePerRecord } from '@/utils/records/oncePerRecord';
+import { oncePerRecord } from '@/utils/oncePerRecord';
 import { decimalsOf, isCurrency } from './currencies';
 
 /** @import { Product } from '@/utils/records/schema' */

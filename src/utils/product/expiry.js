@@ -1,5 +1,5 @@
 import { dayOf, daysBetween, plusDays, plusMonths } from '@/utils/calendar/days';
-import { oncePerRecord } from '@/utils/records/oncePerRecord';
+import { oncePerRecord } from '@/utils/oncePerRecord';
 import { isActive } from './states';
 
 /** @import { Day } from '@/utils/calendar/days' */

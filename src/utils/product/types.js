@@ -1,4 +1,4 @@
-import { oncePerRecord } from '@/utils/records/oncePerRecord';
+import { oncePerRecord } from '@/utils/oncePerRecord';
 import { wordsOf } from '@/utils/text/folding';
 
 /** @import { Words } from '@/utils/locale/en' */

@@ -1,5 +1,5 @@
 import { dayOf } from '@/utils/calendar/days';
-import { groupBy } from '@/utils/groupBy';
+import { groupBy } from '@/utils/lists';
 import { sortedBy } from '@/utils/text/sorting';
 import { FORMAT_VERSION } from './schema';
 import { rankOfContent, sortable, timeOf } from './versions';

@@ -1,4 +1,3 @@
-import { placeOf, rankOf } from '@/utils/inventory/sortOrders';
 import { LIMITS } from '@/utils/limits';
 import { hashOf } from '@/utils/text/hash';
 import {
@@ -20,7 +19,6 @@ import {
  * @property {'sync' | 'export' | 'never'} travels How it leaves the device. A synced kind is also exported,
  *   is loaded at launch, merges by field and leaves a tombstone. Any other is read when it is needed.
  * @property {boolean} [isSingle] There is one, and its key is the kind alone.
- * @property {(record: any) => string} [sortKey] The order of its list in the collection.
  * @property {(record: any) => string} [idOf] The id in its key, where that is not its `id` field.
  * @property {readonly (readonly string[])[]} [fieldGroups] Fields that merge as one, since they mean
  *   something only together.
@@ -52,14 +50,12 @@ const TABLE = /** @type {const} @satisfies {Record<string, RecordKind>} */ ({
     schema: LocationSchema,
     name: 'locations',
     travels: 'sync',
-    sortKey: placeOf,
     limit: { most: LIMITS.locations, code: 'tooManyLocations' },
   },
   product: {
     schema: ProductSchema,
     name: 'products',
     travels: 'sync',
-    sortKey: rankOf,
     fieldGroups: [
       ['state', 'openedDate'],
       ['shelfLifeDate', 'madeDate'],

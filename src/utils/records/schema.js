@@ -2,7 +2,7 @@ import * as v from '@badrap/valita';
 
 import { isDay } from '@/utils/calendar/days';
 import { LIMITS } from '@/utils/limits';
-import { oncePerRecord } from './oncePerRecord';
+import { oncePerRecord } from '@/utils/oncePerRecord';
 
 export const FORMAT_VERSION = 1;
 

@@ -1,6 +1,6 @@
+import { oncePerRecord } from '@/utils/oncePerRecord';
 import { hashOf } from '@/utils/text/hash';
 import { KINDS } from './kinds';
-import { oncePerRecord } from './oncePerRecord';
 import { defaultsOf } from './schema';
 
 /** @import { SyncedKind } from './kinds' */

@@ -1,5 +1,5 @@
 import { dayOf, daysBetween, instantOf, plusDays, weekdayOf } from '@/utils/calendar/days';
-import { groupBy } from '@/utils/groupBy';
+import { groupBy } from '@/utils/lists';
 import { expiryOf, TIER_LIMITS } from '@/utils/product/expiry';
 import { isActive } from '@/utils/product/states';
 

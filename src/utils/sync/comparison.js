@@ -1,4 +1,4 @@
-import { groupBy } from '@/utils/groupBy';
+import { groupBy } from '@/utils/lists';
 import { lastChangeOf } from '@/utils/records/changeTimes';
 import { SYNCED_KINDS } from '@/utils/records/kinds';
 import { isDeleted } from '@/utils/records/versions';

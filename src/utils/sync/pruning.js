@@ -1,5 +1,5 @@
 import { filesToResend, resendRequestFor, shortened } from './names';
-import { photosIn } from './photoFiles';
+import { photosIn } from './photoCopies';
 import { isEvent } from './recordFiles';
 
 /** @import { SyncState } from '@/utils/records/schema' */

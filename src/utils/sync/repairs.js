@@ -1,6 +1,6 @@
 // What merging one record at a time leaves to put right. The user has changed nothing here, so every
 // edit and deletion on another device still wins.
-import { groupBy } from '@/utils/groupBy';
+import { groupBy } from '@/utils/lists';
 import { changeOf } from '@/utils/records/batch';
 import { isProvisional, sortedAfter, tombstoneAt } from '@/utils/records/changeTimes';
 import { followingHistory } from '@/utils/records/history';

@@ -5,7 +5,7 @@ import { useLocale } from '@/components/ui/useLocale';
 
 /**
  * @param {{
- *   match: import('@/utils/product/duplicates').Match, onSave: () => void, onCancel: () => void,
+ *   match: import('@/utils/matching/duplicates').Match, onSave: () => void, onCancel: () => void,
  * }} props
  */
 export function DuplicateDialog({ match: { product, isSame }, onSave, onCancel }) {

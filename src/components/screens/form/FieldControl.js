@@ -2,7 +2,7 @@ import { Chips, optionsOf } from '@/components/ui/Chips';
 import { Stack } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
 import { useLocale } from '@/components/ui/useLocale';
-import { fieldsWith } from '@/utils/form/fields';
+import { fieldsWith } from '@/utils/product/fields';
 import { VOLUME_UNITS } from '@/utils/records/schema';
 import { DateField } from './DateField';
 import { LookupBanner } from './LookupBanner';
@@ -10,7 +10,7 @@ import { PhotoControl } from './PhotoControl';
 import { PriceControl } from './PriceControl';
 import { EarlierValues } from './Suggestions';
 
-/** @import { FieldName } from '@/utils/form/fields' */
+/** @import { FieldName } from '@/utils/product/fields' */
 
 /** @typedef {{ form: import('./useProductForm').Form }} ControlProps */
 

@@ -7,7 +7,7 @@ import { Stack } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
-import { fieldsIn } from '@/utils/form/fields';
+import { fieldsIn } from '@/utils/product/fields';
 import { FieldControl } from './FieldControl';
 
 const Toggle = styled(Tappable)`
@@ -19,7 +19,7 @@ const Toggle = styled(Tappable)`
 /**
  * An optional part of the form, folded away until she wants it.
  * @param {{
- *   form: import('./useProductForm').Form, section: Exclude<import('@/utils/form/fields').Section, 'quick'>,
+ *   form: import('./useProductForm').Form, section: Exclude<import('@/utils/product/fields').Section, 'quick'>,
  *   isOpen: boolean, onToggle: () => void,
  * }} props
  */

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
-import { findOwned } from '@/utils/product/duplicates';
+import { findOwned } from '@/utils/matching/duplicates';
 import { OwnedBanner } from './OwnedBanner';
 
 /**

@@ -9,7 +9,7 @@ import { expiryOf } from '@/utils/product/expiry';
 import { isActive } from '@/utils/product/states';
 import { findById } from '@/utils/records/collection';
 
-/** @import { Match } from '@/utils/product/duplicates' */
+/** @import { Match } from '@/utils/matching/duplicates' */
 
 /** @type {(listed: Match[], words: import('@/utils/locale/en').Words) => string} */
 function titleOf(listed, words) {

@@ -2,15 +2,14 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
 
-import { openSystemSettings } from '@/components/navigation/systemSettings';
-import { MissingPhoto } from '@/components/product/MissingPhoto';
-import { Photo } from '@/components/product/Photo';
+import { openSystemSettings } from '@/components/navigation/platform';
+import { MissingPhoto, Photo } from '@/components/product/Photo';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { Row, Wrap } from '@/components/ui/layout';
 import { useLocale } from '@/components/ui/useLocale';
-import { stagedUri } from '@/services/actions/pickPhoto';
+import { stagedUri } from '@/services/photos/picking';
 import { photoIn } from '@/utils/product/photos';
 
 const SIZE = 88;

@@ -4,8 +4,8 @@ import { Keyboard } from 'react-native';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormPage } from '@/components/ui/FormPage';
 import { useLocale } from '@/components/ui/useLocale';
-import { newProductId } from '@/services/actions/products';
-import { holdRestart } from '@/services/actions/restart';
+import { holdRestart } from '@/services/app/restart';
+import { newProductId } from '@/services/products/editing';
 import { DuplicateDialog } from './DuplicateDialog';
 import { FormSection } from './FormSection';
 import { LookupBanner } from './LookupBanner';
@@ -18,8 +18,8 @@ import { useSections } from './useSections';
 
 /**
  * @param {{
- *   saved: import('@/utils/records/schema').Product | undefined, params: import('@/services/actions/interruptedForm').FormParams,
- *   resumed: import('@/services/actions/interruptedForm').InterruptedForm | undefined,
+ *   saved: import('@/utils/records/schema').Product | undefined, params: import('@/services/photos/picking').FormParams,
+ *   resumed: import('@/services/photos/picking').InterruptedForm | undefined,
  *   onSaved: (id: string, addsAnother: boolean) => void,
  * }} props
  */

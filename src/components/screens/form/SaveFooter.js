@@ -1,6 +1,6 @@
 import { FooterToast } from '@/components/navigation/Toasts';
 import { Button } from '@/components/ui/Button';
-import { FooterProblem } from '@/components/ui/FooterProblem';
+import { FooterProblem } from '@/components/ui/FormFooter';
 import { Row } from '@/components/ui/layout';
 import { useLocale } from '@/components/ui/useLocale';
 import { space } from '@/styles/tokens';

@@ -13,7 +13,7 @@ import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 import { radius } from '@/styles/tokens';
 import { dotted, fullName } from '@/utils/locale/display';
-import { similarShades } from '@/utils/product/relatives';
+import { similarShades } from '@/utils/matching/relatives';
 import { swatchesFor, swatchOf } from '@/utils/product/swatches';
 
 /** @typedef {{ form: import('./useProductForm').Form }} Props */

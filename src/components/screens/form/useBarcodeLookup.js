@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
-import { identifyBarcode } from '@/services/actions/lookup';
+import { identifyBarcode } from '@/services/products/lookup';
 import { showToast } from '@/services/state/toasts';
 import { hasValidCheckDigit, readBarcode } from '@/utils/product/barcodes';
 import { message } from '@/utils/result';
 
-/** @import { Identification } from '@/services/actions/lookup' */
+/** @import { Identification } from '@/services/products/lookup' */
 /** @import { Product } from '@/utils/records/schema' */
 
 /** @typedef {{ kind: Identification['kind'] | 'searching', barcode: string, fields: Partial<Product> } | null} LookupStatus */

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { discardPhotos, pickPhoto, recoverPhoto } from '@/services/actions/pickPhoto';
+import { discardPhotos, pickPhoto, recoverPhoto } from '@/services/photos/picking';
 import { photosOf } from '@/utils/product/photos';
 
-/** @import { InterruptedForm } from '@/services/actions/interruptedForm' */
+/** @import { InterruptedForm } from '@/services/photos/picking' */
 /** @import { Edits } from '@/utils/form/draft' */
 /** @import { PhotoField } from '@/utils/product/photos' */
 /** @import { Message, Result } from '@/utils/result' */

@@ -1,12 +1,12 @@
 import { useMemo, useRef, useState } from 'react';
 
+import { useDefaultCurrency } from '@/components/product/hooks';
 import { useLocale } from '@/components/ui/useLocale';
-import { useDefaultCurrency } from '@/services/actions/currency';
 import { useStore } from '@/services/state/store';
 import { composeDraft, differingFields, draftOf, withChange } from '@/utils/form/draft';
-import { FIELDS, inFormOrder } from '@/utils/form/fields';
 import { readDraft } from '@/utils/form/reading';
 import { repurchaseOf, suggestedFields } from '@/utils/form/suggestions';
+import { FIELDS, inFormOrder } from '@/utils/product/fields';
 import { findById } from '@/utils/records/collection';
 import { useBarcodeLookup } from './useBarcodeLookup';
 import { usePhotoPicker } from './usePhotoPicker';
@@ -30,8 +30,8 @@ const KEYBOARDS = /** @type {const} */ ({
 
 /**
  * The form's text, what it reads as, and which of its errors are due to be shown.
- * @param {{ id: string, saved: Product | undefined, params: import('@/services/actions/interruptedForm').FormParams,
- *   resumed: import('@/services/actions/interruptedForm').InterruptedForm | undefined }} product
+ * @param {{ id: string, saved: Product | undefined, params: import('@/services/photos/picking').FormParams,
+ *   resumed: import('@/services/photos/picking').InterruptedForm | undefined }} product
  */
 export function useProductForm({ id, saved, params, resumed }) {
   const { words, format } = useLocale();

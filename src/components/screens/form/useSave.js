@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 
-import { saveForm } from '@/services/actions/saveForm';
+import { saveForm } from '@/services/products/saveForm';
 import { useStore } from '@/services/state/store';
-import { findDuplicate, isSameShade } from '@/utils/product/duplicates';
+import { findDuplicate, isSameShade } from '@/utils/matching/duplicates';
 
-/** @import { Submission } from '@/services/actions/saveForm' */
-/** @import { Match } from '@/utils/product/duplicates' */
+/** @import { Submission } from '@/services/products/saveForm' */
+/** @import { Match } from '@/utils/matching/duplicates' */
 
 /**
  * Saving, with the duplicate warning before it and the reason after a failure.

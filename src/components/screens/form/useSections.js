@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { differingFields, draftOf } from '@/utils/form/draft';
-import { sectionOf } from '@/utils/form/fields';
+import { sectionOf } from '@/utils/product/fields';
 
 /** @import { Draft } from '@/utils/form/draft' */
-/** @import { Section } from '@/utils/form/fields' */
+/** @import { Section } from '@/utils/product/fields' */
 
 /**
  * Which of the form's optional sections are unfolded: at first, those that hold something.

@@ -4,9 +4,9 @@ import { useMemo } from 'react';
 import { SectionList } from 'react-native';
 import { styled } from 'styled-components/native';
 
+import { useOpenProduct } from '@/components/product/hooks';
 import { NoProducts } from '@/components/product/NoProducts';
 import { ProductRow, RowSlot } from '@/components/product/ProductRow';
-import { useOpenProduct } from '@/components/product/useOpenProduct';
 import { IconButton } from '@/components/ui/Button';
 import { Inset, Spread } from '@/components/ui/layout';
 import { renderListScroll } from '@/components/ui/listScroll';

@@ -5,11 +5,11 @@ import { ReminderNotice } from '@/components/reminders/ReminderNotice';
 import { BackupStopped } from '@/components/sync/BackupStopped';
 import { Banner } from '@/components/ui/Banner';
 import { useLocale } from '@/components/ui/useLocale';
-import { exportData } from '@/services/actions/allData';
-import { changeSettings, dismissUnreadable } from '@/services/actions/settings';
-import { dismissRestoring } from '@/services/actions/sync';
+import { changeSettings, dismissUnreadable } from '@/services/app/settings';
+import { dismissRestoring } from '@/services/pro/syncing';
 import { useProStore, useSyncNotice } from '@/services/state/pro';
 import { useStore } from '@/services/state/store';
+import { exportData } from '@/services/transfer/exporting';
 import { message } from '@/utils/result';
 
 const MOST_NAMED = 5;

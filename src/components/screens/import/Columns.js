@@ -13,9 +13,9 @@ import { useLocale } from '@/components/ui/useLocale';
 import { space } from '@/styles/tokens';
 import { LIMITS } from '@/utils/limits';
 
-/** @import { Plan } from '@/utils/transfer/importPlan' */
-/** @import { Answers } from '@/utils/transfer/sheet/cells' */
-/** @import { Target } from '@/utils/transfer/sheet/vocabulary' */
+/** @import { Plan } from '@/utils/importing/plan' */
+/** @import { Answers } from '@/utils/spreadsheet/cells' */
+/** @import { Target } from '@/utils/spreadsheet/vocabulary' */
 
 /** @typedef {NonNullable<Plan['columns']>[number]} Column */
 

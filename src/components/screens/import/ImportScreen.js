@@ -8,9 +8,10 @@ import { Message } from '@/components/ui/Message';
 import { Page } from '@/components/ui/Page';
 import { Spinner } from '@/components/ui/Spinner';
 import { useLocale } from '@/components/ui/useLocale';
-import { openImport } from '@/services/actions/importing';
-import { pickImport, releasePickedFile, usePickedFile } from '@/services/actions/pickImport';
-import { holdRestart } from '@/services/actions/restart';
+import { holdRestart } from '@/services/app/restart';
+import { usePickedFile } from '@/services/state/importing';
+import { openImport } from '@/services/transfer/importing';
+import { pickImport, releasePickedFile } from '@/services/transfer/pickFile';
 import { Preview } from './Preview';
 
 /** @param {{ title: string, message: string, action: string }} props */

@@ -6,7 +6,7 @@ import { ProductSummary } from '@/components/product/ProductSummary';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
-import { FooterProblem } from '@/components/ui/FooterProblem';
+import { FooterProblem } from '@/components/ui/FormFooter';
 import { FormPage } from '@/components/ui/FormPage';
 import { Card, Stack } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Page';
@@ -14,7 +14,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useBusy } from '@/components/ui/useBusy';
 import { useLocale } from '@/components/ui/useLocale';
-import { storeImport } from '@/services/actions/importing';
+import { storeImport } from '@/services/transfer/importing';
 import { LIMITS } from '@/utils/limits';
 import { findById } from '@/utils/records/collection';
 import { message } from '@/utils/result';
@@ -52,7 +52,7 @@ function Summary({ name, preview: { plan, photoCount, hasWork } }) {
   );
 }
 
-/** @param {{ name: string, opened: import('@/services/actions/importing').OpenedImport, onDone: () => void }} props */
+/** @param {{ name: string, opened: import('@/services/transfer/importing').OpenedImport, onDone: () => void }} props */
 export function Preview({ name, opened, onDone }) {
   const { words, format } = useLocale();
   const preview = usePreview(opened);

@@ -11,7 +11,7 @@ import { dotted } from '@/utils/locale/display';
 const FIRST = 5;
 const MORE = 50;
 
-/** @param {{ problems: import('@/utils/transfer/sheet/table').Problem[] }} props */
+/** @param {{ problems: import('@/utils/spreadsheet/table').Problem[] }} props */
 export function Problems({ problems }) {
   const { words, format } = useLocale();
   const [count, setCount] = useState(FIRST);

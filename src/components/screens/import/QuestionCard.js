@@ -8,7 +8,7 @@ import { color } from '@/styles/themes';
 import { CATEGORIES } from '@/utils/records/schema';
 import { cutToShortText } from '@/utils/text/cleaning';
 
-/** @import { Question } from '@/utils/transfer/sheet/cells' */
+/** @import { Question } from '@/utils/spreadsheet/cells' */
 
 const Asking = styled(Card)`
   background-color: ${color('accentSoft')};

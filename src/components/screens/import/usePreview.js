@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 
+import { useDefaultCurrency } from '@/components/product/hooks';
 import { useLocale } from '@/components/ui/useLocale';
-import { useDefaultCurrency } from '@/services/actions/currency';
-import { photosToImport } from '@/services/actions/importing';
 import { useStore } from '@/services/state/store';
+import { photosToImport } from '@/services/transfer/importing';
 
-/** @import { OpenedImport } from '@/services/actions/importing' */
-/** @import { Answers } from '@/utils/transfer/sheet/cells' */
+/** @import { OpenedImport } from '@/services/transfer/importing' */
+/** @import { Answers } from '@/utils/spreadsheet/cells' */
 
 /**
  * What importing the file would do, given her answers so far.

@@ -3,9 +3,9 @@ import { PieChart } from 'react-native-gifted-charts/dist/PieChart';
 import { styled, useTheme } from 'styled-components/native';
 
 import { CATEGORY_ART } from '@/components/product/drawings';
-import { Decoration } from '@/components/ui/Decoration';
 import { Card, Stack } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Page';
+import { Decoration } from '@/components/ui/pictures';
 import { useLocale } from '@/components/ui/useLocale';
 import { radius, space } from '@/styles/tokens';
 import { amountOf, tallyOf } from '@/utils/insights/figures';

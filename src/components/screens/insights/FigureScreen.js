@@ -3,8 +3,8 @@ import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
+import { useOpenProduct } from '@/components/product/hooks';
 import { ProductRow, RowSlot } from '@/components/product/ProductRow';
-import { useOpenProduct } from '@/components/product/useOpenProduct';
 import { Stack } from '@/components/ui/layout';
 import { renderListScroll } from '@/components/ui/listScroll';
 import { Message } from '@/components/ui/Message';

@@ -4,8 +4,8 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { styled, useTheme } from 'styled-components/native';
 
-import { Decoration } from '@/components/ui/Decoration';
 import { Row, Stack, Wrap } from '@/components/ui/layout';
+import { Decoration } from '@/components/ui/pictures';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { radius, space } from '@/styles/tokens';

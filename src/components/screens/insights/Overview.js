@@ -9,7 +9,7 @@ import { Section } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { fullName } from '@/utils/locale/display';
-import { duplicateGroups } from '@/utils/product/duplicates';
+import { duplicateGroups } from '@/utils/matching/duplicates';
 import { isActive } from '@/utils/product/states';
 import { CATEGORIES, STATES } from '@/utils/records/schema';
 import { CountBars } from './CountBars';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { useDefaultCurrency } from '@/components/product/hooks';
 import { Chips } from '@/components/ui/Chips';
 import { Card, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
-import { useDefaultCurrency } from '@/services/actions/currency';
 import { productsBehind, tallyOf, totalsOf } from '@/utils/insights/figures';
 import { chartedMonths } from '@/utils/insights/periods';
 import { CategorySplit } from './CategorySplit';

@@ -1,18 +1,21 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { styled } from 'styled-components/native';
 
 import { ScreenToast } from '@/components/navigation/Toasts';
 import { NoProducts } from '@/components/product/NoProducts';
+import { Chip } from '@/components/ui/Chips';
 import { GestureRoot } from '@/components/ui/GestureRoot';
 import { Inset, Stack } from '@/components/ui/layout';
 import { Page, PageTitle } from '@/components/ui/Page';
 import { useLocale } from '@/components/ui/useLocale';
+import { changeQuery, useInventoryQuery } from '@/services/state/inventoryQuery';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
+import { SORTS } from '@/utils/inventory/sortOrders';
 import { FilterBar } from './FilterBar';
 import { ProductList } from './ProductList';
 import { SearchField } from './SearchField';
 import { SelectionBar } from './SelectionBar';
-import { SortButton } from './SortButton';
 
 const Header = styled(Stack)`
   padding: ${space.lg}px 0 ${space.xs}px;
@@ -47,5 +50,19 @@ export function InventoryScreen() {
       <ScreenToast />
       <SelectionBar />
     </GestureRoot>
+  );
+}
+
+export function SortButton() {
+  const { words } = useLocale();
+  const sort = useInventoryQuery((query) => query.sort);
+  const label = words.inventory.sorts[sort];
+  return (
+    <Chip
+      label={label}
+      aria-label={words.inventory.sortedBy(label)}
+      glyph={ArrowUpDown}
+      onPress={() => changeQuery({ sort: SORTS[(SORTS.indexOf(sort) + 1) % SORTS.length] })}
+    />
   );
 }

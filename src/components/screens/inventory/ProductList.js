@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useOpenProduct } from '@/components/product/useOpenProduct';
+import { useOpenProduct } from '@/components/product/hooks';
 import { Fill } from '@/components/ui/layout';
 import { renderListScroll } from '@/components/ui/listScroll';
 import { space } from '@/styles/tokens';

@@ -11,8 +11,8 @@ import { useLocale } from '@/components/ui/useLocale';
 import { changeQuery, useInventoryQuery } from '@/services/state/inventoryQuery';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
-import { prepareSearch } from '@/utils/inventory/search';
 import { LIMITS } from '@/utils/limits';
+import { prepareSearch } from '@/utils/matching/search';
 
 const Leading = styled(Stack)`
   padding-left: ${space.md}px;

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { reportCrash } from '@/services/actions/crashes';
+import { reportCrash } from '@/services/app/lifecycle';
 
 /** @typedef {typeof import('./Swipeable').Swipeable} Swipeable */
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { markProduct } from '@/services/actions/marking';
+import { markProduct } from '@/services/products/marking';
 import { useStore } from '@/services/state/store';
 import { dismissToast } from '@/services/state/toasts';
-import { nextToOpen } from '@/utils/product/relatives';
+import { nextToOpen } from '@/utils/matching/relatives';
 
 /** @import { Move } from '@/utils/product/states' */
 /** @import { Product } from '@/utils/records/schema' */

@@ -12,10 +12,10 @@ import { BelowStatusBar } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { useBusy } from '@/components/ui/useBusy';
 import { useLocale } from '@/components/ui/useLocale';
-import { proLinks } from '@/services/actions/pro';
-import { canDeliverReminders } from '@/services/actions/reminders';
-import { finishOnboarding } from '@/services/actions/settings';
-import { restoreShelf } from '@/services/actions/sync';
+import { finishOnboarding } from '@/services/app/settings';
+import { proLinks } from '@/services/pro/subscription';
+import { restoreShelf } from '@/services/pro/syncing';
+import { canDeliverReminders } from '@/services/reminders/scheduling';
 
 const CENTRED = /** @type {const} */ ({ flexGrow: 1, justifyContent: 'center' });
 

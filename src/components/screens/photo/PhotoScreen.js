@@ -8,13 +8,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 import { styled } from 'styled-components/native';
 
+import { usePhoto } from '@/components/product/Photo';
 import { ProductGone } from '@/components/product/ProductGone';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Fill, Row } from '@/components/ui/layout';
 import { Message } from '@/components/ui/Message';
 import { Spinner } from '@/components/ui/Spinner';
 import { useLocale } from '@/components/ui/useLocale';
-import { sharePhoto, usePhoto } from '@/services/actions/photos';
+import { sharePhoto } from '@/services/photos/stored';
 import { useStore } from '@/services/state/store';
 import { color } from '@/styles/themes';
 import { space } from '@/styles/tokens';

@@ -15,12 +15,12 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useBusy } from '@/components/ui/useBusy';
 import { useLocale } from '@/components/ui/useLocale';
-import { loadPlans, restorePurchases, subscribe } from '@/services/actions/pro';
-import { switchSync } from '@/services/actions/sync';
+import { loadPlans, restorePurchases, subscribe } from '@/services/pro/subscription';
+import { switchSync } from '@/services/pro/syncing';
 import { useProStore } from '@/services/state/pro';
 import { PlanChoice } from './PlanChoice';
 
-/** @import { Plan } from '@/services/actions/pro' */
+/** @import { Plan } from '@/services/pro/subscription' */
 
 const Links = styled(Wrap)`
   justify-content: center;

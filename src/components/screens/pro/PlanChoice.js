@@ -11,7 +11,7 @@ import { color } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
 import { dotted } from '@/utils/locale/display';
 
-/** @import { Plan } from '@/services/actions/pro' */
+/** @import { Plan } from '@/services/pro/subscription' */
 
 const Option = styled(Tappable)`
   flex-direction: row;

@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { Page } from '@/components/ui/Page';
 import { useLocale } from '@/components/ui/useLocale';
-import { exportData } from '@/services/actions/allData';
-import { proLinks } from '@/services/actions/pro';
+import { proLinks } from '@/services/pro/subscription';
+import { exportData } from '@/services/transfer/exporting';
 import { Paywall } from './Paywall';
 
 export function ProScreen() {

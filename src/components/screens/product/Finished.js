@@ -9,10 +9,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Card, Fill, Row, Stack, Wrap } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
-import { markProduct } from '@/services/actions/marking';
+import { markProduct } from '@/services/products/marking';
 import { useStore } from '@/services/state/store';
 import { color } from '@/styles/themes';
-import { nextToOpen } from '@/utils/product/relatives';
+import { nextToOpen } from '@/utils/matching/relatives';
 
 /** @typedef {{ product: import('@/utils/records/schema').Product }} Props */
 

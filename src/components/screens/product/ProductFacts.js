@@ -4,12 +4,12 @@ import { Section } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
-import { factsOn } from '@/utils/form/fields';
 import { decidingField } from '@/utils/product/expiry';
+import { factsOn } from '@/utils/product/fields';
 
 /**
  * One card of a product's filled fields.
- * @param {{ product: import('@/utils/records/schema').Product, card: import('@/utils/form/fields').Card, children?: import('react').ReactNode }} props
+ * @param {{ product: import('@/utils/records/schema').Product, card: import('@/utils/product/fields').Card, children?: import('react').ReactNode }} props
  */
 export function ProductFacts({ product, card, children }) {
   const locale = useLocale();

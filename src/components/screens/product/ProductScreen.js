@@ -6,7 +6,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Stack } from '@/components/ui/layout';
 import { Page, Section } from '@/components/ui/Page';
 import { useLocale } from '@/components/ui/useLocale';
-import { deleteProduct } from '@/services/actions/products';
+import { deleteProduct } from '@/services/products/editing';
 import { useStore } from '@/services/state/store';
 import { photoIn } from '@/utils/product/photos';
 import { isActive } from '@/utils/product/states';

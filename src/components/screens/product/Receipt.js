@@ -1,7 +1,6 @@
 import Maximize from 'lucide-react-native/icons/maximize-2';
 
-import { MissingPhoto } from '@/components/product/MissingPhoto';
-import { Photo } from '@/components/product/Photo';
+import { MissingPhoto, Photo } from '@/components/product/Photo';
 import { Icon } from '@/components/ui/Icon';
 import { Fill, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';

@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 
+import { useOpenProduct } from '@/components/product/hooks';
 import { ProductRow } from '@/components/product/ProductRow';
-import { useOpenProduct } from '@/components/product/useOpenProduct';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Page';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
-import { othersOf, similarShades } from '@/utils/product/relatives';
+import { othersOf, similarShades } from '@/utils/matching/relatives';
 
 /** @import { Product } from '@/utils/records/schema' */
 

@@ -2,7 +2,7 @@ import { styled } from 'styled-components/native';
 
 import { MoveTile } from '@/components/product/MoveTile';
 import { Wrap } from '@/components/ui/layout';
-import { markProduct } from '@/services/actions/marking';
+import { markProduct } from '@/services/products/marking';
 import { canMove, MOVES } from '@/utils/product/states';
 
 const Tiles = styled(Wrap)`

@@ -2,14 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 
-import { openSystemSettings } from '@/components/navigation/systemSettings';
+import { openSystemSettings } from '@/components/navigation/platform';
 import { Shelf } from '@/components/product/Shelf';
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { Page } from '@/components/ui/Page';
 import { Spinner } from '@/components/ui/Spinner';
 import { useLocale } from '@/components/ui/useLocale';
-import { onForeground } from '@/services/actions/lifecycle';
+import { onForeground } from '@/services/app/lifecycle';
 import { readBarcode } from '@/utils/product/barcodes';
 import { Viewfinder } from './Viewfinder';
 

@@ -9,8 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { color } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
-import { prepareDecoder } from './barcodeDecoder';
-import { holdCamera } from './cameraRelease';
+import { holdCamera, prepareDecoder } from './camera';
 
 /** @type {import('expo-camera').BarcodeSettings} */
 const SETTINGS = { barcodeTypes: ['ean13', 'upc_a', 'upc_e', 'ean8'] };

@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/Page';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
-import { proLinks, publisherLinks } from '@/services/actions/pro';
+import { proLinks, publisherLinks } from '@/services/pro/subscription';
 import { LOOKUP_HOME_PAGE } from '@/utils/product/lookupService';
 import { version } from '@package';
 import { SettingRow } from './SettingRow';

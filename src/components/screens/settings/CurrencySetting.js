@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { CurrencyDialog } from '@/components/product/CurrencyDialog';
+import { useDefaultCurrency } from '@/components/product/hooks';
 import { Tappable } from '@/components/ui/Tappable';
 import { useLocale } from '@/components/ui/useLocale';
-import { useDefaultCurrency } from '@/services/actions/currency';
-import { changeSettings } from '@/services/actions/settings';
+import { changeSettings } from '@/services/app/settings';
 import { SettingRow } from './SettingRow';
 
 export function CurrencySetting() {

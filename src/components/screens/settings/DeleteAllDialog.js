@@ -3,14 +3,15 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { FooterProblem } from '@/components/ui/FooterProblem';
+import { FooterProblem } from '@/components/ui/FormFooter';
 import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useBusy } from '@/components/ui/useBusy';
 import { useLocale } from '@/components/ui/useLocale';
-import { deleteAllData, exportData } from '@/services/actions/allData';
-import { countBackedUp, mayHaveCloudCopy } from '@/services/actions/sync';
+import { deleteAllData } from '@/services/app/deleteAll';
+import { countBackedUp, mayHaveCloudCopy } from '@/services/pro/syncing';
 import { useStore } from '@/services/state/store';
+import { exportData } from '@/services/transfer/exporting';
 
 /** @param {{ onClose: () => void }} props */
 export function DeleteAllDialog({ onClose }) {

@@ -1,8 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState } from 'react';
-import { FooterToast } from '@/components/navigation/Toasts';
 
+import { FooterToast } from '@/components/navigation/Toasts';
 import { Shelf } from '@/components/product/Shelf';
 import { IconButton } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -12,8 +12,8 @@ import { Message } from '@/components/ui/Message';
 import { NameEditor } from '@/components/ui/NameEditor';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
-import { addLocation, deleteLocation, renameLocation } from '@/services/actions/locations';
-import { holdRestart } from '@/services/actions/restart';
+import { holdRestart } from '@/services/app/restart';
+import { addLocation, deleteLocation, renameLocation } from '@/services/products/locations';
 import { useStore } from '@/services/state/store';
 import { countStoredIn } from '@/utils/inventory/locations';
 import { findById } from '@/utils/records/collection';

@@ -11,8 +11,8 @@ import { Section } from '@/components/ui/Page';
 import { PickerButton } from '@/components/ui/PickerButton';
 import { Tappable } from '@/components/ui/Tappable';
 import { useLocale } from '@/components/ui/useLocale';
-import { canDeliverReminders } from '@/services/actions/reminders';
-import { changeSettings } from '@/services/actions/settings';
+import { changeSettings } from '@/services/app/settings';
+import { canDeliverReminders } from '@/services/reminders/scheduling';
 import { useStore } from '@/services/state/store';
 import { SettingRow, SettingsCard } from './SettingRow';
 

@@ -1,2 +1,0 @@
-/** @type {typeof import('./systemSettings').openSystemSettings} */
-export const openSystemSettings = null;

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { defaultCurrency } from '@/services/app/settings';
+import { useStore } from '@/services/state/store';
+import { findById } from '@/utils/records/collection';
+
+/** One function for all of a list's rows, so that memoised rows stay as they are. */
+export function useOpenProduct() {
+  const { navigate } = useNavigation();
+  return useCallback((/** @type {string} */ id) => navigate('Product', { id }), [navigate]);
+}
+
+/** @param {{ locationId: string | null }} product */
+export const useLocationName = ({ locationId }) =>
+  useStore((state) => findById(state.locations, locationId)?.name);
+
+export const useDefaultCurrency = () =>
+  defaultCurrency(useStore((state) => state.settings.currency));

@@ -1,0 +1,33 @@
+import { Image, View } from 'react-native';
+
+export { Circle, Path, Svg } from 'react-native-svg';
+
+/**
+ * Hides from screen readers and from touch a picture of something that is also given in words.
+ * @param {{ children: import('react').ReactNode }} props
+ * @returns {import('react').ReactNode}
+ */
+export const Decoration = ({ children }) => (
+  <View aria-hidden importantForAccessibility="no-hide-descendants" pointerEvents="none">
+    {children}
+  </View>
+);
+
+/**
+ * A decorative picture that fills its box.
+ * @param {{
+ *   uri: string | undefined, onError: () => void,
+ *   style: { width: number, height: number, borderRadius: number, backgroundColor: string },
+ * }} props
+ * @returns {import('react').ReactNode}
+ */
+export const Thumbnail = ({ uri, ...props }) => (
+  // With "resize", Android decodes it at the size shown.
+  <Image
+    aria-hidden
+    testID="photo"
+    source={uri ? { uri } : undefined}
+    resizeMethod="resize"
+    {...props}
+  />
+);

@@ -1,1 +1,0 @@
-export { Circle, Path, Svg } from 'react-native-svg';

@@ -1,9 +1,0 @@
-import { create } from 'zustand';
-
-/**
- * The import that can still be undone, if any. Until then sync shares it only in a form that can be
- * taken back, and the photos that Undo would need are kept.
- */
-export const usePendingImport = create(() => ({
-  log: /** @type {import('@/utils/transfer/undoImport').ImportLog | null} */ (null),
-}));

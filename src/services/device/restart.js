@@ -1,3 +1,0 @@
-import { reloadAppAsync } from 'expo';
-
-export const restartApp = () => reloadAppAsync('A new time zone or version');

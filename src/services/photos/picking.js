@@ -1,0 +1,95 @@
+import { attempt } from '@/services/data/failures';
+import { randomId } from '@/services/device/ids';
+import {
+  forgetInterruption,
+  noteInterruption,
+  takeInterruption,
+} from '@/services/device/interruption';
+import { logFailure } from '@/services/device/log';
+import { LIMITS, MEGABYTE } from '@/utils/limits';
+import { LONGEST_EDGE, photoName } from '@/utils/product/photos';
+import { fail, Refusal } from '@/utils/result';
+import { dropStaged, removeTemporary, staged } from './stored';
+
+/** @import { Picked, Source } from '@/services/device/photoPicker' */
+/** @import { PhotoField } from '@/utils/product/photos' */
+/** @import { Result } from '@/utils/result' */
+
+/**
+ * @typedef {object} FormParams
+ * @property {string} [id] The product to edit.
+ * @property {string} [againId] The product to buy again.
+ * @property {string} [barcode]
+ * @property {string} [locationId] Kept from the product before.
+ * @property {'Scan'} [from] Where "Save and add another" returns to, if not to the form.
+ */
+
+/**
+ * @typedef {object} InterruptedForm
+ * @property {FormParams} params
+ * @property {import('@/utils/form/draft').Edits} edits
+ * @property {import('@/utils/product/photos').PhotoField} field The photo that she was picking.
+ */
+
+/** @returns {Promise<InterruptedForm | null>} The form that was open when Android closed the app. */
+export async function takeInterruptedForm() {
+  const note = await takeInterruption().catch((cause) => logFailure('resuming a form', cause));
+  for (const [name, uri] of note?.staged ?? []) staged.set(name, uri);
+  return note?.form ?? null;
+}
+
+const loadPicker = () => import('@/services/device/photoPicker');
+
+/**
+ * @param {PhotoField} field
+ * @param {() => Promise<Picked | null>} choose
+ * @returns {Promise<Result<string | null>>} The staged photo's name, or null when she cancels.
+ */
+const stage = (field, choose) =>
+  attempt(async () => {
+    const picked = await choose();
+    if (!picked) return null;
+    try {
+      if ((picked.fileSize ?? 0) > LIMITS.photoMegabytes * MEGABYTE)
+        throw new Refusal(fail('photoTooLarge', LIMITS.photoMegabytes));
+      const { uri, extension } = await (await loadPicker()).encode(picked, LONGEST_EDGE[field]);
+      const name = photoName(randomId(), extension, new Date());
+      staged.set(name, uri);
+      return name;
+    } finally {
+      // The picker's copy still holds the place where it was taken.
+      removeTemporary(picked.uri);
+    }
+  }, 'notAPicture');
+
+/**
+ * @param {Source} source
+ * @param {InterruptedForm} form What to come back to, should Android close the app meanwhile.
+ * @returns {Promise<Result<string | null>>}
+ */
+export async function pickPhoto(source, form) {
+  const picked = await attempt(
+    async () => {
+      const picker = await loadPicker();
+      if (source === 'camera' && !(await picker.askForCamera()))
+        throw new Refusal(fail('cameraDenied'));
+      try {
+        noteInterruption({ form, staged: [...staged] });
+        return await picker.pick(source);
+      } finally {
+        forgetInterruption();
+      }
+    },
+    source === 'camera' ? 'cameraFailed' : 'notAPicture',
+  );
+  return picked.ok ? stage(form.field, async () => picked.value) : picked;
+}
+
+/** @param {PhotoField} field */
+export const recoverPhoto = (field) => stage(field, async () => (await loadPicker()).pending());
+
+/** @param {string} name */
+export const stagedUri = (name) => staged.get(name);
+
+/** @param {string[]} names Those that were staged for a form which has now closed. */
+export const discardPhotos = (names) => names.forEach(dropStaged);

@@ -1,0 +1,60 @@
+import { write } from '@/services/data/write';
+import { randomId } from '@/services/device/ids';
+import { releasePhotos } from '@/services/photos/stored';
+import { reportFailure, showToast } from '@/services/state/toasts';
+import { edited, newProduct } from '@/utils/product/changes';
+import { photosOf } from '@/utils/product/photos';
+import { changeOf, existing } from '@/utils/records/batch';
+import { tombstoneOf } from '@/utils/records/changeTimes';
+import { message } from '@/utils/result';
+
+/** @import { Change, Rule } from '@/utils/records/batch' */
+/** @import { ProductFields } from '@/utils/records/schema' */
+
+/** A form takes its id when it opens, so that saving twice cannot add twice. */
+export const newProductId = randomId;
+
+/**
+ * Writes the product, and then deletes the photos that it no longer names.
+ * @param {string} id
+ * @param {Rule<'product'>} rule
+ * @param {Change[]} [needed] What the product refers to, to be stored first or not at all.
+ */
+async function writeProduct(id, rule, needed = []) {
+  /** @type {string[]} */
+  let photos = [];
+  const result = await write([
+    ...needed,
+    changeOf('product', id, (current, now, tombstone) => {
+      const next = rule(current, now, tombstone);
+      const kept = photosOf(next ?? {});
+      photos = photosOf(current ?? {}).filter((name) => !kept.includes(name));
+      return next;
+    }),
+  ]);
+  if (result.ok) await releasePhotos(photos);
+  return result;
+}
+
+/**
+ * @param {string} id
+ * @param {ProductFields} fields
+ * @param {Change[]} [needed]
+ */
+export const addProduct = (id, fields, needed) =>
+  writeProduct(id, (current, now) => current ?? newProduct(id, fields, now), needed);
+
+/**
+ * @param {string} id
+ * @param {Partial<ProductFields>} change Only what she changed, so that nothing newer is undone.
+ * @param {Change[]} [needed]
+ */
+export const editProduct = (id, change, needed) =>
+  writeProduct(id, (current, now) => edited(existing(current), change, randomId(), now), needed);
+
+/** @param {string} id */
+export async function deleteProduct(id) {
+  const result = await writeProduct(id, (current, now) => current && tombstoneOf(current, now));
+  if (result.ok) showToast(message('productDeleted'));
+  return reportFailure(result);
+}

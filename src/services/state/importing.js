@@ -1,0 +1,14 @@
+import { create } from 'zustand';
+
+/**
+ * The import that can still be undone, if any. Until then sync shares it only in a form that can be
+ * taken back, and the photos that Undo would need are kept.
+ */
+export const usePendingImport = create(() => ({
+  log: /** @type {import('@/utils/importing/undo').ImportLog | null} */ (null),
+}));
+
+/** The file that the Import screen is to show. */
+export const usePickedFile = create(() => ({
+  file: /** @type {import('@/services/device/filePicker').PickedFile | null} */ (null),
+}));

@@ -1,0 +1,142 @@
+import { attempt } from '@/services/data/failures';
+import { pause } from '@/services/data/queue';
+import { watchSharing } from '@/services/data/sharing';
+import { write } from '@/services/data/write';
+import * as photoFiles from '@/services/device/photoFiles';
+import * as storage from '@/services/device/storage';
+import { announcePhotos, incoming, releasePhotos } from '@/services/photos/stored';
+import { usePendingImport } from '@/services/state/importing';
+import { useLocaleStore } from '@/services/state/locale';
+import { useStore } from '@/services/state/store';
+import { dismissToast, showUndo } from '@/services/state/toasts';
+import { logged, photosBefore, undoing } from '@/utils/importing/undo';
+import { chunked } from '@/utils/lists';
+import { photosOf } from '@/utils/product/photos';
+import { isProvisional } from '@/utils/records/changeTimes';
+import { decode } from '@/utils/records/decoding';
+import { keyOf, kindOf } from '@/utils/records/kinds';
+import { fail, message, Refusal } from '@/utils/result';
+
+/** @import { Plan } from '@/utils/importing/plan' */
+/** @import { Source } from '@/utils/importing/source' */
+/** @import { ImportLog } from '@/utils/importing/undo' */
+
+/** @typedef {Source & { keys: Set<string>, storedPhotos: Set<string> }} OpenedImport */
+
+const RECORDS_AT_ONCE = 1000;
+
+/** @type {Record<string, import('@/utils/result').Failure>} */
+const CUT_OFF = { writeFailed: fail('importFailed'), storageFull: fail('noRoomToImport') };
+
+/** @param {string} key */
+const isProduct = (key) => kindOf(key) === 'product';
+
+/** Without the tombstones that Undo of an import has left, which are no deletion of hers. */
+async function keysInUse() {
+  const shown = new Set(useStore.getState().products.map(({ id }) => keyOf('product', id)));
+  const keys = new Set(await storage.allKeys());
+  for (const entry of await storage.readMany(
+    [...keys].filter((key) => isProduct(key) && !shown.has(key)),
+  )) {
+    const record = decode(entry);
+    if (record.kind === 'deleted' && isProvisional(record.tombstone)) keys.delete(entry[0]);
+  }
+  return keys;
+}
+
+/** @param {import('@/utils/importing/zipEntries').Readable} file */
+export const openImport = (file) =>
+  attempt(async () => {
+    const { readSource } = await import('@/utils/importing/source');
+    const source = await readSource(file, useLocaleStore.getState().words);
+    const keys = await keysInUse();
+    return {
+      ...source,
+      keys,
+      storedPhotos: new Set(source.photos.size > 0 ? await photoFiles.list() : []),
+    };
+  }, 'fileUnopened');
+
+/**
+ * Also those of products that she has, as after a phone's backup that left the photos out.
+ * @type {(opened: OpenedImport, plan: Plan, products: Plan['products']) => string[]}
+ */
+export const photosToImport = ({ photos, storedPhotos }, plan, products) =>
+  photos.size === 0
+    ? []
+    : [...new Set([...plan.products, ...products].flatMap(photosOf))].filter(
+        (name) => photos.has(name) && !storedPhotos.has(name),
+      );
+
+/**
+ * Sync may now send the import as it is, and the photos that it replaced or did not need can go.
+ * @type {(log: ImportLog, photos: string[]) => Promise<void>}
+ */
+function endImport(log, photos) {
+  if (usePendingImport.getState().log === log) usePendingImport.setState({ log: null });
+  return releasePhotos([...photos, ...photosBefore(log)]);
+}
+
+/** @type {(log: ImportLog, photos: string[]) => Promise<import('@/utils/result').Result<unknown>>} */
+async function undoImport(log, photos) {
+  const { changes, kept } = undoing(log, () => useStore.getState().products);
+  const result = await write(changes);
+  await endImport(log, photos);
+  const count = [...kept].filter(isProduct).length;
+  if (!result.ok || count === 0) return result;
+  const isInCloud = [...kept].some((key) => log.steps.get(key)?.isInCloud);
+  return fail(isInCloud ? 'importPartlyUndone' : 'partlyUndone', count);
+}
+
+/** @type {(log: ImportLog, photos: string[]) => import('@/utils/result').Message} */
+function summaryOf({ steps }, photos) {
+  const count = [...steps].filter(([key, { after }]) => isProduct(key) && !after.deletedAt).length;
+  if (count > 0) return message('imported', count);
+  return photos.length > 0 ? message('importedPhotos', photos.length) : message('importDone');
+}
+
+/**
+ * Photos first, and then the records, a part at a time. If it is cut off, it can be run again.
+ * @param {OpenedImport} opened
+ * @param {Plan} plan
+ * @param {{ steps: ImportLog['steps'], onProgress: (share: number) => void }} run `steps` is shared by
+ *   the tries at one file, so that Undo takes back all of them.
+ */
+export async function storeImport(opened, plan, { steps, onProgress }) {
+  // Only one import can be undone at a time.
+  dismissToast();
+  const log = { steps, at: Date.now(), wasShared: watchSharing() };
+  usePendingImport.setState({ log });
+  const photos = photosToImport(opened, plan, useStore.getState().products);
+  const parts = chunked(plan.changes, RECORDS_AT_ONCE);
+  let done = 0;
+  async function advance() {
+    onProgress((done += 1) / (photos.length + parts.length + 1));
+    await pause();
+  }
+
+  photos.forEach((name) => incoming.add(name));
+  const result = await attempt(async () => {
+    for (const name of photos) {
+      await advance();
+      const bytes = await opened.photos.get(name)?.bytes();
+      if (bytes) await photoFiles.write(name, bytes);
+    }
+    for (const part of parts) {
+      await advance();
+      const written = await write(part.map((change) => logged(change, log)));
+      if (!written.ok) throw new Refusal(CUT_OFF[written.message.code] ?? written);
+    }
+  }, 'importFailed');
+  incoming.clear();
+  if (photos.length > 0) announcePhotos();
+
+  if (!result.ok) await endImport(log, photos);
+  else
+    showUndo(summaryOf(log, photos), () => undoImport(log, photos), {
+      isSuccess: true,
+      isLong: true,
+      onExpire: () => endImport(log, photos),
+    });
+  return result;
+}

@@ -1,0 +1,110 @@
+import { NO_COUNTS } from '@/utils/importing/plan';
+import { findLocationNamed } from '@/utils/inventory/locations';
+import { isUntouchedRow, revived } from '@/utils/records/changeTimes';
+import { recordsOf } from '@/utils/records/collection';
+import { isSynced, keyOfRecord, kindOf, SETTINGS_KEY, SYNCED_KINDS } from '@/utils/records/kinds';
+import { mergeVersions } from '@/utils/records/merging';
+import { isDeleted } from '@/utils/records/versions';
+
+/** @import { Change } from '@/utils/records/batch' */
+/** @import { SyncedKind } from '@/utils/records/kinds' */
+/** @import { Location, Product } from '@/utils/records/schema' */
+/** @import { Version } from '@/utils/records/versions' */
+/** @import { Backup } from './reading' */
+/** @import { Plan, Shelf } from '@/utils/importing/plan' */
+
+/**
+ * Versions merge as in sync. But a deletion in the file takes only a product that is still a
+ * spreadsheet's row and no more.
+ * @type {(kind: SyncedKind, own: Version, version: Version) => Version}
+ */
+const restoredOver = (kind, own, version) =>
+  isDeleted(version) && !(kind === 'product' && isUntouchedRow(own))
+    ? own
+    : mergeVersions(kind, own, [version]);
+
+/**
+ * A deletion on this device gives way.
+ * @type {(kind: SyncedKind, key: string, version: Version) => Change}
+ */
+const restoring = (kind, key, version) => ({
+  key,
+  replacesUnreadable: true,
+  rule(current, now, tombstone) {
+    if (current) return restoredOver(kind, current, version);
+    return isDeleted(version) ? null : revived(version, tombstone, now);
+  },
+});
+
+/**
+ * The backup's records without what the shelf has in its own way: a location of the same name, which
+ * its products then name instead, and the settings of a shelf that is in use.
+ * @type {(records: Backup['records'], shelf: Shelf) => [string, Version][]}
+ */
+function fittedTo(records, shelf) {
+  const keepsSettings =
+    !shelf.products.every(isUntouchedRow) ||
+    shelf.unreadable.some(({ key }) => key === SETTINGS_KEY);
+  /** @type {Map<string | null, string>} */
+  const ownIds = new Map();
+  return [...records].flatMap(([key, record]) => {
+    const kind = kindOf(key);
+    if (kind === 'settings' && keepsSettings) return [];
+    if (kind === 'location' && !isDeleted(record)) {
+      const { id, name } = /** @type {Location} */ (record);
+      const same =
+        !shelf.locations.some((own) => own.id === id) && findLocationNamed(shelf.locations, name);
+      if (same) ownIds.set(id, same.id);
+      if (same) return [];
+    }
+    const locationId = ownIds.get(/** @type {Product} */ (record).locationId);
+    return [[key, locationId ? { ...record, locationId } : record]];
+  });
+}
+
+/** @type {(backup: Backup, shelf: Shelf) => Plan} */
+export function planBackup({ records, problems }, shelf) {
+  const owned = new Map(
+    SYNCED_KINDS.flatMap((kind) =>
+      recordsOf(shelf, kind).map((record) => [keyOfRecord(kind, record), record]),
+    ),
+  );
+  const counts = { ...NO_COUNTS };
+  /** @type {Plan} */
+  const plan = {
+    products: [],
+    locations: [...shelf.locations],
+    counts,
+    changes: [],
+    problems,
+    questions: [],
+  };
+
+  for (const [key, record] of fittedTo(records, shelf)) {
+    const kind = kindOf(key);
+    const own = owned.get(key);
+    if (!isSynced(kind) || (isDeleted(record) && !own)) {
+      if (!shelf.keys.has(key))
+        plan.changes.push({
+          key,
+          rule: (current, _, tombstone) => current ?? (tombstone ? null : record),
+        });
+      continue;
+    }
+    const restored = own ? restoredOver(kind, own, record) : record;
+    if (restored === own) {
+      if (kind === 'product' && !isDeleted(record)) counts.known += 1;
+      continue;
+    }
+    plan.changes.push(restoring(kind, key, record));
+    if (kind === 'settings') plan.restoresSettings = true;
+    else if (kind !== 'product') counts.others += 1;
+    else if (isDeleted(restored)) counts.removed += 1;
+    else {
+      counts[own ? 'updated' : shelf.keys.has(key) ? 'revived' : 'added'] += 1;
+      plan.products.push(/** @type {Product} */ (restored));
+    }
+    if (kind === 'location') plan.locations.unshift(/** @type {Location} */ (restored));
+  }
+  return plan;
+}

@@ -1,0 +1,63 @@
+import { expiryOf } from '@/utils/product/expiry';
+import { isActive } from '@/utils/product/states';
+import { familyOf } from '@/utils/product/swatches';
+import { typesWith } from '@/utils/product/types';
+import { isSameLine, isSameShade } from './duplicates';
+
+/** @import { Day } from '@/utils/calendar/days' */
+/** @import { Product, ProductFields } from '@/utils/records/schema' */
+
+// Each takes the products in use-first order, and keeps to it.
+
+/** @type {<T>(items: T[], isFirst: (item: T) => boolean) => T[]} */
+const withFirst = (items, isFirst) => [
+  ...items.filter(isFirst),
+  ...items.filter((item) => !isFirst(item)),
+];
+
+/**
+ * What else she has of this brand and name, the same shade first.
+ * @type {(products: Product[], product: Product) => Product[]}
+ */
+export const othersOf = (products, product) =>
+  withFirst(
+    products.filter(
+      (other) => other.id !== product.id && isActive(other) && isSameLine(other, product),
+    ),
+    (other) => isSameShade(other, product),
+  );
+
+/**
+ * The sealed one of the same shade that expires first, and has not yet.
+ * @type {(products: Product[], product: Product, today: Day) => Product | undefined}
+ */
+export const nextToOpen = (products, product, today) =>
+  othersOf(products, product).find(
+    (other) =>
+      isSameShade(other, product) &&
+      other.state !== 'inUse' &&
+      !other.openedDate &&
+      (expiryOf(other) ?? today) >= today,
+  );
+
+/**
+ * Her products of this type in the same swatch, and then in the same family, whatever the brand.
+ * @param {Product[]} products
+ * @param {Pick<ProductFields, 'type' | 'name' | 'category' | 'swatch'> & { id: string }} product
+ * @param {import('@/utils/product/types').Vocabulary} vocabulary
+ */
+export function similarShades(products, product, vocabulary) {
+  const family = familyOf(product);
+  if (!family) return [];
+  const typeOf = typesWith(vocabulary);
+  return withFirst(
+    products.filter(
+      (other) =>
+        familyOf(other) === family &&
+        other.id !== product.id &&
+        isActive(other) &&
+        typeOf(other) === typeOf(product),
+    ),
+    (other) => other.swatch === product.swatch,
+  );
+}

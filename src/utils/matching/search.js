@@ -1,0 +1,135 @@
+import { LIMITS } from '@/utils/limits';
+import { oncePerRecord } from '@/utils/oncePerRecord';
+import { familyOf, swatchOf } from '@/utils/product/swatches';
+import { typesWith } from '@/utils/product/types';
+import { foldLetters, tellingWordsOf, wordsOf } from '@/utils/text/folding';
+import { isOneSlipApart } from '@/utils/text/typos';
+
+/** @import { Words } from '@/utils/locale/en' */
+/** @import { Product } from '@/utils/records/schema' */
+
+// Any shorter word is one slip away from too many others.
+const SHORTEST_SLIPPED_WORD = 4;
+const SHORTEST_SLIPPED_START = 6;
+
+const LETTERS_OR_NUMBER = /[\d.]+|[^\d.\s]+/g;
+// "laroche" finds La Roche, and "romnd" finds rom&nd.
+const GAP = '(?: (?:and )?)?';
+
+/** @param {Product} product */
+const searchedFields = ({ name, brand, shade, notes }) =>
+  [name, brand, shade, notes].filter((field) => field !== null);
+
+/** @param {string} field */
+const spaced = (field) =>
+  wordsOf(field.replace(/&/g, ' and ')).join(' ').match(LETTERS_OR_NUMBER)?.join(' ') ?? '';
+
+/** A space before each word and number, and a bar between fields, which no match may cross. */
+const textOf = oncePerRecord(
+  (/** @type {Product} */ product) => ` ${searchedFields(product).map(spaced).join(' | ')}`,
+);
+
+/** The words for a product's type and colour, laid out as its own text is. */
+const tagsWith = oncePerRecord((/** @type {Words} */ words) => {
+  const typeOf = typesWith(words);
+  /** @type {Map<string, string>} */
+  const shared = new Map();
+  return oncePerRecord((/** @type {Product} */ product) => {
+    const [type, family, swatch] = [typeOf(product), familyOf(product), swatchOf(product)];
+    const key = `${type} ${swatch}`;
+    const tags =
+      shared.get(key) ??
+      [
+        ...(type ? [words.types[type], ...words.typeWords[type].split(', ')] : []),
+        ...(family && swatch ? [words.families[family], words.swatches[swatch]] : []),
+      ]
+        .map((tag) => ` | ${spaced(tag)}`)
+        .join('');
+    shared.set(key, tags);
+    return tags;
+  });
+});
+
+/**
+ * Does a first search's heavy part ahead of it.
+ * @type {(products: Product[], words: Words) => void}
+ */
+export function prepareSearch(products, words) {
+  products.forEach(textOf);
+  products.forEach(tagsWith(words));
+}
+
+/** @param {string} word */
+function termOf(word) {
+  const pieces = word.match(LETTERS_OR_NUMBER) ?? [];
+  /** @type {(gap: string) => string} */
+  const pattern = (gap) =>
+    pieces
+      .map((piece) =>
+        /\d/.test(piece) ? `0*${piece.replace(/\./g, '\\.')}` : [...piece].join(gap),
+      )
+      .join(' ');
+  const atStart = new RegExp(` ${pattern(GAP)}`);
+  // A number is never found inside another: 5 is not 2.5.
+  const anywhere = /^\d/.test(word) ? atStart : new RegExp(`${atStart.source}|${pattern('')}`);
+  return { word, atStart, anywhere };
+}
+
+/** @type {(typed: string, word: string) => boolean} */
+const isSlipOf = (typed, word) =>
+  isOneSlipApart(typed, word) ||
+  (typed.length >= SHORTEST_SLIPPED_START &&
+    [0, 1].some((more) => isOneSlipApart(typed, word.slice(0, typed.length + more))));
+
+/**
+ * @param {Product[]} products
+ * @param {ReturnType<typeof termOf>[]} terms
+ * @param {(product: Product) => string} tagsOf
+ */
+const withOneSlip = (products, terms, tagsOf) =>
+  products.filter((product) => {
+    const text = textOf(product) + tagsOf(product);
+    const [missed, other] = terms.filter(({ anywhere }) => !anywhere.test(text));
+    if (!missed || other) return false;
+    const { word } = missed;
+    if (word.length < SHORTEST_SLIPPED_WORD || /\d/.test(word)) return false;
+    return text.split(' ').some((known) => isSlipOf(word, known));
+  });
+
+/**
+ * The products that hold every word typed: first those where each starts a word of her own, then
+ * those found by type or colour, and then those where one is inside a word.
+ * @param {Product[]} products
+ * @param {string} search
+ * @param {Words} words
+ * @returns {{ matches: Product[], isExact: boolean }} Not exact: a slip of spelling was forgiven.
+ */
+export function searchProducts(products, search, words) {
+  const typed = search.slice(0, LIMITS.shortText).trim();
+  if (!typed) return { matches: products, isExact: true };
+
+  const terms = tellingWordsOf(typed).map(termOf);
+  if (terms.length === 0) {
+    // Punctuation alone, or "and" on the way to "andalou", is looked for as it stands.
+    const marks = foldLetters(typed).split(/\s+/);
+    const matches = products.filter((product) =>
+      marks.every((mark) => foldLetters(searchedFields(product).join(' ')).includes(mark)),
+    );
+    return { matches, isExact: true };
+  }
+
+  const tagsOf = tagsWith(words);
+  /** @type {[Product[], Product[], Product[]]} */
+  const [atStarts, tagged, inside] = [[], [], []];
+  for (const product of products) {
+    const [text, tags] = [textOf(product), tagsOf(product)];
+    if (!terms.every(({ atStart, anywhere }) => anywhere.test(text) || atStart.test(tags)))
+      continue;
+    if (terms.every(({ atStart }) => atStart.test(text))) atStarts.push(product);
+    else (terms.every(({ atStart }) => atStart.test(text + tags)) ? tagged : inside).push(product);
+  }
+  const matches = atStarts.concat(tagged, inside);
+  return matches.length > 0
+    ? { matches, isExact: true }
+    : { matches: withOneSlip(products, terms, tagsOf), isExact: false };
+}

@@ -1,0 +1,214 @@
+import { readPaoMonths, readVolume } from '@/utils/input/numbers';
+import { readPrice } from '@/utils/input/price';
+import { priceOf } from '@/utils/money/price';
+import { findById } from '@/utils/records/collection';
+import { ok } from '@/utils/result';
+import { readNotes, readShortText } from '@/utils/text/cleaning';
+import { readBarcode } from './barcodes';
+import { paoEndOf } from './expiry';
+import { swatchOf } from './swatches';
+import { typesWith } from './types';
+
+/** @import { DateSource } from '@/utils/input/date' */
+/** @import { Locale } from '@/utils/locale/display' */
+/** @import { Category, Location, Product, ProductFields } from '@/utils/records/schema' */
+/** @import { Result } from '@/utils/result' */
+
+/** @typedef {'quick' | 'details' | 'purchase'} Section */
+/** @typedef {'dates' | 'details' | 'purchase'} Card */
+
+/**
+ * A field is typed text (`read`), a date (`source`), or picked (`blank`).
+ * @typedef {object} Field
+ * @property {Section} section Its part of the form.
+ * @property {boolean} [isQuickForMakeup] Make-up has it in the quick part instead.
+ * @property {(text: string, picked: Pick<ProductFields, 'currency'>) => Result<unknown>} [read]
+ * @property {DateSource} [source]
+ * @property {unknown} [blank] What is picked in an empty form.
+ * @property {'words' | 'decimal' | 'digits' | 'code' | 'price' | 'prose'} [keyboard]
+ * @property {boolean} [isOnBarcode] The same for every jar, so that a barcode can tell it.
+ * @property {Card} [card] Its part of the product page, below the heading.
+ * @property {(product: Product, context: Locale & { locations: Location[] }) => string | null | undefined} [show]
+ *   Without this, it shows as stored.
+ */
+
+/** @param {string} text */
+function readAmount(text) {
+  const volume = readVolume(text);
+  return volume.ok ? ok(volume.value?.amount ?? null) : volume;
+}
+
+/** @type {NonNullable<Field['read']>} */
+function readAmountPaid(text, { currency }) {
+  const paid = readPrice(text, currency ?? '');
+  return paid.ok ? ok(paid.value?.price ?? null) : paid;
+}
+
+/** @type {(field: 'madeDate' | 'openedDate' | 'purchaseDate') => Field['show']} */
+const asDay =
+  (field) =>
+  (product, { format }) =>
+    product[field] && format.day(product[field]);
+
+/** @type {NonNullable<Field['show']>} */
+function showPao(product, { words, format }) {
+  if (!product.paoMonths) return null;
+  const months = words.form.months(product.paoMonths);
+  const end = paoEndOf(product);
+  return end ? words.detail.paoUntil(months, format.day(end)) : months;
+}
+
+/** @type {NonNullable<Field['show']>} */
+function showPrice(product, { format }) {
+  const price = priceOf(product);
+  return price && format.money(price);
+}
+
+/** @type {NonNullable<Field['show']>} */
+function showType(product, { words }) {
+  const type = typesWith(words)(product);
+  return type && words.types[type];
+}
+
+/** @type {NonNullable<Field['show']>} */
+function showSwatch(product, { words }) {
+  const swatch = swatchOf(product);
+  return swatch && words.swatches[swatch];
+}
+
+/** Every field of a product, in the order of the form and of the product page. */
+const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} */ ({
+  name: { section: 'quick', read: readShortText, keyboard: 'words', isOnBarcode: true },
+  brand: { section: 'quick', read: readShortText, keyboard: 'words', isOnBarcode: true },
+  shade: {
+    section: 'details',
+    isQuickForMakeup: true,
+    read: readShortText,
+    keyboard: 'words',
+    isOnBarcode: true,
+  },
+  swatch: { section: 'quick', blank: null, isOnBarcode: true, card: 'details', show: showSwatch },
+  category: {
+    section: 'quick',
+    blank: null,
+    isOnBarcode: true,
+    card: 'details',
+    show: ({ category }, { words }) => words.categories[category],
+  },
+  type: { section: 'quick', blank: null, isOnBarcode: true, card: 'details', show: showType },
+  shelfLifeDate: {
+    section: 'quick',
+    source: 'printed',
+    card: 'dates',
+    show: (product, { format }) => format.shelfLife(product),
+  },
+  // Entered through the shelf-life date.
+  madeDate: { section: 'quick', card: 'dates', show: asDay('madeDate') },
+  paoMonths: {
+    section: 'quick',
+    read: readPaoMonths,
+    keyboard: 'digits',
+    isOnBarcode: true,
+    card: 'dates',
+    show: showPao,
+  },
+  openedDate: { section: 'quick', source: 'remembered', card: 'dates', show: asDay('openedDate') },
+  state: { section: 'quick', blank: 'unopened' },
+
+  // A new one is named here. Those that she has are chosen in the quick part.
+  locationId: {
+    section: 'details',
+    blank: null,
+    card: 'details',
+    show: ({ locationId }, { locations }) => findById(locations, locationId)?.name,
+  },
+  photoPath: { section: 'details', blank: null },
+  texture: { section: 'details', read: readShortText, isOnBarcode: true, card: 'details' },
+  volume: {
+    section: 'details',
+    read: readAmount,
+    keyboard: 'decimal',
+    isOnBarcode: true,
+    card: 'details',
+    show: ({ volume, volumeUnit }, { words, format }) =>
+      volume === null
+        ? null
+        : `${format.number(volume)} ${volumeUnit ? words.units[volumeUnit] : ''}`.trim(),
+  },
+  volumeUnit: { section: 'details', blank: 'ml', isOnBarcode: true },
+  barcode: { section: 'details', read: readBarcode, keyboard: 'digits', card: 'details' },
+  notes: { section: 'details', read: readNotes, keyboard: 'prose', card: 'details' },
+
+  price: {
+    section: 'purchase',
+    read: readAmountPaid,
+    keyboard: 'price',
+    card: 'purchase',
+    show: showPrice,
+  },
+  currency: { section: 'purchase', blank: null },
+  purchaseDate: {
+    section: 'purchase',
+    source: 'remembered',
+    card: 'purchase',
+    show: asDay('purchaseDate'),
+  },
+  channel: { section: 'purchase', read: readShortText, keyboard: 'words', card: 'purchase' },
+  orderNumber: { section: 'purchase', read: readShortText, keyboard: 'code', card: 'purchase' },
+  receiptPhotoPath: { section: 'purchase', blank: null },
+});
+
+/** @typedef {keyof typeof TABLE} FieldName */
+
+/**
+ * @template {keyof Field} Property
+ * @typedef {{ [F in FieldName]: Property extends keyof typeof TABLE[F] ? F : never }[FieldName]} FieldWith
+ */
+
+/** @type {Record<FieldName, Field>} */
+export const FIELDS = TABLE;
+export const FIELD_NAMES = /** @type {FieldName[]} */ (Object.keys(FIELDS));
+
+/** @type {<P extends keyof Field>(property: P) => FieldWith<P>[]} */
+export const fieldsWith = (property) =>
+  /** @type {any[]} */ (FIELD_NAMES.filter((field) => property in FIELDS[field]));
+
+/**
+ * The form's own entries, and the field whose control holds each.
+ * @type {Record<string, FieldName>}
+ */
+const HOSTS = {
+  newLocation: 'locationId',
+  shelfMonths: 'shelfLifeDate',
+  hasNoDate: 'shelfLifeDate',
+};
+
+/** @type {(entry: string) => FieldName} */
+const hostOf = (entry) => HOSTS[entry] ?? entry;
+
+/** @type {(entry: string, category: Category | null) => Section} */
+export function sectionOf(entry, category) {
+  const { section, isQuickForMakeup } = FIELDS[hostOf(entry)];
+  return isQuickForMakeup && category === 'makeup' ? 'quick' : section;
+}
+
+/** @type {<E extends string>(entries: E[]) => E[]} */
+export const inFormOrder = (entries) =>
+  FIELD_NAMES.flatMap((field) => entries.filter((entry) => hostOf(entry) === field));
+
+/** @type {(section: Section, category: Category | null) => FieldName[]} */
+export const fieldsIn = (section, category) =>
+  FIELD_NAMES.filter((field) => sectionOf(field, category) === section);
+
+/**
+ * The filled fields on one card of the product page.
+ * @param {Card} card
+ * @param {Product} product
+ * @param {Locale & { locations: Location[] }} context
+ */
+export const factsOn = (card, product, context) =>
+  FIELD_NAMES.filter((field) => FIELDS[field].card === card).flatMap((field) => {
+    const { show } = FIELDS[field];
+    const text = show ? show(product, context) : product[field];
+    return text ? { field, text: String(text) } : [];
+  });

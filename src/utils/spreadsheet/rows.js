@@ -1,0 +1,135 @@
+import { plusMonths } from '@/utils/calendar/days';
+import { LIMITS } from '@/utils/limits';
+import { USUAL_SHELF_MONTHS } from '@/utils/product/expiry';
+import { FIELD_NAMES } from '@/utils/product/fields';
+import { NO_TYPE, typeNamedIn, TYPES } from '@/utils/product/types';
+import { message } from '@/utils/result';
+import { cutToShortText, readNotes } from '@/utils/text/cleaning';
+import { readerOf } from './cells';
+import { unguarded } from './escaping';
+import { meansNothing } from './vocabulary';
+
+/** @import { Category, ProductFields } from '@/utils/records/schema' */
+/** @import { CellReader, Context, Question, Values } from './cells' */
+/** @import { Column, Problem, Row } from './table' */
+/** @import { Target } from './vocabulary' */
+
+/**
+ * @typedef {object} ReadRow
+ * @property {Row} row
+ * @property {string} [ownId] The product that the app exported it from.
+ * @property {string} [location]
+ * @property {Omit<ProductFields, 'category'> & { category: Category | null }} fields
+ */
+
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+/** @type {object} */
+const BLANK = Object.fromEntries(FIELD_NAMES.map((field) => [field, null]));
+
+/**
+ * Others are read in their light.
+ * @type {Target[]}
+ */
+const READ_FIRST = ['category', 'currency', 'volumeUnit', 'openedDate'];
+
+/**
+ * A column says "In use" or "12" a thousand times, and each text is read once.
+ * @type {(read: CellReader) => CellReader}
+ */
+function remembering(read) {
+  const known = new Map();
+  return (cell, row, isOwn) => {
+    // All that a reader looks at besides its cell.
+    const key = `${isOwn} ${row.category} ${row.currency} ${row.volumeUnit} ${!row.openedDate} ${cell}`;
+    if (!known.has(key)) known.set(key, read(cell, row, isOwn));
+    return known.get(key);
+  };
+}
+
+/** @type {(values: Values, isOwn: boolean, context: Context) => ReadRow['fields']} */
+function completed({ location, ...values }, isOwn, { words }) {
+  const fields = /** @type {ReadRow['fields']} */ ({ ...BLANK, ...values });
+  const named =
+    fields.type || (fields.category && !isOwn)
+      ? null
+      : typeNamedIn(fields.name, words, fields.category);
+  fields.category ??= named && TYPES[named].category;
+  if (named && isOwn) fields.type = NO_TYPE;
+  if (fields.madeDate) fields.shelfLifeDate ??= plusMonths(fields.madeDate, USUAL_SHELF_MONTHS);
+  // One that is open since she does not say when gets no opened date: today would be a guess.
+  fields.state ??= fields.openedDate ? 'inUse' : 'unopened';
+  if (fields.volume === null) fields.volumeUnit = null;
+  if (fields.price === null) fields.currency = null;
+  return fields;
+}
+
+/**
+ * Reads each row as a product. A cell that cannot be read is told of, and its text goes to the notes.
+ * @param {{ columns: Column[], rows: Row[], width: number }} table
+ * @param {Context} context
+ * @returns {{ read: ReadRow[], problems: Problem[], questions: Question[] }}
+ */
+export function readRows({ columns, rows, width }, context) {
+  const readers = columns.map((column, index) => ({
+    ...column,
+    index,
+    ...readerOf(
+      column,
+      rows.map(({ cells }) => cells[index]?.trim() ?? ''),
+      `${column.target} ${index}`,
+      context,
+    ),
+  }));
+  const inTurn = readers
+    .map((reader) => ({ ...reader, read: remembering(reader.read) }))
+    .sort((a, b) => Number(READ_FIRST.includes(b.target)) - Number(READ_FIRST.includes(a.target)));
+  const idAt = columns.findIndex(({ target }) => target === 'id');
+  /** @type {Problem[]} */
+  const problems = [];
+
+  const read = rows.flatMap((row) => {
+    const ownId = UUID.exec(row.cells[idAt] ?? '')?.[0];
+    /** @type {Values} */
+    const values = {};
+    /** @type {string[]} */
+    const notes = [];
+    /** @type {Problem[]} */
+    const own = [];
+    for (const { index, heading, target, read: readCell } of inTurn) {
+      const cell = unguarded(row.cells[index] ?? '').trim();
+      if (!cell || (!ownId && meansNothing(cell))) continue;
+      const result = readCell(cell, values, Boolean(ownId));
+      if (result.ok) Object.assign(values, result.value);
+      else own.push({ row: row.number, heading, text: cell, cause: result.message });
+      if (target === 'name' && !result.ok)
+        values.name = cutToShortText(cell.slice(0, 1000)) ?? undefined;
+      if (target === 'notes' && columns[index].isHerNotes) notes.unshift(cell);
+      else if (target === 'notes' || !result.ok)
+        notes.push(heading ? context.words.sheet.note(heading, cell) : cell);
+    }
+    const text = () => row.cells.join(' ').trim();
+    if (!values.name) {
+      problems.push({ row: row.number, text: text(), cause: message('rowWithoutName') });
+      return [];
+    }
+    if (row.cells.slice(width).some((cell) => cell.trim()))
+      own.push({ row: row.number, text: text(), cause: message('rowTooLong') });
+
+    const joined = notes.join('\n');
+    const whole = readNotes(joined);
+    const kept = whole.ok
+      ? whole
+      : readNotes([...joined.slice(0, 2 * LIMITS.notes)].slice(0, LIMITS.notes).join(''));
+    if (!whole.ok)
+      own.push({ row: row.number, text: values.name, cause: message('notesCut', LIMITS.notes) });
+    values.notes = kept.ok ? kept.value : null;
+    problems.push(...own);
+    return {
+      row,
+      ownId,
+      location: values.location,
+      fields: completed(values, Boolean(ownId), context),
+    };
+  });
+  return { read, problems, questions: readers.flatMap(({ question }) => question ?? []) };
+}

@@ -1,0 +1,68 @@
+import Papa from 'papaparse';
+
+import { dayOf } from '@/utils/calendar/days';
+import { priceOf } from '@/utils/money/price';
+import { expiryOf } from '@/utils/product/expiry';
+import { swatchOf } from '@/utils/product/swatches';
+import { typesWith } from '@/utils/product/types';
+import { findById } from '@/utils/records/collection';
+import { guarded, unambiguous } from './escaping';
+import { headingsIn, SHEET_FIELDS } from './vocabulary';
+
+/** @import { Words } from '@/utils/locale/en' */
+/** @import { Location, Product } from '@/utils/records/schema' */
+/** @import { Target } from './vocabulary' */
+
+// Without it Excel takes the file for the system's old encoding.
+const BYTE_ORDER_MARK = '\ufeff';
+
+/** @type {Target[]} */
+const COLUMNS = [...SHEET_FIELDS, 'skip', 'id'];
+
+/**
+ * One row a product. docs/formats.md describes it.
+ * @param {{ products: Product[], locations: Location[] }} collection
+ * @param {{ words: Words, decimalMark: string, now: Date }} context Where decimals have a comma,
+ *   Excel expects semicolons between cells.
+ */
+export function spreadsheetOf({ products, locations }, { words, decimalMark, now }) {
+  /** @param {string | number | null} number */
+  const decimal = (number) =>
+    number === null ? null : unambiguous(String(number)).replace('.', decimalMark);
+
+  const rows = products.map((product) => {
+    const [type, swatch, isPriced] = [
+      typesWith(words)(product),
+      swatchOf(product),
+      priceOf(product),
+    ];
+    /** @type {Partial<Record<Target, string | number | null>>} */
+    const worded = {
+      swatch: swatch && words.swatches[swatch],
+      category: words.categories[product.category],
+      type: type && words.types[type],
+      state: words.states[product.state],
+      shelfLifeDate: product.shelfLifeDate,
+      madeDate: product.madeDate,
+      openedDate: product.openedDate,
+      purchaseDate: product.purchaseDate,
+      paoMonths: product.paoMonths,
+      volume: decimal(product.volume),
+      price: isPriced ? decimal(product.price) : null,
+      currency: isPriced ? product.currency : null,
+      locationId: guarded(findById(locations, product.locationId)?.name ?? ''),
+      id: product.id,
+      skip: expiryOf(product),
+    };
+    return COLUMNS.map((target) =>
+      target in worded
+        ? worded[target]
+        : guarded(String(product[/** @type {keyof Product} */ (target)] ?? '')),
+    );
+  });
+  const headings = headingsIn(words);
+  const text = Papa.unparse([COLUMNS.map((target) => headings[target]), ...rows], {
+    delimiter: decimalMark === ',' ? ';' : ',',
+  });
+  return { name: `cosmetics-${dayOf(now)}.csv`, text: `${BYTE_ORDER_MARK}${text}\r\n` };
+}
