@@ -25,3 +25,19 @@ export function oneAtATime(action) {
   let running = null;
   return (...args) => (running ??= action(...args).finally(() => (running = null)));
 }
+
+/**
+ * Runs a task, one at a time. A burst of calls shares one run, which starts after all of them.
+ * @param {() => Promise<void>} task
+ * @param {import('p-limit').LimitFunction} [turns] For a caller with other tasks that must not overlap it.
+ * @returns {() => Promise<void>}
+ */
+export function coalesced(task, turns = pLimit(1)) {
+  /** @type {Promise<void> | null} */
+  let waiting = null;
+  return () =>
+    (waiting ??= turns(() => {
+      waiting = null;
+      return task();
+    }));
+}

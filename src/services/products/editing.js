@@ -1,15 +1,19 @@
+import { attempt } from '@/services/data/failures';
 import { write } from '@/services/data/write';
 import { randomId } from '@/services/device/ids';
-import { releasePhotos } from '@/services/photos/stored';
+import { keepStaged, releasePhotos, staged } from '@/services/photos/stored';
 import { reportFailure, showToast } from '@/services/state/toasts';
+import { patchOf } from '@/utils/form/reading';
 import { edited, newProduct } from '@/utils/product/changes';
 import { photosOf } from '@/utils/product/photos';
 import { changeOf, existing } from '@/utils/records/batch';
 import { tombstoneOf } from '@/utils/records/changeTimes';
 import { message } from '@/utils/result';
+import { oneLine } from '@/utils/text/cleaning';
+import { locationNamed } from './locations';
 
 /** @import { Change, Rule } from '@/utils/records/batch' */
-/** @import { ProductFields } from '@/utils/records/schema' */
+/** @import { Product, ProductFields } from '@/utils/records/schema' */
 
 /** A form takes its id when it opens, so that saving twice cannot add twice. */
 export const newProductId = randomId;
@@ -57,4 +61,34 @@ export async function deleteProduct(id) {
   const result = await writeProduct(id, (current, now) => current && tombstoneOf(current, now));
   if (result.ok) showToast(message('productDeleted'));
   return reportFailure(result);
+}
+
+/**
+ * @typedef {object} Submission
+ * @property {string} id
+ * @property {Product | undefined} saved The product being edited.
+ * @property {boolean} hasChosenState
+ * @property {boolean} hasChosenType
+ * @property {ProductFields} fields
+ * @property {string} newLocation
+ */
+
+/** @param {Submission} submission */
+function writeForm({ id, saved, fields, newLocation, ...chosen }) {
+  const location = oneLine(newLocation) ? locationNamed(newLocation) : null;
+  const placed = location ? { ...fields, locationId: location.id } : fields;
+  if (!saved) return addProduct(id, placed, location?.changes);
+  return editProduct(id, patchOf(saved, placed, chosen), location?.changes);
+}
+
+/**
+ * A photo's file is written before the record that names it, and taken back if that fails.
+ * @param {Submission} submission
+ */
+export async function saveForm(submission) {
+  const photos = photosOf(submission.fields).filter((name) => staged.has(name));
+  const kept = await attempt(() => keepStaged(photos), 'writeFailed');
+  const result = kept.ok ? await writeForm(submission) : kept;
+  if (!result.ok) await releasePhotos(photos);
+  return result;
 }

@@ -11,7 +11,11 @@ const allLocations = () => useStore.getState().locations;
 
 /** @type {(id: string, name: string) => import('@/utils/records/batch').Change} */
 const adding = (id, name) =>
-  changeOf('location', id, (current, now) => current ?? newLocation(id, name, allLocations(), now));
+  changeOf(
+    'location',
+    id,
+    (current, now) => current ?? newLocation(id, name, allLocations(), now.toISOString()),
+  );
 
 /** @param {string} name */
 export const addLocation = (name) => write([adding(randomId(), name)]);

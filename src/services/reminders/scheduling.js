@@ -1,5 +1,4 @@
-import pLimit from 'p-limit';
-
+import { coalesced } from '@/services/data/queue';
 import { logFailure } from '@/services/device/log';
 import * as notifications from '@/services/device/notifications';
 import { useLocaleStore } from '@/services/state/locale';
@@ -11,7 +10,6 @@ export const canDeliverReminders = notifications.isSupported;
 
 export const onReminderTapped = notifications.onTapped;
 
-const queue = pLimit(1);
 let mustReissue = false;
 
 /** @param {Promise<unknown>[]} calls */
@@ -42,8 +40,10 @@ async function applyPlan() {
   return cancelled && scheduled;
 }
 
-/** @type {Promise<void> | null} */
-let waiting = null;
+const applySoon = coalesced(async () => {
+  const succeeded = await applyPlan().catch((cause) => logFailure('reminders', cause));
+  useStore.setState({ remindersFailed: !succeeded });
+});
 
 /**
  * Brings the pending notifications in line with the plan. It never rejects, so that a failed
@@ -57,12 +57,7 @@ export function refreshReminders({ reissue = false } = {}) {
   const { status, hasLanguage } = useStore.getState();
   if (!canDeliverReminders || status !== 'ready' || !hasLanguage) return Promise.resolve();
   mustReissue ||= reissue;
-  waiting ??= queue(async () => {
-    waiting = null;
-    const succeeded = await applyPlan().catch((cause) => logFailure('reminders', cause));
-    useStore.setState({ remindersFailed: !succeeded });
-  });
-  return waiting;
+  return applySoon();
 }
 
 /** Keeps the reminders true to every change of the collection. Returns the function that stops it. */

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import { attempt } from '@/services/data/failures';
+import { coalesced } from '@/services/data/queue';
 import { usePendingImport } from '@/services/state/importing';
 import { isSyncOn, useProStore } from '@/services/state/pro';
 import { useStore } from '@/services/state/store';
@@ -27,7 +28,7 @@ const LOOK_AGAIN_MS = 60_000;
 const NOTE_IDLE_PASS_MS = 3_600_000;
 
 /**
- * Notes the time of a pass that left nothing pending. The next time that sync stops is news again.
+ * Notes the time of a pass that left nothing pending. Home then reports the next stop, even if the last was dismissed.
  * @type {(pass: Pass, isWorthNoting: boolean) => Promise<void>}
  */
 const noteSuccess = (pass, isWorthNoting) =>
@@ -60,8 +61,7 @@ const hasChangeToSend = (state, before) =>
  */
 export function startSchedule(cloud) {
   const queue = pLimit(1);
-  /** @type {Promise<void> | null} */
-  let waiting = null;
+  const runSoon = coalesced(runNext, queue);
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let timer;
   let retryMs = FIRST_RETRY_MS;
@@ -99,7 +99,6 @@ export function startSchedule(cloud) {
   }
 
   async function runNext() {
-    waiting = null;
     if (!isOn()) return;
     clearTimeout(timer);
     timer = undefined;
@@ -124,13 +123,10 @@ export function startSchedule(cloud) {
     if (timer === undefined) syncIn(notice ? retryMs : LOOK_AGAIN_MS);
   }
 
-  /**
-   * A burst of calls shares one pass, which starts after all of them.
-   * @param {Request} [request]
-   */
+  /** @param {Request} [request] */
   function syncNow(request) {
     asked = { ...asked, ...request };
-    return (waiting ??= queue(runNext));
+    return runSoon();
   }
 
   let wasOn = false;

@@ -1,8 +1,15 @@
 import { NO_COUNTS } from '@/utils/importing/plan';
-import { findLocationNamed } from '@/utils/inventory/locations';
+import { joinsByName } from '@/utils/inventory/locations';
 import { isUntouchedRow, revived } from '@/utils/records/changeTimes';
-import { recordsOf } from '@/utils/records/collection';
-import { isSynced, keyOfRecord, kindOf, SETTINGS_KEY, SYNCED_KINDS } from '@/utils/records/kinds';
+import { findById, recordsOf } from '@/utils/records/collection';
+import {
+  idOf,
+  isSynced,
+  keyOfRecord,
+  kindOf,
+  SETTINGS_KEY,
+  SYNCED_KINDS,
+} from '@/utils/records/kinds';
 import { mergeVersions } from '@/utils/records/merging';
 import { isDeleted } from '@/utils/records/versions';
 
@@ -45,19 +52,20 @@ function fittedTo(records, shelf) {
   const keepsSettings =
     !shelf.products.every(isUntouchedRow) ||
     shelf.unreadable.some(({ key }) => key === SETTINGS_KEY);
-  /** @type {Map<string | null, string>} */
-  const ownIds = new Map();
+  const newLocations = /** @type {Location[]} */ (
+    [...records].flatMap(([key, record]) =>
+      kindOf(key) === 'location' && !isDeleted(record) && !findById(shelf.locations, idOf(key))
+        ? record
+        : [],
+    )
+  );
+  const keptIds = joinsByName([...shelf.locations, ...newLocations]);
+  shelf.locations.forEach(({ id }) => keptIds.delete(id));
   return [...records].flatMap(([key, record]) => {
     const kind = kindOf(key);
-    if (kind === 'settings' && keepsSettings) return [];
-    if (kind === 'location' && !isDeleted(record)) {
-      const { id, name } = /** @type {Location} */ (record);
-      const same =
-        !shelf.locations.some((own) => own.id === id) && findLocationNamed(shelf.locations, name);
-      if (same) ownIds.set(id, same.id);
-      if (same) return [];
-    }
-    const locationId = ownIds.get(/** @type {Product} */ (record).locationId);
+    if ((kind === 'settings' && keepsSettings) || (kind === 'location' && keptIds.has(idOf(key))))
+      return [];
+    const locationId = keptIds.get(/** @type {Product} */ (record).locationId);
     return [[key, locationId ? { ...record, locationId } : record]];
   });
 }

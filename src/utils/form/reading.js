@@ -3,6 +3,7 @@ import { readDate } from '@/utils/input/date';
 import { readPrice } from '@/utils/input/price';
 import { readLocationName } from '@/utils/inventory/locations';
 import { hasValidCheckDigit } from '@/utils/product/barcodes';
+import { changedFields } from '@/utils/product/changes';
 import { FIELDS, fieldsWith } from '@/utils/product/fields';
 import { fail, message, ok } from '@/utils/result';
 import { draftOf, isSameEntry } from './draft';
@@ -111,4 +112,22 @@ export function readDraft(draft, saved, today) {
   const errors = { ...missingIn(values, unread, draft), ...unread };
   const fields = Object.keys(errors).length === 0 ? values : null;
   return { fields, values, errors, warnings: warningsOf(values), known, choices };
+}
+
+/**
+ * What saving an edit is to change: only what the user changed, so that it undoes nothing newer.
+ * @param {ProductFields} saved
+ * @param {ProductFields} fields
+ * @param {{ hasChosenState: boolean, hasChosenType: boolean }} chosen Otherwise the state only follows
+ *   the opened date, and the type the name.
+ * @returns {Partial<ProductFields>}
+ */
+export function patchOf(saved, fields, { hasChosenState, hasChosenType }) {
+  const patch = changedFields(saved, fields);
+  if (!hasChosenState) delete patch.state;
+  // The type that the name gives shows without being stored, so it is no reason to write.
+  if (!saved.type && !hasChosenType && !patch.name) delete patch.type;
+  // An amount means nothing without its currency, which another tab may have changed.
+  const { price, currency } = fields;
+  return patch.price || patch.currency ? { ...patch, price, currency } : patch;
 }

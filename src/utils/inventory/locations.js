@@ -1,4 +1,5 @@
 import { LIMITS } from '@/utils/limits';
+import { groupBy } from '@/utils/lists';
 import { revised } from '@/utils/records/changeTimes';
 import { FORMAT_VERSION } from '@/utils/records/schema';
 import { fail, Refusal } from '@/utils/result';
@@ -28,17 +29,29 @@ function uniqueName(typed, others) {
   return name.value;
 }
 
-/** @type {(id: string, typed: string, locations: Location[], now: Date) => Location} */
-export function newLocation(id, typed, locations, now) {
-  return {
-    v: FORMAT_VERSION,
-    id,
-    name: uniqueName(typed, locations),
-    sortOrder: Math.max(-1, ...locations.map(({ sortOrder }) => sortOrder)) + 1,
-    updatedAt: now.toISOString(),
-    deletedAt: null,
-  };
-}
+/**
+ * It comes last among the locations.
+ * @type {(id: string, typed: string, locations: Location[], updatedAt: string) => Location}
+ */
+export const newLocation = (id, typed, locations, updatedAt) => ({
+  v: FORMAT_VERSION,
+  id,
+  name: uniqueName(typed, locations),
+  sortOrder: Math.max(-1, ...locations.map(({ sortOrder }) => sortOrder)) + 1,
+  updatedAt,
+  deletedAt: null,
+});
+
+/**
+ * Of locations that share a name, the first is kept.
+ * @type {(locations: Location[]) => Map<string | null, string>} The kept id, by that of each other.
+ */
+export const joinsByName = (locations) =>
+  new Map(
+    [...groupBy(locations, ({ name }) => nameKey(name)).values()].flatMap(([kept, ...others]) =>
+      others.map(({ id }) => [id, kept.id]),
+    ),
+  );
 
 /** @type {(location: Location, typed: string, locations: Location[], now: Date) => Location} */
 export function renamed(location, typed, locations, now) {

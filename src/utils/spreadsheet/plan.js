@@ -1,6 +1,7 @@
 import { v5 as idFrom } from 'uuid';
 
 import { NO_COUNTS } from '@/utils/importing/plan';
+import { findLocationNamed, newLocation } from '@/utils/inventory/locations';
 import { LIMITS } from '@/utils/limits';
 import { groupBy } from '@/utils/lists';
 import { oncePerRecord } from '@/utils/oncePerRecord';
@@ -64,33 +65,19 @@ function newRows(read, products) {
   return unknown.filter(({ fields }) => !alike.get(likenessOf(fields))?.pop());
 }
 
-/** @type {(shelf: Shelf, now: Date) => { added: Location[], idOf: (name: string) => string | null }} */
-function placesIn({ locations }, now) {
-  const ids = new Map(locations.map(({ id, name }) => [nameKey(name), id]));
-  const last = Math.max(-1, ...locations.map(({ sortOrder }) => sortOrder));
-  /** @type {Location[]} */
-  const added = [];
-  const keys = new Map();
-  return {
-    added,
-    idOf(name) {
-      const key = keys.get(name) ?? nameKey(name);
-      keys.set(name, key);
-      if (!ids.has(key) && ids.size < LIMITS.locations) {
-        const id = idFrom(JSON.stringify(key), ID_SPACE);
-        ids.set(key, id);
-        added.push({
-          v: FORMAT_VERSION,
-          id,
-          name,
-          sortOrder: last + 1 + added.length,
-          updatedAt: rowInstant(now.getTime()),
-          deletedAt: null,
-        });
-      }
-      return ids.get(key) ?? null;
-    },
-  };
+/**
+ * The locations that the rows name and the shelf lacks, as far as there is room for them.
+ * @type {(names: string[], shelf: Shelf, now: Date) => Location[]}
+ */
+function missingLocations(names, { locations }, now) {
+  const all = [...locations];
+  for (const name of names) {
+    if (all.length >= LIMITS.locations) break;
+    if (findLocationNamed(all, name)) continue;
+    const id = idFrom(JSON.stringify(nameKey(name)), ID_SPACE);
+    all.push(newLocation(id, name, all, rowInstant(now.getTime())));
+  }
+  return all.slice(locations.length);
 }
 
 /**
@@ -150,9 +137,14 @@ export function planSheet(sheets, shelf, context) {
     });
   const category = CATEGORIES.find((one) => one === answers.category) ?? CATEGORIES[0];
 
-  const places = placesIn(shelf, now);
+  const named = [...new Set(rows.flatMap(({ location }) => location ?? []))];
+  const locations = missingLocations(named, shelf, now);
+  const idsByName = new Map(
+    [...shelf.locations, ...locations].map(({ id, name }) => [nameKey(name), id]),
+  );
+  const locationIds = new Map(named.map((name) => [name, idsByName.get(nameKey(name))]));
   const products = rows.map(({ id, row, location, fields }) => {
-    const locationId = location ? places.idOf(location) : null;
+    const locationId = locationIds.get(location ?? '') ?? null;
     const isPlaced = !location || locationId !== null;
     if (!isPlaced)
       problems.push({
@@ -181,7 +173,7 @@ export function planSheet(sheets, shelf, context) {
   const deleted = products.filter(({ id }) => shelf.keys.has(keyOf('product', id))).length;
   return {
     products,
-    locations: places.added,
+    locations,
     counts: {
       ...NO_COUNTS,
       added: products.length - deleted,
@@ -189,7 +181,7 @@ export function planSheet(sheets, shelf, context) {
       known: read.length - rows.length,
     },
     changes: [
-      ...places.added.map((place) => adding('location', place)),
+      ...locations.map((location) => adding('location', location)),
       ...products.map((product) => adding('product', product)),
     ],
     problems: [...table.passedOver, ...problems].sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),

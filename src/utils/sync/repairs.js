@@ -1,11 +1,10 @@
 // What merging one record at a time leaves to put right. The user has changed nothing here, so every
 // edit and deletion on another device still wins.
-import { groupBy } from '@/utils/lists';
+import { joinsByName } from '@/utils/inventory/locations';
 import { changeOf } from '@/utils/records/batch';
 import { isProvisional, sortedAfter, tombstoneAt } from '@/utils/records/changeTimes';
 import { followingHistory } from '@/utils/records/history';
 import { isDeleted } from '@/utils/records/versions';
-import { nameKey } from '@/utils/text/folding';
 
 /** @import { Change } from '@/utils/records/batch' */
 /** @import { Location, Product, Tombstone } from '@/utils/records/schema' */
@@ -33,22 +32,20 @@ const refiling = (product, locationId) =>
  * @type {(locations: (Location | Tombstone)[], products: Product[]) => Change[]}
  */
 function joinLocations(locations, products) {
-  /** @type {Map<string | null, string>} */
-  const successors = new Map();
-  for (const location of locations) {
-    const joinedTo = 'joinedTo' in location && location.joinedTo;
-    // Only towards a lesser id, so that following them always ends.
-    if (joinedTo && joinedTo < location.id) successors.set(location.id, joinedTo);
-  }
   // One from an import that may yet be undone must not swallow another.
   const live = /** @type {Location[]} */ (
     locations.filter((location) => !isDeleted(location) && !isProvisional(location))
-  );
-  const joinings = [...groupBy(live, ({ name }) => nameKey(name)).values()].flatMap((same) => {
-    const [kept, ...others] = same.sort((a, b) => (a.id < b.id ? -1 : 1));
-    others.forEach(({ id }) => successors.set(id, kept.id));
-    return others.map((location) => joining(location, kept.id));
+  ).sort((a, b) => (a.id < b.id ? -1 : 1));
+  const successors = joinsByName(live);
+  const joinings = live.flatMap((location) => {
+    const keptId = successors.get(location.id);
+    return keptId ? joining(location, keptId) : [];
   });
+  for (const location of locations) {
+    const joinedTo = isDeleted(location) && location.joinedTo;
+    // Only towards a lesser id, so that following them always ends.
+    if (joinedTo && joinedTo < location.id) successors.set(location.id, joinedTo);
+  }
 
   /** @type {(id: string | null) => string | undefined} */
   const lastSuccessor = (id) => {

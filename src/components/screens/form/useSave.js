@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 
-import { saveForm } from '@/services/products/saveForm';
+import { saveForm } from '@/services/products/editing';
 import { useStore } from '@/services/state/store';
 import { findDuplicate, isSameShade } from '@/utils/matching/duplicates';
 
-/** @import { Submission } from '@/services/products/saveForm' */
+/** @import { Submission } from '@/services/products/editing' */
 /** @import { Match } from '@/utils/matching/duplicates' */
 
 /**
