@@ -30,7 +30,7 @@ const PLAIN_TITLES = /** @type {const} */ ({
 
 /**
  * What a title needs on top of its preset where the display font has no glyphs for it. That goes by
- * its letters and not by the language, since her own names can be in any script.
+ * its letters and not by the language, since the user's own names can be in any script.
  * @type {(preset: keyof typeof type, text: unknown) => import('react-native').TextStyle | undefined}
  */
 export const faceFor = (preset, text) =>

@@ -6,7 +6,7 @@
  * @typedef {Catalog[C] extends (...values: infer V) => string ? V : []} ValuesOf
  */
 
-/** @typedef {{ code: Code, values: unknown[] }} Message Something to tell her, in no language yet. */
+/** @typedef {{ code: Code, values: unknown[] }} Message Something to tell the user, in no language yet. */
 /** @typedef {{ ok: false, message: Message }} Failure */
 
 /**
@@ -24,7 +24,7 @@ export const ok = (value) => ({ ok: true, value });
 /** @type {<C extends Code>(code: C, ...values: ValuesOf<C>) => Failure} */
 export const fail = (code, ...values) => ({ ok: false, message: { code, values } });
 
-/** A rule said no, for a reason that she is to be told. */
+/** A rule said no, for a reason that the user is to be told. */
 export class Refusal extends Error {
   /** @param {Failure} failure */
   constructor(failure) {

@@ -102,7 +102,7 @@ test('detail shows every filled field', async () => {
   }
 });
 
-test('bad input stays, with its cause, and an ambiguous date waits for her pick', async () => {
+test('bad input stays, with its cause, and an ambiguous date waits for the user’s pick', async () => {
   await launchWith();
   await addProduct({
     Name: 'Toner',

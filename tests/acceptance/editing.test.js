@@ -60,7 +60,7 @@ test('a typed opened date does not bring back a product that was discarded elsew
   expect(toner()).toMatchObject({ state: 'discarded', openedDate: '2026-12-01' });
 });
 
-test('an edit that makes a product another’s twin warns first', async () => {
+test('an edit that makes a product a duplicate of another warns first', async () => {
   await openToner();
   await tap('Edit');
   await tap('More details');

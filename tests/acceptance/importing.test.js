@@ -67,7 +67,7 @@ test('Back does not leave while it is storing', async () => {
   expect(rowNames()).toHaveLength(5);
 });
 
-test('nothing is stored until she has answered, and she can change a match', async () => {
+test('nothing is stored until the questions are answered, and a match can be changed', async () => {
   await launchWith();
   await pickImport(POLISHES);
   await tap('Import 3 products');
@@ -289,7 +289,7 @@ test('Export, Delete all data and Import give back every record and photo', () =
         await finishOnboarding();
         const { value: opened } = await openImport(readable(archive));
         const plan = opened.plan({ ...useStore.getState(), keys: opened.keys });
-        storeImport(opened, plan, { steps: new Map(), onProgress() {} });
+        storeImport(opened, plan, { records: new Map(), onProgress() {} });
         await jest.advanceTimersByTimeAsync(100);
         expect(everything()).toEqual(before);
       },

@@ -40,7 +40,7 @@ test.each([
   expect(rowNames()).toEqual(names);
 });
 
-test('years step back as far as her records go', async () => {
+test('years step back as far as the user’s records go', async () => {
   await openInsights();
   await choose('Year');
   expect(button('Next year')).toBeDisabled();
@@ -56,7 +56,7 @@ test('the charts show one currency at a time', async () => {
   expect(screen.queryByRole('button', { name: /^(January|Skincare).*€/ })).toBeNull();
 });
 
-test('the charts start in a currency of the period, even if hers is another', async () => {
+test('the charts start in a currency of the period, even if the default is another', async () => {
   await openInsights([SHELF[2], SHELF[3]]);
   expect(screen.getByRole('radio', { name: 'JPY' })).toBeChecked();
 });

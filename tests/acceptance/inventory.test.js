@@ -81,7 +81,7 @@ test('a match that a filter hides is offered, and the search stays', async () =>
   expect(shown()).toEqual(['Blush']);
 });
 
-test('a forgiven slip is not passed off as a match', async () => {
+test('a forgiven typo is not passed off as a match', async () => {
   await openInventory();
   await type('Search', 'lipstik');
   expect(shown()).toEqual(['Lipstick']);

@@ -9,7 +9,7 @@ import { productRecord } from '../support/records';
 
 const TONER = { products: [productRecord({ name: 'Rose Toner', shelfLifeDate: '2027-02-14' })] };
 
-test('a change of language applies at once, keeps her place and rewrites the pending reminders', async () => {
+test('a change of language applies at once, keeps the user’s place and rewrites the pending reminders', async () => {
   await launchWith(TONER);
   const before = phone
     .list()

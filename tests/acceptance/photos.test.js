@@ -77,7 +77,7 @@ test.each([
   ['a file that is no picture', () => (gallery.next = {}), 'Choose', /not be read as a picture/],
   ['a huge file', () => (gallery.asset = { fileSize: 26e6 }), 'Choose', /limit is 25 MB/],
   ['a full disk', () => (volume.isFull = true), 'Take', /too full for the photo/],
-])('%s is named, and what she typed stays', async (_, arrange, verb, cause) => {
+])('%s is named, and what the user typed stays', async (_, arrange, verb, cause) => {
   await openForm();
   arrange();
   await tap(`${verb} a receipt photo`);

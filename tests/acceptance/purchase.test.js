@@ -47,7 +47,7 @@ test('with no price, no currency is stored', async () => {
   expect(stored()).toMatchObject({ price: null, currency: null, purchaseDate: null });
 });
 
-test('a sign that several currencies share waits for her pick', async () => {
+test('a sign that several currencies share waits for the user’s pick', async () => {
   await launchWith();
   await fillPurchase({ Price: '¥1,980' });
   await tap('Save');
@@ -103,7 +103,7 @@ test('a new default currency is for new prices, and changes no product', async (
   expect(disk.all('product')).toMatchObject([toner, { price: '18000', currency: 'KRW' }]);
 });
 
-test('channels are suggested from her earlier ones, the most used first', async () => {
+test('channels are suggested from the user’s earlier ones, the most used first', async () => {
   await launchWith({
     products: ['Boots', 'sephora', 'Sephora', 'Sephora', 'Olive Young'].map((channel) =>
       priced({ channel }),

@@ -5,12 +5,12 @@ import { planReminders } from '@/utils/reminders/plan';
 import { format } from '../support/english';
 import { phone } from '../support/fakeNotifications';
 import { disk } from '../support/fakeStorage';
-import { expectWhatSheWasTold, runRandomly, storedShelf } from '../support/randomOwner';
+import { expectWhatWasAcknowledged, runRandomly, storedShelf } from '../support/randomOwner';
 
 const afterEveryStep = (afterStep) => runRandomly({ afterStep });
 
 test('nothing acknowledged is lost, nothing is half saved, and no photo is left over', () =>
-  runRandomly({ afterStep: expectWhatSheWasTold, runs: 60 }));
+  runRandomly({ afterStep: expectWhatWasAcknowledged, runs: 60 }));
 
 test('what is pending is the plan, which holds every reminder due before the notice', () =>
   afterEveryStep(() => {

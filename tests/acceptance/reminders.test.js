@@ -48,7 +48,7 @@ describe('permission', () => {
     expect(screen.queryByText('Reminders off')).toBeNull();
   });
 
-  test('declined, Home says so until she comes back with it given', async () => {
+  test('declined, Home says so until the user comes back with it given', async () => {
     phone.answer = { status: 'denied', canAskAgain: false };
     await launch();
     await tap('Continue');

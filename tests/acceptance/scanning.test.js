@@ -49,7 +49,7 @@ test('one code opens one form, and the camera stops', async () => {
 test.each([
   ['inUse', 'You already own this (shade 02)'],
   ['usedUp', 'You had this before (shade 02)'],
-])('a product of hers that is %s fills the form: %s', async (state, words) => {
+])('a product that the user has that is %s fills the form: %s', async (state, words) => {
   await launchWith(lipstick({ state }));
   await scan('711719814153');
   expect(screen.getByText(words)).toBeVisible();
@@ -65,7 +65,7 @@ test('a product entered without a barcode is recognised by the name that the loo
   expect(screen.getByText('You already own this')).toBeVisible();
 });
 
-test('each of her jars is a link that says where it is and whether it has expired', async () => {
+test('each of the user’s jars is a link that says where it is and whether it has expired', async () => {
   const { products, locations } = lipstick({ openedDate: '2025-06-01' });
   const backup = productRecord({ brand: 'MAC', name: 'Lipstick', shade: '02', paoMonths: 18 });
   await launchWith({ products: [...products, backup], locations });
@@ -77,7 +77,7 @@ test('each of her jars is a link that says where it is and whether it has expire
 });
 
 test.each(['0042100005264', '04252614'])(
-  'a UPC-E finds her product stored as %s',
+  'a UPC-E finds the user’s product stored as %s',
   async (barcode) => {
     await launchWith(lipstick({ barcode }));
     await scan('04252614');
@@ -95,7 +95,7 @@ test('a lookup that fails says so, and can be tried again', async () => {
   expect(field('Name')).toHaveDisplayValue('Micellar Water');
 });
 
-test('a slow reply leaves what she has typed meanwhile', async () => {
+test('a slow reply leaves what the user has typed meanwhile', async () => {
   let reply;
   get.mockReturnValue(new Promise((resolve) => (reply = resolve)));
   await launchWith();
@@ -134,7 +134,7 @@ test('editing a product neither looks up its barcode nor calls it its own duplic
   expect(get).not.toHaveBeenCalled();
 });
 
-test('the duplicate warning shows where she keeps the first, and Cancel keeps the form', async () => {
+test('the duplicate warning shows where the user keeps the first, and Cancel keeps the form', async () => {
   await launchWith(lipstick());
   await addProduct({
     Brand: 'M·A·C',
@@ -149,7 +149,7 @@ test('the duplicate warning shows where she keeps the first, and Cancel keeps th
   expect(disk.writes).toBe(0);
 });
 
-test('allowing the camera in system settings starts it on her return', async () => {
+test('allowing the camera in system settings starts it on the user’s return', async () => {
   camera.isAllowed = false;
   await launchWith();
   await tap('Scan');

@@ -38,7 +38,7 @@ const newest = () => disk.all('product').at(-1);
 const states = () => disk.all('product').map(({ state }) => state);
 
 describe('the form', () => {
-  test('a suggestion fills the rest but the shade, and her similar shades show before she saves', async () => {
+  test('a suggestion fills the rest but the shade, and similar shades show before saving', async () => {
     await launchWith({ products: [lipstick()] });
     await tap('Add manually');
     await type('Name', 'retr');
@@ -59,7 +59,7 @@ describe('the form', () => {
     });
   });
 
-  test('a suggestion lets go when she types another name', async () => {
+  test('a suggestion lets go when the user types another name', async () => {
     await launchWith({ products: [lipstick()] });
     await tap('Add manually');
     await type('Name', 'retr');

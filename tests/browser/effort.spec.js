@@ -1,4 +1,4 @@
-// Counts what she has to do. Touching a text field counts as a tap too.
+// Counts what the user has to do. Touching a text field counts as a tap too.
 const { expect, test } = require('../support/browserApp');
 const { productRecord } = require('../support/records');
 

@@ -74,7 +74,7 @@ test('a workbook is imported, and neither the same list as CSV nor the app’s o
   }
 });
 
-test('no reader loads before she taps Import, and the preview is accessible', async ({
+test('no reader loads before the user taps Import, and the preview is accessible', async ({
   app,
   page,
 }) => {

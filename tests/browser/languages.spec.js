@@ -3,7 +3,7 @@ const { readdirSync, readFileSync } = require('node:fs');
 const { expect, test } = require('../support/browserApp');
 const { locationRecord, productRecord } = require('../support/records');
 
-// Her own text is all digits here, so that every word on a screen is the app's.
+// The user's own text is all digits here, so that every word on a screen is the app's.
 const jar = (id, fields) =>
   productRecord({
     id,

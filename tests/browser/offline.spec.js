@@ -43,7 +43,7 @@ const test = base.extend({
 
 const untilStored = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 
-/** She comes back to the tab, which then finds the new version and stores it. */
+/** The user comes back to the tab, which then finds the new version and stores it. */
 async function untilNextIsStored(page) {
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect

@@ -9,7 +9,7 @@ const { seedBrowser } = require('../support/seedBrowser');
 const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
 const live = (records) => records.filter(({ deletedAt }) => !deletedAt);
 
-async function expectHerShelf(app) {
+async function expectTheShelf(app) {
   await expect(app.rows()).toHaveText([
     /자음생크림.*설화수.*26 days.*Idle · Bathroom/,
     /N°5.*Chanel.*Unopened/,
@@ -41,7 +41,7 @@ async function expectHerShelf(app) {
 test('what 0.1.0 stored opens whole, and is not rewritten', async ({ app, page }) => {
   await seedBrowser(page, app.url, STORE);
   await page.goto(app.url);
-  await expectHerShelf(app);
+  await expectTheShelf(app);
   expect(await page.evaluate(() => Object.entries(localStorage).sort())).toEqual(STORE);
 });
 
@@ -51,5 +51,5 @@ test('what 0.1.0 exported imports whole', async ({ app, page }) => {
   await chooser.setFiles(require.resolve('../support/release-0.1.0/export.json'));
   await app.tap('Import 6 products');
   await app.tap('Dismiss');
-  await expectHerShelf(app);
+  await expectTheShelf(app);
 });

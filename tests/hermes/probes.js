@@ -17,7 +17,7 @@ import { localeOf } from '@/utils/locale/display';
 import { en } from '@/utils/locale/en';
 import { findDuplicate } from '@/utils/matching/duplicates';
 import { searchProducts } from '@/utils/matching/search';
-import { edited, moved } from '@/utils/product/changes';
+import { edited, marked } from '@/utils/product/changes';
 import { readLookupReply } from '@/utils/product/lookupReply';
 import { timelineOf } from '@/utils/product/timeline';
 import { typesWith } from '@/utils/product/types';
@@ -65,7 +65,7 @@ export async function probe(entries) {
   const { format } = localeOf(en);
   const [first] = products;
   const finishing = changeOf('product', first.id, (current, now) =>
-    moved(current, 'usedUp', 'e', now),
+    marked(current, 'usedUp', 'e', now),
   );
   return {
     collection,
@@ -98,7 +98,7 @@ export async function probe(entries) {
       .map((file) => [file.name, readRecordFile(file, textOfFile(file))]),
     longId: namePartOf('Ü'.repeat(64)),
     merged: mergeVersions('product', edited(first, { notes: 'New' }, '', NOW), [
-      moved(first, 'usedUp', 'e', NOW),
+      marked(first, 'usedUp', 'e', NOW),
     ]),
     photoHash: hashOf(Uint8Array.of(1, 2, 255)),
     archive: await archiveOf(exportFileOf(entries, NOW)),

@@ -170,7 +170,7 @@ describe('a spreadsheet’s row', () => {
     later();
     return csv;
   }
-  /** Joining two locations of one name may change an id, and nothing that she sees. */
+  /** Joining two locations of one name may change an id, and nothing that the user sees. */
   const asSeen = ({ products, locations, photos }) => ({
     products: products.map(({ locationId, updatedAt, changedAt, ...fields }) => ({
       ...fields,
@@ -181,23 +181,23 @@ describe('a spreadsheet’s row', () => {
   });
 
   test.each(['the same sheet', 'the app’s own CSV'])(
-    'of %s loses to her work on another device',
+    'of %s loses to the user’s work on another device',
     async (which) => {
       const csv = await workOnSheet();
       await syncInTurn(a);
-      const hers = await shelfOf(a);
+      const original = await shelfOf(a);
       await b.importFile(which === 'the same sheet' ? SHEET : csv);
       b.dismissToast();
       await syncInTurn(b, a, b);
       expect(await shelfOf(b)).toEqual(await shelfOf(a));
-      expect(asSeen(await shelfOf(a))).toEqual(asSeen(hers));
+      expect(asSeen(await shelfOf(a))).toEqual(asSeen(original));
     },
   );
 
   test('that 0.2.0 imported later loses too', async () => {
     await workOnSheet();
     await syncInTurn(a);
-    const hers = asSeen(await shelfOf(a));
+    const original = asSeen(await shelfOf(a));
     const at = new Date().toISOString();
     const { products } = await c.importFile(SHEET);
     await b.reset(
@@ -205,7 +205,7 @@ describe('a spreadsheet’s row', () => {
       entriesOf({ products: products.map((row) => ({ ...row, createdAt: at, updatedAt: at })) }),
     );
     await syncInTurn(b, a, b);
-    for (const device of [a, b]) expect(asSeen(await shelfOf(device))).toEqual(hers);
+    for (const device of [a, b]) expect(asSeen(await shelfOf(device))).toEqual(original);
   });
 
   test.each(['the same sheet', 'the app’s own CSV'])('of %s loses to a backup', async (which) => {
@@ -223,12 +223,12 @@ describe('a spreadsheet’s row', () => {
     account.files = new Map(CLOUD);
     await a.reset(account, STORE);
     await syncInTurn(a);
-    const hers = asSeen(await shelfOf(a));
+    const original = asSeen(await shelfOf(a));
     for (const device of [b, c]) await device.importFile(CSV);
     await b.importFile(ZIP);
     c.dismissToast();
     await syncInTurn(c);
-    for (const device of [b, c]) expect(asSeen(await shelfOf(device))).toEqual(hers);
+    for (const device of [b, c]) expect(asSeen(await shelfOf(device))).toEqual(original);
   });
 
   test('comes back after its deletion where the preview has said so', async () => {
@@ -242,31 +242,31 @@ describe('a spreadsheet’s row', () => {
 });
 
 describe('Undo of an import', () => {
-  async function herShelf() {
+  async function restoreBackup() {
     await a.importFile(ZIP);
     a.dismissToast();
     return shelfOf(a);
   }
 
   test('keeps what iCloud has from another device', async () => {
-    const hers = await herShelf();
+    const original = await restoreBackup();
     await syncInTurn(a);
     await b.importFile(ZIP);
     await syncInTurn(b);
     expect(await b.undo()).toEqual({ code: 'importPartlyUndone', values: [7] });
     await syncInTurn(b, a);
-    for (const device of [a, b]) expect(await shelfOf(device)).toEqual(hers);
+    for (const device of [a, b]) expect(await shelfOf(device)).toEqual(original);
   });
 
   test.each(['the backup', 'the sheet'])(
     'of %s spares a shelf that iCloud had not listed yet',
     async (which) => {
-      const hers = await herShelf();
+      const original = await restoreBackup();
       await b.importFile(which === 'the backup' ? ZIP : SHEET);
       await syncInTurn(b);
       expect([await b.undo(), namesOn(b)]).toEqual([null, []]);
       await syncInTurn(b, a, b);
-      for (const device of [a, b]) expect(await shelfOf(device)).toEqual(hers);
+      for (const device of [a, b]) expect(await shelfOf(device)).toEqual(original);
     },
   );
 
@@ -308,7 +308,7 @@ describe('Undo of an import', () => {
   });
 
   test('puts records, tombstones and photos back exactly, and so outranks nothing', async () => {
-    await herShelf();
+    await restoreBackup();
     await syncInTurn(a, b);
     const { id } = named(a, 'Retro Matte Lipstick');
     await photograph(a, id, 'photoPath', { notes: 'Newer' });

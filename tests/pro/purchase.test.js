@@ -103,7 +103,7 @@ test('a second tap does not start a second purchase', async () => {
 });
 
 test.each(['Subscribe', 'Restore purchases'])(
-  '%s finds what her account already owns',
+  '%s finds what the user’s account already owns',
   async (name) => {
     appStore.owned = 'pro.P1Y';
     await openPaywall();
@@ -136,7 +136,7 @@ test.each(['10', 'silence'])(
   },
 );
 
-test('when Pro lapses, sync stops and her data stays, and it goes on when she renews', async () => {
+test('when Pro lapses, sync stops and the data stays, and it goes on after a renewal', async () => {
   await launchAsPro({ products: [productRecord()] });
   await openTab('Settings');
   await act(() => appStore.announce(null));

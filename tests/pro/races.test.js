@@ -32,7 +32,7 @@ test('an event that could not be sent outlives a deletion that a later edit over
   expect(b.state().products).toMatchObject([{ name: 'Kept', history: [{ toState: 'inUse' }] }]);
 });
 
-test('an iCloud that refuses writes does not stop what she receives', async () => {
+test('an iCloud that refuses writes does not stop what the user receives', async () => {
   await b.addLocation('Bag');
   b.iCloud.device.roomFor = 0;
   await syncInTurn(b);

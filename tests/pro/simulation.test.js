@@ -70,7 +70,7 @@ async function noting(device, id, action) {
   }
 }
 
-/** She has destroyed the only copy herself: by a deletion, or by signing out before the upload. */
+/** The user has destroyed the only copy: by a deletion, or by signing out before the upload. */
 function excuseUnsent(device, isGone) {
   for (const [id, event] of world.events) {
     const name = event.isUndone ? new RegExp(`\\.${id}~\\d+~x`) : new RegExp(`\\.${id}~`);

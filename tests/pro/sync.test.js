@@ -162,7 +162,7 @@ describe('Home, when backup has stopped,', () => {
     [/iCloud is off/, (device) => device.signIn(null)],
     [/may be full/, (device) => (device.roomFor = 0)],
     [/no copy of your shelf/, (device) => device.account.files.clear()],
-  ])('says %s, and she can turn sync off', async (reason, trouble) => {
+  ])('says %s, and the user can turn sync off', async (reason, trouble) => {
     await stopBackup(trouble);
     expect(screen.getByText(reason)).toBeVisible();
     await tap('Turn sync off');
@@ -203,7 +203,7 @@ test('a restore with no copy says so after five minutes, and still takes one tha
   expect([rowNames(), screen.queryByText('Nothing to restore')]).toEqual([['Serum'], null]);
 });
 
-test('a product that she adds meanwhile does not pass for a restored shelf', async () => {
+test('a product that the user adds meanwhile does not pass for a restored shelf', async () => {
   await launchAsPro();
   await changePhone();
   await tap('New phone? Restore from iCloud');
@@ -214,7 +214,7 @@ test('a product that she adds meanwhile does not pass for a restored shelf', asy
   expect(iCloud.names('product~')).toHaveLength(1);
 });
 
-test('a new phone gets her reminder times and currency', async () => {
+test('a new phone gets the user’s reminder times and currency', async () => {
   await launchWithSerum();
   await act(() => changeSettings({ reminderTime: '07:30', currency: 'JPY' }));
   await wait(5000);
@@ -247,7 +247,7 @@ test('a long pass shows how far it is', async () => {
   expect(screen.getByText('Not yet')).toBeVisible();
 });
 
-test('on another account, nothing is uploaded until she says so', async () => {
+test('on another account, nothing is uploaded until the user says so', async () => {
   await launchWithSerum();
   iCloud.device.signIn(createAccount());
   await syncNow();

@@ -1,7 +1,7 @@
 // expo-document-picker. As in the real one, a pick is a copy in the cache.
 import { files, store } from './fakeFiles';
 
-/** `next` is the content that she picks, or null to cancel. */
+/** `next` is the content that the user picks, or null to cancel. */
 export const documents = { next: null };
 
 let serial = 0;

@@ -7,7 +7,7 @@ import { files, store } from './fakeFiles';
 export const PHOTO = { width: 4000, height: 3000, gps: '52.5N 13.4E' };
 
 export const gallery = {
-  /** `next` is what she picks, or null to cancel. `asset` is what the picker says of it. */
+  /** `next` is what the user picks, or null to cancel. `asset` is what the picker says of it. */
   reset: () => Object.assign(gallery, { next: PHOTO, asset: {}, closesApp: false, pending: null }),
 };
 

@@ -15,7 +15,7 @@ import { exportData } from '@/services/transfer/exporting';
 import { openImport, storeImport } from '@/services/transfer/importing';
 import { collect } from '@/utils/inventory/collect';
 import { en } from '@/utils/locale/en';
-import { MOVES } from '@/utils/product/states';
+import { NEXT_STATES } from '@/utils/product/states';
 import { findById } from '@/utils/records/collection';
 import { forgetMemory, resetDevice, returnToForeground } from './device';
 import { iCloud } from './fakeCloudKit';
@@ -47,7 +47,7 @@ const anyAction = fc.oneof(
   step('add', { shelfLifeDate: anyDay(0, 200), paoMonths: fc.integer({ min: 1, max: 6 }) }),
   step('edit', { target, shelfLifeDate: anyDay(0, 200) }),
   step('photograph', { target, field: fc.constantFrom(...PHOTO_FIELDS), width: fc.nat(600) }, 3),
-  step('mark', { target, move: fc.constantFrom(...MOVES), undo }, 2),
+  step('mark', { target, move: fc.constantFrom(...NEXT_STATES), undo }, 2),
   step('markMany', { targets, move: fc.constantFrom(...FINAL), undo }),
   step('moveMany', { targets, place, undo }),
   step('importSheet', { dates: fc.array(anyDay(0, 200), { minLength: 1, maxLength: 4 }), undo }),
@@ -110,7 +110,7 @@ async function finished(promise) {
   return result;
 }
 
-/** Undoes the last change, once it has synced. False where she was told that this failed. */
+/** Undoes the last change, once it has synced. False where the user was told that this failed. */
 async function tapUndo() {
   await new Promise((resolve) => setTimeout(resolve, SYNC_MS));
   await useToast.getState().toast.onUndo();
@@ -123,7 +123,7 @@ async function importFile(bytes) {
   const shelf = { ...useStore.getState(), keys: opened.value.keys };
   const context = { words: en, today: shelf.today, now: new Date(), currency: 'EUR', answers: {} };
   const plan = opened.value.plan(shelf, context);
-  return storeImport(opened.value, plan, { steps: new Map(), onProgress() {} });
+  return storeImport(opened.value, plan, { records: new Map(), onProgress() {} });
 }
 
 /** One owner, who remembers only what the app acknowledged. */
@@ -150,7 +150,7 @@ function createOwner(count, isSynced) {
     const nothing = { locationId: null, events: 0, photoPath: null, receiptPhotoPath: null };
     told[`[${id}]`] = { state: 'unopened', shelfLifeDate, ...nothing };
   };
-  /** Whether the change stands: it was offered an Undo, and she did not take it back. */
+  /** Whether the change stands: it was offered an Undo, and the user did not take it back. */
   const stands = async (wantsUndo) =>
     useToast.getState().toast?.onUndo && !(wantsUndo && (await tapUndo()));
   let added = count;
@@ -204,7 +204,7 @@ function createOwner(count, isSynced) {
       if (!(await stands(undo))) return;
       for (const [name, date] of rows) rememberNew(name, date);
     },
-    /** It holds nothing that she lacks, so nothing may change. */
+    /** It holds nothing that the user lacks, so nothing may change. */
     async importOwnExport() {
       shareAsync.mockClear();
       await exportData();
@@ -245,7 +245,7 @@ function createOwner(count, isSynced) {
     setFault('none');
     // A batch that is taken back restores the versions before it.
     if (fault === 'secondKey') disk.overwrites = [];
-    // After a fault that the app has owned up to, she opens it again.
+    // After a fault that the app has owned up to, the user opens it again.
     const { status, remindersFailed } = useStore.getState();
     if (status === 'failed' || remindersFailed) actions.restart();
     await settle();
@@ -253,7 +253,7 @@ function createOwner(count, isSynced) {
   return { told, perform, settle, leave: () => stop() };
 }
 
-/** Calls `afterStep` with what she was told after every step, and `atEnd` with the owner. */
+/** Calls `afterStep` with what the user was told after every step, and `atEnd` with the owner. */
 export const runRandomly = ({ afterStep, atEnd, isSynced = false, runs = 30 }) =>
   check(
     fc.asyncProperty(anyRun, async ([count, steps]) => {
@@ -272,7 +272,7 @@ export const runRandomly = ({ afterStep, atEnd, isSynced = false, runs = 30 }) =
     runs,
   );
 
-export function expectWhatSheWasTold(told) {
+export function expectWhatWasAcknowledged(told) {
   const stored = storedShelf();
   expect(stored.unreadable).toEqual([]);
   expect(JSON.stringify(useStore.getState().products)).toBe(JSON.stringify(stored.products));

@@ -72,7 +72,7 @@ export function loadDevice() {
         answers: {},
       };
       const plan = opened.plan(shelf, context);
-      await finished(storeImport(opened, plan, { steps: new Map(), onProgress() {} }));
+      await finished(storeImport(opened, plan, { records: new Map(), onProgress() {} }));
       return plan;
     },
 

@@ -68,7 +68,7 @@ describe('search', () => {
     expect(find(products, { search: 'red' })).toEqual([products[1], products[0]]);
   });
 
-  test('a slip is forgiven only when nothing matches', () => {
+  test('a typo is forgiven only when nothing matches', () => {
     const products = [product({ name: 'Colour Edit' }), product({ name: 'Color Riche' })];
     expect(find(products, { search: 'color' })).toEqual([products[1]]);
   });
@@ -239,7 +239,7 @@ test.each([
   ]);
 });
 
-test('a scan is sure only of her products that have its barcode or none', () => {
+test('a scan is sure only of the user’s products that have its barcode or none', () => {
   const water = (fields) => product({ brand: 'Garnier', name: 'Micellar Water', ...fields });
   const products = [
     water(),

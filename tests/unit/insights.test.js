@@ -4,7 +4,7 @@ import { productsBehind, tallyOf } from '@/utils/insights/figures';
 import { ledgerOf, spanOf } from '@/utils/insights/ledger';
 import { chartedMonths } from '@/utils/insights/periods';
 import { duplicateGroups } from '@/utils/matching/duplicates';
-import { moved, undone } from '@/utils/product/changes';
+import { marked, undone } from '@/utils/product/changes';
 import { CATEGORIES, STATES } from '@/utils/records/schema';
 import { format } from '../support/english';
 import { product, TODAY } from '../support/products';
@@ -15,7 +15,7 @@ const NOW = new Date('2027-01-05T10:00:00Z');
 
 const bought = (price, fields) =>
   product({ price, currency: 'EUR', purchaseDate: '2027-01-02', ...fields });
-const mark = (owned, move, now = NOW) => moved(owned, move, 'e', now);
+const mark = (owned, move, now = NOW) => marked(owned, move, 'e', now);
 const tally = (products, measure, period) =>
   tallyOf(ledgerOf(products, TODAY), { measure, period });
 const amounts = (...args) => tally(...args).totals.map(format.money);
@@ -88,19 +88,19 @@ test('an entry and a finish at 23:30 on 31 December in Los Angeles are December�
   );
 });
 
-test('she can step from her earliest month to this one', () =>
+test('the periods run from the earliest month to this one', () =>
   expect(spanOf(ledgerOf([bought('1.00', { purchaseDate: '2024-02-29' })], TODAY), TODAY)).toEqual({
     first: '2024-02',
     last: '2027-01',
   }));
 
-test('duplicates are the same, not the similar, and only what she still has', () => {
+test('duplicates are the same, not the similar, and only what the user still has', () => {
   const lipstick = (fields) => product({ brand: 'MAC', name: 'Lipstick', shade: '02', ...fields });
-  const twins = [lipstick(), lipstick({ brand: 'M·A·C', shade: 'No. 2' })];
+  const same = [lipstick(), lipstick({ brand: 'M·A·C', shade: 'No. 2' })];
   const others = [{ state: 'usedUp' }, { brand: null }, { shade: '03' }, { name: 'Lipstik' }].map(
     lipstick,
   );
-  expect(duplicateGroups([...twins, ...others])).toEqual([twins]);
+  expect(duplicateGroups([...same, ...others])).toEqual([same]);
 });
 
 test('months add up to the year, categories to the total, and each figure to its products', () => {

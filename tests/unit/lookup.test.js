@@ -130,7 +130,7 @@ test('no connection is a failure', async () => {
   expect(await identify()).toEqual(FAILED);
 });
 
-test('her own product answers without a request', async () => {
+test('the user’s own product answers without a request', async () => {
   const owned = product({ barcode: BARCODE });
   useStore.setState({ products: [owned] });
   expect(await identify()).toEqual({ kind: 'owned', fields: owned });

@@ -255,12 +255,12 @@ describe('two locations of one name', () => {
     expect(joined(entries)).toEqual(entries);
   });
 
-  test('never outrank what she has done on another device, however slow its clock', () => {
+  test('never outrank what the user has done on another device, however slow its clock', () => {
     const [refiled] = collect(entries).products;
-    const hers = (change) => edited(inB, change, 'e', new Date(0));
+    const edit = (change) => edited(inB, change, 'e', new Date(0));
     expect(merge(inB, refiled)).toEqual(refiled);
-    expect(merge(refiled, hers({ name: 'New' }))).toMatchObject({ name: 'New', locationId: 'a' });
-    expect(merge(refiled, hers({ locationId: 'c' })).locationId).toBe('c');
+    expect(merge(refiled, edit({ name: 'New' }))).toMatchObject({ name: 'New', locationId: 'a' });
+    expect(merge(refiled, edit({ locationId: 'c' })).locationId).toBe('c');
     expect(merge(refiled, tombstoneOf(inB, new Date(0)))).toHaveProperty('deletedAt');
   });
 });

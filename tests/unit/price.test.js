@@ -49,7 +49,7 @@ test.each(
 test('an empty price is none, not zero', () =>
   expect(readPrice(' ', 'EUR')).toEqual({ ok: true, value: null }));
 
-test('a shared sign keeps her currency if it fits, and otherwise asks', () => {
+test('a shared sign keeps the user’s currency if it fits, and otherwise asks', () => {
   expect(readPrice('¥1,980', 'EUR')).toMatchObject({ ok: false, currencies: ['JPY', 'CNY'] });
   expect(readPrice('¥1,980', 'CNY').value).toEqual({ price: '1980.00', currency: 'CNY' });
   expect(readPrice('$12', 'AUD').value.currency).toBe('AUD');

@@ -1,5 +1,5 @@
-import { edited, moved, undone } from '@/utils/product/changes';
-import { canMove, MOVES } from '@/utils/product/states';
+import { edited, marked, undone } from '@/utils/product/changes';
+import { canMark, NEXT_STATES } from '@/utils/product/states';
 import { timelineOf } from '@/utils/product/timeline';
 import { liveEvents } from '@/utils/records/history';
 import { STATES } from '@/utils/records/schema';
@@ -11,7 +11,7 @@ const NOW = new Date('2027-01-05T10:00:00Z');
 test('only the allowed moves are offered', () =>
   expect(
     Object.fromEntries(
-      STATES.map((state) => [state, MOVES.filter((move) => canMove({ state }, move))]),
+      STATES.map((state) => [state, NEXT_STATES.filter((move) => canMark({ state }, move))]),
     ),
   ).toEqual({
     unopened: ['inUse', 'idle', 'usedUp', 'discarded'],
@@ -23,22 +23,22 @@ test('only the allowed moves are offered', () =>
 
 test('opening dates the product by the local day, and writes one event', () => {
   setTimeZone('Pacific/Pago_Pago');
-  expect(moved(product(), 'inUse', 'e', NOW)).toMatchObject({
+  expect(marked(product(), 'inUse', 'e', NOW)).toMatchObject({
     openedDate: '2027-01-04',
     history: [{ id: 'e', fromState: 'unopened', toState: 'inUse', at: NOW.toISOString() }],
   });
 });
 
 test('idle neither starts nor restarts the period after opening', () => {
-  expect(moved(product(), 'idle', 'e', NOW).openedDate).toBeNull();
+  expect(marked(product(), 'idle', 'e', NOW).openedDate).toBeNull();
   expect(
-    moved(product({ state: 'idle', openedDate: '2026-12-01' }), 'inUse', 'e', NOW).openedDate,
+    marked(product({ state: 'idle', openedDate: '2026-12-01' }), 'inUse', 'e', NOW).openedDate,
   ).toBe('2026-12-01');
 });
 
 test('a finished product moves only by an edit, which is an event too', () => {
   const finished = product({ state: 'usedUp' });
-  expect(() => moved(finished, 'inUse', 'e', NOW)).toThrow(/finished/);
+  expect(() => marked(finished, 'inUse', 'e', NOW)).toThrow(/finished/);
   expect(edited(finished, { state: 'inUse' }, 'e', NOW)).toMatchObject({
     openedDate: TODAY,
     history: [{ fromState: 'usedUp', toState: 'inUse' }],
@@ -47,7 +47,7 @@ test('a finished product moves only by an edit, which is an event too', () => {
 
 test('Undo takes back its own event and no later one', () => {
   const undo = { eventId: 'open', wasOpened: false };
-  const opened = moved(product(), 'inUse', 'open', NOW);
+  const opened = marked(product(), 'inUse', 'open', NOW);
   const back = undone(opened, undo, NOW);
   expect(back).toMatchObject({
     state: 'unopened',
@@ -56,7 +56,7 @@ test('Undo takes back its own event and no later one', () => {
   });
   expect(liveEvents(back)).toEqual([]);
   expect(undone(back, undo, NOW)).toBe(back);
-  expect(() => undone(moved(opened, 'idle', 'later', NOW), undo, NOW)).toThrow('staleUndo');
+  expect(() => undone(marked(opened, 'idle', 'later', NOW), undo, NOW)).toThrow('staleUndo');
 });
 
 test('updatedAt does not run backwards with the clock', () =>
@@ -65,7 +65,7 @@ test('updatedAt does not run backwards with the clock', () =>
   ).toBe('2030-01-01T00:00:00.001Z'));
 
 test('an event has the real time, even after a write with the clock far ahead', () => {
-  const opened = moved(product({ updatedAt: '2037-01-05T10:00:00.000Z' }), 'inUse', 'e', NOW);
+  const opened = marked(product({ updatedAt: '2037-01-05T10:00:00.000Z' }), 'inUse', 'e', NOW);
   expect(undone(opened, { eventId: 'e', wasOpened: false }, NOW).history).toMatchObject([
     { at: NOW.toISOString(), deletedAt: NOW.toISOString() },
   ]);
@@ -75,18 +75,18 @@ test.each([
   ['2026-12-08', ['added 2026-11-20', 'inUse 2026-12-08', 'idle 2026-12-25', 'inUse 2027-01-05']],
   ['2026-10-01', ['inUse 2026-10-01', 'added 2026-11-20', 'idle 2026-12-25', 'inUse 2027-01-05']],
 ])('History follows an opened date that is corrected to %s', (openedDate, steps) => {
-  const opened = moved(product(), 'inUse', 'a', new Date('2026-12-20T10:00:00Z'));
-  const rested = moved(opened, 'idle', 'b', new Date('2026-12-25T10:00:00Z'));
-  const corrected = edited(moved(rested, 'inUse', 'c', NOW), { openedDate }, 'd', NOW);
+  const opened = marked(product(), 'inUse', 'a', new Date('2026-12-20T10:00:00Z'));
+  const rested = marked(opened, 'idle', 'b', new Date('2026-12-25T10:00:00Z'));
+  const corrected = edited(marked(rested, 'inUse', 'c', NOW), { openedDate }, 'd', NOW);
   expect(
-    timelineOf(corrected).map(({ move, day }) => `${move?.toState ?? 'added'} ${day}`),
+    timelineOf(corrected).map(({ event, day }) => `${event?.toState ?? 'added'} ${day}`),
   ).toEqual(steps);
 });
 
 test('History ends in the product’s state, though its opened date is before an earlier move', () => {
-  const finished = moved(product(), 'usedUp', 'a', new Date('2026-12-20T10:00:00Z'));
+  const finished = marked(product(), 'usedUp', 'a', new Date('2026-12-20T10:00:00Z'));
   const reopened = edited(finished, { state: 'inUse', openedDate: '2026-12-01' }, 'b', NOW);
-  expect(timelineOf(reopened).map(({ move }) => move?.toState)).toEqual([
+  expect(timelineOf(reopened).map(({ event }) => event?.toState)).toEqual([
     undefined,
     'usedUp',
     'inUse',

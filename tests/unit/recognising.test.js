@@ -51,7 +51,7 @@ test.each([
   }),
 );
 
-test('a product with no type has that of its name, unless she has taken it back', () =>
+test('a product with no type has that of its name, unless the user has taken it back', () =>
   expect(
     shelfOf({ name: 'Lipstick' }, { name: 'Lipstick 2', type: 'none' }, { name: 'Serum' }).map(
       typesWith(en),

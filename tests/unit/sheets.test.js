@@ -92,7 +92,7 @@ test('polishes have no date, are asked about once, and lose no column', async ()
   });
 });
 
-test('a Number that counts the rows is no shade, and she can change any match', async () => {
+test('a Number that counts the rows is no shade, and the user can change any match', async () => {
   const list = 'Number,Name,Color\n1,Lipstick,Ruby\n2,Blush,Joy\n';
   expect((await read(list)).products[0]).toMatchObject({ shade: 'Ruby', notes: 'Number: 1' });
   const answers = { 'column 0': 'skip', 'column 2': 'brand' };
@@ -192,7 +192,7 @@ test('12.345 below 24.50 is not twelve thousand, nor as a number in a workbook',
   expect((await read(book)).products.map(({ price }) => price)).toEqual([null, '23.99']);
 });
 
-test('an open product gets no opened date that she did not give', async () =>
+test('an open product gets no opened date that the user did not give', async () =>
   expect((await column('Opened', ['yes', 'no'])).products).toMatchObject([
     { state: 'inUse', openedDate: null },
     { state: 'unopened', openedDate: null },

@@ -79,7 +79,7 @@ test.each([
   expect([disk.items.size, shown()]).toEqual([0, []]);
 });
 
-test('what she has on another device is not refused for the limit', async () => {
+test('what the user has on another device is not refused for the limit', async () => {
   await write(batchOf(5001).map((change) => ({ ...change, passesLimit: true })));
   expect(shown()).toHaveLength(5001);
 });

@@ -10,7 +10,7 @@ import { CURRENCIES, isCurrency, USUAL_CURRENCIES } from '@/utils/money/currenci
 import { plainForm } from '@/utils/text/cleaning';
 
 /**
- * Offers her own currencies and the usual ones, and any other by its code.
+ * Offers the user's own currencies and the usual ones, and any other by its code.
  * @param {{ value: string, note?: string, onPick: (currency: string) => void, onClose: () => void }} props
  */
 export function CurrencyDialog({ value, note, onPick, onClose }) {

@@ -11,7 +11,7 @@ import { SwatchDot } from './SwatchDot';
 const CORNER = /** @type {const} */ ({ position: 'absolute', right: -2, bottom: -2 });
 
 /**
- * Her photo of it, or else its drawing, with its swatch.
+ * The user's photo of it, or else its drawing, with its swatch.
  * @param {{ product: import('@/utils/records/schema').Product, size?: number }} props
  */
 export function ProductPicture({ product, size = 52 }) {

@@ -5,7 +5,7 @@
  * A line drawing on a 24-point grid, standing on y = 22.
  * @typedef {object} Art
  * @property {string} pack
- * @property {string} tint The product itself, which takes her swatch.
+ * @property {string} tint The product itself, which takes the user's swatch.
  * @property {string} [lines] Drawn over both.
  */
 

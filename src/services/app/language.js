@@ -10,7 +10,7 @@ import { languageFor, loadWords } from '@/utils/locale/languages';
 const wantedLanguage = () =>
   languageFor(useStore.getState().settings.locale, deviceLocale().languages);
 
-/** Brings the words in line with her choice and the device. If they cannot be loaded, the last ones stay. */
+/** Brings the words in line with the user's choice and the device. If they cannot be loaded, the last ones stay. */
 export async function refreshLanguage() {
   if (useStore.getState().status === 'loading') return;
   const language = wantedLanguage();
@@ -19,7 +19,7 @@ export async function refreshLanguage() {
   let { words } = inUse;
   if (words.language !== language) {
     const loaded = reportFailure(await attempt(() => loadWords(language), 'languageFailed'));
-    // She has chosen another meanwhile, which is on its way.
+    // The user has chosen another meanwhile, which is on its way.
     if (wantedLanguage() !== language) return;
     if (loaded.ok) words = loaded.value;
   }

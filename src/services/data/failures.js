@@ -16,7 +16,7 @@ const WITHOUT_ROOM = {
 };
 
 /**
- * Logs the cause of anything but a Refusal, and gives the reason to tell her.
+ * Logs the cause of anything but a Refusal, and gives the reason to tell the user.
  * @param {unknown} cause
  * @param {Code} code What has failed.
  */
@@ -29,7 +29,7 @@ function failureOf(cause, code) {
 /**
  * @template T
  * @param {() => Promise<T>} task
- * @param {Code} code What to tell her if it throws.
+ * @param {Code} code What to tell the user if it throws.
  * @returns {Promise<Result<T>>}
  */
 export async function attempt(task, code) {

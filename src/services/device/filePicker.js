@@ -5,7 +5,7 @@ import { File } from 'expo-file-system';
 
 /**
  * Any kind of file: systems disagree on the type of a CSV, and would grey some out.
- * @returns {Promise<PickedFile | null>} Null when she cancels. `release` deletes the picker's copy.
+ * @returns {Promise<PickedFile | null>} Null when the user cancels. `release` deletes the picker's copy.
  */
 export async function pickFile() {
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: true, base64: false });

@@ -100,7 +100,7 @@ export async function schedule({ id, fireAt, title, body, productId }) {
 /** @param {string} id */
 export const cancel = (id) => Notifications.cancelScheduledNotificationAsync(id);
 
-/** Removes the pending notifications, and the delivered ones, which name her products too. */
+/** Removes the pending notifications, and the delivered ones, which name the user's products too. */
 export async function clearAll() {
   await Notifications.cancelAllScheduledNotificationsAsync();
   await Notifications.dismissAllNotificationsAsync();

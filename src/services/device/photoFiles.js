@@ -69,7 +69,7 @@ export async function removeAll() {
 }
 
 /**
- * Only a copy in the app's cache is deleted, never the original in her library.
+ * Only a copy in the app's cache is deleted, never the original in the user's library.
  * @param {string} uri
  */
 export function removeTemporary(uri) {

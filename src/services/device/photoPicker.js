@@ -11,10 +11,10 @@ const JPEG_QUALITY = 0.8;
 // As a JPEG, their transparent parts would turn black, and hide a receipt's black text.
 const MAY_BE_TRANSPARENT = /png|webp|gif|svg/;
 
-/** The library needs no permission: the system's picker hands over only what she chooses. */
+/** The library needs no permission: the system's picker hands over only what the user chooses. */
 export const askForCamera = async () => (await ImagePicker.requestCameraPermissionsAsync()).granted;
 
-/** @type {(source: Source) => Promise<Picked | null>} Null when she cancels. */
+/** @type {(source: Source) => Promise<Picked | null>} Null when the user cancels. */
 export async function pick(source) {
   const result = await (source === 'camera'
     ? ImagePicker.launchCameraAsync(OPTIONS)
@@ -22,7 +22,7 @@ export async function pick(source) {
   return result.assets?.[0] ?? null;
 }
 
-/** @returns {Promise<Picked | null>} What she picked while Android had closed the app. */
+/** @returns {Promise<Picked | null>} What the user picked while Android had closed the app. */
 export async function pending() {
   const result = await ImagePicker.getPendingResultAsync();
   return (result && 'assets' in result && result.assets?.[0]) || null;

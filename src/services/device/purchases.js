@@ -13,7 +13,7 @@ import { logFailure } from './log';
  * @property {string} title
  * @property {string} price As the store words it.
  * @property {string | null} period In ISO 8601, such as P1M. Null where it is paid once.
- * @property {() => Promise<Entitlement | null>} buy Null when she cancels.
+ * @property {() => Promise<Entitlement | null>} buy Null when the user cancels.
  */
 
 const ENTITLEMENT = 'pro';
@@ -53,7 +53,7 @@ export async function configure(key, onChange) {
 export const check = () =>
   worded(pTimeout(Purchases.getCustomerInfo(), PATIENCE)).then(entitlementIn);
 
-// Buying and restoring have no time-out: the system's sheet stays open for as long as she likes.
+// Buying and restoring have no time-out: the system's sheet stays open for as long as the user likes.
 
 export const restore = () => worded(Purchases.restorePurchases()).then(entitlementIn);
 

@@ -28,7 +28,7 @@ import { dropStaged, removeTemporary, staged } from './stored';
  * @typedef {object} InterruptedForm
  * @property {FormParams} params
  * @property {import('@/utils/form/draft').Edits} edits
- * @property {import('@/utils/product/photos').PhotoField} field The photo that she was picking.
+ * @property {import('@/utils/product/photos').PhotoField} field The photo that the user was picking.
  */
 
 /** @returns {Promise<InterruptedForm | null>} The form that was open when Android closed the app. */
@@ -43,7 +43,7 @@ const loadPicker = () => import('@/services/device/photoPicker');
 /**
  * @param {PhotoField} field
  * @param {() => Promise<Picked | null>} choose
- * @returns {Promise<Result<string | null>>} The staged photo's name, or null when she cancels.
+ * @returns {Promise<Result<string | null>>} The staged photo's name, or null when the user cancels.
  */
 const stage = (field, choose) =>
   attempt(async () => {

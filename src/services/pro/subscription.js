@@ -31,7 +31,7 @@ async function accept(entitlement) {
   const age = known ? Date.parse(known.checkedAt) - Date.parse(entitlement.checkedAt) : -1;
   if (age > 0 || (age === 0 && (known?.isPro || !entitlement.isPro))) return;
   known = entitlement;
-  // Shown first: what she has paid for is hers even when storage is too full to note it.
+  // Shown first: a purchase counts even when storage is too full to note it.
   useProStore.setState({ isPro: entitlement.isPro });
   await write([{ key: 'entitlement', replacesUnreadable: true, rule: () => entitlement }]);
 }
@@ -68,7 +68,7 @@ export const loadPlans = () => askStore((purchases) => purchases.plans());
 
 /**
  * @param {Plan} plan
- * @returns {Promise<boolean>} Whether she has Pro now.
+ * @returns {Promise<boolean>} Whether the user has Pro now.
  */
 export async function subscribe(plan) {
   const result = reportFailure(await askStore(plan.buy));
@@ -78,7 +78,7 @@ export async function subscribe(plan) {
   return result.value.isPro;
 }
 
-/** @returns {Promise<boolean>} Whether she has Pro now. */
+/** @returns {Promise<boolean>} Whether the user has Pro now. */
 export async function restorePurchases() {
   const result = reportFailure(await askStore((purchases) => purchases.restore()));
   if (!result.ok) return false;

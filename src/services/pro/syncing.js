@@ -43,7 +43,7 @@ export function stopSync() {
   started = null;
 }
 
-/** On a new phone: the purchase first, then her shelf. */
+/** On a new phone: the purchase first, then the user's shelf. */
 export async function restoreShelf() {
   if (!(await restorePurchases())) return;
   useProStore.setState({ isRestoring: true });
@@ -71,7 +71,7 @@ export async function countBackedUp() {
 }
 
 /**
- * Deletes the iCloud copy if she has asked for that, turns sync off, and only then runs the task. If
+ * Deletes the iCloud copy if the user has asked for that, turns sync off, and only then runs the task. If
  * the copy cannot be deleted, sync goes on as it was.
  * @param {{ deletesCopy: boolean }} options
  * @param {() => Promise<Result<unknown>>} task

@@ -50,7 +50,7 @@ export const addProduct = (id, fields, needed) =>
 
 /**
  * @param {string} id
- * @param {Partial<ProductFields>} change Only what she changed, so that nothing newer is undone.
+ * @param {Partial<ProductFields>} change Only what the user changed, so that nothing newer is undone.
  * @param {Change[]} [needed]
  */
 export const editProduct = (id, change, needed) =>

@@ -19,7 +19,7 @@ import { keyOf } from '@/utils/records/kinds';
 const found = ({ brand, name }) => ({ kind: 'found', fields: { brand, name: name ?? undefined } });
 
 /**
- * Asks her own products, then the cache, then Open Beauty Facts.
+ * Asks the user's own products, then the cache, then Open Beauty Facts.
  * @param {string} barcode
  * @param {{ exceptId: string, signal: AbortSignal }} options
  * @returns {Promise<Identification>}

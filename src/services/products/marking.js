@@ -3,35 +3,35 @@ import { write } from '@/services/data/write';
 import { randomId } from '@/services/device/ids';
 import { reportFailure, showToast, showUndo } from '@/services/state/toasts';
 import { shadedName } from '@/utils/locale/display';
-import { edited, moved, undone } from '@/utils/product/changes';
+import { edited, marked, undone } from '@/utils/product/changes';
 import { changeOf, existing } from '@/utils/records/batch';
 import { asNeverChanged } from '@/utils/records/changeTimes';
 import { fail, message, ok, Refusal } from '@/utils/result';
 
 /** @import { Offer } from '@/services/state/toasts' */
-/** @import { Move } from '@/utils/product/states' */
+/** @import { NextState } from '@/utils/product/states' */
 /** @import { Change } from '@/utils/records/batch' */
 /** @import { Product } from '@/utils/records/schema' */
 /** @import { Failure, Message, Result } from '@/utils/result' */
 
-/** @typedef {(product: Product, now: Date) => Product} Step */
+/** @typedef {(product: Product, now: Date) => Product} Update */
 
 /**
- * Takes each product through its step, in one write. One that refuses is left as it is, and does not
+ * Takes each product through its update, in one write. One that refuses is left as it is, and does not
  * hold up the rest.
- * @param {[id: string, step: Step][]} steps
+ * @param {[id: string, update: Update][]} updates
  * @param {Change[]} [needed]
  * @returns {Promise<{ result: Result<unknown>, changed: Product[], refusals: Failure[] }>} The
  *   changed ones as they were before.
  */
-async function changeEach(steps, needed = []) {
+async function changeEach(updates, needed = []) {
   /** @type {[Product[], Failure[]]} */
   const [changed, refusals] = [[], []];
-  const changes = steps.map(([id, step]) =>
+  const changes = updates.map(([id, update]) =>
     changeOf('product', id, (current, now) => {
       try {
         const before = existing(current);
-        const next = step(before, now);
+        const next = update(before, now);
         if (next !== before) changed.push(before);
         return next;
       } catch (cause) {
@@ -48,14 +48,14 @@ async function changeEach(steps, needed = []) {
  * Changes the products, and offers one Undo for them all.
  * @param {string[]} ids
  * @param {{
- *   step: Step, back: (before: Product) => Step, said: (changed: Product[]) => Message,
+ *   update: Update, back: (before: Product) => Update, said: (changed: Product[]) => Message,
  *   needed?: Change[], isSuccess?: boolean, offer?: Offer,
  * }} how
  */
-async function changeWithUndo(ids, { step, back, said, needed, isSuccess, offer }) {
+async function changeWithUndo(ids, { update, back, said, needed, isSuccess, offer }) {
   const wasShared = watchSharing();
   const { result, changed, refusals } = await changeEach(
-    ids.map((id) => [id, step]),
+    ids.map((id) => [id, update]),
     needed,
   );
   if (!result.ok) return reportFailure(result);
@@ -64,7 +64,7 @@ async function changeWithUndo(ids, { step, back, said, needed, isSuccess, offer 
     return ids.length > 1 ? result : reportFailure(refusals[0] ?? result);
   }
 
-  /** @type {(before: Product) => Step} */
+  /** @type {(before: Product) => Update} */
   const takingBack = (before) => (product, now) => {
     const next = back(before)(product, now);
     return next === product || wasShared() ? next : asNeverChanged(next, before);
@@ -83,28 +83,28 @@ async function changeWithUndo(ids, { step, back, said, needed, isSuccess, offer 
 
 /**
  * @param {string[]} ids
- * @param {Move} move
- * @param {Offer} [offer] What she may want to do next.
+ * @param {NextState} toState
+ * @param {Offer} [offer] What the user may want to do next.
  */
-export function markProducts(ids, move, offer) {
+export function markProducts(ids, toState, offer) {
   /** @type {Map<string, string>} */
   const eventIds = new Map(ids.map((id) => [id, randomId()]));
   const eventOf = (/** @type {Product} */ { id }) => String(eventIds.get(id));
   return changeWithUndo(ids, {
-    step: (product, now) => moved(product, move, eventOf(product), now),
+    update: (product, now) => marked(product, toState, eventOf(product), now),
     back: (before) => (product, now) =>
       undone(product, { eventId: eventOf(before), wasOpened: before.openedDate !== null }, now),
     said: (changed) =>
       changed.length === 1
-        ? message('moved', move, shadedName(changed[0]))
-        : message('movedMany', move, changed.length),
-    isSuccess: move === 'usedUp',
+        ? message('marked', toState, shadedName(changed[0]))
+        : message('markedMany', toState, changed.length),
+    isSuccess: toState === 'usedUp',
     offer,
   });
 }
 
-/** @type {(id: string, move: Move, offer?: Offer) => ReturnType<typeof markProducts>} */
-export const markProduct = (id, move, offer) => markProducts([id], move, offer);
+/** @type {(id: string, toState: NextState, offer?: Offer) => ReturnType<typeof markProducts>} */
+export const markProduct = (id, toState, offer) => markProducts([id], toState, offer);
 
 /**
  * @param {string[]} ids
@@ -113,7 +113,7 @@ export const markProduct = (id, move, offer) => markProducts([id], move, offer);
 export const relocateProducts = (ids, { id: locationId, name, changes }) =>
   changeWithUndo(ids, {
     needed: changes,
-    step: (product, now) => edited(product, { locationId }, randomId(), now),
+    update: (product, now) => edited(product, { locationId }, randomId(), now),
     back: (before) => (product, now) => {
       if (product.locationId !== locationId) throw new Refusal(fail('movedSince'));
       return edited(product, { locationId: before.locationId }, randomId(), now);

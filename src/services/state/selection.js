@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-/** The ids ticked in Inventory. Null while she is not selecting. */
+/** The ids ticked in Inventory. Null while the user is not selecting. */
 export const useSelection = create(() => ({ ids: /** @type {Set<string> | null} */ (null) }));
 
 /** @param {Iterable<string>} ids */

@@ -10,7 +10,7 @@ import { EMPTY_COLLECTION } from '@/utils/records/collection';
 /**
  * @typedef {object} Status
  * @property {'loading' | 'ready' | 'failed'} status
- * @property {boolean} hasLanguage Until her language has loaded, nothing is shown or worded.
+ * @property {boolean} hasLanguage Until the user's language has loaded, nothing is shown or worded.
  * @property {Day} today
  * @property {number} minute When this minute began or, if later, the app came to the foreground.
  * @property {Permission | null} reminderPermission Null until the device has answered.

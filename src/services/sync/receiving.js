@@ -120,8 +120,8 @@ export async function receiveRecords(pass, incoming, listing, earlier) {
         unsentFiles({ kind, version: current }, listing).some(isEvent)
       )
         return current;
-      const step = usePendingImport.getState().log?.steps.get(key);
-      if (step) step.isInCloud = true;
+      const imported = usePendingImport.getState().log?.records.get(key);
+      if (imported) imported.isInCloud = true;
       merged.push(...[...arrived.versions.keys()].map(({ name }) => name));
       return next === stored ? current : next;
     }

@@ -44,10 +44,10 @@ async function readVersions() {
  * @type {(record: LocalRecord, log: ImportLog, listing: Listing) => Version}
  */
 function asShared({ kind, version }, log, listing) {
-  const step = log.steps.get(keyOfRecord(kind, version));
-  if (!step || !canUndo(version, step)) return version;
-  step.isInCloud = listing.has(filesOf(kind, version)[0].name);
-  return step.isInCloud ? version : whileUndoable(version, step, log);
+  const imported = log.records.get(keyOfRecord(kind, version));
+  if (!imported || !canUndo(version, imported)) return version;
+  imported.isInCloud = listing.has(filesOf(kind, version)[0].name);
+  return imported.isInCloud ? version : whileUndoable(version, imported, log);
 }
 
 /**

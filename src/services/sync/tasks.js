@@ -19,7 +19,7 @@ import { fail, Refusal } from '@/utils/result';
 
 const ITEMS_A_ROUND = 192;
 const ITEMS_A_PROGRESS_UPDATE = 16;
-const LONG_STEP = 20;
+const FEWEST_WITH_PROGRESS = 20;
 
 /** @param {Pass} pass */
 export function ensureRunning(pass) {
@@ -31,13 +31,13 @@ export function ensureRunning(pass) {
  * and a barcode lookup waits in the same queue.
  * @template T, R
  * @param {Pass} pass
- * @param {Progress['step'] | null} step
+ * @param {Progress['phase'] | null} phase
  * @param {T[]} items
  * @param {(item: T) => Promise<R>} task
  * @param {(results: R[]) => unknown} [afterRound] Keeps what has been done, also before a failure.
  * @returns {Promise<R[]>}
  */
-export async function workThrough(pass, step, items, task, afterRound) {
+export async function workThrough(pass, phase, items, task, afterRound) {
   const total = items.length;
   /** @type {R[]} */
   const results = [];
@@ -47,8 +47,8 @@ export async function workThrough(pass, step, items, task, afterRound) {
       for (const item of round) {
         ensureRunning(pass);
         const done = results.length;
-        if (step && total >= LONG_STEP && done % ITEMS_A_PROGRESS_UPDATE === 0)
-          useProStore.setState({ progress: { step, done, total } });
+        if (phase && total >= FEWEST_WITH_PROGRESS && done % ITEMS_A_PROGRESS_UPDATE === 0)
+          useProStore.setState({ progress: { phase, done, total } });
         results.push(await task(item));
       }
     } finally {

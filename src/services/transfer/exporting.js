@@ -34,7 +34,7 @@ export const exportData = oneAtATime(async () => {
       new Date(),
     );
   }, 'exportFailed');
-  // Outside the queue: the share sheet stays open for as long as she likes.
+  // Outside the queue: the share sheet stays open for as long as the user likes.
   return reportFailure(
     file.ok ? await attempt(() => shareExport(file.value), 'exportFailed') : file,
   );

@@ -31,7 +31,7 @@ const CUT_OFF = { writeFailed: fail('importFailed'), storageFull: fail('noRoomTo
 /** @param {string} key */
 const isProduct = (key) => kindOf(key) === 'product';
 
-/** Without the tombstones that Undo of an import has left, which are no deletion of hers. */
+/** Without the tombstones that Undo of an import has left, since the user deleted nothing. */
 async function keysInUse() {
   const shown = new Set(useStore.getState().products.map(({ id }) => keyOf('product', id)));
   const keys = new Set(await storage.allKeys());
@@ -58,7 +58,7 @@ export const openImport = (file) =>
   }, 'fileUnopened');
 
 /**
- * Also those of products that she has, as after a phone's backup that left the photos out.
+ * Also those of products that the user has, as after a phone's backup that left the photos out.
  * @type {(opened: OpenedImport, plan: Plan, products: Plan['products']) => string[]}
  */
 export const photosToImport = ({ photos, storedPhotos }, plan, products) =>
@@ -84,13 +84,15 @@ async function undoImport(log, photos) {
   await endImport(log, photos);
   const count = [...kept].filter(isProduct).length;
   if (!result.ok || count === 0) return result;
-  const isInCloud = [...kept].some((key) => log.steps.get(key)?.isInCloud);
+  const isInCloud = [...kept].some((key) => log.records.get(key)?.isInCloud);
   return fail(isInCloud ? 'importPartlyUndone' : 'partlyUndone', count);
 }
 
 /** @type {(log: ImportLog, photos: string[]) => import('@/utils/result').Message} */
-function summaryOf({ steps }, photos) {
-  const count = [...steps].filter(([key, { after }]) => isProduct(key) && !after.deletedAt).length;
+function summaryOf({ records }, photos) {
+  const count = [...records].filter(
+    ([key, { after }]) => isProduct(key) && !after.deletedAt,
+  ).length;
   if (count > 0) return message('imported', count);
   return photos.length > 0 ? message('importedPhotos', photos.length) : message('importDone');
 }
@@ -99,13 +101,13 @@ function summaryOf({ steps }, photos) {
  * Photos first, and then the records, a part at a time. If it is cut off, it can be run again.
  * @param {OpenedImport} opened
  * @param {Plan} plan
- * @param {{ steps: ImportLog['steps'], onProgress: (share: number) => void }} run `steps` is shared by
+ * @param {{ records: ImportLog['records'], onProgress: (share: number) => void }} run `records` is shared by
  *   the tries at one file, so that Undo takes back all of them.
  */
-export async function storeImport(opened, plan, { steps, onProgress }) {
+export async function storeImport(opened, plan, { records, onProgress }) {
   // Only one import can be undone at a time.
   dismissToast();
-  const log = { steps, at: Date.now(), wasShared: watchSharing() };
+  const log = { records, at: Date.now(), wasShared: watchSharing() };
   usePendingImport.setState({ log });
   const photos = photosToImport(opened, plan, useStore.getState().products);
   const parts = chunked(plan.changes, RECORDS_AT_ONCE);

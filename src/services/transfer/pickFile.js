@@ -11,7 +11,7 @@ export function releasePickedFile() {
 }
 
 export const pickImport = oneAtATime(async (/** @type {() => void} */ onPicked) => {
-  // Loads while she looks for her file. If that fails, opening the file tries again.
+  // Loads while the user looks for the file. If that fails, opening the file tries again.
   attempt(async () => (await import('@/utils/importing/source')).loadCatalogs(), 'fileUnopened');
   const picked = await attempt(
     async () => (await import('@/services/device/filePicker')).pickFile(),

@@ -26,7 +26,7 @@ import { oneLine } from '@/utils/text/cleaning';
  *   & { category: Category | null, shelfMonths: number, hasNoDate: boolean }} Draft
  */
 
-/** @typedef {Partial<Draft>} Edits What she has set herself. */
+/** @typedef {Partial<Draft>} Edits What the user has set. */
 
 /** @type {(day: Day | null | undefined) => DateEntry} */
 const entryOf = (day) => (day ? { day } : '');
@@ -63,7 +63,7 @@ export const differingFields = (a, b) =>
   );
 
 /**
- * Adds what she has just typed or picked to her edits, and settles those that it contradicts.
+ * Adds what the user has just typed or picked to the edits, and settles those that it contradicts.
  * @param {Edits} edits
  * @param {Edits} change
  * @param {Draft} shown
@@ -88,7 +88,7 @@ export function withChange(edits, change, shown) {
 }
 
 /**
- * The name proposes the type and the category, where neither she nor a stored product has set them.
+ * The name proposes the type and the category, where neither the user nor a stored product has set them.
  * @type {(draft: Draft, vocabulary: Vocabulary) => Pick<Draft, 'type' | 'category'>}
  */
 function classify({ name, type, category }, vocabulary) {
@@ -99,8 +99,8 @@ function classify({ name, type, category }, vocabulary) {
 }
 
 /**
- * What the form shows: the stored product, its gaps filled by the barcode or a suggestion, under her edits. Nothing
- * derived is kept, so a tap that she takes back leaves no trace.
+ * What the form shows: the stored product, its gaps filled by the barcode or a suggestion, under the user's edits. Nothing
+ * derived is kept, so a tap that the user takes back leaves no trace.
  * @param {{ stored: Draft, found: Partial<ProductFields>, edits: Edits }} layers
  * @param {Day} today
  * @param {Vocabulary} vocabulary
@@ -116,7 +116,7 @@ export function composeDraft({ stored, found, edits }, today, vocabulary) {
       .map((field) => [field, told[field]]),
   );
 
-  // Unopened hides a date that she has typed, which is back if she taps another state.
+  // Unopened hides a typed date, which is back when another state is tapped.
   const typed = edits.state === 'unopened' ? undefined : edits.openedDate;
   const { state, openedDate } = openingAfter(
     { state: stored.state, openedDate: unlessBlank(stored.openedDate) },

@@ -9,7 +9,7 @@ import { nameKey, wordsOf } from '@/utils/text/folding';
 const MOST_SUGGESTED = 6;
 
 /**
- * What she has entered in a field before, the most used first, each in its commonest spelling.
+ * What the user has entered in a field before, the most used first, each in its commonest spelling.
  * @param {Product[]} products
  * @param {'brand' | 'channel' | 'currency'} field
  */
@@ -50,7 +50,7 @@ const linesOf = oncePerRecord((/** @type {Product[]} */ products) =>
 );
 
 /**
- * Her own products that have a word starting with each word typed.
+ * The user's own products that have a word starting with each word typed.
  * @type {(products: Product[], typed: { name: string, brand: string }) => Product[]}
  */
 export function productsLike(products, { name, brand }) {
@@ -71,7 +71,7 @@ const sharedFieldsOf = (product) =>
   Object.fromEntries(fieldsWith('isOnBarcode').map((field) => [field, product[field]]));
 
 /**
- * What a suggestion fills in. The shade is left to her, since she is likely to have another.
+ * What a suggestion fills in. The shade is left out, since it is likely to be another.
  * @type {(product: Product) => Partial<ProductFields>}
  */
 export const suggestedFields = (product) => ({

@@ -5,7 +5,7 @@
 /** @import { Column, Problem } from '@/utils/spreadsheet/table' */
 
 /**
- * What an import would do. Nothing is stored until she has seen it.
+ * What an import would do. Nothing is stored until the user has seen it.
  * @typedef {object} Plan
  * @property {Product[]} products Those that it adds or changes, as they will look.
  * @property {Location[]} locations Those that come with them.
@@ -21,7 +21,7 @@
  */
 
 /**
- * What she has now, and the keys of all that is stored, deleted records included.
+ * What the user has now, and the keys of all that is stored, deleted records included.
  * @typedef {Collection & { keys: Set<string> }} Shelf
  */
 

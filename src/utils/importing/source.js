@@ -73,7 +73,7 @@ async function zipSource(file, words) {
   const records = entries.find(({ name }) => name.endsWith('.json'));
   if (!records) throw new Refusal(fail('notImportable'));
   ensureWithin(records.size, LIMITS.jsonMegabytes);
-  // One that she has unpacked and packed again has everything in a folder.
+  // One that the user has unpacked and packed again has everything in a folder.
   const depth = records.name.lastIndexOf('/') + 1;
   return backupSource(
     await records.bytes(),

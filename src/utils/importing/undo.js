@@ -10,7 +10,7 @@ import { deviceFieldsOf, isDeleted } from '@/utils/records/versions';
 
 /**
  * What an import did to one key.
- * @typedef {object} ImportStep
+ * @typedef {object} ImportedRecord
  * @property {any} before The record or its tombstone. Null where the import added it.
  * @property {any} after
  * @property {boolean} [isInCloud] iCloud has it from elsewhere, so it is not this import's to take back.
@@ -18,7 +18,7 @@ import { deviceFieldsOf, isDeleted } from '@/utils/records/versions';
 
 /**
  * @typedef {object} ImportLog
- * @property {Map<string, ImportStep>} steps
+ * @property {Map<string, ImportedRecord>} records
  * @property {number} at When it began.
  * @property {() => boolean} wasShared Whether what it added may have been sent, as provisional versions.
  */
@@ -27,27 +27,27 @@ import { deviceFieldsOf, isDeleted } from '@/utils/records/versions';
  * The same change, which also notes what it did.
  * @type {(change: Change, log: ImportLog) => Change}
  */
-export const logged = (change, { steps }) => ({
+export const logged = (change, { records }) => ({
   ...change,
   rule(current, now, tombstone) {
     const after = change.rule(current, now, tombstone);
-    if (after !== current) steps.set(change.key, { before: current ?? tombstone, after });
+    if (after !== current) records.set(change.key, { before: current ?? tombstone, after });
     return after;
   },
 });
 
 /** @param {ImportLog | null} log */
 export const photosBefore = (log) =>
-  [...(log?.steps.values() ?? [])].flatMap(({ before }) => photosOf(before ?? {}));
+  [...(log?.records.values() ?? [])].flatMap(({ before }) => photosOf(before ?? {}));
 
-/** @type {(version: Version, step: ImportStep) => boolean} */
+/** @type {(version: Version, imported: ImportedRecord) => boolean} */
 export const canUndo = (version, { after, isInCloud }) =>
   !isInCloud && version.updatedAt === after.updatedAt && isDeleted(version) === isDeleted(after);
 
 /**
  * What sync may share of a record while its import can be undone: what it was before or, if it is
  * new, a provisional version. Deleting that one cannot touch the same record on another device.
- * @type {(version: Version, step: ImportStep, log: ImportLog) => Version}
+ * @type {(version: Version, imported: ImportedRecord, log: ImportLog) => Version}
  */
 export function whileUndoable({ changedAt, ...version }, { before }, { at }) {
   const updatedAt = provisionalInstant(at);
@@ -73,19 +73,22 @@ export function undoing(log, productsNow) {
     (named ??= new Set(
       productsNow().map((product) => {
         const key = `product:${product.id}`;
-        const step = kept.has(key) ? undefined : log.steps.get(key);
-        return `location:${(step ? step.before : product)?.locationId}`;
+        const imported = kept.has(key) ? undefined : log.records.get(key);
+        return `location:${(imported ? imported.before : product)?.locationId}`;
       }),
     ));
 
-  /** @type {(key: string, step: ImportStep) => Change['rule']} */
-  const ruleFor = (key, step) => (current, _, tombstone) => {
-    const { before } = step;
+  /** @type {(key: string, imported: ImportedRecord) => Change['rule']} */
+  const ruleFor = (key, imported) => (current, _, tombstone) => {
+    const { before } = imported;
     const kind = kindOf(key);
     const stored = current ?? tombstone;
     if (!stored || !isSynced(kind)) return stored && (before ?? ERASED);
     const wouldGo = !before || isDeleted(before);
-    if (!canUndo(stored, step) || (wouldGo && kind === 'location' && namedLocations().has(key))) {
+    if (
+      !canUndo(stored, imported) ||
+      (wouldGo && kind === 'location' && namedLocations().has(key))
+    ) {
       if (current) kept.add(key);
       return current;
     }
@@ -94,8 +97,8 @@ export function undoing(log, productsNow) {
     return log.wasShared() ? tombstoneAt(stored, provisionalInstant(log.at)) : ERASED;
   };
 
-  const changes = [...log.steps]
+  const changes = [...log.records]
     .reverse()
-    .map(([key, step]) => ({ key, passesLimit: true, rule: ruleFor(key, step) }));
+    .map(([key, imported]) => ({ key, passesLimit: true, rule: ruleFor(key, imported) }));
   return { changes, kept };
 }

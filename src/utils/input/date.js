@@ -20,7 +20,7 @@ import { readRelativeDate } from './relativeDate';
  * @property {Day} [ifMadeOn] Set where it is past and nothing marks it as the expiry.
  */
 
-/** @typedef {'printed' | 'remembered'} DateSource The pack prints it, or she recalls the day. */
+/** @typedef {'printed' | 'remembered'} DateSource The pack prints it, or the user recalls the day. */
 /** @typedef {Result<KnownDate | null> | (Failure & { choices: KnownDate[] })} DateReading */
 
 const LIKELY_MONTHS = 120;
@@ -83,7 +83,7 @@ function judge(stamp, source, today) {
     return choices.length === 1 ? ok(choices[0] ?? null) : { ...fail('dateAmbiguous'), choices };
   }
 
-  // The usual order gives no likely day. She is told why, and offered what else it could be.
+  // The usual order gives no likely day. The user is told why, and offered what else it could be.
   const usual = real.filter(({ isUsual }) => isUsual);
   const offered = distinct(
     [...likely, ...usual].filter((reading) => !isPast || reading.first <= today),

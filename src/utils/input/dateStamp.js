@@ -37,7 +37,7 @@ const FILLERS = new RegExp(FILLER, 'g');
 const MARKS = new RegExp(`(${EXPIRY_MARK})|(${MADE_MARK})`);
 const TOKEN = /(\d+)(?: ?([年月日년월일])|(st|nd|rd|th|er)(?![a-z]))?|[a-z]+|\S/g;
 const SEPARATOR = /[-/.,:;'’()_·・。、‐-―−年月日년월일]/;
-// "A83" and "38U60", but not a slip of the thumb such as "15x".
+// "A83" and "38U60", but not a typo such as "15x".
 const CODE = /(?<!\S)(?=[a-z]*\d)(?!\d{1,2}[a-z](?!\S))[a-z\d]{3,}(?!\S)/g;
 
 /**

@@ -8,7 +8,7 @@ import { plainForm } from '@/utils/text/cleaning';
 /** @typedef {Result<{ price: string, currency: string } | null> | (Failure & { currencies: string[] })} PriceReading */
 
 /**
- * How prices are marked, in lower case, and the currencies that each mark can mean. She is offered
+ * How prices are marked, in lower case, and the currencies that each mark can mean. The user is offered
  * the first few.
  */
 const MARKS = new Map(
@@ -90,28 +90,28 @@ function readAmount(digits, currency) {
 /**
  * Reads a price as it is written anywhere. A symbol or a code in it sets the currency.
  * @param {string} typed
- * @param {string} hers The currency that the form shows.
+ * @param {string} usualCurrency The currency that the form shows.
  * @returns {PriceReading}
  */
-export function readPrice(typed, hers) {
+export function readPrice(typed, usualCurrency) {
   const { text, digits, marks } = split(typed);
   if (!text) return ok(null);
   if (/^\D*[-−–]\D*\d/.test(text)) return fail('priceNegative');
   if (!digits) return fail('notAPrice');
 
-  const [first = [hers], second = first] = marks.map(meaningsOf);
+  const [first = [usualCurrency], second = first] = marks.map(meaningsOf);
   const fitting = first.filter((code) => second.includes(code));
   if (fitting.length === 0) return fail('unknownCurrency');
-  if (fitting.length > 1 && !fitting.includes(hers)) {
+  if (fitting.length > 1 && !fitting.includes(usualCurrency)) {
     return { ...fail('whichCurrency'), currencies: fitting.slice(0, MOST_OFFERED) };
   }
-  const currency = fitting.length > 1 ? hers : fitting[0];
+  const currency = fitting.length > 1 ? usualCurrency : fitting[0];
   const amount = readAmount(digits, currency);
   return amount.ok ? ok({ price: amount.value, currency }) : amount;
 }
 
 /**
- * The text without a mark that contradicts the currency which she has now picked.
+ * The text without a mark that contradicts the currency which the user has now picked.
  * @type {(typed: string, currency: string) => string}
  */
 export function inCurrency(typed, currency) {

@@ -17,7 +17,7 @@ import { isActive } from '@/utils/product/states';
  * @property {string} [currency]
  * @property {Category} [category]
  * @property {State} [state]
- * @property {string} [productId] For duplicates: only the twins of this one.
+ * @property {string} [productId] For duplicates: only those that are the same as this one.
  */
 
 /** @type {(months: Map<Period, Product[]>, figure: Figure) => Product[]} */

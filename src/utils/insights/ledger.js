@@ -38,7 +38,7 @@ const endedOn = oncePerRecord((/** @type {Product} */ product) =>
 );
 
 /**
- * At the earlier of discard and expiry, but never before she had it.
+ * At the earlier of discard and expiry, but never before the user had it.
  * @type {(product: Product, today: Day) => Day | null}
  */
 function wastedOn(product, today) {
@@ -65,7 +65,7 @@ export const ledgerOf = (products, today) => ({
 });
 
 /**
- * The first and the last month that she can step to.
+ * The first and the last month that the user can step to.
  * @type {(ledger: Ledger, today: Day) => { first: Period, last: Period }}
  */
 export function spanOf({ bought, wasted, finished }, today) {

@@ -22,7 +22,7 @@ import { typesWith } from '@/utils/product/types';
 /** @typedef {Filters & { search: string, sort: import('./sortOrders').Sort }} Query */
 
 /**
- * Finished products show only when she asks for them, by a filter or a search.
+ * Finished products show only when the user asks for them, by a filter or a search.
  * @param {Product[]} products
  * @param {Filters & { search: string }} query
  * @param {Day} today

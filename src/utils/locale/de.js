@@ -28,7 +28,7 @@ const yearsAndMonths = (all, dative = '') =>
 /** @type {(text: string, shade: string | null) => string} */
 const withShade = (text, shade) => (shade ? `${text} (Farbton ${shade})` : text);
 
-const MOVED = {
+const MARKED = {
   inUse: 'Geöffnet',
   idle: 'Pausiert',
   usedUp: 'Aufgebraucht',
@@ -167,7 +167,7 @@ export const de = {
     usedUp: 'Aufgebraucht',
     discarded: 'Entsorgt',
   },
-  moves: { inUse: 'Öffnen', idle: 'Pause', usedUp: 'Leer', discarded: 'Entsorgen' },
+  marks: { inUse: 'Öffnen', idle: 'Pause', usedUp: 'Leer', discarded: 'Entsorgen' },
   tiers: {
     expired: 'Abgelaufen',
     nearExpiry: 'Läuft ab',
@@ -619,13 +619,13 @@ export const de = {
     turnOff: 'Sync ausschalten',
     restoringTitle: 'Deine Sammlung wird geladen',
     noCopyTitle: 'Nichts zum Wiederherstellen',
-    steps: {
+    phases: {
       sending: 'Sichern',
       sendingPhotos: 'Fotos sichern',
       receiving: 'Laden',
       receivingPhotos: 'Fotos laden',
     },
-    progress: (step, done, total) => `${step}: ${grouped(done)} von ${grouped(total)}`,
+    progress: (phase, done, total) => `${phase}: ${grouped(done)} von ${grouped(total)}`,
   },
   locations: {
     title: 'Orte',
@@ -642,8 +642,8 @@ export const de = {
         : `${counted(count, 'Produkt verliert diesen Ort und bleibt', 'Produkte verlieren diesen Ort und bleiben')} im Bestand.`,
   },
   messages: {
-    moved: (move, name) => `${MOVED[move]}: ${name}`,
-    movedMany: (move, count) => `${MOVED[move]}: ${products(count)}`,
+    marked: (state, name) => `${MARKED[state]}: ${name}`,
+    markedMany: (state, count) => `${MARKED[state]}: ${products(count)}`,
     relocated: (count, location) => `Neuer Ort für ${products(count)}: ${location}`,
     nothingChanged: 'Nichts zu ändern: Sie sind schon so oder im Archiv.',
     partlyUndone: (count) =>

@@ -137,8 +137,9 @@ function formatsIn(words, tag) {
     moment: (instant) =>
       words.moment(words.weekdays[instant.getDay()], day(dayOf(instant)), time(timeOf(instant))),
 
-    /** @param {{ step: keyof Words['sync']['steps'], done: number, total: number }} progress */
-    progress: ({ step, done, total }) => words.sync.progress(words.sync.steps[step], done, total),
+    /** @param {{ phase: keyof Words['sync']['phases'], done: number, total: number }} progress */
+    progress: ({ phase, done, total }) =>
+      words.sync.progress(words.sync.phases[phase], done, total),
 
     /** @param {string | null} period In ISO 8601, such as P3M. */
     billing(period) {

@@ -23,7 +23,7 @@ const yearsAndMonths = (months) =>
 /** @type {(text: string, shade: string | null) => string} */
 const withShade = (text, shade) => (shade ? `${text} (shade ${shade})` : text);
 
-const MOVED = { inUse: 'Opened', idle: 'Marked idle', usedUp: 'Used up', discarded: 'Discarded' };
+const MARKED = { inUse: 'Opened', idle: 'Marked idle', usedUp: 'Used up', discarded: 'Discarded' };
 
 /** @import { Type } from '@/utils/product/types' */
 
@@ -188,7 +188,7 @@ export const en = {
     usedUp: 'Used up',
     discarded: 'Discarded',
   },
-  moves: { inUse: 'Open', idle: 'Idle', usedUp: 'Used up', discarded: 'Discard' },
+  marks: { inUse: 'Open', idle: 'Idle', usedUp: 'Used up', discarded: 'Discard' },
   tiers: {
     expired: 'Expired',
     nearExpiry: 'Near expiry',
@@ -722,14 +722,14 @@ export const en = {
     turnOff: 'Turn sync off',
     restoringTitle: 'Restoring your shelf',
     noCopyTitle: 'Nothing to restore',
-    steps: {
+    phases: {
       sending: 'Backing up',
       sendingPhotos: 'Backing up photos',
       receiving: 'Fetching',
       receivingPhotos: 'Fetching photos',
     },
-    /** @type {(step: string, done: number, total: number) => string} */
-    progress: (step, done, total) => `${step}: ${grouped(done)} of ${grouped(total)}`,
+    /** @type {(phase: string, done: number, total: number) => string} */
+    progress: (phase, done, total) => `${phase}: ${grouped(done)} of ${grouped(total)}`,
   },
 
   locations: {
@@ -751,12 +751,12 @@ export const en = {
         : `${products(count)} will lose this location and stay in your inventory.`,
   },
 
-  /** What rules and services have to tell her, by code. */
+  /** What rules and services have to tell the user, by code. */
   messages: {
-    /** @type {(move: keyof typeof MOVED, name: string) => string} */
-    moved: (move, name) => `${MOVED[move]}: ${name}`,
-    /** @type {(move: keyof typeof MOVED, count: number) => string} */
-    movedMany: (move, count) => `${MOVED[move]}: ${products(count)}`,
+    /** @type {(state: keyof typeof MARKED, name: string) => string} */
+    marked: (state, name) => `${MARKED[state]}: ${name}`,
+    /** @type {(state: keyof typeof MARKED, count: number) => string} */
+    markedMany: (state, count) => `${MARKED[state]}: ${products(count)}`,
     /** @type {(count: number, location: string) => string} */
     relocated: (count, location) => `Moved to ${location}: ${products(count)}`,
     nothingChanged: 'Nothing to change: they are like that already, or finished.',

@@ -27,7 +27,7 @@ const yearsAndMonths = (all) =>
 /** @type {(text: string, shade: string | null) => string} */
 const withShade = (text, shade) => (shade ? `${text} (tono ${shade})` : text);
 
-const MOVED = {
+const MARKED = {
   inUse: 'Has abierto',
   idle: 'Has pausado',
   usedUp: 'Has terminado',
@@ -172,7 +172,7 @@ export const es = {
     usedUp: 'Terminado',
     discarded: 'Tirado',
   },
-  moves: { inUse: 'Abrir', idle: 'Pausar', usedUp: 'Terminado', discarded: 'Tirar' },
+  marks: { inUse: 'Abrir', idle: 'Pausar', usedUp: 'Terminado', discarded: 'Tirar' },
   tiers: {
     expired: 'Caducado',
     nearExpiry: 'Al límite',
@@ -630,13 +630,13 @@ export const es = {
     turnOff: 'Dejar de sincronizar',
     restoringTitle: 'Restaurando tu colección',
     noCopyTitle: 'Nada que restaurar',
-    steps: {
+    phases: {
       sending: 'Copiando',
       sendingPhotos: 'Copiando fotos',
       receiving: 'Descargando',
       receivingPhotos: 'Descargando fotos',
     },
-    progress: (step, done, total) => `${step}: ${grouped(done)} de ${grouped(total)}`,
+    progress: (phase, done, total) => `${phase}: ${grouped(done)} de ${grouped(total)}`,
   },
   locations: {
     title: 'Lugares',
@@ -653,8 +653,8 @@ export const es = {
         : `${counted(count, 'producto perderá este lugar y seguirá', 'productos perderán este lugar y seguirán')} en tu neceser.`,
   },
   messages: {
-    moved: (move, name) => `${MOVED[move]}: ${name}`,
-    movedMany: (move, count) => `${MOVED[move]} ${products(count)}`,
+    marked: (state, name) => `${MARKED[state]}: ${name}`,
+    markedMany: (state, count) => `${MARKED[state]} ${products(count)}`,
     relocated: (count, location) => `Has movido ${products(count)} a ${location}`,
     nothingChanged: 'Nada que cambiar: ya están así o están terminados.',
     partlyUndone: (count) =>

@@ -21,7 +21,7 @@ const yearsAndMonths = (all) => `${Math.floor(all / 12)}年${all % 12 ? months(a
 /** @type {(text: string, shade: string | null) => string} */
 const withShade = (text, shade) => (shade ? `${text}（色番 ${shade}）` : text);
 
-const MOVED = {
+const MARKED = {
   inUse: '開封しました',
   idle: 'お休みにしました',
   usedUp: '使い切りました',
@@ -152,7 +152,7 @@ export const ja = {
     usedUp: '使い切り',
     discarded: '処分済み',
   },
-  moves: { inUse: '開封', idle: 'お休み', usedUp: '使い切り', discarded: '処分' },
+  marks: { inUse: '開封', idle: 'お休み', usedUp: '使い切り', discarded: '処分' },
   tiers: {
     expired: '期限切れ',
     nearExpiry: '期限間近',
@@ -592,13 +592,13 @@ export const ja = {
     turnOff: '同期をオフにする',
     restoringTitle: 'データを復元中',
     noCopyTitle: '復元できるデータがありません',
-    steps: {
+    phases: {
       sending: 'バックアップ中',
       sendingPhotos: '写真をバックアップ中',
       receiving: '取得中',
       receivingPhotos: '写真を取得中',
     },
-    progress: (step, done, total) => `${step}：${grouped(done)}/${grouped(total)}`,
+    progress: (phase, done, total) => `${phase}：${grouped(done)}/${grouped(total)}`,
   },
   locations: {
     title: '保管場所',
@@ -615,8 +615,8 @@ export const ja = {
         : `${products(count)}の保管場所が空欄になります。コスメは残ります。`,
   },
   messages: {
-    moved: (move, name) => `${MOVED[move]}：${name}`,
-    movedMany: (move, count) => `${products(count)}を${MOVED[move]}`,
+    marked: (state, name) => `${MARKED[state]}：${name}`,
+    markedMany: (state, count) => `${products(count)}を${MARKED[state]}`,
     relocated: (count, location) => `${products(count)}を「${location}」に移動しました`,
     nothingChanged: 'すでにその状態か使用済みのため、変更はありません。',
     partlyUndone: (count) => `元に戻しました。その後に変更された${products(count)}はそのままです。`,

@@ -4,7 +4,7 @@ const grouped = groupedWith(',');
 const MONTH_NUMBERS = Array.from({ length: 12 }, (_, index) => String(index + 1));
 const MONTHS = MONTH_NUMBERS.map((month) => `${month}월`);
 
-// No particle follows a name of hers: which one fits depends on its last sound.
+// No particle follows a name that the user gave: which one fits depends on its last sound.
 
 /** @param {number} count */
 const products = (count) => `제품 ${grouped(count)}개`;
@@ -24,7 +24,7 @@ const yearsAndMonths = (all) =>
 /** @type {(text: string, shade: string | null) => string} */
 const withShade = (text, shade) => (shade ? `${text} (호수 ${shade})` : text);
 
-const MOVED = {
+const MARKED = {
   inUse: '개봉했어요',
   idle: '보관 중이에요',
   usedUp: '다 썼어요',
@@ -155,7 +155,7 @@ export const ko = {
     usedUp: '공병',
     discarded: '폐기',
   },
-  moves: { inUse: '개봉', idle: '보관', usedUp: '공병', discarded: '버리기' },
+  marks: { inUse: '개봉', idle: '보관', usedUp: '공병', discarded: '버리기' },
   tiers: {
     expired: '만료',
     nearExpiry: '임박',
@@ -593,13 +593,13 @@ export const ko = {
     turnOff: '동기화 끄기',
     restoringTitle: '화장대 복원 중',
     noCopyTitle: '복원할 데이터가 없어요',
-    steps: {
+    phases: {
       sending: '백업 중',
       sendingPhotos: '사진 백업 중',
       receiving: '받는 중',
       receivingPhotos: '사진 받는 중',
     },
-    progress: (step, done, total) => `${step}: ${grouped(done)}/${grouped(total)}`,
+    progress: (phase, done, total) => `${phase}: ${grouped(done)}/${grouped(total)}`,
   },
   locations: {
     title: '보관 장소',
@@ -616,8 +616,8 @@ export const ko = {
         : `${products(count)}의 장소가 비워지고, 제품은 그대로 남아요.`,
   },
   messages: {
-    moved: (move, name) => `${MOVED[move]}: ${name}`,
-    movedMany: (move, count) => `${MOVED[move]}: ${products(count)}`,
+    marked: (state, name) => `${MARKED[state]}: ${name}`,
+    markedMany: (state, count) => `${MARKED[state]}: ${products(count)}`,
     relocated: (count, location) => `${products(count)}를 옮겼어요: ${location}`,
     nothingChanged: '이미 그 상태이거나 지난 제품이라 바뀐 것이 없어요.',
     partlyUndone: (count) => `되돌렸어요. 그 뒤에 바뀐 ${products(count)}는 그대로예요.`,

@@ -21,7 +21,7 @@ export const LANGUAGE_CODES = /** @type {Language[]} */ (Object.keys(LANGUAGES))
 export const knownLanguage = (code) => LANGUAGE_CODES.find((language) => language === code);
 
 /**
- * Her choice, or else the first of the device's that the app has.
+ * The user's choice, or else the first of the device's that the app has.
  * @type {(chosen: string | null, ofDevice: (string | null)[]) => Language}
  */
 export const languageFor = (chosen, ofDevice) =>

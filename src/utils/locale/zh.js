@@ -21,7 +21,7 @@ const yearsAndMonths = (all) => `${Math.floor(all / 12)}年${all % 12 ? months(a
 /** @type {(text: string, shade: string | null) => string} */
 const withShade = (text, shade) => (shade ? `${text}（色号 ${shade}）` : text);
 
-const MOVED = { inUse: '已开封', idle: '已闲置', usedUp: '已空瓶', discarded: '已丢弃' };
+const MARKED = { inUse: '已开封', idle: '已闲置', usedUp: '已空瓶', discarded: '已丢弃' };
 const EACH = { D: '每天', W: '每周', M: '每月', Y: '每年' };
 const PERIODS = { D: '天', W: '周', M: '个月', Y: '年' };
 
@@ -147,7 +147,7 @@ export const zh = {
     usedUp: '已空瓶',
     discarded: '已丢弃',
   },
-  moves: { inUse: '开封', idle: '闲置', usedUp: '空瓶', discarded: '丢弃' },
+  marks: { inUse: '开封', idle: '闲置', usedUp: '空瓶', discarded: '丢弃' },
   tiers: {
     expired: '已过期',
     nearExpiry: '临期',
@@ -572,13 +572,13 @@ export const zh = {
     turnOff: '关闭同步',
     restoringTitle: '正在恢复你的收藏',
     noCopyTitle: '没有可恢复的内容',
-    steps: {
+    phases: {
       sending: '正在备份',
       sendingPhotos: '正在备份照片',
       receiving: '正在下载',
       receivingPhotos: '正在下载照片',
     },
-    progress: (step, done, total) => `${step}：${grouped(done)}/${grouped(total)}`,
+    progress: (phase, done, total) => `${phase}：${grouped(done)}/${grouped(total)}`,
   },
   locations: {
     title: '存放位置',
@@ -593,8 +593,8 @@ export const zh = {
       count === 0 ? '这里没有产品。' : `${products(count)}将不再有位置，但仍留在库存中。`,
   },
   messages: {
-    moved: (move, name) => `${MOVED[move]}：${name}`,
-    movedMany: (move, count) => `${MOVED[move]}：${products(count)}`,
+    marked: (state, name) => `${MARKED[state]}：${name}`,
+    markedMany: (state, count) => `${MARKED[state]}：${products(count)}`,
     relocated: (count, location) => `已将${products(count)}移到“${location}”`,
     nothingChanged: '无需更改：它们已是此状态或已结束。',
     partlyUndone: (count) => `已撤销，但有${products(count)}之后又被改动，保持不变。`,

@@ -3,7 +3,7 @@ import { oncePerRecord } from '@/utils/oncePerRecord';
 import { isSameBarcode } from '@/utils/product/barcodes';
 import { isActive } from '@/utils/product/states';
 import { joinWords, nameKey, tellingWordsOf } from '@/utils/text/folding';
-import { isOneSlipApart } from '@/utils/text/typos';
+import { isOneTypoApart } from '@/utils/text/typos';
 
 /** @import { Product, ProductFields } from '@/utils/records/schema' */
 
@@ -36,10 +36,10 @@ const wordsOnlyIn = (a, b) => a.words.filter((word) => !b.words.includes(word));
 const isMisspelt = (a, b) =>
   a.length + b.length >= (a.length === b.length ? 8 : 5) &&
   !/\d/.test(a + b) &&
-  isOneSlipApart(a, b);
+  isOneTypoApart(a, b);
 
 /**
- * Equal but for the order of the words and one slip of spelling.
+ * Equal but for the order of the words and one typo.
  * @type {(a: Name, b: Name) => boolean}
  */
 function isAlike(a, b) {
@@ -101,7 +101,7 @@ export function findDuplicate(products, candidate, saved) {
 }
 
 /**
- * What she has of a scanned product: the jars with its barcode and their twins without one, or else
+ * What the user has of a scanned product: the jars with its barcode and those like them without one, or else
  * those that bear the name which the lookup gave.
  * @param {Product[]} products
  * @param {{ barcode: string, brand?: string | null, name?: string | null }} scanned
@@ -124,7 +124,7 @@ export function findOwned(products, { barcode, brand = null, name }) {
           : isAlike(nameIn(product), nameIn(named));
         return isNamed && mayShareBrand(product, named);
       })
-      // Another barcode on hers is another shade or size.
+      // Another barcode on an owned product means another shade or size.
       .map((product) => ({ product, isSame: !product.barcode && isSameLine(product, named) }))
   );
 }
@@ -136,7 +136,7 @@ const splitBy = (groups, nameIn) =>
     .filter((group) => group.length > 1);
 
 /**
- * The active products of which she has the same more than once, the largest group first. Only those
+ * The active products of which the user has the same more than once, the largest group first. Only those
  * that share a name have their brand and shade compared.
  */
 export const duplicateGroups = oncePerRecord((/** @type {Product[]} */ products) =>

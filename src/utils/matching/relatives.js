@@ -16,7 +16,7 @@ const withFirst = (items, isFirst) => [
 ];
 
 /**
- * What else she has of this brand and name, the same shade first.
+ * What else the user has of this brand and name, the same shade first.
  * @type {(products: Product[], product: Product) => Product[]}
  */
 export const othersOf = (products, product) =>
@@ -41,7 +41,7 @@ export const nextToOpen = (products, product, today) =>
   );
 
 /**
- * Her products of this type in the same swatch, and then in the same family, whatever the brand.
+ * The user's products of this type in the same swatch, and then in the same family, whatever the brand.
  * @param {Product[]} products
  * @param {Pick<ProductFields, 'type' | 'name' | 'category' | 'swatch'> & { id: string }} product
  * @param {import('@/utils/product/types').Vocabulary} vocabulary

@@ -3,14 +3,14 @@ import { oncePerRecord } from '@/utils/oncePerRecord';
 import { familyOf, swatchOf } from '@/utils/product/swatches';
 import { typesWith } from '@/utils/product/types';
 import { foldLetters, tellingWordsOf, wordsOf } from '@/utils/text/folding';
-import { isOneSlipApart } from '@/utils/text/typos';
+import { isOneTypoApart } from '@/utils/text/typos';
 
 /** @import { Words } from '@/utils/locale/en' */
 /** @import { Product } from '@/utils/records/schema' */
 
-// Any shorter word is one slip away from too many others.
-const SHORTEST_SLIPPED_WORD = 4;
-const SHORTEST_SLIPPED_START = 6;
+// Any shorter word is one typo away from too many others.
+const SHORTEST_MISTYPED_WORD = 4;
+const SHORTEST_MISTYPED_START = 6;
 
 const LETTERS_OR_NUMBER = /[\d.]+|[^\d.\s]+/g;
 // "laroche" finds La Roche, and "romnd" finds rom&nd.
@@ -76,33 +76,33 @@ function termOf(word) {
 }
 
 /** @type {(typed: string, word: string) => boolean} */
-const isSlipOf = (typed, word) =>
-  isOneSlipApart(typed, word) ||
-  (typed.length >= SHORTEST_SLIPPED_START &&
-    [0, 1].some((more) => isOneSlipApart(typed, word.slice(0, typed.length + more))));
+const isTypoOf = (typed, word) =>
+  isOneTypoApart(typed, word) ||
+  (typed.length >= SHORTEST_MISTYPED_START &&
+    [0, 1].some((more) => isOneTypoApart(typed, word.slice(0, typed.length + more))));
 
 /**
  * @param {Product[]} products
  * @param {ReturnType<typeof termOf>[]} terms
  * @param {(product: Product) => string} tagsOf
  */
-const withOneSlip = (products, terms, tagsOf) =>
+const withOneTypo = (products, terms, tagsOf) =>
   products.filter((product) => {
     const text = textOf(product) + tagsOf(product);
     const [missed, other] = terms.filter(({ anywhere }) => !anywhere.test(text));
     if (!missed || other) return false;
     const { word } = missed;
-    if (word.length < SHORTEST_SLIPPED_WORD || /\d/.test(word)) return false;
-    return text.split(' ').some((known) => isSlipOf(word, known));
+    if (word.length < SHORTEST_MISTYPED_WORD || /\d/.test(word)) return false;
+    return text.split(' ').some((known) => isTypoOf(word, known));
   });
 
 /**
- * The products that hold every word typed: first those where each starts a word of her own, then
+ * The products that hold every word typed: first those where each starts a word of the product's own text, then
  * those found by type or colour, and then those where one is inside a word.
  * @param {Product[]} products
  * @param {string} search
  * @param {Words} words
- * @returns {{ matches: Product[], isExact: boolean }} Not exact: a slip of spelling was forgiven.
+ * @returns {{ matches: Product[], isExact: boolean }} Not exact: a typo was forgiven.
  */
 export function searchProducts(products, search, words) {
   const typed = search.slice(0, LIMITS.shortText).trim();
@@ -131,5 +131,5 @@ export function searchProducts(products, search, words) {
   const matches = atStarts.concat(tagged, inside);
   return matches.length > 0
     ? { matches, isExact: true }
-    : { matches: withOneSlip(products, terms, tagsOf), isExact: false };
+    : { matches: withOneTypo(products, terms, tagsOf), isExact: false };
 }

@@ -55,7 +55,7 @@ export const isSameBarcode = (a, b) =>
   !!a && !!b && (a === b || (a.length !== b.length && expanded(a) === expanded(b)));
 
 /**
- * Her own product with this barcode: an active one first, then the newest.
+ * The user's own product with this barcode: an active one first, then the newest.
  * @param {Product[]} products
  * @param {string} barcode
  * @param {string} exceptId

@@ -3,10 +3,10 @@ import { revised } from '@/utils/records/changeTimes';
 import { followingHistory, liveEvents } from '@/utils/records/history';
 import { FORMAT_VERSION } from '@/utils/records/schema';
 import { fail, Refusal } from '@/utils/result';
-import { canMove, openingAfter } from './states';
+import { canMark, openingAfter } from './states';
 
 /** @import { Product, ProductFields, UsageEvent } from '@/utils/records/schema' */
-/** @import { Move } from './states' */
+/** @import { NextState } from './states' */
 
 // A rule that has nothing to change returns the record that it was given, and nothing is written.
 
@@ -88,14 +88,14 @@ export function edited(product, change, eventId, now) {
 
 /**
  * @param {Product} product
- * @param {Move} move
+ * @param {NextState} toState
  * @param {string} eventId
  * @param {Date} now
  */
-export function moved(product, move, eventId, now) {
-  if (product.state === move) return product;
-  if (!canMove(product, move)) throw new Refusal(fail('finished'));
-  return edited(product, { state: move }, eventId, now);
+export function marked(product, toState, eventId, now) {
+  if (product.state === toState) return product;
+  if (!canMark(product, toState)) throw new Refusal(fail('finished'));
+  return edited(product, { state: toState }, eventId, now);
 }
 
 /**

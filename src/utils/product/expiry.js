@@ -38,7 +38,7 @@ export function decidingField(dates) {
   return expiry === dates.shelfLifeDate ? 'shelfLifeDate' : 'paoMonths';
 }
 
-/** How long a sealed product is taken to keep from its made-on date, and what she can choose. */
+/** How long a sealed product is taken to keep from its made-on date, and what the user can choose. */
 export const USUAL_SHELF_MONTHS = 36;
 export const SHELF_MONTHS = [24, 30, USUAL_SHELF_MONTHS];
 

@@ -115,7 +115,7 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
   openedDate: { section: 'quick', source: 'remembered', card: 'dates', show: asDay('openedDate') },
   state: { section: 'quick', blank: 'unopened' },
 
-  // A new one is named here. Those that she has are chosen in the quick part.
+  // A new one is named here. Those that the user has are chosen in the quick part.
   locationId: {
     section: 'details',
     blank: null,

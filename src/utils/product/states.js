@@ -1,15 +1,15 @@
 /** @import { State } from '@/utils/records/schema' */
 
-/** @typedef {Exclude<State, 'unopened'>} Move The state that a one-tap action leads to. */
+/** @typedef {Exclude<State, 'unopened'>} NextState The state that a one-tap action leads to. */
 
-/** @type {readonly Move[]} */
-export const MOVES = ['inUse', 'idle', 'usedUp', 'discarded'];
+/** @type {readonly NextState[]} */
+export const NEXT_STATES = ['inUse', 'idle', 'usedUp', 'discarded'];
 
 /** @param {{ state: State }} product */
 export const isActive = ({ state }) => state !== 'usedUp' && state !== 'discarded';
 
-/** @type {(product: { state: State }, move: Move) => boolean} */
-export const canMove = (product, move) => isActive(product) && product.state !== move;
+/** @type {(product: { state: State }, toState: NextState) => boolean} */
+export const canMark = (product, toState) => isActive(product) && product.state !== toState;
 
 /**
  * @template D A day, or the form's entry for one.
@@ -27,12 +27,12 @@ export const canMove = (product, move) => isActive(product) && product.state !==
  */
 export function openingAfter(current, change, today) {
   const { state = current.state, openedDate = current.openedDate } = change;
-  const moved = state !== current.state;
+  const hasChanged = state !== current.state;
   if (state === 'unopened') {
     return change.openedDate ? { state: 'inUse', openedDate } : { state, openedDate: null };
   }
   if (state === 'inUse' && !openedDate) {
-    if (moved) return { state, openedDate: today };
+    if (hasChanged) return { state, openedDate: today };
     if (current.openedDate) return { state: 'unopened', openedDate: null };
   }
   return { state, openedDate };

@@ -45,7 +45,7 @@ const TABLE = /** @type {const} @satisfies {Record<string, ProductType>} */ ({
 export const TYPES = TABLE;
 export const TYPE_NAMES = /** @type {Type[]} */ (Object.keys(TYPES));
 
-/** Stored when she takes a proposed type back, so that the name proposes none again. */
+/** Stored when the user takes a proposed type back, so that the name proposes none again. */
 export const NO_TYPE = 'none';
 
 /** @type {(text: string | null | undefined) => Type | null} */

@@ -22,7 +22,7 @@ import { keptAsItIs } from './unreadable';
  * @typedef {object} Change
  * @property {string} key
  * @property {Rule<any>} rule
- * @property {boolean} [passesLimit] For what she has on another device, which must not be refused.
+ * @property {boolean} [passesLimit] For what the user has on another device, which must not be refused.
  * @property {boolean} [replacesUnreadable] What stands there is set aside for the export.
  */
 

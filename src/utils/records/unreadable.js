@@ -14,7 +14,7 @@ const legible = (json, field) =>
   new RegExp(`"${field}" ?: ?"(?![\\d-]{10}T)([^"\\\\]*)`).exec(json)?.[1] ?? '';
 
 /**
- * What can still be made out of a record, so that she knows which one to enter again.
+ * What can still be made out of a record, so that the user knows which one to enter again.
  * @param {Entry} entry
  * @returns {Unreadable}
  */

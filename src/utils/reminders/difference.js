@@ -19,7 +19,7 @@ const holds = (list, reminder) =>
 
 /**
  * The least that turns what is pending into the plan. A reminder whose local time has passed is left
- * alone while it is true and on its way: Android may be late with it, or she has flown east.
+ * alone while it is true and on its way: Android may be late with it, or the user has flown east.
  * @param {{ products: Product[], settings: Settings }} collection
  * @param {Reminder[]} pending
  * @param {{ now: Date, reissue: boolean, word: (planned: Planned) => Reminder }} options

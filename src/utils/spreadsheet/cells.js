@@ -17,7 +17,7 @@ import { vocabularyOf } from './vocabulary';
 /** @import { Column } from './table' */
 
 /**
- * What she must decide before anything is imported. `key` is that of her answer.
+ * What the user must decide before anything is imported. `key` is that of the answer.
  * @typedef {{ key: string } & (
  *   | { kind: 'order', heading: string, text: string, readings: { order: Order, day: Day }[] }
  *   | { kind: 'currency', heading: string, text: string, currencies: string[] }
@@ -83,15 +83,15 @@ const DECIMAL_MARK = /([.,])\d{1,2}\D*$/;
 const ONE_GROUP = /^\D*[1-9]\d{0,2}([.,])\d{3}\D*$/;
 
 /** @type {(column: Column, cells: string[], key: string, context: Context) => { read: CellReader, question?: Question }} */
-function priceReader({ heading, unit }, cells, key, { currency: hers, answers }) {
-  const sign = readPrice(`${unit} 1`, hers);
+function priceReader({ heading, unit }, cells, key, { currency: usualCurrency, answers }) {
+  const sign = readPrice(`${unit} 1`, usualCurrency);
   const isUnitMoney = unit !== '' && (sign.ok || 'currencies' in sign);
   /** @param {string} cell */
   const marked = (cell) => (isUnitMoney && /^[\d.,\s]+$/.test(cell) ? `${unit} ${cell}` : cell);
   const distinct = [...new Set(cells)];
   const decimalMarks = new Set(distinct.map((cell) => DECIMAL_MARK.exec(cell)?.[1]));
   const [doubt] = distinct.flatMap((text) => {
-    const read = /[^\d.,]/.test(marked(text)) ? readPrice(marked(text), hers) : {};
+    const read = /[^\d.,]/.test(marked(text)) ? readPrice(marked(text), usualCurrency) : {};
     return 'currencies' in read
       ? { text, currencies: /** @type {string[]} */ (read.currencies) }
       : [];
@@ -103,7 +103,7 @@ function priceReader({ heading, unit }, cells, key, { currency: hers, answers })
       // Below 24.50, the point in 12.345 is no thousands separator.
       const group = ONE_GROUP.exec(cell)?.[1];
       if (group && decimalMarks.has(group)) return fail('priceAmbiguous', cell);
-      const read = readPrice(marked(cell), row.currency ?? answer ?? hers);
+      const read = readPrice(marked(cell), row.currency ?? answer ?? usualCurrency);
       if ('currencies' in read) return answer ? fail('unknownCurrency') : ok({});
       return giving(read, (paid) => paid ?? {});
     },

@@ -72,7 +72,7 @@ export function orderOfColumn(cells, source, today) {
 export function readDateCell(cell, { source, order, today }) {
   const text = bare(cell);
   const day = isDay(text) ? text : order && dayInOrder(text, order);
-  // A day long past is likely enough in an old list, where on the form it would be a slip.
+  // A day long past is likely enough in an old list, where on the form it would be a typo.
   if (day && day <= today && day >= EARLIEST && (day === text || /\d{4}\.?$/.test(text)))
     return ok({ day });
   if (!HAS_YEAR.test(text)) return fail('cellNoDate');

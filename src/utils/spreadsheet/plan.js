@@ -27,7 +27,7 @@ const ID_SPACE = '6f1d2c3a-8b47-4e0a-9c55-2d7e91a4b6f8';
 /** @type {Target[]} */
 const TARGETS = [...SHEET_FIELDS, 'skip'];
 
-/** The same row gives the same id, in any order of columns and whatever she answers. */
+/** The same row gives the same id, in any order of columns and whatever the user answers. */
 const contentOf = oncePerRecord((/** @type {string[]} */ cells) =>
   JSON.stringify(
     cells
@@ -42,7 +42,7 @@ const likenessOf = ({ brand, name, shade, shelfLifeDate, openedDate, purchaseDat
   [brand, name, shade, shelfLifeDate, openedDate, purchaseDate].join('\n').toLowerCase();
 
 /**
- * Gives each row its id, and leaves out those that she has: by that id, or else as a product with the
+ * Gives each row its id, and leaves out those that the user has: by that id, or else as a product with the
  * same names and dates that no other row stands for.
  * @type {(read: ReadRow[], products: Product[]) => (ReadRow & { id: string })[]}
  */
@@ -194,7 +194,7 @@ export function planSheet(sheets, shelf, context) {
 }
 
 /**
- * The sheets that hold anything. Refuses what no answer of hers could make importable.
+ * The sheets that hold anything. Refuses what no answer could make importable.
  * @type {(sheets: Sheet[], words: Context['words']) => Sheet[]}
  */
 export function usableSheets(sheets, words) {

@@ -56,7 +56,7 @@ function completed({ location, ...values }, isOwn, { words }) {
   fields.category ??= named && TYPES[named].category;
   if (named && isOwn) fields.type = NO_TYPE;
   if (fields.madeDate) fields.shelfLifeDate ??= plusMonths(fields.madeDate, USUAL_SHELF_MONTHS);
-  // One that is open since she does not say when gets no opened date: today would be a guess.
+  // An open one with no day given gets no opened date: today would be a guess.
   fields.state ??= fields.openedDate ? 'inUse' : 'unopened';
   if (fields.volume === null) fields.volumeUnit = null;
   if (fields.price === null) fields.currency = null;
@@ -103,7 +103,7 @@ export function readRows({ columns, rows, width }, context) {
       else own.push({ row: row.number, heading, text: cell, cause: result.message });
       if (target === 'name' && !result.ok)
         values.name = cutToShortText(cell.slice(0, 1000)) ?? undefined;
-      if (target === 'notes' && columns[index].isHerNotes) notes.unshift(cell);
+      if (target === 'notes' && columns[index].isNotesColumn) notes.unshift(cell);
       else if (target === 'notes' || !result.ok)
         notes.push(heading ? context.words.sheet.note(heading, cell) : cell);
     }

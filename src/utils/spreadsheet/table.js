@@ -8,18 +8,18 @@ import { vocabularyOf } from './vocabulary';
 /** @import { Target } from './vocabulary' */
 
 /** @typedef {{ name: string, rows: string[][] }} Sheet */
-/** @typedef {{ number: number, cells: string[] }} Row Numbered as her spreadsheet shows it. */
+/** @typedef {{ number: number, cells: string[] }} Row Numbered as the user's spreadsheet shows it. */
 
 /**
  * @typedef {object} Column
  * @property {string} heading
  * @property {string} unit What the heading has in brackets: "€", "ml".
  * @property {Target} target
- * @property {boolean} isHerNotes Any other column that goes to the notes is named there.
+ * @property {boolean} isNotesColumn Any other column that goes to the notes is named there.
  */
 
 /**
- * Something that she is told of, because it is not imported as it stands.
+ * Something that the user is told of, because it is not imported as it stands.
  * @typedef {{ row?: number, heading?: string, text: string, cause: Message }} Problem
  */
 
@@ -103,7 +103,7 @@ function matchColumns(headings, rows, words) {
       heading,
       unit,
       target: isSurest ? own.value : 'notes',
-      isHerNotes: Boolean(isSurest) && own?.value === 'notes',
+      isNotesColumn: Boolean(isSurest) && own?.value === 'notes',
     };
   });
 }
@@ -112,7 +112,7 @@ function matchColumns(headings, rows, words) {
  * Finds the headings, and the rows below them that are products.
  * @param {Sheet} sheet
  * @param {Words} words
- * @param {boolean} hasHeadings Her answer, for a sheet with none that the app knows.
+ * @param {boolean} hasHeadings The user's answer, for a sheet with none that the app knows.
  * @returns {{ columns: Column[], rows: Row[], passedOver: Problem[], width: number }} `width` is that of the headings.
  */
 export function tableOf(sheet, words, hasHeadings) {

@@ -3,7 +3,7 @@
  * @param {string} a
  * @param {string} b
  */
-export function isOneSlipApart(a, b) {
+export function isOneTypoApart(a, b) {
   if (a === b || Math.abs(a.length - b.length) > 1) return false;
   let at = 0;
   while (a[at] === b[at]) at += 1;

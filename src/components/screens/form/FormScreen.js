@@ -12,7 +12,7 @@ import { ProductForm } from './ProductForm';
 export function FormScreen({ route, navigation }) {
   const { resumed, ...params } = route.params ?? {};
   const stored = useStore((state) => findById(state.products, params.id));
-  // The form follows the stored product, and outlives it: if it is deleted, her text stays.
+  // The form follows the stored product, and outlives it: if it is deleted, the user's text stays.
   const [saved, setSaved] = useState(stored);
   if (stored && stored !== saved) setSaved(stored);
   if (params.id && !saved) return <ProductGone />;

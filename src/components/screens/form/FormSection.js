@@ -17,7 +17,7 @@ const Toggle = styled(Tappable)`
 `;
 
 /**
- * An optional part of the form, folded away until she wants it.
+ * An optional part of the form, folded away until the user wants it.
  * @param {{
  *   form: import('./useProductForm').Form, section: Exclude<import('@/utils/product/fields').Section, 'quick'>,
  *   isOpen: boolean, onToggle: () => void,

@@ -21,7 +21,7 @@ export function KindFields({ form }) {
   const { words } = useLocale();
   const { category } = form.draft;
   const type = knownType(form.draft.type);
-  // The proposed or stored type leads, so that she sees it. One that she taps stays under her finger.
+  // The proposed or stored type leads, so that it is in view. A tapped one stays where it is.
   const [leader, setLeader] = useState(type);
   if (!form.hasChosenType && leader !== type) setLeader(type);
   const types = typesIn(category).sort((a, b) => Number(b === leader) - Number(a === leader));

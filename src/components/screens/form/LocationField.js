@@ -5,7 +5,7 @@ import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 
 /**
- * Her places, once she has any. A new one is named under More details.
+ * The locations, once there are any. A new one is named under More details.
  * @param {{ form: import('./useProductForm').Form }} props
  */
 export function LocationField({ form }) {
@@ -18,7 +18,7 @@ export function LocationField({ form }) {
       <Chips
         layout={Strip}
         label={words.fields.locationId}
-        // The one that it starts with leads, so that she sees it.
+        // The one that it starts with leads, so that the user sees it.
         options={[...locations]
           .sort((a, b) => isKept(b) - isKept(a))
           .map(({ id, name }) => ({ value: id, label: name }))}

@@ -8,7 +8,7 @@ import { findOwned } from '@/utils/matching/duplicates';
 import { OwnedBanner } from './OwnedBanner';
 
 /**
- * It stays after a miss too, so that the form does not jump under her finger.
+ * It stays after a miss too, so that the form does not jump under the user's finger.
  * @param {{ form: import('./useProductForm').Form }} props
  */
 export function LookupBanner({ form: { id: ownId, lookup } }) {

@@ -20,7 +20,7 @@ function titleOf(listed, words) {
 }
 
 /**
- * Answers the shop's question: how many she has, where, and whether they are still good.
+ * Answers the shop's question: how many the user has, where, and whether they are still good.
  * @param {{ matches: Match[] }} props
  */
 export function OwnedBanner({ matches }) {

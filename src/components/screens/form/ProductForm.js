@@ -79,7 +79,7 @@ export function ProductForm({ saved, params, resumed, onSaved }) {
         }
         scrollRef={scroll}
       >
-        {/* The answer shows where she is looking: here after a scan, by the field after typing. */}
+        {/* The answer shows where the user is looking: here after a scan, by the field after typing. */}
         {form.isScanned && <LookupBanner form={form} />}
         <QuickFields form={form} isEditing={Boolean(saved)} />
         <FormSection form={form} section="details" {...sections.propsOf('details')} />

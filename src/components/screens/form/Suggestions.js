@@ -11,7 +11,7 @@ import { fullName } from '@/utils/locale/display';
 /** @typedef {{ form: import('./useProductForm').Form }} Props */
 
 /** @param {{ children: import('react').ReactNode[] }} props */
-function FromHerShelf({ children }) {
+function FromTheShelf({ children }) {
   const { words } = useLocale();
   return (
     children.length > 0 && (
@@ -26,7 +26,7 @@ function FromHerShelf({ children }) {
 export function NameSuggestions({ form }) {
   const products = useStore((state) => state.products);
   return (
-    <FromHerShelf>
+    <FromTheShelf>
       {productsLike(products, form.draft).map((product) => (
         <Chip
           key={product.id}
@@ -35,7 +35,7 @@ export function NameSuggestions({ form }) {
           onPress={() => form.takeSuggestion(product)}
         />
       ))}
-    </FromHerShelf>
+    </FromTheShelf>
   );
 }
 
@@ -44,10 +44,10 @@ export function EarlierValues({ form, field }) {
   const products = useStore((state) => state.products);
   const earlier = useMemo(() => earlierValues(products, field), [products, field]);
   return (
-    <FromHerShelf>
+    <FromTheShelf>
       {suggestionsFor(earlier, form.draft[field]).map((value) => (
         <Chip key={value} label={value} onPress={() => form.change({ [field]: value })} />
       ))}
-    </FromHerShelf>
+    </FromTheShelf>
   );
 }

@@ -62,7 +62,7 @@ export function SwatchChoice({ form }) {
   const { words } = useLocale();
   const chosen = swatchOf(form.draft);
   const { shade } = form.draft;
-  // A stored swatch leads, so that it is in view. One that she taps stays under her finger.
+  // A stored swatch leads, so that it is in view. A tapped one stays where it is.
   const stored = swatchOf(form.start);
   const swatches = useMemo(
     () => swatchesFor(stored ? words.swatches[stored] : shade, words),

@@ -14,7 +14,7 @@ import { message } from '@/utils/result';
 const NOTHING = {};
 
 /**
- * The code to look up, if she has finished entering one. While she is typing, a shorter run of
+ * The code to look up, if the user has finished entering one. During typing, a shorter run of
  * digits can pass for a code, so only a whole EAN-13 counts.
  * @param {string} text
  * @param {boolean} isTyping
@@ -40,7 +40,7 @@ export function useBarcodeLookup({ id, saved, text, isTyping }) {
   const [answer, setAnswer] = useState(
     /** @type {Identification & { barcode: string } | null} */ (null),
   );
-  // She scans one that she owns and then enters the code of its new shade.
+  // For a user who scans an owned product and then enters the code of its new shade.
   const [sibling, setSibling] = useState(NOTHING);
 
   const current = answer?.barcode === barcode ? answer : null;

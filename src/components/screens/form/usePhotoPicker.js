@@ -11,7 +11,7 @@ import { photosOf } from '@/utils/product/photos';
 /**
  * Picks a form's photos, and deletes their temporary files when it closes.
  * @param {Omit<InterruptedForm, 'field'> & { awaited: PhotoField | undefined, change: (edits: Edits) => void }} form
- *   `awaited` is the photo that she was picking when Android closed the app.
+ *   `awaited` is the photo that the user was picking when Android closed the app.
  */
 export function usePhotoPicker({ params, edits, awaited, change }) {
   const [busyField, setBusyField] = useState(awaited);

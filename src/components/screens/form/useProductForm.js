@@ -81,7 +81,7 @@ export function useProductForm({ id, saved, params, resumed }) {
   const causeOf = (field) => worded(reading.errors[field]);
 
   /**
-   * Until Save, a field is judged only when she has typed in it and moved on.
+   * Until Save, a field is judged only when the user has typed in it and moved on.
    * @param {keyof Draft} field
    */
   const errorOf = (field) =>
@@ -108,7 +108,7 @@ export function useProductForm({ id, saved, params, resumed }) {
   const inDoubt = /** @type {TypedField[]} */ (Object.keys(reading.choices));
 
   return {
-    /** The field whose choices Save is waiting for her to pick from. */
+    /** The field whose choices Save is waiting for the user to pick from. */
     question: wasSubmitted ? inDoubt[0] : undefined,
     invalid: inFormOrder(/** @type {(TypedField | 'category')[]} */ (Object.keys(reading.errors))),
     start,

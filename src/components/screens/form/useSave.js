@@ -9,7 +9,7 @@ import { findDuplicate, isSameShade } from '@/utils/matching/duplicates';
 
 /**
  * Saving, with the duplicate warning before it and the reason after a failure.
- * @param {import('@/utils/records/schema').Product | undefined} repurchased She knows that she has this one.
+ * @param {import('@/utils/records/schema').Product | undefined} repurchased Being bought again, so no duplicate to warn of.
  * @param {() => void} onSaved
  */
 export function useSave(repurchased, onSaved) {

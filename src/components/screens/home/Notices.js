@@ -62,7 +62,7 @@ function RestoringNotice() {
   );
 }
 
-/** These last until she does something. Being offline, or one pass that fails, passes by itself. */
+/** These last until the user does something. Being offline, or one pass that fails, passes by itself. */
 const LASTING = [
   'proEnded',
   'cloudSignedOut',

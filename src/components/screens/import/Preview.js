@@ -63,7 +63,7 @@ export function Preview({ name, opened, onDone }) {
     /** @type {import('@/utils/result').Message | null} */ (null),
   );
   const [wasTapped, setTapped] = useState(false);
-  const steps = useRef(new Map());
+  const records = useRef(new Map());
   const scroll = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
 
   // Leaving would take the file away from under the import.
@@ -83,7 +83,7 @@ export function Preview({ name, opened, onDone }) {
     if (isUnanswered) return scroll.current?.scrollTo({ y: 0 });
     setFailure(null);
     const result = await storeImport(opened, plan, {
-      steps: steps.current,
+      records: records.current,
       onProgress: setProgress,
     });
     isDone.current = result.ok;

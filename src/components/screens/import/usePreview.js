@@ -9,7 +9,7 @@ import { photosToImport } from '@/services/transfer/importing';
 /** @import { Answers } from '@/utils/spreadsheet/cells' */
 
 /**
- * What importing the file would do, given her answers so far.
+ * What importing the file would do, given the user's answers so far.
  * @param {OpenedImport} opened
  */
 export function usePreview(opened) {

@@ -27,7 +27,7 @@ export function InsightsScreen() {
   const ledger = useMemo(() => ledgerOf(products, today), [products, today]);
 
   const [unit, setUnit] = useState(/** @type {Unit} */ ('month'));
-  // Until she steps, each follows today.
+  // Until the user steps, each follows today.
   const [stepped, setStepped] = useState(/** @type {Partial<Record<Unit, Period>>} */ ({}));
   const period = stepped[unit] ?? periodOf(today, unit);
   const { measures, flow, noPricesTitle, noPrices, units } = words.insights;

@@ -28,13 +28,13 @@ function Duplicates({ ledger }) {
     <Section title={words.insights.measures.duplicates}>
       <Card gap="xs">
         {groups.length === 0 && <Text color="muted">{words.insights.noDuplicates}</Text>}
-        {groups.slice(0, MOST_LISTED).map(([product, ...twins]) => (
+        {groups.slice(0, MOST_LISTED).map(([product, ...others]) => (
           <FigureRow
             key={product.id}
             figure={{ measure: 'duplicates', productId: product.id }}
             before={<ProductPicture product={product} size={40} />}
             label={fullName(product)}
-            values={[words.insights.times(twins.length + 1)]}
+            values={[words.insights.times(others.length + 1)]}
           />
         ))}
         {groups.length > MOST_LISTED && (
@@ -49,7 +49,7 @@ function Duplicates({ ledger }) {
   );
 }
 
-/** Her shelf as it is today, whatever the period. */
+/** The user's shelf as it is today, whatever the period. */
 export const Overview = memo(
   /** @param {OverviewProps} props */
   function Overview({ ledger }) {

@@ -17,7 +17,7 @@ import { MonthChart } from './MonthChart';
  */
 export function Spending({ ledger, period }) {
   const { words, format } = useLocale();
-  const hers = useDefaultCurrency();
+  const usualCurrency = useDefaultCurrency();
   const [picked, setPicked] = useState('');
 
   const months = chartedMonths(period);
@@ -27,7 +27,7 @@ export function Spending({ ledger, period }) {
     months.flatMap((month) => productsBehind(ledger, { measure: 'spent', period: month })),
   );
   const currencies = [...new Set([...spent.totals, ...charted].map(({ currency }) => currency))];
-  const currency = currencies.includes(picked) ? picked : (currencies[0] ?? hers);
+  const currency = currencies.includes(picked) ? picked : (currencies[0] ?? usualCurrency);
   const totals = spent.totals.length > 0 ? spent.totals : [{ minor: 0, currency }];
   const label = words.insights.measures.spent;
 

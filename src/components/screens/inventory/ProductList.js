@@ -70,7 +70,7 @@ export function ProductList() {
         }
         contentContainerStyle={CONTENT}
         maintainVisibleContentPosition={STAY_PUT}
-        // Not keyboardDismissMode: a browser applies that to the jump to the top as she types, too.
+        // Not keyboardDismissMode: a browser applies that to the jump to the top as the user types, too.
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
       />

@@ -58,7 +58,7 @@ export function ResultBar({ results: { query, shown, among, isExact } }) {
     isExact || shown.length === 0
       ? words.inventory[query.isFinished ? 'countFinished' : 'count'](shown.length, among)
       : words.inventory.closeMatches(shown.length);
-  // The whole count changes with each product that is added, which is no news.
+  // The whole count changes with each product that is added, which is not worth announcing.
   useAnnouncement(shown.length < among || query.search || query.isFinished ? count : null);
   const hasAll = ids !== null && ids.size > 0 && shown.every(({ id }) => ids.has(id));
   return (

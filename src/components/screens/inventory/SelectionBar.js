@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useCallback, useState } from 'react';
 import { styled } from 'styled-components/native';
 
-import { MoveTile, Tile } from '@/components/product/MoveTile';
+import { MarkTile, Tile } from '@/components/product/MarkTile';
 import { Chip } from '@/components/ui/Chips';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormFooter } from '@/components/ui/FormFooter';
@@ -24,7 +24,7 @@ const Tiles = styled(FormFooter)`
 `;
 
 /**
- * After a failure the selection stays, so that she can try again.
+ * After a failure the selection stays, so that the user can try again.
  * @param {Promise<Result<unknown>>} action
  */
 async function thenStop(action) {
@@ -69,8 +69,12 @@ function Actions({ ids }) {
   return (
     <Tiles>
       {
-        /** @type {const} */ (['usedUp', 'discarded']).map((move) => (
-          <MoveTile key={move} move={move} onPress={() => thenStop(markProducts(ids, move))} />
+        /** @type {const} */ (['usedUp', 'discarded']).map((toState) => (
+          <MarkTile
+            key={toState}
+            toState={toState}
+            onPress={() => thenStop(markProducts(ids, toState))}
+          />
         ))
       }
       <Tile

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { create } from 'zustand';
 
-import { MoveTile } from '@/components/product/MoveTile';
+import { MarkTile } from '@/components/product/MarkTile';
 import { ProductRow, RowSlot } from '@/components/product/ProductRow';
 import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/layout';
@@ -14,18 +14,18 @@ import { useLocale } from '@/components/ui/useLocale';
 import { toggleSelected, useSelection } from '@/services/state/selection';
 import { color } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
-import { canMove, isActive } from '@/utils/product/states';
+import { canMark, isActive } from '@/utils/product/states';
 
 /** @import { SwipeableMethods } from './Swipeable' */
 /** @import { Product } from '@/utils/records/schema' */
 
 /** @typedef {{ product: Product, onOpen: (id: string) => void, mark: ReturnType<typeof import('./useMark').useMark> }} RowProps */
 
-const SWIPE_MOVES = /** @type {const} */ (['inUse', 'usedUp', 'discarded']);
+const SWIPE_STATES = /** @type {const} */ (['inUse', 'usedUp', 'discarded']);
 const ACTION_WIDTH = 66;
 
 /** @param {Product} product */
-const movesOf = (product) => SWIPE_MOVES.filter((move) => canMove(product, move));
+const nextStatesOf = (product) => SWIPE_STATES.filter((toState) => canMark(product, toState));
 
 /** The one row that is swiped open. */
 const useSwiped = create(() => ({ row: /** @type {string | null} */ (null) }));
@@ -52,7 +52,7 @@ function Front() {
   const { words } = useLocale();
   const { product, onOpen, isRevealed, mark } = use(RowContext);
   const isSelected = useSelection(({ ids }) => ids?.has(product.id));
-  const moves = movesOf(product);
+  const nextStates = nextStatesOf(product);
   if (isSelected !== undefined) {
     return (
       <ProductRow
@@ -76,17 +76,20 @@ function Front() {
         product={product}
         // With a mouse, the end of a swipe is also a click.
         onOpen={isRevealed ? () => {} : onOpen}
-        accessibilityActions={moves.map((move) => ({ name: move, label: words.moves[move] }))}
+        accessibilityActions={nextStates.map((toState) => ({
+          name: toState,
+          label: words.marks[toState],
+        }))}
         onAccessibilityAction={({ nativeEvent }) => {
-          const move = moves.find((name) => name === nativeEvent.actionName);
-          if (move) mark(product, move);
+          const toState = nextStates.find((name) => name === nativeEvent.actionName);
+          if (toState) mark(product, toState);
         }}
       />
       {isRevealed && (
         <Stub
           aria-hidden
           testID="swiped-name"
-          style={{ paddingLeft: moves.length * ACTION_WIDTH + space.sm }}
+          style={{ paddingLeft: nextStates.length * ACTION_WIDTH + space.sm }}
         >
           <Text preset="label" numberOfLines={2}>
             {product.name}
@@ -108,13 +111,13 @@ const Tiles = styled(Row)`
 
 function Actions() {
   const { product, isRevealed, mark } = use(RowContext);
-  const moves = movesOf(product);
+  const nextStates = nextStatesOf(product);
   return (
-    <View style={{ width: moves.length * ACTION_WIDTH }}>
+    <View style={{ width: nextStates.length * ACTION_WIDTH }}>
       {isRevealed && (
         <Tiles gap="xs">
-          {moves.map((move) => (
-            <MoveTile key={move} move={move} onPress={() => mark(product, move)} />
+          {nextStates.map((toState) => (
+            <MarkTile key={toState} toState={toState} onPress={() => mark(product, toState)} />
           ))}
         </Tiles>
       )}

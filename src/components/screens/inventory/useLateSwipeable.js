@@ -24,7 +24,7 @@ export function useLateSwipeable() {
       while (performance.now() < tapEndsBy.current) await nextFrame();
       setLoaded(loaded);
     }
-    // Without it the rows still open, and a product's page has the same moves.
+    // Without it the rows still open, and a product's page has the same buttons.
     load().catch(reportCrash);
   }, []);
 

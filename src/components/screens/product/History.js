@@ -8,7 +8,7 @@ import { color } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
 import { timelineOf } from '@/utils/product/timeline';
 
-const Step = styled(Row)`
+const Entry = styled(Row)`
   align-items: stretch;
 `;
 
@@ -37,26 +37,26 @@ const Line = styled(View)`
  */
 export function History({ product }) {
   const { words, format } = useLocale();
-  const steps = timelineOf(product).reverse();
+  const entries = timelineOf(product).reverse();
   return (
     <Card role="list" gap="md">
-      {steps.map(({ id, day, move }, index) => (
-        <Step key={id} role="listitem" gap="md">
+      {entries.map(({ id, day, event }, index) => (
+        <Entry key={id} role="listitem" gap="md">
           <Rail>
             <Dot />
-            {index < steps.length - 1 && <Line />}
+            {index < entries.length - 1 && <Line />}
           </Rail>
           <Fill>
             <Text>
-              {move
-                ? words.detail.event(words.states[move.fromState], words.states[move.toState])
+              {event
+                ? words.detail.event(words.states[event.fromState], words.states[event.toState])
                 : words.detail.added}
             </Text>
             <Text preset="small" color="muted">
               {format.day(day)}
             </Text>
           </Fill>
-        </Step>
+        </Entry>
       ))}
     </Card>
   );

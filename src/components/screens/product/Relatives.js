@@ -36,7 +36,7 @@ function Rows({ title, products }) {
 }
 
 /**
- * Her others of this product, and her similar shades of any brand.
+ * The other jars of this product, and similar shades of any brand.
  * @param {{ product: Product }} props
  */
 export function Relatives({ product }) {

@@ -22,7 +22,7 @@ export function ScanScreen({ navigation, route }) {
   const hasCamera = permission?.granted && !isMissing;
   const hasLeft = useRef(false);
 
-  // She may come back from the system's settings with the camera allowed.
+  // The user may come back from the system's settings with the camera allowed.
   useEffect(() => onForeground(refreshPermission), [refreshPermission]);
 
   /**
@@ -47,7 +47,7 @@ export function ScanScreen({ navigation, route }) {
 
   const enterManually = <Button label={words.actions.enterManually} onPress={() => openForm()} />;
 
-  // A browser's question can stay open for as long as she likes.
+  // A browser's question can stay open for as long as the user likes.
   if (!permission || !isFocused)
     return (
       <Page>

@@ -52,7 +52,7 @@ function SyncNow() {
       {progress && (
         <Stack gap="xs" style={{ paddingBottom: space.md }}>
           <ProgressBar
-            label={words.sync.steps[progress.step]}
+            label={words.sync.phases[progress.phase]}
             share={progress.done / progress.total}
           />
           <Text preset="small" color="muted">

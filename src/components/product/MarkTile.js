@@ -67,15 +67,15 @@ export function Tile({ glyph, tone, label, onPress }) {
 }
 
 /**
- * The button for one move. Without `onPress` it names the state that the product is in already.
- * @param {{ move: import('@/utils/product/states').Move, onPress?: () => void }} props
+ * The button that marks a product. Without `onPress` it names the state that the product is in already.
+ * @param {{ toState: import('@/utils/product/states').NextState, onPress?: () => void }} props
  */
-export function MoveTile({ move, onPress }) {
+export function MarkTile({ toState, onPress }) {
   const { words } = useLocale();
   return (
     <Tile
-      {...LOOKS[move]}
-      label={onPress ? words.moves[move] : words.detail.now(words.states[move])}
+      {...LOOKS[toState]}
+      label={onPress ? words.marks[toState] : words.detail.now(words.states[toState])}
       onPress={onPress}
     />
   );
