@@ -1,4 +1,4 @@
-/** @typedef {import('@/utils/locale/en').Words['messages']} Catalog */
+/** @typedef {import('./locale/en/words').Words['messages']} Catalog */
 /** @typedef {keyof Catalog} Code */
 
 /**

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { useLocaleStore } from '@/services/state/locale';
 import { localeOf } from '@/utils/locale/display';
-import { en } from '@/utils/locale/en';
+import { words as en } from '@/utils/locale/en/words';
 import { fillForm, launchWith, openProduct, openTab, tap, wait } from '../support/app';
 import { productRecord } from '../support/records';
 

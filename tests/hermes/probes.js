@@ -14,7 +14,7 @@ import { collect } from '@/utils/inventory/collect';
 import { groupForHome } from '@/utils/inventory/homeGroups';
 import { sortProducts } from '@/utils/inventory/sortOrders';
 import { localeOf } from '@/utils/locale/display';
-import { en } from '@/utils/locale/en';
+import { words as en } from '@/utils/locale/en/words';
 import { findDuplicate } from '@/utils/matching/duplicates';
 import { searchProducts } from '@/utils/matching/search';
 import { edited, marked } from '@/utils/product/changes';

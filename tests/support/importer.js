@@ -1,6 +1,6 @@
 // The importer's rules from bytes to a plan, with nothing of Node or jest: it runs in Hermes too.
 import { readSource } from '@/utils/importing/source';
-import { en } from '@/utils/locale/en';
+import { words as en } from '@/utils/locale/en/words';
 import { EMPTY_COLLECTION } from '@/utils/records/collection';
 
 export const readable = (bytes) => ({

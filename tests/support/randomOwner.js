@@ -14,7 +14,7 @@ import { dismissToast, useToast } from '@/services/state/toasts';
 import { exportData } from '@/services/transfer/exporting';
 import { openImport, storeImport } from '@/services/transfer/importing';
 import { collect } from '@/utils/inventory/collect';
-import { en } from '@/utils/locale/en';
+import { words as en } from '@/utils/locale/en/words';
 import { NEXT_STATES } from '@/utils/product/states';
 import { findById } from '@/utils/records/collection';
 import { forgetMemory, resetDevice, returnToForeground } from './device';

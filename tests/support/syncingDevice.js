@@ -17,7 +17,7 @@ export function loadDevice() {
   const { attempt } = require('@/services/data/failures');
   const { runPass } = require('@/services/sync/pass');
   const cloud = require('@/services/device/cloud');
-  const { en } = require('@/utils/locale/en');
+  const { en } = require('@/utils/locale/en/words');
   let memory = {};
 
   const shared = (share) => async () => {

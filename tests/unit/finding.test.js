@@ -1,7 +1,7 @@
 import { findLocationNamed } from '@/utils/inventory/locations';
 import { filterProducts } from '@/utils/inventory/query';
 import { sortProducts } from '@/utils/inventory/sortOrders';
-import { en } from '@/utils/locale/en';
+import { words as en } from '@/utils/locale/en/words';
 import { findDuplicate, findOwned } from '@/utils/matching/duplicates';
 import {
   findByBarcode,

@@ -1,6 +1,6 @@
 import { composeDraft, draftOf, withChange } from '@/utils/form/draft';
 import { readDraft as readCodes } from '@/utils/form/reading';
-import { en } from '@/utils/locale/en';
+import { words as en } from '@/utils/locale/en/words';
 import { worded } from '../support/english';
 import { product, TODAY } from '../support/products';
 

@@ -11,7 +11,7 @@ import { writeArchive } from '@/utils/backup/archive';
 import { exportFileOf } from '@/utils/backup/writing';
 import { readSource } from '@/utils/importing/source';
 import { collect } from '@/utils/inventory/collect';
-import { en } from '@/utils/locale/en';
+import { words as en } from '@/utils/locale/en/words';
 import { applyBatch } from '@/utils/records/batch';
 import { EMPTY_COLLECTION } from '@/utils/records/collection';
 import { Refusal } from '@/utils/result';

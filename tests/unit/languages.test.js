@@ -6,7 +6,7 @@ import { readPaoMonths, readVolume } from '@/utils/input/numbers';
 import { readPrice } from '@/utils/input/price';
 import { collect } from '@/utils/inventory/collect';
 import { localeOf } from '@/utils/locale/display';
-import { en } from '@/utils/locale/en';
+import { words as en } from '@/utils/locale/en/words';
 import { LANGUAGE_CODES, languageFor, loadWords } from '@/utils/locale/languages';
 import { searchProducts } from '@/utils/matching/search';
 import { typeNamedIn } from '@/utils/product/types';

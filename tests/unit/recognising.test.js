@@ -4,7 +4,7 @@ import { productsLike } from '@/utils/form/suggestions';
 import { collect } from '@/utils/inventory/collect';
 import { groupForHome } from '@/utils/inventory/homeGroups';
 import { filterProducts } from '@/utils/inventory/query';
-import { en } from '@/utils/locale/en';
+import { words as en } from '@/utils/locale/en/words';
 import { nextToOpen, othersOf, similarShades } from '@/utils/matching/relatives';
 import { swatchesFor } from '@/utils/product/swatches';
 import { typeNamedIn, typesWith } from '@/utils/product/types';

@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 
 import { spreadsheetOf } from '@/utils/importing/source';
 import { collect } from '@/utils/inventory/collect';
-import { en } from '@/utils/locale/en';
+import { words as en } from '@/utils/locale/en/words';
 import { typesWith } from '@/utils/product/types';
 import { readNotes, readShortText } from '@/utils/text/cleaning';
 import { placed, planOf } from '../support/importer';

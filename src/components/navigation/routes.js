@@ -46,7 +46,7 @@ import { deferred } from './deferred';
  * @property {string} path Its address in a browser.
  * @property {import('react').ComponentType<any> & { preload?: () => Promise<unknown> }} screen
  * @property {import('@/components/ui/Icon').Glyph} [glyph] Makes it a tab. The rest stack above.
- * @property {(words: import('@/utils/locale/en').Words, params: any) => string} title
+ * @property {(words: import('@/utils/locale/en/words').Words, params: any) => string} title
  * @property {boolean} [placesToasts] It has a footer of its own, and shows toasts above that.
  * @property {(route: { params: any }) => string} [getId] Another id is another screen, which
  *   inherits nothing of this one.

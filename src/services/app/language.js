@@ -5,7 +5,7 @@ import { useLocaleStore } from '@/services/state/locale';
 import { useStore } from '@/services/state/store';
 import { reportFailure } from '@/services/state/toasts';
 import { localeOf } from '@/utils/locale/display';
-import { languageFor, loadWords } from '@/utils/locale/languages';
+import { languageFor, LANGUAGES, loadWords } from '@/utils/locale/languages';
 
 const wantedLanguage = () =>
   languageFor(useStore.getState().settings.locale, deviceLocale().languages);
@@ -26,7 +26,7 @@ export async function refreshLanguage() {
   const locale = localeOf(words, region);
   if (words !== inUse.words || locale.tag !== inUse.tag) {
     useLocaleStore.setState(locale);
-    declareLanguage(words.language);
+    declareLanguage(LANGUAGES[languageFor(words.language, [])].tag ?? words.language);
     refreshReminders();
   }
   if (!useStore.getState().hasLanguage) useStore.setState({ hasLanguage: true });

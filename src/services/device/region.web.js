@@ -26,7 +26,7 @@ export const deviceLocale = () => ({
 
 /** @type {typeof import('./region').declareLanguage} */
 export function declareLanguage(language) {
-  document.documentElement.lang = language === 'zh' ? 'zh-Hans' : language;
+  document.documentElement.lang = language;
 }
 
 // A browser's clock follows the system's zone by itself.

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { localeOf } from '@/utils/locale/display';
-import { en } from '@/utils/locale/en';
+import { words as en } from '@/utils/locale/en/words';
 
 /** The language in use. Components get it from `useLocale`. */
 export const useLocaleStore = create(() => localeOf(en));

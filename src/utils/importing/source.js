@@ -9,7 +9,7 @@ import { fail, Refusal } from '@/utils/result';
 import { readCsv, textIn } from '@/utils/spreadsheet/csv';
 import { planSheet, usableSheets } from '@/utils/spreadsheet/plan';
 
-/** @import { Words } from '@/utils/locale/en' */
+/** @import { Words } from '@/utils/locale/en/words' */
 /** @import { Plan, Shelf } from './plan' */
 /** @import { Sheet } from '@/utils/spreadsheet/table' */
 /** @import { Readable, ZipEntry } from './zipEntries' */

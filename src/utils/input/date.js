@@ -6,6 +6,7 @@ import { foldLetters } from '@/utils/text/folding';
 import { readingsOf, yearlessReadingsOf } from './dateReadings';
 import { readStamp } from './dateStamp';
 import { readRelativeDate } from './relativeDate';
+import { patternFor } from './words';
 
 /** @import { Reading } from './dateReadings' */
 /** @import { Stamp } from './dateStamp' */
@@ -24,7 +25,7 @@ import { readRelativeDate } from './relativeDate';
 /** @typedef {Result<KnownDate | null> | (Failure & { choices: KnownDate[] })} DateReading */
 
 const LIKELY_MONTHS = 120;
-const PERIOD = /^\d{1,2} ?(m|mos?|mths?|months?|monate?|mes(es)?|개월|[个個ヶケかカ]月)\.?$/;
+const PERIOD = new RegExp(`^\\d{1,2} ?${patternFor('periodMonths')}\\.?$`);
 const DAY_IN_NO_MONTH = /-(0[1-9]|1[0-2])-(29|30|31)$/;
 const YEAR_ALONE = /^(19|20)\d\d$/;
 

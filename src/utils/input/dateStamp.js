@@ -1,12 +1,4 @@
-import {
-  ASIAN_SCRIPT,
-  EXPIRY_MARK,
-  FILLER,
-  LOT,
-  MADE_MARK,
-  monthNamed,
-  YEAR_FIRST_WORD,
-} from './dateWords';
+import { monthNamed, patternFor } from './words';
 
 /** @typedef {'d' | 'm' | 'y'} Role */
 /** @typedef {'expiry' | 'made'} Mark */
@@ -31,10 +23,18 @@ import {
 /** @type {Record<string, Role>} */
 const ROLES = { 年: 'y', 년: 'y', 月: 'm', 월: 'm' };
 
-const LOTS = new RegExp(LOT, 'g');
-const FILLERS = new RegExp(FILLER, 'g');
+/** Dates beside these are written year first. */
+const YEAR_FIRST_WORD = /까지|제조|[年년]/;
+const ASIAN_SCRIPT = /[\u3040-\u30ff\u4e00-\u9fff\uac00-\ud7af]/;
+
+/** A lot number with the words that announce it. */
+const LOTS = new RegExp(
+  `${patternFor('lot')}(?:[ .:#°]|n[or]?(?![a-z])|number|code)*[a-z-]*\\d[a-z\\d-]*`,
+  'g',
+);
+const FILLERS = new RegExp(patternFor('filler'), 'g');
 // Split by this, a stamp repeats: some text, an expiry mark or nothing, a made-on mark or nothing.
-const MARKS = new RegExp(`(${EXPIRY_MARK})|(${MADE_MARK})`);
+const MARKS = new RegExp(`(${patternFor('expiry')})|(${patternFor('made')})`);
 const TOKEN = /(\d+)(?: ?([年月日년월일])|(st|nd|rd|th|er)(?![a-z]))?|[a-z]+|\S/g;
 const SEPARATOR = /[-/.,:;'’()_·・。、‐-―−年月日년월일]/;
 // "A83" and "38U60", but not a typo such as "15x".

@@ -1,22 +1,23 @@
 import { LIMITS } from '@/utils/limits';
 import { fail, ok } from '@/utils/result';
 import { plainForm } from '@/utils/text/cleaning';
+import { patternFor } from './words';
 
 /** @import { Result } from '@/utils/result' */
 /** @import { VolumeUnit } from '@/utils/records/schema' */
 
 const NUMBER_AND_UNIT = /^(\d+(?:[.,]\d*)?|[.,]\d+) ?(\D*)$/;
-const MONTHS = /^(m|mos?|mths?|months?|monate?|mes(es)?|개월|[个個ヶケかカ]?月)?\.?$/;
-const YEARS = /^(y|yrs?|years?|jahre?|años?|년|年)\.?$/;
+const MONTHS = new RegExp(`^(${patternFor('periodMonths')}|月)?\\.?$`);
+const YEARS = new RegExp(`^${patternFor('periodYears')}\\.?$`);
 // One country's thousands separator is another's decimal mark.
 const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** @type {[VolumeUnit, RegExp][]} */
 const UNIT_WORDS = [
   // Packs follow the amount with the estimated sign, ℮.
-  ['ml', /^(ml|millilit(re|er)s?|毫升)\.? ?[e℮]?$/],
-  ['g', /^(g|gr|grams?|克)\.? ?[e℮]?$/],
-  ['pcs', /^(pcs?|pieces?|ea|stk|stück|uds?|unidades|個|매|개|枚|片)\.?$/],
+  ['ml', new RegExp(`^${patternFor('ml')}\\.? ?[e℮]?$`)],
+  ['g', new RegExp(`^${patternFor('g')}\\.? ?[e℮]?$`)],
+  ['pcs', new RegExp(`^${patternFor('pcs')}\\.?$`)],
 ];
 
 /** @param {string} text */

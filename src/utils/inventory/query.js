@@ -26,7 +26,7 @@ import { typesWith } from '@/utils/product/types';
  * @param {Product[]} products
  * @param {Filters & { search: string }} query
  * @param {Day} today
- * @param {import('@/utils/locale/en').Words} words
+ * @param {import('@/utils/locale/en/words').Words} words
  * @returns {{ shown: Product[], among: number, hidden: number, isExact: boolean }} `among` counts what
  *   was looked through, and `hidden` what the search finds and the filters leave out.
  */

@@ -10,7 +10,7 @@ import { expiryOf, isExpiryEstimated, shelfMonthsOf } from '@/utils/product/expi
 /** @import { Product } from '@/utils/records/schema' */
 /** @import { Planned, Reminder } from '@/utils/reminders/plan' */
 /** @import { Message } from '@/utils/result' */
-/** @import { Words } from './en' */
+/** @import { Words } from './en/words' */
 
 /** @typedef {{ words: Words, tag: string, format: ReturnType<typeof formatsIn> }} Locale */
 

@@ -1,28 +1,72 @@
+import { de } from './de';
 import { en } from './en';
+import { words as english } from './en/words';
+import { es } from './es';
+import { ja } from './ja';
+import { ko } from './ko';
+import { zh } from './zh';
 
+/** @import { Category, State } from '@/utils/records/schema' */
 /** @import { Type } from '@/utils/product/types' */
-/** @import { Words } from './en' */
+/** @import { Words } from './en/words' */
 
-/** Each is named in its own script, and loaded when it is needed. English is always there. */
-export const LANGUAGES = {
-  en: { name: 'English', load: async () => en },
-  zh: { name: '简体中文', load: async () => (await import('./zh')).zh },
-  ja: { name: '日本語', load: async () => (await import('./ja')).ja },
-  ko: { name: '한국어', load: async () => (await import('./ko')).ko },
-  es: { name: 'Español', load: async () => (await import('./es')).es },
-  de: { name: 'Deutsch', load: async () => (await import('./de')).de },
-};
+/**
+ * @typedef {object} Language
+ * @property {string} name In its own script.
+ * @property {string} [tag] For a page's `lang`, where the code does not say enough.
+ * @property {() => Promise<Words>} load Its catalog, which is loaded when it is first needed.
+ * @property {InputWords} input Always loaded: packs and typed text are read in every language.
+ */
 
-/** @typedef {keyof typeof LANGUAGES} Language */
+/**
+ * How dates and amounts are typed or printed. All but `monthNames` and `numbers` are regular expressions,
+ * for text in lower case. Dates are matched without their accents.
+ * @typedef {object} InputWords
+ * @property {string} [monthNames] Twelve, with "/" between the spellings of one.
+ * @property {string[]} [numbers] Each counts up from one.
+ * @property {string[]} [expiry] What marks a date as the expiry.
+ * @property {string[]} [made] What marks it as the made-on date.
+ * @property {string[]} [filler] What says nothing of which date it is.
+ * @property {string[]} [lot] What announces a lot number.
+ * @property {string} [today]
+ * @property {string} [yesterday]
+ * @property {string} [day] This and the next six make up "about 3 months ago".
+ * @property {string} [week]
+ * @property {string} [month]
+ * @property {string} [year]
+ * @property {string} [about]
+ * @property {string} [agoAfter]
+ * @property {string} [agoBefore]
+ * @property {string} [periodMonths] The unit of a period after opening.
+ * @property {string} [periodYears]
+ * @property {string} [ml]
+ * @property {string} [g]
+ * @property {string} [pcs]
+ */
 
-export const LANGUAGE_CODES = /** @type {Language[]} */ (Object.keys(LANGUAGES));
+/**
+ * How people write a spreadsheet, besides the app's own labels. Each text is a list of phrases, the surest first.
+ * @typedef {object} SheetWords
+ * @property {Partial<Record<import('@/utils/spreadsheet/vocabulary').SheetField, string>>} headings
+ * @property {Partial<Record<Category, string>>} categories
+ * @property {Partial<Record<State, string>>} states
+ * @property {string} nothing What stands for an empty cell.
+ * @property {string} total What begins a row of totals.
+ */
 
-/** @type {(code: string | null) => Language | undefined} */
+/** In the order of the picker. */
+export const LANGUAGES = { en, zh, ja, ko, es, de };
+
+/** @typedef {keyof typeof LANGUAGES} LanguageCode */
+
+export const LANGUAGE_CODES = /** @type {LanguageCode[]} */ (Object.keys(LANGUAGES));
+
+/** @type {(code: string | null) => LanguageCode | undefined} */
 export const knownLanguage = (code) => LANGUAGE_CODES.find((language) => language === code);
 
 /**
  * The user's choice, or else the first of the device's that the app has.
- * @type {(chosen: string | null, ofDevice: (string | null)[]) => Language}
+ * @type {(chosen: string | null, ofDevice: (string | null)[]) => LanguageCode}
  */
 export const languageFor = (chosen, ofDevice) =>
   [chosen, ...ofDevice].map(knownLanguage).find(Boolean) ?? 'en';
@@ -44,6 +88,6 @@ export function withTypesOf(words, others) {
   return { ...words, typeWords: joined('typeWords'), typeHints: joined('typeHints') };
 }
 
-/** @param {Language} language */
+/** @param {LanguageCode} language */
 export const loadWords = async (language) =>
-  language === 'en' ? en : withTypesOf(await LANGUAGES[language].load(), [en]);
+  language === 'en' ? english : withTypesOf(await LANGUAGES[language].load(), [english]);

@@ -5,7 +5,7 @@ import { typesWith } from '@/utils/product/types';
 import { foldLetters, tellingWordsOf, wordsOf } from '@/utils/text/folding';
 import { isOneTypoApart } from '@/utils/text/typos';
 
-/** @import { Words } from '@/utils/locale/en' */
+/** @import { Words } from '@/utils/locale/en/words' */
 /** @import { Product } from '@/utils/records/schema' */
 
 // Any shorter word is one typo away from too many others.

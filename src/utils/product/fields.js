@@ -29,7 +29,7 @@ import { typesWith } from './types';
  * @property {boolean} [isOnBarcode] The same for every jar, so that a barcode can tell it.
  * @property {Card} [card] Its part of the product page, below the heading.
  * @property {(product: Product, context: Locale & { locations: Location[] }) => string | null | undefined} [show]
- *   Without this, it shows as stored.
+ *   Without this, it shows as stored, or as a day in words.
  */
 
 /** @param {string} text */
@@ -43,12 +43,6 @@ function readAmountPaid(text, { currency }) {
   const paid = readPrice(text, currency ?? '');
   return paid.ok ? ok(paid.value?.price ?? null) : paid;
 }
-
-/** @type {(field: 'madeDate' | 'openedDate' | 'purchaseDate') => Field['show']} */
-const asDay =
-  (field) =>
-  (product, { format }) =>
-    product[field] && format.day(product[field]);
 
 /** @type {NonNullable<Field['show']>} */
 function showPao(product, { words, format }) {
@@ -76,7 +70,7 @@ function showSwatch(product, { words }) {
   return swatch && words.swatches[swatch];
 }
 
-/** Every field of a product, in the order of the form and of the product page. */
+/** Every field of a product, in the order of the form, the product page and the spreadsheet's columns. */
 const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} */ ({
   name: { section: 'quick', read: readShortText, keyboard: 'words', isOnBarcode: true },
   brand: { section: 'quick', read: readShortText, keyboard: 'words', isOnBarcode: true },
@@ -103,7 +97,7 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
     show: (product, { format }) => format.shelfLife(product),
   },
   // Entered through the shelf-life date.
-  madeDate: { section: 'quick', card: 'dates', show: asDay('madeDate') },
+  madeDate: { section: 'quick', card: 'dates' },
   paoMonths: {
     section: 'quick',
     read: readPaoMonths,
@@ -112,7 +106,7 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
     card: 'dates',
     show: showPao,
   },
-  openedDate: { section: 'quick', source: 'remembered', card: 'dates', show: asDay('openedDate') },
+  openedDate: { section: 'quick', source: 'remembered', card: 'dates' },
   state: { section: 'quick', blank: 'unopened' },
 
   // A new one is named here. Those that the user has are chosen in the quick part.
@@ -151,7 +145,6 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
     section: 'purchase',
     source: 'remembered',
     card: 'purchase',
-    show: asDay('purchaseDate'),
   },
   channel: { section: 'purchase', read: readShortText, keyboard: 'words', card: 'purchase' },
   orderNumber: { section: 'purchase', read: readShortText, keyboard: 'code', card: 'purchase' },
@@ -172,6 +165,11 @@ export const FIELD_NAMES = /** @type {FieldName[]} */ (Object.keys(FIELDS));
 /** @type {<P extends keyof Field>(property: P) => FieldWith<P>[]} */
 export const fieldsWith = (property) =>
   /** @type {any[]} */ (FIELD_NAMES.filter((field) => property in FIELDS[field]));
+
+const DATE_FIELDS = new Set([...fieldsWith('source'), 'madeDate']);
+
+/** @param {string} name */
+export const isDateField = (name) => DATE_FIELDS.has(name);
 
 /**
  * The form's own entries, and the field whose control holds each.
@@ -209,6 +207,8 @@ export const fieldsIn = (section, category) =>
 export const factsOn = (card, product, context) =>
   FIELD_NAMES.filter((field) => FIELDS[field].card === card).flatMap((field) => {
     const { show } = FIELDS[field];
-    const text = show ? show(product, context) : product[field];
+    const value = product[field];
+    const plain = value && isDateField(field) ? context.format.day(String(value)) : value;
+    const text = show ? show(product, context) : plain;
     return text ? { field, text: String(text) } : [];
   });

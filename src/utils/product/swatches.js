@@ -1,6 +1,6 @@
 import { wordsOf } from '@/utils/text/folding';
 
-/** @import { Words } from '@/utils/locale/en' */
+/** @import { Words } from '@/utils/locale/en/words' */
 
 /** The swatches of each colour family, from light to dark. src/styles has their colours. */
 const FAMILIES = /** @type {const} */ ({

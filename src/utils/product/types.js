@@ -1,7 +1,7 @@
 import { oncePerRecord } from '@/utils/oncePerRecord';
 import { wordsOf } from '@/utils/text/folding';
 
-/** @import { Words } from '@/utils/locale/en' */
+/** @import { Words } from '@/utils/locale/en/words' */
 /** @import { Category, ProductFields } from '@/utils/records/schema' */
 
 /**

@@ -3,14 +3,14 @@ import { readVolume } from '@/utils/input/numbers';
 import { readPrice } from '@/utils/input/price';
 import { readLocationName } from '@/utils/inventory/locations';
 import { LIMITS } from '@/utils/limits';
-import { FIELDS } from '@/utils/product/fields';
+import { FIELDS, isDateField } from '@/utils/product/fields';
 import { typeNamedIn, TYPES } from '@/utils/product/types';
 import { fail, ok } from '@/utils/result';
 import { orderOfColumn, readDateCell } from './dateColumn';
 import { vocabularyOf } from './vocabulary';
 
 /** @import { Day } from '@/utils/calendar/days' */
-/** @import { Words } from '@/utils/locale/en' */
+/** @import { Words } from '@/utils/locale/en/words' */
 /** @import { ProductFields } from '@/utils/records/schema' */
 /** @import { Result } from '@/utils/result' */
 /** @import { Order } from './dateColumn' */
@@ -59,7 +59,7 @@ const kindReader = (words) => (cell, row) => {
 
 /** @type {(column: Column, cells: string[], key: string, context: Context) => { read: CellReader, question?: Question }} */
 function dateReader({ heading, target }, cells, key, { words, today, answers }) {
-  const source = target === 'shelfLifeDate' ? 'printed' : 'remembered';
+  const { source = 'remembered' } = FIELDS[/** @type {keyof typeof FIELDS} */ (target)];
   const { order: shown, doubt } = orderOfColumn(cells, source, today);
   const order = shown ?? doubt?.readings.find((one) => one.order === answers[key])?.order;
   return {
@@ -122,12 +122,8 @@ function priceReader({ heading, unit }, cells, key, { currency: usualCurrency, a
 export function readerOf(column, cells, key, context) {
   const { target, unit } = column;
   const vocabulary = vocabularyOf(context.words);
+  if (isDateField(target)) return dateReader(column, cells, key, context);
   switch (target) {
-    case 'shelfLifeDate':
-    case 'madeDate':
-    case 'openedDate':
-    case 'purchaseDate':
-      return dateReader(column, cells, key, context);
     case 'price':
       return priceReader(column, cells, key, context);
     case 'category':

@@ -6,7 +6,7 @@ import { LIMITS } from '@/utils/limits';
 import { fail, Refusal } from '@/utils/result';
 import { findHeadings, ROWS_SEARCHED } from './table';
 
-/** @import { Words } from '@/utils/locale/en' */
+/** @import { Words } from '@/utils/locale/en/words' */
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_BYTES = 16_384;

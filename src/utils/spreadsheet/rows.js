@@ -7,7 +7,7 @@ import { message } from '@/utils/result';
 import { cutToShortText, readNotes } from '@/utils/text/cleaning';
 import { readerOf } from './cells';
 import { unguarded } from './escaping';
-import { meansNothing } from './vocabulary';
+import { vocabularyOf } from './vocabulary';
 
 /** @import { Category, ProductFields } from '@/utils/records/schema' */
 /** @import { CellReader, Context, Question, Values } from './cells' */
@@ -83,6 +83,7 @@ export function readRows({ columns, rows, width }, context) {
   const inTurn = readers
     .map((reader) => ({ ...reader, read: remembering(reader.read) }))
     .sort((a, b) => Number(READ_FIRST.includes(b.target)) - Number(READ_FIRST.includes(a.target)));
+  const { meansNothing } = vocabularyOf(context.words);
   const idAt = columns.findIndex(({ target }) => target === 'id');
   /** @type {Problem[]} */
   const problems = [];

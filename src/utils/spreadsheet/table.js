@@ -3,7 +3,7 @@ import { fail, message, Refusal } from '@/utils/result';
 import { oneLine } from '@/utils/text/cleaning';
 import { vocabularyOf } from './vocabulary';
 
-/** @import { Words } from '@/utils/locale/en' */
+/** @import { Words } from '@/utils/locale/en/words' */
 /** @import { Message } from '@/utils/result' */
 /** @import { Target } from './vocabulary' */
 

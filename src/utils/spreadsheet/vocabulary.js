@@ -1,15 +1,20 @@
 import { LIMITS } from '@/utils/limits';
-import { SHEET_HEADINGS, SHEET_WORDS } from '@/utils/locale/sheetWords';
 import { oncePerRecord } from '@/utils/oncePerRecord';
+import { FIELD_NAMES } from '@/utils/product/fields';
+import { LONGEST_EDGE } from '@/utils/product/photos';
 import { plainForm } from '@/utils/text/cleaning';
 import { nameKey } from '@/utils/text/folding';
 
-/** @import { Words } from '@/utils/locale/en' */
+/** @import { FieldName } from '@/utils/product/fields' */
+/** @import { Words } from '@/utils/locale/en/words' */
 
-/** @typedef {keyof typeof SHEET_HEADINGS} SheetField */
+/** @typedef {Exclude<FieldName, import('@/utils/product/photos').PhotoField>} SheetField */
 /** @typedef {SheetField | 'id' | 'skip'} Target What a column is taken as. */
 
-export const SHEET_FIELDS = /** @type {SheetField[]} */ (Object.keys(SHEET_HEADINGS));
+/** Every field that a cell can hold. */
+export const SHEET_FIELDS = /** @type {SheetField[]} */ (
+  FIELD_NAMES.filter((field) => !(field in LONGEST_EDGE))
+);
 
 /**
  * Looks a text up whatever its case, accents and punctuation.
@@ -36,13 +41,6 @@ function lookupIn(labels, phrases = []) {
   return (text) => known.get(nameKey(text.slice(0, LIMITS.shortText)));
 }
 
-const NOTHING = new Set(SHEET_WORDS.flatMap(({ nothing }) => nothing.split(', ')));
-const LONGEST_NOTHING = Math.max(...[...NOTHING].map(({ length }) => length));
-
-/** @param {string} cell */
-export const meansNothing = (cell) =>
-  cell.length <= LONGEST_NOTHING && NOTHING.has(plainForm(cell));
-
 /** The heading of each target in the app's own spreadsheet. */
 export const headingsIn = (/** @type {Words} */ words) =>
   /** @type {Record<Target, string>} */ ({
@@ -50,29 +48,34 @@ export const headingsIn = (/** @type {Words} */ words) =>
     ...words.sheet.headings,
   });
 
-/** @typedef {Words & { catalogs?: Words[] }} SheetWords With the other languages that a sheet may be in. */
+/** @typedef {Words & { catalogs?: Words[] }} AllWords With the other languages that a sheet may be in. */
 
-export const vocabularyOf = oncePerRecord((/** @type {SheetWords} */ words) => {
+export const vocabularyOf = oncePerRecord((/** @type {AllWords} */ words) => {
   const all = [words, ...(words.catalogs ?? [])];
+  const sheetWords = (words.catalogs ?? all).map(({ sheetWords }) => sheetWords);
+  const nothing = new Set(sheetWords.flatMap(({ nothing }) => nothing.split(', ')));
+  const longestNothing = Math.max(...[...nothing].map(({ length }) => length));
   return {
+    /** @param {string} cell */
+    meansNothing: (cell) => cell.length <= longestNothing && nothing.has(plainForm(cell)),
     heading: lookupIn(
       all.map(headingsIn),
-      SHEET_WORDS.map(({ headings }) => headings),
+      sheetWords.map(({ headings }) => headings),
     ),
     category: lookupIn(
       all.map(({ categories }) => categories),
-      SHEET_WORDS.map(({ categories }) => categories),
+      sheetWords.map(({ categories }) => categories),
     ),
     state: lookupIn(
       all.map(({ states }) => states),
-      SHEET_WORDS.map(({ states }) => states),
+      sheetWords.map(({ states }) => states),
     ),
     type: lookupIn(all.map(({ types }) => types)),
     swatch: lookupIn(all.map(({ swatches }) => swatches)),
     unit: lookupIn(all.map(({ units }) => units)),
     total: lookupIn(
       [],
-      SHEET_WORDS.map(({ total }) => ({ total })),
+      sheetWords.map(({ total }) => ({ total })),
     ),
   };
 });

@@ -3,13 +3,14 @@ import Papa from 'papaparse';
 import { dayOf } from '@/utils/calendar/days';
 import { priceOf } from '@/utils/money/price';
 import { expiryOf } from '@/utils/product/expiry';
+import { isDateField } from '@/utils/product/fields';
 import { swatchOf } from '@/utils/product/swatches';
 import { typesWith } from '@/utils/product/types';
 import { findById } from '@/utils/records/collection';
 import { guarded, unambiguous } from './escaping';
 import { headingsIn, SHEET_FIELDS } from './vocabulary';
 
-/** @import { Words } from '@/utils/locale/en' */
+/** @import { Words } from '@/utils/locale/en/words' */
 /** @import { Location, Product } from '@/utils/records/schema' */
 /** @import { Target } from './vocabulary' */
 
@@ -42,10 +43,6 @@ export function spreadsheetOf({ products, locations }, { words, decimalMark, now
       category: words.categories[product.category],
       type: type && words.types[type],
       state: words.states[product.state],
-      shelfLifeDate: product.shelfLifeDate,
-      madeDate: product.madeDate,
-      openedDate: product.openedDate,
-      purchaseDate: product.purchaseDate,
       paoMonths: product.paoMonths,
       volume: decimal(product.volume),
       price: isPriced ? decimal(product.price) : null,
@@ -54,11 +51,11 @@ export function spreadsheetOf({ products, locations }, { words, decimalMark, now
       id: product.id,
       skip: expiryOf(product),
     };
-    return COLUMNS.map((target) =>
-      target in worded
-        ? worded[target]
-        : guarded(String(product[/** @type {keyof Product} */ (target)] ?? '')),
-    );
+    return COLUMNS.map((target) => {
+      if (target in worded) return worded[target];
+      const text = String(product[/** @type {keyof Product} */ (target)] ?? '');
+      return isDateField(target) ? text : guarded(text);
+    });
   });
   const headings = headingsIn(words);
   const text = Papa.unparse([COLUMNS.map((target) => headings[target]), ...rows], {

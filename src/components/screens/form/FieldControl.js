@@ -85,6 +85,8 @@ const CONTROLS = {
 export function FieldControl({ form, field }) {
   const Control = CONTROLS[field];
   if (Control) return <Control form={form} />;
+  const date = fieldsWith('source').find((name) => name === field);
+  if (date) return <DateField form={form} field={date} />;
   const typed = fieldsWith('read').find((name) => name === field);
   return typed && <TextField {...form.textProps(typed)} />;
 }

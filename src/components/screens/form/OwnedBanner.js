@@ -11,7 +11,7 @@ import { findById } from '@/utils/records/collection';
 
 /** @import { Match } from '@/utils/matching/duplicates' */
 
-/** @type {(listed: Match[], words: import('@/utils/locale/en').Words) => string} */
+/** @type {(listed: Match[], words: import('@/utils/locale/en/words').Words) => string} */
 function titleOf(listed, words) {
   const sure = listed.filter(({ isSame }) => isSame).map(({ product }) => product);
   const shades = [...new Set(sure.flatMap(({ shade }) => shade ?? []))].join(', ');

@@ -1,4 +1,6 @@
-import { groupedWith } from './grouping';
+import { groupedWith } from '@/utils/locale/patterns';
+import { sheetWords } from './sheet';
+import { types } from './types';
 
 const grouped = groupedWith(',');
 const MONTH_NUMBERS = Array.from({ length: 12 }, (_, index) => String(index + 1));
@@ -30,8 +32,8 @@ const MARKED = {
 const EACH = { D: '日額', W: '週額', M: '月額', Y: '年額' };
 const PERIODS = { D: '日', W: '週間', M: 'か月', Y: '年' };
 
-/** @type {import('./en').Words} */
-export const ja = {
+/** @type {import('@/utils/locale/en/words').Words} */
+export const words = {
   language: 'ja',
   appName: 'コスメ使用期限',
   months: MONTHS,
@@ -50,55 +52,8 @@ export const ja = {
 
   tabs: { Home: 'ホーム', Inventory: 'コスメ', Add: '追加', Insights: '分析', Settings: '設定' },
   categories: { skincare: 'スキンケア', makeup: 'メイク', fragrance: '香り', tool: 'ツール' },
-  types: {
-    cleanser: '洗顔',
-    toner: '化粧水',
-    serum: '美容液',
-    moisturiser: '乳液・クリーム',
-    eyeCream: 'アイクリーム',
-    sunscreen: '日焼け止め',
-    mask: 'パック',
-    body: 'ボディ',
-    hair: 'ヘア',
-    lip: 'リップ',
-    mascara: 'マスカラ',
-    foundation: 'ファンデ',
-    concealer: 'コンシーラー',
-    powder: 'パウダー',
-    blush: 'チーク',
-    eyeshadow: 'アイシャドウ',
-    eyeliner: 'アイライナー',
-    brow: 'アイブロウ',
-    nail: 'ネイル',
-    perfume: '香水',
-    brush: 'ブラシ',
-    sponge: 'スポンジ',
-  },
-  typeWords: {
-    cleanser: '洗顔, クレンジング, メイク落とし, ウォッシュ',
-    toner: '化粧水, ローション, トナー',
-    serum: '美容液, セラム, エッセンス',
-    moisturiser: '乳液, フェイスクリーム, エマルジョン',
-    eyeCream: 'アイクリーム',
-    sunscreen: '日焼け止め, 日やけ止め, サンスクリーン',
-    mask: 'パック, マスク',
-    body: 'ボディ, ハンドクリーム',
-    hair: 'ヘア, シャンプー, コンディショナー',
-    lip: 'リップ, 口紅, ルージュ, グロス',
-    mascara: 'マスカラ',
-    foundation: 'ファンデ, ファンデーション, 下地',
-    concealer: 'コンシーラー',
-    powder: 'パウダー, おしろい, ハイライト',
-    blush: 'チーク, ほお紅',
-    eyeshadow: 'アイシャドウ, アイシャドー, アイカラー',
-    eyeliner: 'アイライナー',
-    brow: 'アイブロウ, 眉',
-    nail: 'ネイル, マニキュア',
-    perfume: '香水, オードトワレ, パルファム, パルファン',
-    brush: 'ブラシ, メイク筆',
-    sponge: 'スポンジ, パフ',
-  },
-  typeHints: { moisturiser: 'クリーム', lip: 'ティント' },
+  ...types,
+  sheetWords,
   families: {
     red: 'レッド',
     pink: 'ピンク',

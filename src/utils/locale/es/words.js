@@ -1,4 +1,6 @@
-import { groupedWith } from './grouping';
+import { groupedWith } from '@/utils/locale/patterns';
+import { sheetWords } from './sheet';
+import { types } from './types';
 
 // Spain groups with a point and Mexico with a comma. A space is right in both.
 const grouped = groupedWith('\u00a0');
@@ -36,8 +38,8 @@ const MARKED = {
 const EACH = { D: 'al día', W: 'a la semana', M: 'al mes', Y: 'al año' };
 const PERIODS = { D: 'días', W: 'semanas', M: 'meses', Y: 'años' };
 
-/** @type {import('./en').Words} */
-export const es = {
+/** @type {import('@/utils/locale/en/words').Words} */
+export const words = {
   language: 'es',
   appName: 'Caducidad de cosméticos',
   months:
@@ -65,60 +67,8 @@ export const es = {
     Settings: 'Ajustes',
   },
   categories: { skincare: 'Cuidado', makeup: 'Maquillaje', fragrance: 'Aroma', tool: 'Útiles' },
-  types: {
-    cleanser: 'Limpiador',
-    toner: 'Tónico',
-    serum: 'Sérum',
-    moisturiser: 'Hidratante',
-    eyeCream: 'Contorno de ojos',
-    sunscreen: 'Protector solar',
-    mask: 'Mascarilla',
-    body: 'Cuerpo',
-    hair: 'Cabello',
-    lip: 'Labios',
-    mascara: 'Pestañas',
-    foundation: 'Base',
-    concealer: 'Corrector',
-    powder: 'Polvos',
-    blush: 'Colorete',
-    eyeshadow: 'Sombras',
-    eyeliner: 'Delineador',
-    brow: 'Cejas',
-    nail: 'Uñas',
-    perfume: 'Perfume',
-    brush: 'Brocha',
-    sponge: 'Esponja',
-  },
-  typeWords: {
-    cleanser: 'limpiador, limpiadora, agua micelar, desmaquillante',
-    toner: 'tónico, esencia, bruma',
-    serum: 'suero, ampolla, aceite facial',
-    moisturiser: 'crema hidratante, crema facial, crema de día, crema de noche',
-    eyeCream: 'contorno de ojos',
-    sunscreen: 'protector solar, solar, fotoprotector, bloqueador',
-    mask: 'mascarilla',
-    body: 'corporal, cuerpo, crema de manos, gel de ducha, desodorante',
-    hair: 'cabello, pelo, capilar, champú, acondicionador',
-    lip: 'labios, labial, pintalabios, barra de labios',
-    mascara: 'rímel, máscara de pestañas, pestañina',
-    foundation: 'base de maquillaje, prebase',
-    concealer: 'corrector, antiojeras',
-    powder: 'polvo, iluminador, bronceador',
-    blush: 'colorete, rubor',
-    eyeshadow: 'sombra, sombra de ojos',
-    eyeliner: 'delineador, lápiz de ojos',
-    brow: 'cejas',
-    nail: 'uñas, esmalte, pintaúñas',
-    perfume: 'colonia, fragancia',
-    brush: 'brocha, pincel',
-    sponge: 'esponja, borla',
-  },
-  typeHints: {
-    moisturiser: 'crema, hidratante',
-    sunscreen: 'fps',
-    foundation: 'base',
-    eyeshadow: 'paleta',
-  },
+  ...types,
+  sheetWords,
   families: {
     red: 'Rojo',
     pink: 'Rosa',

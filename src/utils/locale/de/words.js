@@ -1,4 +1,6 @@
-import { groupedWith } from './grouping';
+import { groupedWith } from '@/utils/locale/patterns';
+import { sheetWords } from './sheet';
+import { types } from './types';
 
 const grouped = groupedWith('.');
 
@@ -37,8 +39,8 @@ const MARKED = {
 const EACH = { D: 'pro Tag', W: 'pro Woche', M: 'pro Monat', Y: 'pro Jahr' };
 const PERIODS = { D: 'Tage', W: 'Wochen', M: 'Monate', Y: 'Jahre' };
 
-/** @type {import('./en').Words} */
-export const de = {
+/** @type {import('@/utils/locale/en/words').Words} */
+export const words = {
   language: 'de',
   appName: 'Kosmetik-Haltbarkeit',
   months:
@@ -64,56 +66,8 @@ export const de = {
     Settings: 'Optionen',
   },
   categories: { skincare: 'Pflege', makeup: 'Make-up', fragrance: 'Duft', tool: 'Zubehör' },
-  types: {
-    cleanser: 'Reinigung',
-    toner: 'Gesichtswasser',
-    serum: 'Serum',
-    moisturiser: 'Creme',
-    eyeCream: 'Augenpflege',
-    sunscreen: 'Sonnenschutz',
-    mask: 'Maske',
-    body: 'Körper',
-    hair: 'Haare',
-    lip: 'Lippen',
-    mascara: 'Mascara',
-    foundation: 'Foundation',
-    concealer: 'Concealer',
-    powder: 'Puder',
-    blush: 'Rouge',
-    eyeshadow: 'Lidschatten',
-    eyeliner: 'Eyeliner',
-    brow: 'Brauen',
-    nail: 'Nägel',
-    perfume: 'Parfum',
-    brush: 'Pinsel',
-    sponge: 'Schwamm',
-  },
-  typeWords: {
-    cleanser: '-reinigung, -waschgel, -mizellen, -entferner',
-    toner: 'gesichtswasser, tonikum',
-    serum: '-serum, ampulle, gesichtsöl',
-    moisturiser:
-      'tagescreme, nachtcreme, gesichtscreme, feuchtigkeitscreme, tagespflege, nachtpflege',
-    eyeCream: 'augencreme, augenpflege, augenserum',
-    sunscreen: 'sonnencreme, -sonnenschutz, sonnenmilch, sonnenfluid',
-    mask: '-maske',
-    body: '-körper, handcreme, duschgel, deo, bodylotion',
-    hair: '-haar, spülung',
-    lip: '-lippen, lippenstift, lippenpflege',
-    mascara: 'wimperntusche',
-    foundation: 'grundierung, getönte tagescreme',
-    concealer: 'abdeckstift',
-    powder: '-puder',
-    blush: 'wangenrouge, puderrouge, cremerouge',
-    eyeshadow: '-lidschatten',
-    eyeliner: '-kajal, lidstrich',
-    brow: '-brauen',
-    nail: '-nagel, nagellack',
-    perfume: 'parfüm, duft',
-    brush: '-pinsel',
-    sponge: '-schwamm, schwämmchen',
-  },
-  typeHints: { moisturiser: '-creme', sunscreen: 'lsf', cleanser: '-peeling' },
+  ...types,
+  sheetWords,
   families: {
     red: 'Rot',
     pink: 'Pink',

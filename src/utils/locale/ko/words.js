@@ -1,4 +1,6 @@
-import { groupedWith } from './grouping';
+import { groupedWith } from '@/utils/locale/patterns';
+import { sheetWords } from './sheet';
+import { types } from './types';
 
 const grouped = groupedWith(',');
 const MONTH_NUMBERS = Array.from({ length: 12 }, (_, index) => String(index + 1));
@@ -33,8 +35,8 @@ const MARKED = {
 const EACH = { D: '매일', W: '매주', M: '매월', Y: '매년' };
 const PERIODS = { D: '일', W: '주', M: '개월', Y: '년' };
 
-/** @type {import('./en').Words} */
-export const ko = {
+/** @type {import('@/utils/locale/en/words').Words} */
+export const words = {
   language: 'ko',
   appName: '화장품 사용기한',
   months: MONTHS,
@@ -53,55 +55,8 @@ export const ko = {
 
   tabs: { Home: '홈', Inventory: '화장대', Add: '추가', Insights: '통계', Settings: '설정' },
   categories: { skincare: '스킨케어', makeup: '메이크업', fragrance: '향', tool: '도구' },
-  types: {
-    cleanser: '클렌저',
-    toner: '토너',
-    serum: '세럼',
-    moisturiser: '로션·크림',
-    eyeCream: '아이크림',
-    sunscreen: '선크림',
-    mask: '마스크팩',
-    body: '바디',
-    hair: '헤어',
-    lip: '립',
-    mascara: '마스카라',
-    foundation: '파운데이션',
-    concealer: '컨실러',
-    powder: '파우더',
-    blush: '블러셔',
-    eyeshadow: '아이섀도',
-    eyeliner: '아이라이너',
-    brow: '아이브로우',
-    nail: '네일',
-    perfume: '향수',
-    brush: '브러시',
-    sponge: '퍼프',
-  },
-  typeWords: {
-    cleanser: '클렌저, 클렌징, 세안제, 리무버',
-    toner: '토너, 미스트',
-    serum: '세럼, 앰플, 에센스',
-    moisturiser: '수분크림, 로션, 에멀전',
-    eyeCream: '아이크림, 아이 크림',
-    sunscreen: '선크림, 썬크림, 선 크림, 선스틱, 선블록, 자외선차단',
-    mask: '마스크, 마스크팩, 수면팩',
-    body: '바디, 핸드크림',
-    hair: '헤어, 샴푸, 린스',
-    lip: '립, 립스틱, 립밤, 틴트',
-    mascara: '마스카라',
-    foundation: '파운데이션, 파데, 쿠션, 프라이머',
-    concealer: '컨실러',
-    powder: '파우더, 팩트, 하이라이터, 쉐딩',
-    blush: '블러셔, 블러쉬, 치크',
-    eyeshadow: '섀도, 쉐도우, 아이섀도',
-    eyeliner: '아이라이너',
-    brow: '브로우, 눈썹',
-    nail: '네일, 매니큐어',
-    perfume: '향수, 퍼퓸, 오드뚜왈렛',
-    brush: '브러시, 브러쉬',
-    sponge: '퍼프, 스펀지',
-  },
-  typeHints: { moisturiser: '크림', toner: '스킨', eyeshadow: '팔레트' },
+  ...types,
+  sheetWords,
   families: {
     red: '레드',
     pink: '핑크',

@@ -1,4 +1,6 @@
-import { groupedWith } from './grouping';
+import { groupedWith } from '@/utils/locale/patterns';
+import { sheetWords } from './sheet';
+import { types } from './types';
 
 const grouped = groupedWith(',');
 const MONTH_NUMBERS = Array.from({ length: 12 }, (_, index) => String(index + 1));
@@ -25,8 +27,8 @@ const MARKED = { inUse: '已开封', idle: '已闲置', usedUp: '已空瓶', dis
 const EACH = { D: '每天', W: '每周', M: '每月', Y: '每年' };
 const PERIODS = { D: '天', W: '周', M: '个月', Y: '年' };
 
-/** @type {import('./en').Words} */
-export const zh = {
+/** @type {import('@/utils/locale/en/words').Words} */
+export const words = {
   language: 'zh',
   appName: '美妆保质期',
   months: MONTHS,
@@ -45,55 +47,8 @@ export const zh = {
 
   tabs: { Home: '首页', Inventory: '库存', Add: '添加', Insights: '统计', Settings: '设置' },
   categories: { skincare: '护肤', makeup: '彩妆', fragrance: '香氛', tool: '工具' },
-  types: {
-    cleanser: '洁面',
-    toner: '化妆水',
-    serum: '精华',
-    moisturiser: '乳液面霜',
-    eyeCream: '眼霜',
-    sunscreen: '防晒',
-    mask: '面膜',
-    body: '身体护理',
-    hair: '洗护发',
-    lip: '唇妆',
-    mascara: '睫毛膏',
-    foundation: '粉底',
-    concealer: '遮瑕',
-    powder: '粉饼散粉',
-    blush: '腮红',
-    eyeshadow: '眼影',
-    eyeliner: '眼线',
-    brow: '眉妆',
-    nail: '美甲',
-    perfume: '香水',
-    brush: '化妆刷',
-    sponge: '美妆蛋',
-  },
-  typeWords: {
-    cleanser: '洁面, 洗面奶, 洁颜, 卸妆',
-    toner: '化妆水, 爽肤水, 柔肤水, 精华水',
-    serum: '精华, 精华液, 安瓶, 肌底液',
-    moisturiser: '面霜, 乳液, 晚霜, 日霜',
-    eyeCream: '眼霜, 眼部精华',
-    sunscreen: '防晒, 防晒霜',
-    mask: '面膜',
-    body: '身体, 护手霜, 沐浴露',
-    hair: '洗发, 护发, 发膜',
-    lip: '口红, 唇, 唇膏, 唇釉',
-    mascara: '睫毛膏',
-    foundation: '粉底, 气垫, 隔离, 妆前',
-    concealer: '遮瑕',
-    powder: '粉饼, 散粉, 蜜粉, 高光, 修容',
-    blush: '腮红',
-    eyeshadow: '眼影',
-    eyeliner: '眼线',
-    brow: '眉, 眉笔',
-    nail: '指甲油, 甲油',
-    perfume: '香水',
-    brush: '刷, 化妆刷',
-    sponge: '美妆蛋, 粉扑, 海绵',
-  },
-  typeHints: { moisturiser: '霜' },
+  ...types,
+  sheetWords,
   families: {
     red: '红色',
     pink: '粉色',

@@ -1,0 +1,28 @@
+import { word } from '@/utils/locale/patterns';
+
+/** @type {import('@/utils/locale/languages').Language} */
+export const de = {
+  name: 'Deutsch',
+  load: async () => (await import('./words')).words,
+  input: {
+    monthNames:
+      'januar/janner februar marz/maerz/mrz april mai juni juli august september oktober november dezember',
+    expiry: [
+      word('mhd', 'haltbar', 'verwendbar', 'verw', 'verfall(?:sdatum)?', 'ablauf(?:datum)?'),
+    ],
+    made: [word('hergestellt', 'herstell(?:ungs)?datum')],
+    filler: [word('datum', 'mindestens', 'bis', 'ende', 'am')],
+    lot: [word('charge', 'ch\\.?-? ?b')],
+    today: 'heute',
+    yesterday: 'gestern',
+    numbers: ['einem zwei drei vier funf sechs sieben acht neun zehn elf zwolf', 'einer'],
+    day: 'tag(?:en)?',
+    week: 'wochen?',
+    month: 'monat(?:en)?',
+    year: 'jahr(?:en)?',
+    agoBefore: 'vor (?:etwa )?',
+    periodMonths: 'monate?',
+    periodYears: 'jahre?',
+    pcs: 'stk|stück',
+  },
+};

@@ -1,0 +1,30 @@
+import { PREPOSITIONS, word } from '@/utils/locale/patterns';
+
+/** @type {import('@/utils/locale/languages').Language} */
+export const es = {
+  name: 'Español',
+  load: async () => (await import('./words')).words,
+  input: {
+    monthNames:
+      'enero febrero marzo abril mayo junio julio agosto septiembre/setiembre octubre noviembre diciembre',
+    expiry: [
+      word('cad(?:uca|ucidad)?', 'ven(?:ce|cimiento)', 'vto', 'antes', 'hasta') + PREPOSITIONS,
+    ],
+    made: [word('fab(?:ricado|ricacion)?', 'elab(?:orado)?') + PREPOSITIONS],
+    filler: [
+      word('fecha(?: d[ei])?', 'del', '(?:usar|utilizar|consumir)(?:e|si)?', 'preferentemente'),
+    ],
+    lot: [word('lote')],
+    today: 'hoy',
+    yesterday: 'ayer',
+    numbers: ['un dos tres cuatro cinco seis siete ocho nueve diez once doce', 'una'],
+    day: 'dias?',
+    week: 'semanas?',
+    month: 'mes(?:es)?',
+    year: 'anos?',
+    agoBefore: 'hace (?:unos |unas )?',
+    periodMonths: 'mes(?:es)?',
+    periodYears: 'años?',
+    pcs: 'uds?|unidades',
+  },
+};

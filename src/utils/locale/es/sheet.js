@@ -1,0 +1,28 @@
+/** @type {import('@/utils/locale/languages').SheetWords} */
+export const sheetWords = {
+  headings: {
+    name: 'nombre del producto, producto, artículo',
+    shade: 'número',
+    shelfLifeDate: 'caducidad, vencimiento, fecha de vencimiento, caduca',
+    paoMonths: 'meses',
+    openedDate: 'abierto, apertura',
+    volume: 'tamaño',
+    locationId: 'ubicación, dónde',
+    notes: 'comentarios, observaciones',
+    price: 'coste, costo',
+    purchaseDate: 'comprado, compra',
+  },
+  categories: {
+    skincare: 'cuidado facial, cuidado de la piel, piel',
+    fragrance: 'fragancias',
+    tool: 'herramientas, accesorios',
+  },
+  states: {
+    unopened: 'cerrado, nuevo, precintado',
+    inUse: 'abierto, sí',
+    usedUp: 'acabado, vacío',
+    discarded: 'desechado',
+  },
+  nothing: 'n/d, ninguno',
+  total: 'suma',
+};

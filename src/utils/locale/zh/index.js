@@ -1,0 +1,26 @@
+/** @type {import('@/utils/locale/languages').Language} */
+export const zh = {
+  name: '简体中文',
+  tag: 'zh-Hans',
+  load: async () => (await import('./words')).words,
+  input: {
+    expiry: ['限期使用|限用|有效期?限?|保[质質]期|保存期限|到期日?|失效|前使用'],
+    made: ['生[产產産]|制造(?:年月日|日(?!期))?'],
+    filler: ['日期|至|请|於|于'],
+    lot: ['(?:生[产產])?批[号號]'],
+    today: '今天|今日',
+    yesterday: '昨天|昨日',
+    numbers: ['一 二 三 四 五 六 七 八 九 十 十一 十二', '一 两'],
+    day: '天',
+    week: '周|个?星期',
+    month: '[个個]月',
+    year: '年',
+    about: '大?约',
+    agoAfter: ' ?前',
+    periodMonths: '[个個]月',
+    periodYears: '年',
+    ml: '毫升',
+    g: '克',
+    pcs: '片',
+  },
+};
