@@ -5,7 +5,6 @@ const path = require('node:path');
 const { WORKER, writeWorker } = require('./worker');
 
 const SCRIPTS = '_expo/static/js/web';
-const SHARED_CHUNK = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
 
 function edit(file, change) {
   fs.writeFileSync(file, change(fs.readFileSync(file, 'utf8')));
@@ -20,17 +19,9 @@ function hintEagerCompilation(folder) {
 const withMeta = (html, name, content) =>
   html.replace('</head>', `<meta name="${name}" content="${content}">$&`);
 
-/** Leaves the chunk to src/services/device/sharedChunk.web.js. */
-function deferSharedChunk(html) {
-  const [tag, url] = SHARED_CHUNK.exec(html);
-  return withMeta(html.replace(tag, ''), 'shared-chunk', url);
-}
-
 function finish(folder) {
   hintEagerCompilation(folder);
-  edit(path.join(folder, 'index.html'), (html) =>
-    withMeta(deferSharedChunk(html), 'service-worker', `/${WORKER}`),
-  );
+  edit(path.join(folder, 'index.html'), (html) => withMeta(html, 'service-worker', `/${WORKER}`));
   return writeWorker(folder);
 }
 

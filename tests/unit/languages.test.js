@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 
-import { spreadsheetOf } from '@/utils/importing/source';
 import { readDate } from '@/utils/input/date';
 import { readPaoMonths, readVolume } from '@/utils/input/numbers';
 import { readPrice } from '@/utils/input/price';
@@ -10,6 +9,7 @@ import { words as en } from '@/utils/locale/en/words';
 import { LANGUAGE_CODES, languageFor, loadWords } from '@/utils/locale/languages';
 import { searchProducts } from '@/utils/matching/search';
 import { typeNamedIn } from '@/utils/product/types';
+import { spreadsheetOf } from '@/utils/spreadsheet/writing';
 import { planOf } from '../support/importer';
 import { anyDay, check } from '../support/property';
 import { entriesOf, productRecord } from '../support/records';

@@ -2,10 +2,10 @@ import * as fc from 'fast-check';
 import { encode } from 'iconv-lite';
 import Papa from 'papaparse';
 
-import { spreadsheetOf } from '@/utils/importing/source';
 import { collect } from '@/utils/inventory/collect';
 import { words as en } from '@/utils/locale/en/words';
 import { typesWith } from '@/utils/product/types';
+import { spreadsheetOf } from '@/utils/spreadsheet/writing';
 import { readNotes, readShortText } from '@/utils/text/cleaning';
 import { placed, planOf } from '../support/importer';
 import { anyDay, check } from '../support/property';

@@ -92,7 +92,7 @@ const ROUTES = {
     glyph: ChartPie,
     title: (words) => words.tabs.Insights,
     screen: deferred(
-      async () => (await import('@/components/screens/insights/screens')).InsightsScreen,
+      async () => (await import('@/components/screens/insights/InsightsScreen')).InsightsScreen,
     ),
   },
   Figure: {
@@ -100,7 +100,7 @@ const ROUTES = {
     title: (words, /** @type {StackParams['Figure']} */ { measure }) =>
       words.insights.measures[measure],
     screen: deferred(
-      async () => (await import('@/components/screens/insights/screens')).FigureScreen,
+      async () => (await import('@/components/screens/insights/FigureScreen')).FigureScreen,
     ),
   },
   Settings: {
@@ -115,7 +115,9 @@ const ROUTES = {
     path: 'photo/:id/:field',
     title: (words, { field }) =>
       field === 'photoPath' ? words.fields.photoPath : words.fields.receiptPhotoPath,
-    screen: deferred(async () => (await import('./withGestures')).PhotoScreen),
+    screen: deferred(
+      async () => (await import('@/components/screens/photo/PhotoScreen')).PhotoScreen,
+    ),
   },
   Locations: {
     path: 'locations',

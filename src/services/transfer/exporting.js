@@ -3,10 +3,7 @@ import { enqueue, oneAtATime } from '@/services/data/queue';
 import { noteSharing } from '@/services/data/sharing';
 import * as files from '@/services/device/files';
 import * as photoFiles from '@/services/device/photoFiles';
-import { deviceDecimalMark } from '@/services/device/region';
 import * as storage from '@/services/device/storage';
-import { useLocaleStore } from '@/services/state/locale';
-import { useStore } from '@/services/state/store';
 import { reportFailure, showToast } from '@/services/state/toasts';
 import { exportFileOf } from '@/utils/backup/writing';
 import { kindOf } from '@/utils/records/kinds';
@@ -20,10 +17,7 @@ async function shareExport(file) {
   const names = await photoFiles.list();
   if (names.length === 0) return files.share(file.name, (append) => append([file.text]));
   showToast(message('packingPhotos', names.length));
-  const { writeArchive } = await import('@/utils/importing/zips');
-  return files.share(file.name.replace(/json$/, 'zip'), (append) =>
-    writeArchive(file, { names, read: photoFiles.read }, append),
-  );
+  return (await import('./formats')).shareArchive(file, names);
 }
 
 export const exportData = oneAtATime(async () => {
@@ -40,16 +34,8 @@ export const exportData = oneAtATime(async () => {
   );
 });
 
-export const exportSpreadsheet = oneAtATime(async () => {
-  const shared = await attempt(async () => {
-    const { spreadsheetOf } = await import('@/utils/importing/source');
-    const { words } = useLocaleStore.getState();
-    const { name, text } = spreadsheetOf(useStore.getState(), {
-      words,
-      decimalMark: deviceDecimalMark(),
-      now: new Date(),
-    });
-    await files.share(name, (append) => append([text]));
-  }, 'exportFailed');
-  reportFailure(shared);
-});
+export const exportSpreadsheet = oneAtATime(async () =>
+  reportFailure(
+    await attempt(async () => (await import('./formats')).shareSpreadsheet(), 'exportFailed'),
+  ),
+);

@@ -6,7 +6,6 @@ import * as photoFiles from '@/services/device/photoFiles';
 import * as storage from '@/services/device/storage';
 import { announcePhotos, incoming, releasePhotos } from '@/services/photos/stored';
 import { usePendingImport } from '@/services/state/importing';
-import { useLocaleStore } from '@/services/state/locale';
 import { useStore } from '@/services/state/store';
 import { dismissToast, showUndo } from '@/services/state/toasts';
 import { logged, photosBefore, undoing } from '@/utils/importing/undo';
@@ -47,8 +46,7 @@ async function keysInUse() {
 /** @param {import('@/utils/importing/zipEntries').Readable} file */
 export const openImport = (file) =>
   attempt(async () => {
-    const { readSource } = await import('@/utils/importing/source');
-    const source = await readSource(file, useLocaleStore.getState().words);
+    const source = await (await import('./formats')).readFile(file);
     const keys = await keysInUse();
     return {
       ...source,

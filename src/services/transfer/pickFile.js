@@ -2,6 +2,7 @@ import { attempt } from '@/services/data/failures';
 import { oneAtATime } from '@/services/data/queue';
 import { usePickedFile } from '@/services/state/importing';
 import { dismissToast, reportFailure } from '@/services/state/toasts';
+import { loadCatalogs } from '@/utils/locale/languages';
 
 /** Deletes the picker's copy. */
 export function releasePickedFile() {
@@ -12,7 +13,7 @@ export function releasePickedFile() {
 
 export const pickImport = oneAtATime(async (/** @type {() => void} */ onPicked) => {
   // Loads while the user looks for the file. If that fails, opening the file tries again.
-  attempt(async () => (await import('@/utils/importing/source')).loadCatalogs(), 'fileUnopened');
+  attempt(() => Promise.all([import('./formats'), loadCatalogs()]), 'fileUnopened');
   const picked = await attempt(
     async () => (await import('@/services/device/filePicker')).pickFile(),
     'fileUnopened',

@@ -3,11 +3,13 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { planBackup } from '@/utils/backup/plan';
 import { readBackup } from '@/utils/backup/reading';
 import { LIMITS, MEGABYTE } from '@/utils/limits';
-import { LANGUAGES, withTypesOf } from '@/utils/locale/languages';
+import { loadCatalogs, withTypesOf } from '@/utils/locale/languages';
 import { photosOf } from '@/utils/product/photos';
 import { fail, Refusal } from '@/utils/result';
 import { readCsv, textIn } from '@/utils/spreadsheet/csv';
 import { planSheet, usableSheets } from '@/utils/spreadsheet/plan';
+import { readXlsx } from '@/utils/spreadsheet/workbook';
+import { zipEntries } from './zipEntries';
 
 /** @import { Words } from '@/utils/locale/en/words' */
 /** @import { Plan, Shelf } from './plan' */
@@ -21,8 +23,6 @@ import { planSheet, usableSheets } from '@/utils/spreadsheet/plan';
  * @property {Map<string, ZipEntry>} photos By the bare name that a record gives.
  */
 
-export { spreadsheetOf } from '@/utils/spreadsheet/writing';
-
 const ZIP_START = /^PK[\x03\x05]/;
 const JSON_START = /^(ï»¿)?\s*(\{\s*("|\}|$)|\[\s*[{\]])/;
 const MAC_EXTRAS = /(^|\/)(__MACOSX\/|\._)/;
@@ -31,8 +31,6 @@ const MAC_EXTRAS = /(^|\/)(__MACOSX\/|\._)/;
 function ensureWithin(size, megabytes) {
   if (size > megabytes * MEGABYTE) throw new Refusal(fail('fileTooLarge', megabytes));
 }
-
-export const loadCatalogs = () => Promise.all(Object.values(LANGUAGES).map(({ load }) => load()));
 
 /**
  * A sheet may be in any of the app's languages, whichever is in use.
@@ -64,7 +62,6 @@ function backupSource(bytes, folder = new Map()) {
 
 /** @type {(file: Readable, words: Words) => Promise<Source>} */
 async function zipSource(file, words) {
-  const { readXlsx, zipEntries } = await import('./zips');
   const entries = (await zipEntries(file)).filter(({ name }) => !MAC_EXTRAS.test(name));
   if (entries.some(({ name }) => name === 'xl/workbook.xml')) {
     ensureWithin(file.size, LIMITS.sheetMegabytes);

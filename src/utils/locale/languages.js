@@ -91,3 +91,5 @@ export function withTypesOf(words, others) {
 /** @param {LanguageCode} language */
 export const loadWords = async (language) =>
   language === 'en' ? english : withTypesOf(await LANGUAGES[language].load(), [english]);
+
+export const loadCatalogs = () => Promise.all(Object.values(LANGUAGES).map(({ load }) => load()));

@@ -1,7 +1,8 @@
 const base = window.location.origin;
 
 async function loadPurchases() {
-  const { Purchases, purchases } = await import('./purchases');
+  const { default: Purchases } = await import('react-native-purchases');
+  const purchases = await import('@/services/device/purchases');
   await Purchases.setProxyURL(base);
   return {
     ...purchases,

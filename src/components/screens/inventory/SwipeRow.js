@@ -16,7 +16,7 @@ import { color } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
 import { canMark, isActive } from '@/utils/product/states';
 
-/** @import { SwipeableMethods } from './Swipeable' */
+/** @import { SwipeableMethods } from '@/components/ui/gestures' */
 /** @import { Product } from '@/utils/records/schema' */
 
 /** @typedef {{ product: Product, onOpen: (id: string) => void, mark: ReturnType<typeof import('./useMark').useMark> }} RowProps */
@@ -125,7 +125,7 @@ function Actions() {
   );
 }
 
-/** @param {RowProps & { Swipeable?: typeof import('./Swipeable').Swipeable }} props */
+/** @param {RowProps & { Swipeable?: typeof import('@/components/ui/gestures').Swipeable }} props */
 export function SwipeRow({ product, onOpen, mark, Swipeable }) {
   const swipeable = useRef(/** @type {SwipeableMethods | null} */ (null));
   const row = useId();

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { reportCrash } from '@/services/app/lifecycle';
 
-/** @typedef {typeof import('./Swipeable').Swipeable} Swipeable */
+/** @typedef {typeof import('@/components/ui/gestures').Swipeable} Swipeable */
 
 // A row that gets its swipeable is drawn anew, which would lose a tap that has begun on it.
 const LONGEST_TAP_MS = 600;
@@ -20,7 +20,7 @@ export function useLateSwipeable() {
   useEffect(() => {
     async function load() {
       await nextFrame();
-      const loaded = await import('@/components/navigation/withGestures');
+      const loaded = await import('@/components/ui/gestures');
       while (performance.now() < tapEndsBy.current) await nextFrame();
       setLoaded(loaded);
     }

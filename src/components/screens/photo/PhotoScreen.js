@@ -3,11 +3,10 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState } from 'react';
 import { Image } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ResumableZoom } from 'react-native-zoom-toolkit';
 import { styled } from 'styled-components/native';
 
+import { deferred } from '@/components/navigation/deferred';
 import { usePhoto } from '@/components/product/Photo';
 import { ProductGone } from '@/components/product/ProductGone';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -23,6 +22,8 @@ import { photoIn } from '@/utils/product/photos';
 import { findById } from '@/utils/records/collection';
 
 const MOST_ZOOM = 8;
+
+const Zoomable = deferred(async () => (await import('@/components/ui/gestures')).Zoomable);
 
 const Stage = styled(Fill)`
   overflow: hidden;
@@ -51,13 +52,13 @@ function Viewer({ name, label }) {
   const zoomBy = (factor) => zoom.current?.zoom(zoom.current.getState().scale * factor);
 
   return (
-    <GestureHandlerRootView>
+    <Fill>
       <Stage
         onLayout={({ nativeEvent: { layout } }) =>
           setStage({ width: layout.width, height: layout.height })
         }
       >
-        <ResumableZoom ref={zoom} maxScale={MOST_ZOOM}>
+        <Zoomable ref={zoom} maxScale={MOST_ZOOM}>
           <Image
             accessible
             aria-label={label}
@@ -67,7 +68,7 @@ function Viewer({ name, label }) {
             style={stage}
             onError={onError}
           />
-        </ResumableZoom>
+        </Zoomable>
       </Stage>
       {/* Buttons too, for a mouse and for those who cannot pinch. */}
       <Row gap="sm" style={{ padding: space.lg, paddingBottom: bottom + space.lg }}>
@@ -89,7 +90,7 @@ function Viewer({ name, label }) {
           <Button glyph={Share} label={words.photos.share} onPress={() => sharePhoto(name)} />
         </Fill>
       </Row>
-    </GestureHandlerRootView>
+    </Fill>
   );
 }
 

@@ -1,5 +1,8 @@
+// All that needs the gesture and animation libraries. They are large, so load this with import().
 import { memo } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { ResumableZoom } from 'react-native-zoom-toolkit';
 
 /** @typedef {import('react-native-gesture-handler/ReanimatedSwipeable').SwipeableMethods} SwipeableMethods */
 
@@ -25,4 +28,11 @@ export const Swipeable = memo(
       </ReanimatedSwipeable>
     );
   },
+);
+
+/** @param {import('react').ComponentProps<typeof ResumableZoom>} props */
+export const Zoomable = (props) => (
+  <GestureHandlerRootView>
+    <ResumableZoom {...props} />
+  </GestureHandlerRootView>
 );

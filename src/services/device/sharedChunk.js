@@ -1,2 +1,0 @@
-/** A phone's bundle is one file. */
-export function loadSharedChunkOnDemand() {}
