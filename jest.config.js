@@ -19,7 +19,7 @@ const ALIASES = { '^@/(.*)$': '<rootDir>/src/$1', '^@package$': '<rootDir>/packa
 
 const shared = {
   moduleNameMapper: ALIASES,
-  setupFilesAfterEnv: ['<rootDir>/tests/support/log.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/log.js', '<rootDir>/tests/support/timeZone.js'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULES.join('|')}))`,
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
@@ -27,12 +27,15 @@ const shared = {
   ],
 };
 
+const testsIn = (...folders) => folders.map((folder) => `<rootDir>/tests/${folder}/**/*.test.js`);
+
 /** The whole app under one phone's preset, over the stand-ins in tests/support. */
-const phone = (platform) => ({
+const phone = (platform, ...folders) => ({
   ...shared,
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  testMatch: ['<rootDir>/tests/acceptance/*.test.js'],
+  testMatch: testsIn(...folders),
+  testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test'] : [],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/phoneModules.js'],
   moduleNameMapper: {
     ...ALIASES,
@@ -50,18 +53,13 @@ const phone = (platform) => ({
 module.exports = {
   testTimeout: 120_000,
   projects: [
+    { ...shared, displayName: 'unit', testMatch: testsIn('utils', 'services', 'styles') },
+    { ...shared, displayName: 'project', testMatch: testsIn('project', 'hermes') },
+    phone('ios', 'screens', 'phones'),
+    phone('android', 'phones'),
     {
-      ...shared,
-      displayName: 'unit',
-      testMatch: ['<rootDir>/tests/unit/*.test.js'],
-    },
-    { ...shared, displayName: 'hermes', testMatch: ['<rootDir>/tests/hermes/*.test.js'] },
-    phone('ios'),
-    phone('android'),
-    {
-      ...phone('ios'),
+      ...phone('ios', 'pro'),
       displayName: 'pro',
-      testMatch: ['<rootDir>/tests/pro/*.test.js'],
       setupFiles: [...phone('ios').setupFiles, '<rootDir>/tests/support/proBuild.js'],
     },
   ],

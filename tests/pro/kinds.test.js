@@ -143,6 +143,18 @@ test('all of it comes through an export, and Undo takes all of it back', async (
   expect([storedOn(b), await b.photoFiles.list()]).toEqual([{ settings: blank }, []]);
 });
 
+test('every field that a cell can hold comes through the app’s spreadsheet', async () => {
+  await b.importFile(await a.exportSpreadsheet());
+  const NOT_IN_A_CELL = /Path$|At$|^(id|history|overruled|refilings|locationId)$/;
+  const fields = Object.entries(SAMPLES['product:p']).filter(
+    ([field]) => !NOT_IN_A_CELL.test(field),
+  );
+  expect(b.state()).toMatchObject({
+    products: [Object.fromEntries(fields)],
+    locations: [{ name: 'Bag' }],
+  });
+});
+
 test('all of it comes through sync', async () => {
   await a.sync({ startsAnew: true });
   await syncInTurn(b);

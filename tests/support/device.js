@@ -18,7 +18,6 @@ import { gallery } from './fakePhotos';
 import { appStore } from './fakePurchases';
 import { sheet } from './fakeSharing';
 import { disk } from './fakeStorage';
-import './timeZone';
 
 export const NOW = new Date('2027-01-05T10:00:00Z');
 

@@ -1,3 +1,7 @@
+// An import() would get the copy of the device that was loaded last, and not its own.
+const mockFormats = { __esModule: true };
+jest.mock('@/services/transfer/formats', () => mockFormats);
+
 /**
  * One more copy of the app's services, with storage, files and an iCloud folder of its own. The real
  * cloud adapter and the library's JavaScript run in it.
@@ -18,9 +22,11 @@ export function loadDevice() {
   const { runPass } = require('@/services/sync/pass');
   const cloud = require('@/services/device/cloud');
   const { en } = require('@/utils/locale/en/words');
+  const formats = jest.requireActual('@/services/transfer/formats');
   let memory = {};
 
   const shared = (share) => async () => {
+    Object.assign(mockFormats, formats);
     await share();
     return files.get(shareAsync.mock.lastCall[0]);
   };
@@ -62,6 +68,7 @@ export function loadDevice() {
 
     /** Imports the file, and gives its plan. Undo is then on offer. */
     async importFile(content) {
+      Object.assign(mockFormats, formats);
       const { value: opened } = await openImport(readable(Buffer.from(content)));
       const shelf = { ...useStore.getState(), keys: opened.keys };
       const context = {

@@ -1,0 +1,130 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  button,
+  choose,
+  fillForm,
+  launchWith,
+  openProduct,
+  openTab,
+  startPress,
+  tap,
+  wait,
+} from '../support/app';
+import { disk } from '../support/fakeStorage';
+import { dayAt } from '../support/property';
+import { locationRecord, productRecord } from '../support/records';
+
+test('detail shows every filled field', async () => {
+  await launchWith({ locations: [locationRecord('bag', 'Handbag')] });
+  await fillForm({
+    Name: 'Lipstick',
+    Category: 'Makeup',
+    'Shelf-life date': '03/2028',
+    'Period after opening': '2Y',
+    'Opened date': '1 Dec 2026',
+    Brand: 'MAC',
+    Shade: '02',
+    Texture: 'Matte',
+    Volume: '3,5',
+    Barcode: '0-36000-29145-2',
+    Notes: 'A gift',
+  });
+  await choose('g');
+  await choose('Handbag');
+  await tap('Save');
+  for (const text of [
+    'MAC · 02',
+    'In use',
+    'Makeup',
+    '31 March 2028',
+    '24 months, until 1 December 2028',
+    '1 December 2026',
+    'Matte',
+    '3.5 g',
+    'Handbag',
+    '0036000291452',
+    'A gift',
+    'Added',
+  ]) {
+    expect(screen.getByText(text)).toBeVisible();
+  }
+});
+
+test('double taps write once', async () => {
+  const doubleTap = async (name) => {
+    const target = button(name);
+    startPress(target);
+    startPress(target);
+    await wait();
+  };
+  await launchWith();
+  await fillForm({ Name: 'Toner', 'Period after opening': '6' });
+  await doubleTap('Save');
+  await doubleTap('Open');
+  expect(disk.writes).toBe(2);
+  await tap('Undo');
+  expect(disk.all('product')).toMatchObject([{ state: 'unopened' }]);
+});
+
+const lipstick = (fields) =>
+  productRecord({
+    name: 'Retro Matte',
+    brand: 'MAC',
+    shade: 'Ruby Woo',
+    category: 'makeup',
+    type: 'lip',
+    swatch: 'ruby',
+    paoMonths: 18,
+    volume: 3,
+    volumeUnit: 'g',
+    ...fields,
+  });
+const BAG = [locationRecord('bag', 'Handbag')];
+const newest = () => disk.all('product').at(-1);
+const states = () => disk.all('product').map(({ state }) => state);
+
+describe('used up', () => {
+  const open = () =>
+    lipstick({
+      openedDate: dayAt(-90),
+      shelfLifeDate: dayAt(30),
+      purchaseDate: dayAt(-99),
+      price: '21.00',
+      currency: 'EUR',
+      orderNumber: 'A1',
+      locationId: 'bag',
+      barcode: '3600523307586',
+    });
+
+  test('Buy again fills the form with fresh dates, and does not warn of the backup', async () => {
+    await launchWith({ locations: BAG, products: [open(), lipstick({ name: 'retro matte' })] });
+    await openProduct('Retro Matte');
+    expect(screen.getByText('Also on your shelf')).toBeVisible();
+    await tap('Used up');
+    expect(screen.getByText('Used up: Retro Matte (Ruby Woo)')).toBeVisible();
+    await tap('Buy again');
+    await tap('Save');
+    expect(states()).toEqual(['usedUp', 'unopened', 'unopened']);
+    expect(newest()).toMatchObject({
+      shade: 'Ruby Woo',
+      swatch: 'ruby',
+      price: '21.00',
+      locationId: 'bag',
+      barcode: '3600523307586',
+      purchaseDate: dayAt(0),
+      shelfLifeDate: null,
+      openedDate: null,
+      orderNumber: null,
+    });
+  });
+
+  test('from a row, the toast offers the backup', async () => {
+    await launchWith({ products: [open(), lipstick()] });
+    await openTab('Inventory');
+    fireEvent(button(/In use/), 'accessibilityAction', { nativeEvent: { actionName: 'usedUp' } });
+    await wait();
+    await tap('Open next');
+    expect(states()).toEqual(['usedUp', 'inUse']);
+  });
+});

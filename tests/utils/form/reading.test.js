@@ -1,0 +1,178 @@
+import { composeDraft, draftOf, withChange } from '@/utils/form/draft';
+import { readDraft as readCodes } from '@/utils/form/reading';
+import { words as en } from '@/utils/locale/en/words';
+import { worded } from '../../support/english';
+import { product, TODAY } from '../../support/products';
+
+function readDraft(...args) {
+  const { fields, errors, warnings } = readCodes(...args);
+  return { fields, errors: worded(errors), warnings: worded(warnings) };
+}
+
+const VALID = draftOf({ name: 'Good Genes', category: 'skincare', shelfLifeDate: '2030-01-01' });
+
+/** The form for this stored draft after each of these changes in turn. */
+function changed(stored, ...changes) {
+  const shown = (edits) => composeDraft({ stored, found: {}, edits }, TODAY, en);
+  return shown(changes.reduce((edits, change) => withChange(edits, change, shown(edits)), {}));
+}
+const read = (change) => readDraft(changed(VALID, change), undefined, TODAY);
+
+test.each([
+  ...['12', '12M', '12 m', '１２', ' 12 months', '12개월', '12个月', '1 year'].map((text) => [
+    'paoMonths',
+    text,
+    12,
+  ]),
+  ['paoMonths', '2Y', 24],
+  ['paoMonths', '1.5y', 18],
+  ['paoMonths', '60', 60],
+  ...['3,5', '3.5', '３．５', '3.50 ml'].map((text) => ['volume', text, 3.5]),
+  ['volume', '0.125', 0.125],
+  ['barcode', '3 600523 307586', '3600523307586'],
+  ['barcode', '0-36000-29145-2', '0036000291452'],
+  ['barcode', '03600523307586', '3600523307586'],
+  ['barcode', '９６３８５０７４', '96385074'],
+  ['name', '  Lash \t Lift\u200b\n', 'Lash Lift'],
+  ['name', 'Cre\u0300me', 'Crème'],
+  ['name', '👩‍🎤 <b>كريم</b> & "x"', '👩‍🎤 <b>كريم</b> & "x"'],
+  ['name', '💄'.repeat(80), '💄'.repeat(80)],
+  ['brand', '   ', null],
+  ['notes', 'one\r\ntwo ', 'one\ntwo'],
+])('%s typed as %j is %j', (field, text, value) => {
+  const { fields, warnings } = read({ [field]: text });
+  expect(fields[field]).toBe(value);
+  expect(warnings).toEqual({});
+});
+
+test.each([
+  ...['0', '61', '1.5', '-6', '6 weeks', '6Y'].map((text) => [
+    'paoMonths',
+    text,
+    '1 to 60 whole months',
+  ]),
+  ...['0', '-5', 'lots', '1e3', '100001'].map((text) => ['volume', text, 'above 0']),
+  ['volume', '1,000', 'thousands or a decimal'],
+  ['volume', '1.7 fl oz', 'ml, g or pcs'],
+  ...['1234567', '123456789012345', '36005233075B6'].map((text) => [
+    'barcode',
+    text,
+    '8 to 14 digits',
+  ]),
+  ...[' \u200b', '\u200d', '\u3164', '\u2800 \ufe0f', '\u{e0041}'].map((text) => [
+    'name',
+    text,
+    'Enter a name',
+  ]),
+  ['shelfLifeDate', '', 'shelf-life date, or choose a period'],
+  ['category', null, 'Choose a category'],
+])('%s typed as %j is refused: %s', (field, text, cause) => {
+  const { fields, errors } = read({ [field]: text });
+  expect(fields).toBeNull();
+  expect(errors).toEqual({ [field]: expect.stringContaining(cause) });
+});
+
+test.each([
+  ['name', 80],
+  ['brand', 80],
+  ['shade', 80],
+  ['texture', 80],
+  ['newLocation', 30],
+  ['notes', 2000],
+])('%s holds %i characters and no more', (field, limit) => {
+  expect(read({ [field]: 'x'.repeat(limit) }).errors).toEqual({});
+  expect(read({ [field]: 'x'.repeat(limit + 1) }).errors[field]).toContain(
+    limit.toLocaleString('en'),
+  );
+});
+
+test.each(['name', 'shelfLifeDate', 'paoMonths', 'openedDate', 'volume', 'barcode', 'notes'])(
+  'a megabyte pasted into %s is refused',
+  (field) => expect(Object.keys(read({ [field]: `${'9'.repeat(1e6)}!9` }).errors)).toEqual([field]),
+);
+
+test('warnings do not block saving', () => {
+  const { fields, warnings } = read({
+    barcode: '3600523307587',
+    shelfLifeDate: '12/2026',
+    openedDate: 'today',
+  });
+  expect(fields).toMatchObject({ barcode: '3600523307587', openedDate: TODAY });
+  expect(warnings).toEqual({
+    barcode: expect.stringContaining('check digit'),
+    openedDate: expect.stringContaining('after its shelf-life date'),
+  });
+});
+
+test('a unit typed with the volume picks its chip, and the other way round', () => {
+  const typed = changed(VALID, { volume: '3,5g' });
+  expect(readDraft(typed, undefined, TODAY).fields).toMatchObject({ volume: 3.5, volumeUnit: 'g' });
+  expect(changed(VALID, { volume: '3,5g' }, { volumeUnit: 'ml' })).toMatchObject({
+    volume: '3.5',
+    volumeUnit: 'ml',
+  });
+});
+
+test.each([
+  [{}, { openedDate: '12/2026' }, 'inUse', '2026-12-01'],
+  [{}, { openedDate: ' ' }, 'unopened', null],
+  [{}, { state: 'inUse' }, 'inUse', TODAY],
+  [{}, { state: 'idle' }, 'idle', null],
+  [{ openedDate: '2026-12-01' }, { state: 'unopened' }, 'unopened', null],
+  [{ openedDate: '2026-12-01' }, { openedDate: '' }, 'unopened', null],
+  [{ openedDate: '2026-12-01', state: 'usedUp' }, { state: 'inUse' }, 'inUse', '2026-12-01'],
+  [
+    { openedDate: '2026-06-01' },
+    [{ state: 'unopened' }, { state: 'inUse' }],
+    'inUse',
+    '2026-06-01',
+  ],
+  [{ openedDate: '2026-06-01' }, [{ state: 'unopened' }, { state: 'idle' }], 'idle', '2026-06-01'],
+  [{}, [{ state: 'inUse' }, { state: 'idle' }], 'idle', null],
+  [
+    {},
+    [{ openedDate: '12/2026' }, { state: 'unopened' }, { state: 'inUse' }],
+    'inUse',
+    '2026-12-01',
+  ],
+  [{}, [{ state: 'inUse' }, { openedDate: '' }], 'unopened', null],
+  [{}, [{ state: 'unopened' }, { openedDate: '12/2026' }], 'inUse', '2026-12-01'],
+])('%j changed by %j is %s, opened %s', (stored, change, state, openedDate) => {
+  const saved = product({ paoMonths: 6, ...stored });
+  expect(readDraft(changed(draftOf(saved), ...[change].flat()), saved, TODAY).fields).toMatchObject(
+    {
+      state,
+      openedDate,
+    },
+  );
+});
+
+test('after flying west, an opened date of "tomorrow" blocks no edit', () => {
+  const saved = product({ paoMonths: 6, openedDate: '2027-01-06' });
+  const draft = { ...draftOf(saved), name: 'Renamed' };
+  expect(readDraft(draft, saved, TODAY).fields.openedDate).toBe('2027-01-06');
+  expect(readDraft({ ...draft, openedDate: '2027-01-07' }, saved, TODAY).errors.openedDate).toMatch(
+    /future/,
+  );
+});
+
+test('a match fills untouched fields, and never dates or state', () => {
+  const told = { brand: 'MAC', category: 'makeup', shade: '02', texture: 'Matte', volumeUnit: 'g' };
+  const owned = product({
+    ...told,
+    volume: 3,
+    paoMonths: 18,
+    shelfLifeDate: '2028-01-01',
+    openedDate: '2026-12-01',
+    notes: 'Hers',
+  });
+  const draft = { ...draftOf({}), name: 'Mine' };
+  expect(
+    composeDraft({ stored: draftOf({}), found: owned, edits: { name: 'Mine' } }, TODAY, en),
+  ).toEqual({
+    ...draft,
+    ...told,
+    volume: '3',
+    paoMonths: '18',
+  });
+});
