@@ -101,7 +101,7 @@ test('a swiped row does not hand its actions to the product that takes its place
 async function holdSwipeLibraries(page) {
   let release;
   const released = new Promise((resolve) => (release = resolve));
-  await page.route('**/withGestures-*', (route) => released.then(() => route.continue()));
+  await page.route('**/gestures-*', (route) => released.then(() => route.continue()));
   return release;
 }
 
@@ -127,7 +127,7 @@ test('a tap is not lost when the swipe libraries arrive in the middle of it', as
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
   await page.mouse.down();
   release();
-  await page.waitForResponse('**/withGestures-*').then((response) => response.finished());
+  await page.waitForResponse('**/gestures-*').then((response) => response.finished());
   await page.waitForTimeout(1000);
   await page.clock.runFor(200);
   await page.mouse.up();

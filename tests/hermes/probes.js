@@ -2,8 +2,8 @@
 // give the same in both. Add a probe with each new library.
 import { strFromU8, unzipSync } from 'fflate';
 
-import { writeArchive } from '@/utils/backup/archive';
 import { exportFileOf } from '@/utils/backup/writing';
+import { writeArchive } from '@/utils/backup/zip';
 import { composeDraft, draftOf } from '@/utils/form/draft';
 import { readDraft } from '@/utils/form/reading';
 import { readDate } from '@/utils/input/date';

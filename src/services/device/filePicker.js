@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
-/** @typedef {import('@/utils/importing/zipEntries').Readable & { name: string, release: () => void }} PickedFile */
+/** @typedef {import('@/utils/backup/zip').Readable & { name: string, release: () => void }} PickedFile */
 
 /**
  * Any kind of file: systems disagree on the type of a CSV, and would grey some out.

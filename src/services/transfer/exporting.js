@@ -17,7 +17,10 @@ async function shareExport(file) {
   const names = await photoFiles.list();
   if (names.length === 0) return files.share(file.name, (append) => append([file.text]));
   showToast(message('packingPhotos', names.length));
-  return (await import('./formats')).shareArchive(file, names);
+  const { writeArchive } = await import('@/utils/backup/zip');
+  return files.share(file.name.replace(/json$/, 'zip'), (append) =>
+    writeArchive(file, { names, read: photoFiles.read }, append),
+  );
 }
 
 export const exportData = oneAtATime(async () => {

@@ -43,7 +43,7 @@ async function keysInUse() {
   return keys;
 }
 
-/** @param {import('@/utils/importing/zipEntries').Readable} file */
+/** @param {import('@/utils/backup/zip').Readable} file */
 export const openImport = (file) =>
   attempt(async () => {
     const source = await (await import('./formats')).readFile(file);

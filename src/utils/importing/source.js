@@ -8,13 +8,11 @@ import { photosOf } from '@/utils/product/photos';
 import { fail, Refusal } from '@/utils/result';
 import { readCsv, textIn } from '@/utils/spreadsheet/csv';
 import { planSheet, usableSheets } from '@/utils/spreadsheet/plan';
-import { readXlsx } from '@/utils/spreadsheet/workbook';
-import { zipEntries } from './zipEntries';
 
 /** @import { Words } from '@/utils/locale/en/words' */
 /** @import { Plan, Shelf } from './plan' */
 /** @import { Sheet } from '@/utils/spreadsheet/table' */
-/** @import { Readable, ZipEntry } from './zipEntries' */
+/** @import { Readable, ZipEntry } from '@/utils/backup/zip' */
 
 /**
  * A file that has been read, and can say what importing it would do.
@@ -25,7 +23,6 @@ import { zipEntries } from './zipEntries';
 
 const ZIP_START = /^PK[\x03\x05]/;
 const JSON_START = /^(ï»¿)?\s*(\{\s*("|\}|$)|\[\s*[{\]])/;
-const MAC_EXTRAS = /(^|\/)(__MACOSX\/|\._)/;
 
 /** @type {(size: number, megabytes: number) => void} */
 function ensureWithin(size, megabytes) {
@@ -62,10 +59,10 @@ function backupSource(bytes, folder = new Map()) {
 
 /** @type {(file: Readable, words: Words) => Promise<Source>} */
 async function zipSource(file, words) {
-  const entries = (await zipEntries(file)).filter(({ name }) => !MAC_EXTRAS.test(name));
-  if (entries.some(({ name }) => name === 'xl/workbook.xml')) {
+  const { entries, readSheets } = await (await import('@/utils/backup/zip')).openZip(file);
+  if (readSheets) {
     ensureWithin(file.size, LIMITS.sheetMegabytes);
-    return sheetSource(() => readXlsx(entries), words);
+    return sheetSource(readSheets, words);
   }
   const records = entries.find(({ name }) => name.endsWith('.json'));
   if (!records) throw new Refusal(fail('notImportable'));

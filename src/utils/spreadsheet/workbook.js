@@ -7,7 +7,7 @@ import { fail, Refusal } from '@/utils/result';
 import { unambiguous } from './escaping';
 
 /** @import { Sheet } from './table' */
-/** @import { ZipEntry } from '@/utils/importing/zipEntries' */
+/** @import { ZipEntry } from '@/utils/backup/zip' */
 
 // The library fills every cell up to the furthest one: here, one with a value past CZ19999.
 const FAR_CELL =

@@ -7,8 +7,8 @@ import * as fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 
-import { writeArchive } from '@/utils/backup/archive';
 import { exportFileOf } from '@/utils/backup/writing';
+import { writeArchive } from '@/utils/backup/zip';
 import { readSource } from '@/utils/importing/source';
 import { collect } from '@/utils/inventory/collect';
 import { words as en } from '@/utils/locale/en/words';

@@ -1,6 +1,9 @@
-import { Inflate, strFromU8 } from 'fflate';
+// Reading and writing ZIP files. fflate is large, so load this with import().
+import { Inflate, strFromU8, strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
+import { chunked } from '@/utils/lists';
 import { fail, Refusal } from '@/utils/result';
+import { readXlsx } from '@/utils/spreadsheet/workbook';
 import { hashOf } from '@/utils/text/hash';
 
 // fflate's own readers need the whole archive in memory, or else find an entry's end by looking for
@@ -79,7 +82,7 @@ function orDamaged(read) {
  * @param {Readable} file
  * @returns {Promise<ZipEntry[]>}
  */
-export async function zipEntries(file) {
+async function zipEntries(file) {
   const tail = viewOf(await file.read(Math.max(0, file.size - LONGEST_END), LONGEST_END));
   let end = tail.byteLength - 22;
   while (end >= 0 && tail.getUint32(end, true) !== END_MARK) end -= 1;
@@ -102,4 +105,53 @@ export async function zipEntries(file) {
     }
     return entries;
   });
+}
+
+const MAC_EXTRAS = /(^|\/)(__MACOSX\/|\._)/;
+
+/**
+ * A ZIP is a backup or a workbook, and only the latter has `readSheets`.
+ * @param {Readable} file
+ */
+export async function openZip(file) {
+  const entries = (await zipEntries(file)).filter(({ name }) => !MAC_EXTRAS.test(name));
+  const isWorkbook = entries.some(({ name }) => name === 'xl/workbook.xml');
+  return { entries, readSheets: isWorkbook ? () => readXlsx(entries) : null };
+}
+
+const PHOTOS_AT_ONCE = 20;
+
+/**
+ * Streams a ZIP of the export file and the photos, so that only a few photos are in memory at a time.
+ * @param {{ name: string, text: string }} exportFile
+ * @param {{ names: string[], read: (name: string) => Promise<Uint8Array | null> }} photos
+ * @param {(pieces: Uint8Array[]) => void} append
+ */
+export async function writeArchive(exportFile, photos, append) {
+  /** @type {Uint8Array[]} */
+  const ready = [];
+  // fflate catches what its callback throws, so a failing `append` is called from outside it.
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error;
+    ready.push(bytes);
+  });
+  const flush = () => append(ready.splice(0));
+
+  /** @type {(file: ZipDeflate | ZipPassThrough, bytes: Uint8Array) => void} */
+  function add(file, bytes) {
+    zip.add(file);
+    file.push(bytes, true);
+  }
+
+  add(new ZipDeflate(exportFile.name, { level: 1 }), strToU8(exportFile.text));
+  for (const names of chunked(photos.names, PHOTOS_AT_ONCE)) {
+    const contents = await Promise.all(names.map((name) => photos.read(name)));
+    // A photo is compressed already.
+    contents.forEach(
+      (bytes, index) => bytes && add(new ZipPassThrough(`photos/${names[index]}`), bytes),
+    );
+    flush();
+  }
+  zip.end();
+  flush();
 }
