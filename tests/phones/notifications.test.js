@@ -5,14 +5,9 @@ import { Platform } from 'react-native';
 import { addProduct, launch, launchWith, openProduct, restart, tap, wait } from '../support/app';
 import { productReminders, reminderTimes, returnToForeground } from '../support/device';
 import { phone } from '../support/fakeNotifications';
+import { expiringIn } from '../support/products';
 import { dayAt } from '../support/property';
-import { productRecord } from '../support/records';
 
-const expiringIn = (...days) => ({
-  products: days.map((left, index) =>
-    productRecord({ name: `Jar ${index}`, shelfLifeDate: dayAt(left) }),
-  ),
-});
 const firstRequest = () => phone.pending.get(productReminders()[0].id);
 
 async function comeBack() {

@@ -13,7 +13,7 @@ import {
 } from '../support/app';
 import { disk } from '../support/fakeStorage';
 import { dayAt } from '../support/property';
-import { locationRecord, productRecord } from '../support/records';
+import { BAG, lipstick, locationRecord } from '../support/records';
 
 test('detail shows every filled field', async () => {
   await launchWith({ locations: [locationRecord('bag', 'Handbag')] });
@@ -67,20 +67,6 @@ test('double taps write once', async () => {
   expect(disk.all('product')).toMatchObject([{ state: 'unopened' }]);
 });
 
-const lipstick = (fields) =>
-  productRecord({
-    name: 'Retro Matte',
-    brand: 'MAC',
-    shade: 'Ruby Woo',
-    category: 'makeup',
-    type: 'lip',
-    swatch: 'ruby',
-    paoMonths: 18,
-    volume: 3,
-    volumeUnit: 'g',
-    ...fields,
-  });
-const BAG = [locationRecord('bag', 'Handbag')];
 const newest = () => disk.all('product').at(-1);
 const states = () => disk.all('product').map(({ state }) => state);
 

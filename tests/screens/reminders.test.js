@@ -14,15 +14,11 @@ import {
 import { productReminders, reminderTimes, returnToForeground } from '../support/device';
 import { phone } from '../support/fakeNotifications';
 import { disk } from '../support/fakeStorage';
+import { expiringIn } from '../support/products';
 import { dayAt } from '../support/property';
 import { productRecord } from '../support/records';
 import { setTimeZone } from '../support/timeZone';
 
-const expiringIn = (...days) => ({
-  products: days.map((left, index) =>
-    productRecord({ name: `Jar ${index}`, shelfLifeDate: dayAt(left) }),
-  ),
-});
 const firstRequest = () => phone.pending.get(productReminders()[0].id);
 
 async function comeBack() {

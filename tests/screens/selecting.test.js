@@ -5,9 +5,7 @@ import { launchWith, openTab, rowNames, tap, type } from '../support/app';
 import { productReminders } from '../support/device';
 import { disk } from '../support/fakeStorage';
 import { dayAt } from '../support/property';
-import { locationRecord, productRecord } from '../support/records';
-
-const BAG = [locationRecord('bag', 'Handbag')];
+import { BAG, productRecord } from '../support/records';
 
 const states = () => disk.all('product').map(({ state }) => state);
 

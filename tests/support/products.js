@@ -1,4 +1,5 @@
 import { collect } from '@/utils/inventory/collect';
+import { dayAt } from './property';
 import { entriesOf, productRecord } from './records';
 
 export const TODAY = '2027-01-05';
@@ -7,3 +8,10 @@ export const TODAY = '2027-01-05';
 export const collectionOf = (stored) => collect(entriesOf(stored));
 
 export const product = (fields) => collectionOf({ products: [productRecord(fields)] }).products[0];
+
+/** What to store for jars that expire in so many days. */
+export const expiringIn = (...days) => ({
+  products: days.map((left, index) =>
+    productRecord({ name: `Jar ${index}`, shelfLifeDate: dayAt(left) }),
+  ),
+});

@@ -39,4 +39,20 @@ const entriesOf = ({ products = [], locations = [], settings = {}, raw = {} } = 
     ...raw,
   });
 
-module.exports = { entriesOf, locationRecord, productRecord };
+const lipstick = (fields) =>
+  productRecord({
+    name: 'Retro Matte',
+    brand: 'MAC',
+    shade: 'Ruby Woo',
+    category: 'makeup',
+    type: 'lip',
+    swatch: 'ruby',
+    paoMonths: 18,
+    volume: 3,
+    volumeUnit: 'g',
+    ...fields,
+  });
+
+const BAG = [locationRecord('bag', 'Handbag')];
+
+module.exports = { BAG, entriesOf, lipstick, locationRecord, productRecord };

@@ -19,7 +19,7 @@ export const ScreenBoundary = ({ children }) => (
 );
 
 /** Offers the export too, in case the screen that fails is Home itself. */
-export function CrashScreen() {
+function CrashScreen() {
   const { words } = useLocale();
   const { reset } = useNavigation();
   return (

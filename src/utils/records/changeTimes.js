@@ -99,7 +99,7 @@ export const groupOf = (kind, field) =>
  * @param {Version} version
  * @param {Date} now
  */
-export function nextUpdatedAt({ updatedAt, history }, now) {
+function nextUpdatedAt({ updatedAt, history }, now) {
   // An event can arrive from another device ahead of its version.
   const event = history?.[history.length - 1];
   const latest = Math.max(timeOf(updatedAt), timeOf(event?.updatedAt ?? event?.at));

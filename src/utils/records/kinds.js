@@ -94,7 +94,7 @@ const TABLE = /** @type {const} @satisfies {Record<string, RecordKind>} */ ({
 
 /** @type {Record<Kind, RecordKind>} */
 export const KINDS = TABLE;
-export const KIND_NAMES = /** @type {Kind[]} */ (Object.keys(KINDS));
+const KIND_NAMES = /** @type {Kind[]} */ (Object.keys(KINDS));
 
 /**
  * @param {Kind | null} kind

@@ -14,22 +14,8 @@ import {
 } from '../../support/app';
 import { productReminders } from '../../support/device';
 import { disk } from '../../support/fakeStorage';
-import { locationRecord, productRecord } from '../../support/records';
+import { BAG, lipstick, productRecord } from '../../support/records';
 
-const lipstick = (fields) =>
-  productRecord({
-    name: 'Retro Matte',
-    brand: 'MAC',
-    shade: 'Ruby Woo',
-    category: 'makeup',
-    type: 'lip',
-    swatch: 'ruby',
-    paoMonths: 18,
-    volume: 3,
-    volumeUnit: 'g',
-    ...fields,
-  });
-const BAG = [locationRecord('bag', 'Handbag')];
 const newest = () => disk.all('product').at(-1);
 
 describe('the form', () => {

@@ -53,7 +53,7 @@ export function InventoryScreen() {
   );
 }
 
-export function SortButton() {
+function SortButton() {
   const { words } = useLocale();
   const sort = useInventoryQuery((query) => query.sort);
   const label = words.inventory.sorts[sort];

@@ -10,7 +10,7 @@ import { TONES } from '@/styles/themes';
 import { dotted } from '@/utils/locale/display';
 import { sharePassed, tiersOn } from '@/utils/product/expiry';
 import { photoIn } from '@/utils/product/photos';
-import { PhotoLink } from './PhotoLink';
+import { PhotoLink } from './PhotoLinks';
 
 /** @param {{ product: import('@/utils/records/schema').Product }} props */
 export function ProductHero({ product }) {

@@ -13,9 +13,9 @@ import { isActive } from '@/utils/product/states';
 import { findById } from '@/utils/records/collection';
 import { BuyAgain, Finished } from './Finished';
 import { History } from './History';
+import { Receipt } from './PhotoLinks';
 import { ProductFacts } from './ProductFacts';
 import { ProductHero } from './ProductHero';
-import { Receipt } from './Receipt';
 import { Relatives } from './Relatives';
 import { StateButtons } from './StateButtons';
 

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { CurrencyDialog } from '@/components/product/CurrencyDialog';
+import { useDefaultCurrency } from '@/components/product/hooks';
 import { Chips } from '@/components/ui/Chips';
 import { Tappable } from '@/components/ui/Tappable';
 import { useLocale } from '@/components/ui/useLocale';
@@ -38,6 +40,27 @@ export function LanguageSetting() {
           onChange={(value) => changeSettings({ locale: value === DEVICE ? null : value })}
           // Tapped again, it tries again after a failed load.
           onClear={refreshLanguage}
+        />
+      )}
+    </>
+  );
+}
+
+export function CurrencySetting() {
+  const { words } = useLocale();
+  const currency = useDefaultCurrency();
+  const [isChoosing, setChoosing] = useState(false);
+  return (
+    <>
+      <Tappable aria-label={words.currencies.chosen(currency)} onPress={() => setChoosing(true)}>
+        <SettingRow label={words.fields.currency} value={currency} />
+      </Tappable>
+      {isChoosing && (
+        <CurrencyDialog
+          value={currency}
+          note={words.currencies.defaultNote}
+          onPick={(picked) => changeSettings({ currency: picked })}
+          onClose={() => setChoosing(false)}
         />
       )}
     </>

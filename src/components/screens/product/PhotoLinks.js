@@ -1,11 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 
 import { MissingPhoto, Photo } from '@/components/product/Photo';
 import { Icon } from '@/components/ui/Icon';
 import { Fill, Row } from '@/components/ui/layout';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
-import { PhotoLink } from './PhotoLink';
+
+/**
+ * Makes its children open a photo at full size.
+ * @param {{ id: string, field: import('@/utils/product/photos').PhotoField, children: import('react').ReactNode }} props
+ */
+export function PhotoLink({ id, field, children }) {
+  const { words } = useLocale();
+  const { navigate } = useNavigation();
+  return (
+    <Tappable
+      aria-label={words.photos[field].view}
+      onPress={() => navigate('Photo', { id, field })}
+    >
+      {children}
+    </Tappable>
+  );
+}
 
 const SIZE = 64;
 
