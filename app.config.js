@@ -18,6 +18,7 @@ const CAMERA_USE =
   'The camera reads barcodes, and takes the photos that you add of a product or its receipt.';
 const LIBRARY_USE =
   'The app keeps a copy of the picture that you choose for a product or its receipt.';
+const SAVE_IMAGE_USE = 'The app saves a photo to your library when you choose Save Image.';
 
 /** AsyncStorage's default of 6 MB is tight for 5,000 products. Android backs up at most 25. */
 const withRoomForProducts = (config) =>
@@ -106,7 +107,11 @@ module.exports = () => ({
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false, CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      RCTAsyncStorageExcludeFromBackup: false,
+      CFBundleAllowMixedLocalizations: true,
+      NSPhotoLibraryAddUsageDescription: SAVE_IMAGE_USE,
+    },
   },
   android: {
     package: APP_ID,

@@ -10,13 +10,14 @@ module.exports = Object.fromEntries(
     .map((code) => path.join(LANGUAGES, code, 'system.json'))
     .filter(existsSync)
     .map((file) => require(file))
-    .map(({ locale, name, camera, library }) => [
+    .map(({ locale, name, camera, library, saveImage }) => [
       locale,
       {
         ios: {
           CFBundleDisplayName: name,
           NSCameraUsageDescription: camera,
           NSPhotoLibraryUsageDescription: library,
+          NSPhotoLibraryAddUsageDescription: saveImage,
         },
         android: { app_name: name },
       },

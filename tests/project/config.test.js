@@ -96,6 +96,9 @@ describe('what a phone build gets', () => {
     expect(JSON.stringify(android.manifest)).toContain('@drawable/notification_icon');
   });
 
+  test('Save Image, in the share sheet, has its permission text', () =>
+    expect(ios.infoPlist.NSPhotoLibraryAddUsageDescription).toMatch(/library/));
+
   test('the system has the app’s languages, and its name and permission texts in each', async () => {
     expect(ios.infoPlist.CFBundleLocalizations.map((tag) => tag.slice(0, 2)).sort()).toEqual(
       [...LANGUAGE_CODES].sort(),
