@@ -45,7 +45,7 @@ export function resetDevice() {
   disk.reset();
   phone.reset();
   files.clear();
-  volume.isFull = false;
+  Object.assign(volume, { isFull: false, hasCrashed: false });
   gallery.reset();
   system.reset();
   iCloud.reset();

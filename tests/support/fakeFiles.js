@@ -4,7 +4,8 @@
 /** Contents by address. A folder's is null. */
 export const files = new Map();
 
-export const volume = { isFull: false };
+/** `hasCrashed`: on iOS, appending to a full disk raises an exception that nothing can catch. */
+export const volume = { isFull: false, hasCrashed: false };
 
 export const Paths = { cache: { uri: 'file:///cache' }, document: { uri: 'file:///documents' } };
 
@@ -34,6 +35,7 @@ class Item {
 
 export class File extends Item {
   write(content, { append } = {}) {
+    if (append && volume.isFull) volume.hasCrashed = true;
     const kept = (append && files.get(this.uri)) || [];
     store(this.uri, Buffer.concat([Buffer.from(kept), Buffer.from(content)]));
   }
@@ -53,6 +55,10 @@ export class File extends Item {
       offset: 0,
       readBytes: (length) =>
         new Uint8Array(files.get(this.uri).subarray(handle.offset, (handle.offset += length))),
+      writeBytes: (bytes) => {
+        if (!ArrayBuffer.isView(bytes)) throw new TypeError('Not a Uint8Array');
+        store(this.uri, Buffer.concat([Buffer.from(files.get(this.uri) ?? []), bytes]));
+      },
       close() {},
     };
     return handle;
@@ -62,6 +68,10 @@ export class File extends Item {
     target.create();
     files.set(target.uri, files.get(this.uri));
     files.delete(this.uri);
+  }
+  async move(target) {
+    if (this.uri.startsWith('content:')) throw new Error('Content provider file cannot be moved');
+    this.moveSync(target);
   }
   /** A copy that runs out of room leaves its beginning behind. */
   async copy(target) {

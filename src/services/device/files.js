@@ -27,12 +27,20 @@ export async function share(name, produce) {
   folder.create();
   const file = new File(folder, name);
   file.create();
+  // Not `write` with `append`, which on a full iPhone raises an exception that nothing can catch.
+  const handle = file.open();
   try {
-    await produce((pieces) => pieces.forEach((piece) => file.write(piece, { append: true })));
+    await produce((pieces) =>
+      pieces.forEach((piece) =>
+        handle.writeBytes(typeof piece === 'string' ? new TextEncoder().encode(piece) : piece),
+      ),
+    );
   } catch (cause) {
     // Half an archive would keep a full disk full.
     deleteShared();
     throw cause;
+  } finally {
+    handle.close();
   }
   await shareAsync(file.uri, BY_EXTENSION[name.slice(name.lastIndexOf('.') + 1)]);
 }
