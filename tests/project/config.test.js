@@ -63,7 +63,11 @@ describe('what a phone build gets', () => {
       Object.keys(ios.infoPlist)
         .filter((key) => key.endsWith('UsageDescription'))
         .sort(),
-    ).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+    ).toEqual([
+      'NSCameraUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
     expect(ios.infoPlist.NSCameraUsageDescription).toMatch(/barcode.*receipt/);
     expect(ios.entitlements).toEqual({});
   });
