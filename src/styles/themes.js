@@ -16,6 +16,8 @@ const lightColors = {
   scrim: '#1C1219A6',
   onCamera: '#FFFFFF',
   thumb: '#FFFFFF',
+  // Behind a picture that may be transparent, whose text is likely to be black.
+  paper: '#FFFFFF',
 
   red: '#B0231C',
   redSoft: '#FCE6E3',
@@ -52,6 +54,7 @@ const darkColors = {
   accentOnInverse: '#A52F57',
   greenOnInverse: '#2C6749',
   scrim: '#000000B3',
+  paper: '#FFFFFF',
   onCamera: '#FFFFFF',
   thumb: '#FFFFFF',
 

@@ -7,6 +7,7 @@ export const LIMITS = Object.freeze({
   paoMonths: 60,
   volume: 100_000,
   photoMegabytes: 25,
+  photoPages: 10,
   sheetMegabytes: 10,
   unpackedMegabytes: 100,
   jsonMegabytes: 50,

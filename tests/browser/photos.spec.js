@@ -155,3 +155,36 @@ test('the scripts that Home waits for are within 950 kB, and have no chart or ph
     expect([mark, anywhere.includes(mark), atStart.includes(mark)]).toEqual([mark, true, false]);
   }
 });
+
+test('a five-screen screenshot is read by scrolling, and a transparent one on white in the dark', async ({
+  app,
+  page,
+}) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  const base64 = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 1170, height: 12660 });
+    const context = Object.assign(canvas.getContext('2d'), { font: '48px sans-serif' });
+    for (let line = 1; line < 120; line += 1) context.fillText(`Line ${line}`, 40, line * 105);
+    return canvas.toDataURL().split(',')[1];
+  });
+  await openForm(app);
+  await app.pickFile('Choose a receipt photo', {
+    name: 'order.png',
+    mimeType: 'image/png',
+    buffer: Buffer.from(base64, 'base64'),
+  });
+  await save(app);
+  const sizes = Object.values(await app.photos()).map((png) => [
+    png.readUInt32BE(16),
+    png.readUInt32BE(20),
+  ]);
+  expect(sizes.map(([width]) => width)).toEqual(Array(8).fill(1170));
+  expect(sizes.reduce((sum, [, height]) => sum + height, 0)).toBe(12660);
+
+  await app.tap('View receipt photo');
+  await expect(page.getByTestId('stage')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+  const last = page.getByLabel('Page 8 of 8').first();
+  await expect.poll(async () => Math.round((await last.boundingBox()).width)).toBe(390);
+  await last.scrollIntoViewIfNeeded();
+  await expect(app.button('Share page 8')).toBeVisible();
+});

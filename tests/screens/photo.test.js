@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { strFromU8, unzipSync } from 'fflate';
 
+import { deleteProduct } from '@/services/products/editing';
+import { exportData } from '@/services/transfer/exporting';
 import {
   field,
   fillForm,
@@ -211,4 +213,48 @@ test('Delete all data takes the photos too', async () => {
   await tap('Delete all data');
   await tap('Delete everything');
   expect([...files.keys()]).toEqual([]);
+});
+
+describe('a long receipt', () => {
+  test.each([
+    [1170, 12660, 8, 1170],
+    [12660, 1170, 8, 1170],
+    [3000, 9000, 3, 1600],
+    [1170, 2532, 1, 739],
+    [300, 1500, 1, 300],
+  ])('of %i × %i is kept in %i pages, %i across', async (width, height, count, across) => {
+    await openForm();
+    gallery.next = { width, height };
+    await tap('Choose a receipt photo');
+    await tap('Save');
+    const pages = photoNames().map(storedPhoto);
+    expect(pages.map((page) => Math.min(page.width, page.height))).toEqual(
+      Array(count).fill(across),
+    );
+    expect(Math.max(...pages.flatMap(Object.values))).toBeLessThanOrEqual(1600);
+    expect(temporaryFiles()).toEqual([]);
+  });
+
+  test('is read page by page, exported whole and deleted whole', async () => {
+    await openForm();
+    gallery.next = { width: 1170, height: 4500 };
+    await tap('Choose a receipt photo');
+    await tap('Save');
+    await tap('View receipt photo');
+    expect(screen.getAllByLabelText(/^Page \d of 3$/)).toHaveLength(3);
+    await tap('Share page 1');
+    expect(shareAsync.mock.lastCall[0]).toMatch(/-1of3\.jpg$/);
+    await act(exportData);
+    expect(Object.keys(unzipSync(files.get(shareAsync.mock.lastCall[0])))).toHaveLength(4);
+    await act(() => deleteProduct(stored().id));
+    expect(photoNames()).toEqual([]);
+  });
+
+  test('past ten pages is refused, and leaves no file', async () => {
+    await openForm();
+    gallery.next = { width: 1170, height: 16_001 };
+    await tap('Choose a receipt photo');
+    expect(screen.getByText(/too long: the limit is 10 pages/)).toBeVisible();
+    expect(temporaryFiles()).toEqual([]);
+  });
 });

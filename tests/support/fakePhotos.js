@@ -46,12 +46,17 @@ export const picker = {
 
 function manipulate(source) {
   const size = {};
+  let cut;
   const context = {
     resize: (wanted) => Object.assign(size, wanted) && context,
+    crop: (wanted) => (cut = wanted) && context,
     release() {},
     async renderAsync() {
-      const { width, height } = typeof source === 'string' ? JSON.parse(files.get(source)) : source;
-      if (!width) throw new Error('Could not load the image');
+      const whole = typeof source === 'string' ? JSON.parse(files.get(source)) : source;
+      if (!whole.width) throw new Error('Could not load the image');
+      const { width, height, originX = 0, originY = 0 } = cut ?? whole;
+      if (originX + width > whole.width || originY + height > whole.height)
+        throw new Error('Invalid crop');
       const scale = size.width / width || size.height / height || 1;
       const image = { width: Math.round(width * scale), height: Math.round(height * scale) };
       return {
@@ -70,6 +75,13 @@ function manipulate(source) {
 export const manipulator = {
   ImageManipulator: { manipulate },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+};
+
+export const loader = {
+  async getSize(uri) {
+    const { width, height } = JSON.parse(files.get(uri));
+    return [width, height];
+  },
 };
 
 const filesIn = (folder) =>

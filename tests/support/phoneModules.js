@@ -13,6 +13,10 @@ jest.mock('expo', () => ({
 }));
 jest.mock('expo-image-picker', () => require('./fakePhotos').picker);
 jest.mock('expo-image-manipulator', () => require('./fakePhotos').manipulator);
+jest.mock('react-native/Libraries/Image/NativeImageLoaderIOS', () => ({
+  __esModule: true,
+  default: require('./fakePhotos').loader,
+}));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));

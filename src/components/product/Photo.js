@@ -9,8 +9,12 @@ import { findPhotoUri, knownPhotoUri } from '@/services/photos/stored';
 import { useStore } from '@/services/state/store';
 import { color } from '@/styles/themes';
 import { radius } from '@/styles/tokens';
+import { mimeTypeOf } from '@/utils/product/photos';
 
 const CORNER = 0.28;
+
+/** @param {string} name */
+export const groundOf = (name) => (mimeTypeOf(name) === 'image/png' ? 'paper' : 'sunken');
 
 /**
  * @param {string} name
@@ -57,7 +61,7 @@ export function Photo({ name, stagedUri, size, placeholder }) {
         width: size,
         height: size,
         borderRadius: size * CORNER,
-        backgroundColor: colors.sunken,
+        backgroundColor: colors[groundOf(name)],
       }}
     />
   );

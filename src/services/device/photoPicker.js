@@ -1,7 +1,9 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-import { shrunkTo } from '@/utils/product/photos';
+import { LONGEST_EDGE, pageCuts, shrunkTo } from '@/utils/product/photos';
+
+/** @import { ImageRef } from 'expo-image-manipulator' */
 
 /** @typedef {'camera' | 'library'} Source */
 /** @typedef {ImagePicker.ImagePickerAsset} Picked */
@@ -29,13 +31,16 @@ export async function pending() {
 }
 
 /**
- * @param {string | import('expo-image-manipulator').ImageRef} source
+ * @param {string | ImageRef} source
  * @param {ReturnType<typeof shrunkTo>} size
+ * @param {ReturnType<typeof pageCuts>[number]} [cut]
  */
-async function render(source, size) {
+async function render(source, size, cut) {
   const context = ImageManipulator.manipulate(source);
   try {
-    return await (size ? context.resize(size) : context).renderAsync();
+    if (cut) context.crop(cut);
+    if (size) context.resize(size);
+    return await context.renderAsync();
   } finally {
     context.release();
   }
@@ -44,22 +49,33 @@ async function render(source, size) {
 /**
  * Always encodes anew, which turns the picture upright and drops its location data.
  * @param {Picked} picked
- * @param {number} longestEdge
- * @returns {Promise<{ uri: string, extension: string }>} A temporary file.
+ * @param {import('@/utils/product/photos').PhotoField} field
+ * @param {(uri: string) => void} onPage Gets each page's temporary file, in order.
+ * @returns {Promise<string>} Their extension.
  */
-export async function encode(picked, longestEdge) {
-  const first = await render(picked.uri, shrunkTo(picked, longestEdge));
-  // The picker's sizes can be 0, or those of the picture on its side.
-  const excess = shrunkTo(first, longestEdge);
-  const image = excess ? await render(first, excess) : first;
+export async function encode(picked, field, onPage) {
+  const longest = LONGEST_EDGE[field];
+  /** @param {import('@/utils/product/photos').Size} size */
+  const cutsOf = (size) => (field === 'receiptPhotoPath' ? pageCuts(size) : []);
   const isPng = MAY_BE_TRANSPARENT.test(picked.mimeType ?? '');
+  const format = isPng ? SaveFormat.PNG : SaveFormat.JPEG;
+
+  // The picker's sizes can be 0, or those of the picture on its side.
+  const whole = await render(
+    picked.uri,
+    cutsOf(picked).length > 0 ? null : shrunkTo(picked, longest),
+  );
   try {
-    const { uri } = await image.saveAsync({
-      format: isPng ? SaveFormat.PNG : SaveFormat.JPEG,
-      compress: JPEG_QUALITY,
-    });
-    return { uri, extension: isPng ? 'png' : 'jpg' };
+    const cuts = cutsOf(whole);
+    for (const cut of cuts.length > 0 ? cuts : [undefined]) {
+      const page = await render(whole, shrunkTo(cut ?? whole, longest), cut);
+      const saved = await page
+        .saveAsync({ format, compress: JPEG_QUALITY })
+        .finally(() => page.release());
+      onPage(saved.uri);
+    }
   } finally {
-    new Set([first, image]).forEach((ref) => ref.release());
+    whole.release();
   }
+  return isPng ? 'png' : 'jpg';
 }

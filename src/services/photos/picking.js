@@ -7,7 +7,7 @@ import {
 } from '@/services/device/interruption';
 import { logFailure } from '@/services/device/log';
 import { LIMITS, MEGABYTE } from '@/utils/limits';
-import { LONGEST_EDGE, photoName } from '@/utils/product/photos';
+import { pagesOf, photoName } from '@/utils/product/photos';
 import { fail, Refusal } from '@/utils/result';
 import { dropStaged, removeTemporary, staged } from './stored';
 
@@ -49,13 +49,18 @@ const stage = (field, choose) =>
   attempt(async () => {
     const picked = await choose();
     if (!picked) return null;
+    /** @type {string[]} */
+    const uris = [];
     try {
       if ((picked.fileSize ?? 0) > LIMITS.photoMegabytes * MEGABYTE)
         throw new Refusal(fail('photoTooLarge', LIMITS.photoMegabytes));
-      const { uri, extension } = await (await loadPicker()).encode(picked, LONGEST_EDGE[field]);
-      const name = photoName(randomId(), extension, new Date());
-      staged.set(name, uri);
+      const extension = await (await loadPicker()).encode(picked, field, (uri) => uris.push(uri));
+      const name = photoName(randomId(), { extension, pages: uris.length }, new Date());
+      pagesOf(name).forEach((page, index) => staged.set(page, uris[index]));
       return name;
+    } catch (cause) {
+      uris.forEach(removeTemporary);
+      throw cause;
     } finally {
       // The picker's copy still holds the place where it was taken.
       removeTemporary(picked.uri);
@@ -92,4 +97,4 @@ export const recoverPhoto = (field) => stage(field, async () => (await loadPicke
 export const stagedUri = (name) => staged.get(name);
 
 /** @param {string[]} names Those that were staged for a form which has now closed. */
-export const discardPhotos = (names) => names.forEach(dropStaged);
+export const discardPhotos = (names) => names.flatMap(pagesOf).forEach(dropStaged);

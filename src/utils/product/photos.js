@@ -1,3 +1,6 @@
+import { LIMITS } from '@/utils/limits';
+import { fail, Refusal } from '@/utils/result';
+
 /** @import { ProductFields } from '@/utils/records/schema' */
 
 /** @typedef {keyof typeof LONGEST_EDGE} PhotoField */
@@ -16,11 +19,30 @@ export function photoIn(product, field) {
   return name && BARE_NAME.test(name) ? name : null;
 }
 
-/** @param {object} product Any other record names none. */
-export const photosOf = (product) => PHOTO_FIELDS.flatMap((field) => photoIn(product, field) ?? []);
+// A record names the first page of a photo that has several, and that name says how many there are.
+const FIRST_PAGE = /-1of([2-9]|10)(?=\.\w+$)/;
 
-/** @type {(id: string, extension: string, now: Date) => string} */
-export const photoName = (id, extension, now) => `${now.getTime()}-${id}.${extension}`;
+/**
+ * The names of a photo's files, in order.
+ * @param {string} name
+ */
+export function pagesOf(name) {
+  const count = Number(FIRST_PAGE.exec(name)?.[1] ?? 1);
+  return Array.from({ length: count }, (_, index) =>
+    name.replace(FIRST_PAGE, `-${index + 1}of${count}`),
+  );
+}
+
+/**
+ * Every file that it names.
+ * @param {object} product Any other record names none.
+ */
+export const photosOf = (product) =>
+  PHOTO_FIELDS.flatMap((field) => photoIn(product, field) ?? []).flatMap(pagesOf);
+
+/** @type {(id: string, file: { extension: string, pages: number }, now: Date) => string} */
+export const photoName = (id, { extension, pages }, now) =>
+  `${now.getTime()}-${id}${pages > 1 ? `-1of${pages}` : ''}.${extension}`;
 
 /** @param {string} name */
 export const mimeTypeOf = (name) => (name.endsWith('.png') ? 'image/png' : 'image/jpeg');
@@ -33,12 +55,37 @@ const DAY_MS = 86_400_000;
  */
 export const isOldPhoto = (name, now) => !(now.getTime() - parseInt(name, 10) < DAY_MS);
 
+/** @typedef {{ width: number, height: number }} Size */
+
 /**
- * @param {{ width: number, height: number }} size
+ * @param {Size} size
  * @param {number} longest
  * @returns {{ width: number } | { height: number } | null} Null where it fits: none is enlarged.
  */
 export function shrunkTo({ width, height }, longest) {
   if (Math.max(width, height) <= longest) return null;
   return width >= height ? { width: longest } : { height: longest };
+}
+
+// One screenshot of a tall phone, at up to 21:9, stays one page.
+const LONGEST_RATIO = 2.35;
+// A phone's screen, near enough. A wider page would only make more of them.
+const PAGE_WIDTH = 1200;
+
+/**
+ * Where to cut a receipt that would be too narrow to read if it were shrunk whole.
+ * @type {(size: Size) => (Size & { originX: number, originY: number })[]} None for any other.
+ */
+export function pageCuts({ width, height }) {
+  const [across, along] = [Math.min(width, height), Math.max(width, height)];
+  const longest = LONGEST_EDGE.receiptPhotoPath;
+  if (along <= longest || along <= LONGEST_RATIO * across) return [];
+  const count = Math.ceil((along * Math.min(1, PAGE_WIDTH / across)) / longest);
+  if (count > LIMITS.photoPages) throw new Refusal(fail('photoTooLong', LIMITS.photoPages));
+  return Array.from({ length: count }, (_, index) => {
+    const [start, end] = [index, index + 1].map((cut) => Math.round((cut * along) / count));
+    return height > width
+      ? { originX: 0, originY: start, width, height: end - start }
+      : { originX: start, originY: 0, width: end - start, height };
+  });
 }

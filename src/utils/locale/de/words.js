@@ -425,6 +425,8 @@ export const words = {
     },
     preparing: 'Foto lädt …',
     share: 'Teilen',
+    sharePage: (page) => `Seite ${page} teilen`,
+    page: (page, count) => `Seite ${page} von ${count}`,
     zoomIn: 'Vergrößern',
     zoomOut: 'Verkleinern',
     missingTitle: 'Dieses Foto ist nicht auf dem Gerät',
@@ -659,6 +661,8 @@ export const words = {
       'Die Kamera hat kein Bild geliefert. Versuch es erneut oder wähle aus der Galerie.',
     notAPicture: 'Die Datei ließ sich nicht als Bild lesen. Nimm ein JPEG oder PNG.',
     photoTooLarge: (megabytes) => `Das Bild ist zu groß: höchstens ${megabytes} MB.`,
+    photoTooLong: (pages) =>
+      `Das Bild ist zu lang: höchstens ${pages} Seiten. Schneide es auf den nötigen Teil zu.`,
     noRoomForPhoto: 'Der Speicher ist zu voll für das Foto. Schaff Platz und versuch es erneut.',
     shareFailed: 'Das Foto ließ sich nicht teilen. Versuch es erneut.',
     languageFailed: 'Die Sprache ließ sich nicht laden. Versuch es erneut.',

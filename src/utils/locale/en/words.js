@@ -475,6 +475,10 @@ export const words = {
     },
     preparing: 'Preparing the photo…',
     share: 'Share',
+    /** @param {number} page */
+    sharePage: (page) => `Share page ${page}`,
+    /** @type {(page: number, count: number) => string} */
+    page: (page, count) => `Page ${page} of ${count}`,
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     missingTitle: 'This photo is not on this device',
@@ -762,6 +766,9 @@ export const words = {
     notAPicture: 'That file could not be read as a picture. Try a JPEG or a PNG.',
     /** @param {number} megabytes */
     photoTooLarge: (megabytes) => `That picture is too large: the limit is ${megabytes} MB.`,
+    /** @param {number} pages */
+    photoTooLong: (pages) =>
+      `That picture is too long: the limit is ${pages} pages. Crop it to the part that you need.`,
     noRoomForPhoto: 'Storage is too full for the photo. Free some space and try again.',
     languageFailed: 'Could not load that language. Try again.',
     shareFailed: 'Could not share the photo. Try again.',

@@ -429,6 +429,8 @@ export const words = {
     },
     preparing: 'Preparando la foto…',
     share: 'Compartir',
+    sharePage: (page) => `Compartir página ${page}`,
+    page: (page, count) => `Página ${page} de ${count}`,
     zoomIn: 'Acercar',
     zoomOut: 'Alejar',
     missingTitle: 'Esta foto no está en el dispositivo',
@@ -664,6 +666,8 @@ export const words = {
     cameraFailed: 'La cámara no ha dado ninguna imagen. Vuelve a intentarlo o elige de la galería.',
     notAPicture: 'Ese archivo no se puede leer como imagen. Prueba con un JPEG o un PNG.',
     photoTooLarge: (megabytes) => `La imagen es demasiado grande: el límite es de ${megabytes} MB.`,
+    photoTooLong: (pages) =>
+      `La imagen es demasiado larga: el límite es de ${pages} páginas. Recorta la parte que necesites.`,
     noRoomForPhoto: 'No queda espacio para la foto. Libera un poco y vuelve a intentarlo.',
     shareFailed: 'No se ha podido compartir la foto. Vuelve a intentarlo.',
     languageFailed: 'No se ha podido cargar el idioma. Vuelve a intentarlo.',

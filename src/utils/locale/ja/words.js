@@ -403,6 +403,8 @@ export const words = {
     },
     preparing: '写真を準備中…',
     share: '共有',
+    sharePage: (page) => `${page}ページ目を共有`,
+    page: (page, count) => `${page}/${count}ページ`,
     zoomIn: '拡大',
     zoomOut: '縮小',
     missingTitle: 'この写真は端末にありません',
@@ -625,6 +627,8 @@ export const words = {
     cameraFailed: '撮影できませんでした。もう一度試すか、アルバムから選んでください。',
     notAPicture: '画像として読めません。JPEGかPNGをお使いください。',
     photoTooLarge: (megabytes) => `画像が大きすぎます。上限は${megabytes} MBです。`,
+    photoTooLong: (pages) =>
+      `画像が長すぎます。上限は${pages}ページです。必要な部分を切り抜いてください。`,
     noRoomForPhoto: '写真を保存する空きがありません。空き容量を増やしてください。',
     shareFailed: '共有できませんでした。もう一度お試しください。',
     languageFailed: '言語を読み込めませんでした。もう一度お試しください。',

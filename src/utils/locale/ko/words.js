@@ -405,6 +405,8 @@ export const words = {
     },
     preparing: '사진 준비 중…',
     share: '공유',
+    sharePage: (page) => `${page}쪽 공유`,
+    page: (page, count) => `${count}쪽 중 ${page}쪽`,
     zoomIn: '확대',
     zoomOut: '축소',
     missingTitle: '이 기기에 없는 사진이에요',
@@ -628,6 +630,8 @@ export const words = {
     cameraFailed: '사진이 찍히지 않았어요. 다시 시도하거나 앨범에서 골라 주세요.',
     notAPicture: '사진으로 읽을 수 없는 파일이에요. JPEG나 PNG를 써 주세요.',
     photoTooLarge: (megabytes) => `사진이 너무 커요. 최대 ${megabytes}MB예요.`,
+    photoTooLong: (pages) =>
+      `사진이 너무 길어요. 최대 ${pages}쪽이에요. 필요한 부분만 잘라 주세요.`,
     noRoomForPhoto: '사진을 저장할 공간이 없어요. 공간을 비운 뒤 다시 시도해 주세요.',
     shareFailed: '공유하지 못했어요. 다시 시도해 주세요.',
     languageFailed: '언어를 불러오지 못했어요. 다시 시도해 주세요.',
