@@ -71,11 +71,7 @@ export async function probe(entries) {
     collection,
     dates: DATES.map((text) => readDate(text, 'printed', TODAY)),
     drafts: TYPED.map((edits) =>
-      readDraft(
-        composeDraft({ stored: draftOf(first), found: {}, edits }, TODAY, en),
-        first,
-        TODAY,
-      ),
+      readDraft(composeDraft(draftOf(first), edits, TODAY, en), first, TODAY),
     ),
     home: groupForHome(products, TODAY).groups.map(({ data }) => ids(data)),
     byName: ids(sortProducts(products, 'name')),

@@ -20,7 +20,7 @@ import { deferred } from './deferred';
  *   Form: (FormParams & { resumed?: InterruptedForm }) | undefined,
  *   Photo: { id: string, field: import('@/utils/product/photos').PhotoField },
  *   Figure: import('@/utils/insights/figures').Figure,
- *   Scan: { locationId?: string } | undefined,
+ *   Scan: Pick<FormParams, 'haulId' | 'currency'> | undefined,
  *   Locations: undefined,
  *   Upcoming: undefined,
  *   Pro: undefined,

@@ -20,7 +20,8 @@ import { dropStaged, removeTemporary, staged } from './stored';
  * @property {string} [id] The product to edit.
  * @property {string} [againId] The product to buy again.
  * @property {string} [barcode]
- * @property {string} [locationId] Kept from the product before.
+ * @property {string} [haulId] The product saved before, by "Save and add another".
+ * @property {string} [currency] The one that its form showed.
  * @property {'Scan'} [from] Where "Save and add another" returns to, if not to the form.
  */
 
@@ -28,6 +29,7 @@ import { dropStaged, removeTemporary, staged } from './stored';
  * @typedef {object} InterruptedForm
  * @property {FormParams} params
  * @property {import('@/utils/form/draft').Edits} edits
+ * @property {import('@/utils/form/sources').SourceIds} sourceIds
  * @property {import('@/utils/product/photos').PhotoField} field The photo that the user was picking.
  */
 

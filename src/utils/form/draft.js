@@ -27,6 +27,7 @@ import { oneLine } from '@/utils/text/cleaning';
  */
 
 /** @typedef {Partial<Draft>} Edits What the user has set. */
+/** @typedef {Partial<ProductFields> & { hasNoDate?: boolean }} Values What the form is given. */
 
 /** @type {(day: Day | null | undefined) => DateEntry} */
 const entryOf = (day) => (day ? { day } : '');
@@ -37,8 +38,11 @@ const unlessBlank = (entry) => (typeof entry === 'string' && !oneLine(entry) ? n
 /** @type {(a: Draft[keyof Draft], b: Draft[keyof Draft]) => boolean} */
 export const isSameEntry = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
 
+/** @param {Values} product */
+export const lacksDates = ({ shelfLifeDate, paoMonths }) => !shelfLifeDate && !paoMonths;
+
 /**
- * @param {Partial<ProductFields>} product
+ * @param {Values} product
  * @returns {Draft}
  */
 export function draftOf(product) {
@@ -51,7 +55,7 @@ export function draftOf(product) {
     ]),
     ...(shelfMonths && { shelfLifeDate: { day: product.madeDate, isMadeOn: true } }),
     shelfMonths: shelfMonths ?? USUAL_SHELF_MONTHS,
-    hasNoDate: 'createdAt' in product && !product.shelfLifeDate && !product.paoMonths,
+    hasNoDate: (product.hasNoDate ?? 'createdAt' in product) && lacksDates(product),
     newLocation: '',
   });
 }
@@ -75,6 +79,9 @@ export function withChange(edits, change, shown) {
   if (change.openedDate !== undefined && (next.state === 'unopened' || next.state === 'inUse')) {
     next.state = unlessBlank(change.openedDate) ? 'inUse' : 'unopened';
   }
+  // A typed amount keeps the unit that stood beside it, wherever that came from.
+  if (change.volume) next.volumeUnit ??= shown.volumeUnit;
+  if (change.price) next.currency ??= shown.currency;
   const volume = readVolume(change.volume ?? shown.volume);
   if (volume.ok && volume.value?.unit) {
     if (change.volumeUnit) next.volume = String(volume.value.amount);
@@ -99,31 +106,23 @@ function classify({ name, type, category }, vocabulary) {
 }
 
 /**
- * What the form shows: the stored product, its gaps filled by the barcode or a suggestion, under the user's edits. Nothing
- * derived is kept, so a tap that the user takes back leaves no trace.
- * @param {{ stored: Draft, found: Partial<ProductFields>, edits: Edits }} layers
+ * What the form shows: what it was given, under the user's edits. Nothing derived is kept, so a tap
+ * that the user takes back leaves no trace.
+ * @param {Draft} given
+ * @param {Edits} edits
  * @param {Day} today
  * @param {Vocabulary} vocabulary
  * @returns {Draft}
  */
-export function composeDraft({ stored, found, edits }, today, vocabulary) {
-  const told = draftOf(found);
-  const isGap = (/** @type {keyof Draft} */ field) =>
-    field === 'volumeUnit' ? !stored.volume && edits.volume === undefined : !stored[field];
-  const filled = Object.fromEntries(
-    fieldsWith('isOnBarcode')
-      .filter(isGap)
-      .map((field) => [field, told[field]]),
-  );
-
+export function composeDraft(given, edits, today, vocabulary) {
   // Unopened hides a typed date, which is back when another state is tapped.
   const typed = edits.state === 'unopened' ? undefined : edits.openedDate;
   const { state, openedDate } = openingAfter(
-    { state: stored.state, openedDate: unlessBlank(stored.openedDate) },
+    { state: given.state, openedDate: unlessBlank(given.openedDate) },
     { state: edits.state, openedDate: typed === undefined ? undefined : unlessBlank(typed) },
     entryOf(today),
   );
-  const entered = { ...stored, ...filled, ...edits, state, openedDate: openedDate ?? typed ?? '' };
+  const entered = { ...given, ...edits, state, openedDate: openedDate ?? typed ?? '' };
   const draft = { ...entered, ...classify(entered, vocabulary) };
   const paid = readPrice(draft.price, draft.currency ?? '');
   return paid.ok && paid.value ? { ...draft, currency: paid.value.currency } : draft;

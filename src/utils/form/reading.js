@@ -12,7 +12,7 @@ import { draftOf, isSameEntry } from './draft';
 /** @import { DateReading, KnownDate } from '@/utils/input/date' */
 /** @import { ProductFields } from '@/utils/records/schema' */
 /** @import { Message, Result } from '@/utils/result' */
-/** @import { DateEntry, DateField, Draft, TypedField } from './draft' */
+/** @import { DateEntry, DateField, Draft, TypedField, Values } from './draft' */
 
 /** @typedef {Partial<Record<keyof Draft, Message>>} Messages */
 
@@ -67,12 +67,12 @@ const warningsOf = ({ openedDate, shelfLifeDate, barcode }) => ({
 
 /**
  * @param {Draft} draft
- * @param {ProductFields | undefined} saved The product being edited.
+ * @param {Values} given The product being edited, with what was filled in from others.
  * @param {Day} today
  * @returns {DraftReading}
  */
-export function readDraft(draft, saved, today) {
-  const stored = draftOf(saved ?? {});
+export function readDraft(draft, given, today) {
+  const stored = draftOf(given);
   /** @type {Pick<DraftReading, 'errors' | 'known' | 'choices'>} */
   const { errors: unread, known, choices } = { errors: {}, known: {}, choices: {} };
 
@@ -90,7 +90,7 @@ export function readDraft(draft, saved, today) {
     const result = isAsStored(field, draft, stored)
       ? undefined
       : FIELDS[field].read?.(draft[field], draft);
-    read[field] = result ? valueOf(field, result) : (saved?.[field] ?? null);
+    read[field] = result ? valueOf(field, result) : (given[field] ?? null);
   }
   for (const field of fieldsWith('source')) {
     const result = readDateField(field, draft, stored, today);

@@ -1,10 +1,8 @@
 import { groupBy } from '@/utils/lists';
 import { oncePerRecord } from '@/utils/oncePerRecord';
-import { fieldsWith } from '@/utils/product/fields';
 import { nameKey, wordsOf } from '@/utils/text/folding';
 
-/** @import { Day } from '@/utils/calendar/days' */
-/** @import { Product, ProductFields } from '@/utils/records/schema' */
+/** @import { Product } from '@/utils/records/schema' */
 
 const MOST_SUGGESTED = 6;
 
@@ -61,39 +59,4 @@ export function productsLike(products, { name, brand }) {
     .filter(({ text }) => starts.every((start) => text.includes(start)))
     .slice(0, MOST_SUGGESTED)
     .map(({ product }) => product);
-}
-
-/**
- * What every jar of a product has in common.
- * @type {(product: Product) => Partial<ProductFields>}
- */
-const sharedFieldsOf = (product) =>
-  Object.fromEntries(fieldsWith('isOnBarcode').map((field) => [field, product[field]]));
-
-/**
- * What a suggestion fills in. The shade is left out, since it is likely to be another.
- * @type {(product: Product) => Partial<ProductFields>}
- */
-export const suggestedFields = (product) => ({
-  ...sharedFieldsOf(product),
-  shade: null,
-  swatch: null,
-});
-
-/**
- * A new jar of it, bought today.
- * @type {(product: Product, today: Day) => Partial<ProductFields>}
- */
-export function repurchaseOf(product, today) {
-  const { barcode, photoPath, locationId, price, currency, channel } = product;
-  return {
-    ...sharedFieldsOf(product),
-    barcode,
-    photoPath,
-    locationId,
-    price,
-    currency,
-    channel,
-    purchaseDate: today,
-  };
 }

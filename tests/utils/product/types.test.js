@@ -37,7 +37,7 @@ test.each([
   [{ name: 'Oil', category: 'skincare' }, { name: 'Lip Oil' }, 'skincare', null],
   [{ name: 'Lip Oil', category: 'makeup', type: 'newer' }, { name: 'Mascara' }, 'makeup', 'newer'],
 ])('%j with %j is %s, %s', (stored, edits, category, type) =>
-  expect(composeDraft({ stored: draftOf(stored), found: {}, edits }, TODAY, en)).toMatchObject({
+  expect(composeDraft(draftOf(stored), edits, TODAY, en)).toMatchObject({
     category,
     type,
   }),

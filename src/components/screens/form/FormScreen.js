@@ -17,16 +17,13 @@ export function FormScreen({ route, navigation }) {
   if (stored && stored !== saved) setSaved(stored);
   if (params.id && !saved) return <ProductGone />;
 
-  /** @type {(id: string, addsAnother: boolean) => void} */
-  function leave(id, addsAnother) {
+  /** @param {import('./ProductForm').Outcome} outcome */
+  function leave({ id, currency, addsAnother }) {
     const product = findById(useStore.getState().products, id);
     if (saved) return navigation.goBack();
     if (!addsAnother || !product) return navigation.replace('Product', { id });
     showToast(message('saved', shadedName(product)));
-    navigation.replace(
-      params.from === 'Scan' ? 'Scan' : 'Form',
-      product.locationId ? { locationId: product.locationId } : undefined,
-    );
+    navigation.replace(params.from === 'Scan' ? 'Scan' : 'Form', { haulId: id, currency });
   }
 
   return <ProductForm saved={saved} params={params} resumed={resumed} onSaved={leave} />;

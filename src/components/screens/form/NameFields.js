@@ -9,8 +9,8 @@ const Pair = styled(Row)`
   align-items: flex-start;
 `;
 
-/** @param {{ form: import('./useProductForm').Form, isEditing: boolean }} props */
-export function NameFields({ form, isEditing }) {
+/** @param {{ form: import('./useProductForm').Form }} props */
+export function NameFields({ form }) {
   const isMakeup = form.draft.category === 'makeup';
 
   /** @param {string} field */
@@ -28,7 +28,7 @@ export function NameFields({ form, isEditing }) {
           <TextField
             {...form.textProps('name')}
             {...thenTo('brand')}
-            autoFocus={!isEditing && !form.repurchased}
+            autoFocus={!form.isEditing && !form.repurchased}
           />
         </Stack>
         <Stack style={{ flex: 2 }}>

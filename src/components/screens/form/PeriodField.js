@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { styled } from 'styled-components/native';
 
 import { Chip, Chips } from '@/components/ui/Chips';
@@ -29,8 +30,10 @@ export function PeriodField({ form }) {
   const { words } = useLocale();
   const { paoMonths } = form.reading.values;
   const { label, error, warning, value, ...input } = form.textProps('paoMonths');
-  const isOnChip =
-    paoMonths !== null && USUAL_PERIODS.includes(paoMonths) && form.focused !== 'paoMonths';
+  // On the way to 30, a typed 3 stays in the box. A chip's 3 never shows there.
+  const [isTyping, setTyping] = useState(false);
+  if (isTyping && form.focused !== 'paoMonths') setTyping(false);
+  const isOnChip = paoMonths !== null && USUAL_PERIODS.includes(paoMonths) && !isTyping;
   const echo =
     paoMonths && !isOnChip && value !== String(paoMonths)
       ? words.form.months(paoMonths)
@@ -41,7 +44,10 @@ export function PeriodField({ form }) {
   const typical = type && TYPES[type].typicalMonths;
 
   /** @param {number} months */
-  const choose = (months) => form.change({ paoMonths: String(months) });
+  function choose(months) {
+    setTyping(false);
+    form.change({ paoMonths: String(months) });
+  }
 
   return (
     <Field label={label} error={error} warning={warning} hint={echo}>
@@ -66,6 +72,10 @@ export function PeriodField({ form }) {
             isInvalid={Boolean(error)}
             placeholder={words.form.paoOther}
             value={isOnChip ? '' : value}
+            onChangeText={(text) => {
+              setTyping(true);
+              input.onChangeText(text);
+            }}
             style={SMALL}
           />
         </Other>

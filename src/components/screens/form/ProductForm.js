@@ -16,13 +16,9 @@ import { useProductForm } from './useProductForm';
 import { useSave } from './useSave';
 import { useSections } from './useSections';
 
-/**
- * @param {{
- *   saved: import('@/utils/records/schema').Product | undefined, params: import('@/services/photos/picking').FormParams,
- *   resumed: import('@/services/photos/picking').InterruptedForm | undefined,
- *   onSaved: (id: string, addsAnother: boolean) => void,
- * }} props
- */
+/** @typedef {{ id: string, currency: string, addsAnother: boolean }} Outcome */
+
+/** @param {Omit<import('./useProductForm').Opening, 'id'> & { onSaved: (outcome: Outcome) => void }} props */
 export function ProductForm({ saved, params, resumed, onSaved }) {
   const { words } = useLocale();
   const [id] = useState(() => saved?.id ?? newProductId());
@@ -31,9 +27,13 @@ export function ProductForm({ saved, params, resumed, onSaved }) {
   const addsAnother = useRef(false);
   const saving = useSave(form.repurchased, () => {
     guard.release();
-    onSaved(id, addsAnother.current);
+    onSaved({ id, currency: form.draft.currency ?? '', addsAnother: addsAnother.current });
   });
-  const sections = useSections(form.start, form.draft.category, resumed?.field);
+  const sections = useSections(
+    saved ?? { barcode: params.barcode },
+    form.draft.category,
+    resumed?.field,
+  );
   const scroll = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
 
   useEffect(() => holdRestart(), []);
@@ -69,19 +69,12 @@ export function ProductForm({ saved, params, resumed, onSaved }) {
   return (
     <>
       <FormPage
-        footer={
-          <SaveFooter
-            form={form}
-            isEditing={Boolean(saved)}
-            failure={saving.failure}
-            onSave={save}
-          />
-        }
+        footer={<SaveFooter form={form} failure={saving.failure} onSave={save} />}
         scrollRef={scroll}
       >
         {/* The answer shows where the user is looking: here after a scan, by the field after typing. */}
         {form.isScanned && <LookupBanner form={form} />}
-        <QuickFields form={form} isEditing={Boolean(saved)} />
+        <QuickFields form={form} />
         <FormSection form={form} section="details" {...sections.propsOf('details')} />
         <FormSection form={form} section="purchase" {...sections.propsOf('purchase')} />
       </FormPage>

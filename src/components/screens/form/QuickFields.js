@@ -11,6 +11,7 @@ import { plusMonths } from '@/utils/calendar/days';
 import { expiryOf } from '@/utils/product/expiry';
 import { STATES } from '@/utils/records/schema';
 import { DateField } from './DateField';
+import { FilledFrom } from './FilledFrom';
 import { KindFields } from './KindFields';
 import { LocationField } from './LocationField';
 import { MadeOnChoices } from './MadeOnChoices';
@@ -19,10 +20,10 @@ import { PeriodField } from './PeriodField';
 
 const MONTHS_AGO = [1, 3, 6, 12];
 
-/** @param {{ form: import('./useProductForm').Form, isEditing: boolean }} props */
-export function QuickFields({ form, isEditing }) {
+/** @param {{ form: import('./useProductForm').Form }} props */
+export function QuickFields({ form }) {
   const { words, format } = useLocale();
-  const { draft, reading, today, change } = form;
+  const { draft, reading, today, isEditing, change } = form;
   const expiry = expiryOf(reading.values);
   const isUndated = !draft.shelfLifeDate && !draft.paoMonths;
   const noDate = isUndated && !draft.hasNoDate && (
@@ -31,7 +32,8 @@ export function QuickFields({ form, isEditing }) {
   const hasNoDate = isUndated && draft.hasNoDate;
   return (
     <Stack gap="lg">
-      <NameFields form={form} isEditing={isEditing} />
+      <NameFields form={form} />
+      <FilledFrom form={form} />
       <KindFields form={form} />
       <DateField
         form={form}

@@ -12,12 +12,12 @@ const [WIDE, NARROW] = [{ flex: 3, paddingHorizontal: space.sm }, { flex: 2 }];
  * Save, and above it what stands in its way.
  * @param {{
  *   form: import('./useProductForm').Form, failure: import('@/utils/result').Message | null,
- *   isEditing: boolean, onSave: (next: { addsAnother: boolean }) => void,
+ *   onSave: (next: { addsAnother: boolean }) => void,
  * }} props
  */
-export function SaveFooter({ form, isEditing, failure, onSave }) {
+export function SaveFooter({ form, failure, onSave }) {
   const { words, format } = useLocale();
-  const { question, invalid, wasSubmitted } = form;
+  const { isEditing, question, invalid, wasSubmitted } = form;
   let problem = failure && format.message(failure);
   if (question) problem = words.form.whichDay(words.fields[question], form.causeOf(question) ?? '');
   else if (wasSubmitted && invalid.length > 0)

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { identifyBarcode } from '@/services/products/lookup';
 import { showToast } from '@/services/state/toasts';
@@ -28,10 +28,13 @@ function finishedBarcode(text, isTyping) {
 }
 
 /**
- * Identifies a scanned or typed barcode. `found` is what it tells of the product.
- * @param {{ id: string, saved: Product | undefined, text: string, isTyping: boolean }} field
+ * Identifies a scanned or typed barcode. `hit` is what the online lookup tells of the product.
+ * @param {{
+ *   id: string, saved: Product | undefined, text: string, isTyping: boolean,
+ *   onOwned: (productId: string) => void,
+ * }} field
  */
-export function useBarcodeLookup({ id, saved, text, isTyping }) {
+export function useBarcodeLookup({ id, saved, text, isTyping, onOwned }) {
   const finished = finishedBarcode(text, isTyping);
   const [entered, setEntered] = useState(finished ?? null);
   if (finished !== undefined && finished !== entered) setEntered(finished);
@@ -40,8 +43,7 @@ export function useBarcodeLookup({ id, saved, text, isTyping }) {
   const [answer, setAnswer] = useState(
     /** @type {Identification & { barcode: string } | null} */ (null),
   );
-  // For a user who scans an owned product and then enters the code of its new shade.
-  const [sibling, setSibling] = useState(NOTHING);
+  const reportOwned = useEffectEvent(onOwned);
 
   const current = answer?.barcode === barcode ? answer : null;
   const isAnswered = current !== null;
@@ -52,17 +54,16 @@ export function useBarcodeLookup({ id, saved, text, isTyping }) {
     identifyBarcode(barcode, { exceptId: id, signal: request.signal }).then((found) => {
       if (request.signal.aborted) return;
       setAnswer({ ...found, barcode });
-      if (found.kind === 'owned') setSibling({ ...found.fields, shade: null });
+      if (found.kind === 'owned') reportOwned(found.fields.id);
       if (found.kind === 'notFound' || found.kind === 'failed') showToast(message('notFound'));
     });
     return () => request.abort();
   }, [barcode, id, isAnswered]);
 
-  const told = current?.fields ?? NOTHING;
   return {
     /** @type {LookupStatus} */
     status: barcode ? (current ?? { kind: 'searching', barcode, fields: NOTHING }) : null,
     retry: () => setAnswer(null),
-    found: saved || told.name ? told : { ...sibling, brand: told.brand ?? sibling.brand },
+    hit: current?.kind === 'found' ? current.fields : NOTHING,
   };
 }

@@ -13,12 +13,12 @@ import { photosOf } from '@/utils/product/photos';
  * @param {Omit<InterruptedForm, 'field'> & { awaited: PhotoField | undefined, change: (edits: Edits) => void }} form
  *   `awaited` is the photo that the user was picking when Android closed the app.
  */
-export function usePhotoPicker({ params, edits, awaited, change }) {
+export function usePhotoPicker({ awaited, change, ...form }) {
   const [busyField, setBusyField] = useState(awaited);
   const [failure, setFailure] = useState(
     /** @type {{ field: PhotoField, message: Message } | null} */ (null),
   );
-  const own = useRef({ names: photosOf(/** @type {object} */ (edits)), isClosed: false });
+  const own = useRef({ names: photosOf(/** @type {object} */ (form.edits)), isClosed: false });
 
   /** @type {(field: PhotoField, result: Result<string | null>) => void} */
   function finish(field, result) {
@@ -52,7 +52,7 @@ export function usePhotoPicker({ params, edits, awaited, change }) {
       if (busyField) return;
       setBusyField(field);
       setFailure(null);
-      finish(field, await pickPhoto(source, { params, edits, field }));
+      finish(field, await pickPhoto(source, { ...form, field }));
     },
   };
 }

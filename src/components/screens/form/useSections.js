@@ -7,15 +7,15 @@ import { sectionOf } from '@/utils/product/fields';
 /** @import { Section } from '@/utils/product/fields' */
 
 /**
- * Which of the form's optional sections are unfolded: at first, those that hold something.
- * @param {Draft} draft
+ * Which of the form's optional sections are unfolded: at first, those that hold something of its own.
+ * @param {import('@/utils/form/draft').Values} own
  * @param {Draft['category']} category
  * @param {keyof Draft} [awaited] A field that is about to be filled.
  */
-export function useSections(draft, category, awaited) {
+export function useSections(own, category, awaited) {
   const sectionHolding = (/** @type {keyof Draft} */ field) => sectionOf(field, category);
   const [open, setOpen] = useState(() =>
-    differingFields(draft, draftOf({ locationId: draft.locationId }))
+    differingFields(draftOf(own), draftOf({ locationId: own.locationId }))
       .concat(awaited ?? [])
       .map(sectionHolding),
   );

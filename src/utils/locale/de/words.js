@@ -337,6 +337,8 @@ export const words = {
     noDate: 'Kein Datum',
     neverExpires: 'Es läuft nicht ab und bekommt keine Erinnerungen.',
     suggestions: 'Aus deinem Regal',
+    filledFrom: (product, fields) => `Von ${product}: ${fields.join(', ')}`,
+    clear: 'Entfernen',
     paoChip: (count) => `${count}M`,
     months,
     monthsSealed: (count) => `${months(count)} ungeöffnet`,

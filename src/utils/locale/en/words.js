@@ -367,6 +367,9 @@ export const words = {
     noDate: 'No date',
     neverExpires: 'It has no expiry, and gets no reminders.',
     suggestions: 'From your shelf',
+    /** @type {(product: string, fields: string[]) => string} */
+    filledFrom: (product, fields) => `From ${product}: ${fields.join(', ').toLowerCase()}`,
+    clear: 'Clear',
     /** @param {number} months */
     paoChip: (months) => `${months}M`,
     /** @param {number} months */

@@ -339,6 +339,8 @@ export const words = {
     noDate: 'Sin fecha',
     neverExpires: 'No caduca y no tiene avisos.',
     suggestions: 'De tu colección',
+    filledFrom: (product, fields) => `De ${product}: ${fields.join(', ').toLowerCase()}`,
+    clear: 'Quitar',
     paoChip: (count) => `${count}M`,
     months,
     monthsSealed: (count) => `${months(count)} sin abrir`,

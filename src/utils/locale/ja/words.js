@@ -316,6 +316,8 @@ export const words = {
     noDate: '期限なし',
     neverExpires: '期限がないため、お知らせはありません。',
     suggestions: '手持ちから',
+    filledFrom: (product, fields) => `「${product}」から入力：${fields.join('、')}`,
+    clear: 'クリア',
     paoChip: (count) => `${count}M`,
     months,
     monthsSealed: (count) => `未開封で${months(count)}`,

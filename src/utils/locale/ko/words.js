@@ -318,6 +318,8 @@ export const words = {
     noDate: '기한 없음',
     neverExpires: '기한이 없어 알림도 없어요.',
     suggestions: '내 화장대에서',
+    filledFrom: (product, fields) => `${product}에서 가져옴: ${fields.join(', ')}`,
+    clear: '지우기',
     paoChip: (count) => `${count}M`,
     months,
     monthsSealed: (count) => `미개봉 ${months(count)}`,

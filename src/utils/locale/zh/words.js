@@ -307,6 +307,8 @@ export const words = {
     noDate: '无日期',
     neverExpires: '没有到期日，不会提醒。',
     suggestions: '来自你的库存',
+    filledFrom: (product, fields) => `来自“${product}”：${fields.join('、')}`,
+    clear: '清除',
     paoChip: (count) => `${count}M`,
     months,
     monthsSealed: (count) => `未开封${months(count)}`,

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+
+import { useDefaultCurrency } from '@/components/product/hooks';
+import { useLocale } from '@/components/ui/useLocale';
+import { useStore } from '@/services/state/store';
+import { composeDraft, differingFields, draftOf, withChange } from '@/utils/form/draft';
+import { readDraft } from '@/utils/form/reading';
+import { creditsOf, filledIn, isStillNamed, sourcesOf } from '@/utils/form/sources';
+import { useBarcodeLookup } from './useBarcodeLookup';
+
+/** @import { Edits } from '@/utils/form/draft' */
+/** @import { SourceKind } from '@/utils/form/sources' */
+
+/**
+ * What the form holds, where that came from, and what it reads as.
+ * @param {import('./useProductForm').Opening & { isTypingBarcode: boolean }} form
+ */
+export function useDraft({ id, saved, params, resumed, isTypingBarcode }) {
+  const { words } = useLocale();
+  const today = useStore((state) => state.today);
+  const products = useStore((state) => state.products);
+  const locations = useStore((state) => state.locations);
+  const usualCurrency = useDefaultCurrency();
+  const [edits, setEdits] = useState(resumed?.edits ?? {});
+  const [sourceIds, setSourceIds] = useState(
+    resumed?.sourceIds ?? { again: params.againId, haul: params.haulId },
+  );
+
+  /** @type {(kind: SourceKind, productId?: string) => void} */
+  const setSource = (kind, productId) => setSourceIds((ids) => ({ ...ids, [kind]: productId }));
+
+  const own = saved ?? { barcode: params.barcode };
+  const lookup = useBarcodeLookup({
+    id,
+    saved,
+    text: edits.barcode ?? own.barcode ?? '',
+    isTyping: isTypingBarcode,
+    onOwned: (productId) => setSource('barcode', productId),
+  });
+
+  const sources = sourcesOf(sourceIds, {
+    own,
+    edits,
+    hit: lookup.hit,
+    haulCurrency: params.currency === usualCurrency ? undefined : params.currency,
+    products,
+    locations,
+    today,
+    vocabulary: words,
+  });
+  const given = filledIn(own, sources);
+  const start = draftOf({ ...given, currency: given.currency ?? usualCurrency });
+  const draft = composeDraft(start, edits, today, words);
+
+  /** @param {SourceKind} kind */
+  const productFrom = (kind) => sources.find(({ from }) => from?.kind === kind)?.from?.product;
+  const suggested = productFrom('suggestion');
+
+  return {
+    today,
+    start,
+    draft,
+    edits,
+    sourceIds,
+    lookup,
+    reading: readDraft(draft, given, today),
+    credits: creditsOf(sources, edits, draft),
+    repurchased: productFrom('again'),
+    hasTakenSuggestion: Boolean(suggested),
+    hasUnsavedText: differingFields(draft, start).some((field) => field in edits),
+    hasChosenState: 'state' in edits,
+    hasChosenType: 'type' in edits || Boolean(given.type),
+    /** @param {Edits} values */
+    change(values) {
+      setEdits((current) => withChange(current, values, draft));
+      if (suggested && !isStillNamed(values.name ?? suggested.name, suggested.name))
+        setSource('suggestion');
+    },
+    /** @param {import('@/utils/records/schema').Product} product */
+    takeSuggestion(product) {
+      setSource('suggestion', product.id);
+      // What was typed of the brand only served to find it.
+      setEdits(({ brand, ...others }) => ({ ...others, name: product.name }));
+    },
+    /** @param {SourceKind} kind */
+    clearSource: (kind) => setSource(kind),
+  };
+}

@@ -1,0 +1,162 @@
+import { isCurrency } from '@/utils/money/currencies';
+import { isSameBarcode, readBarcode } from '@/utils/product/barcodes';
+import { FIELD_NAMES, fieldsWith } from '@/utils/product/fields';
+import { swatchOf } from '@/utils/product/swatches';
+import { knownType, NO_TYPE, typeNamedIn, typesWith } from '@/utils/product/types';
+import { findById } from '@/utils/records/collection';
+import { nameKey, wordsOf } from '@/utils/text/folding';
+import { draftOf, isSameEntry, lacksDates } from './draft';
+
+/** @import { Day } from '@/utils/calendar/days' */
+/** @import { FieldName } from '@/utils/product/fields' */
+/** @import { Vocabulary } from '@/utils/product/types' */
+/** @import { Location, Product } from '@/utils/records/schema' */
+/** @import { Draft, Edits, Values } from './draft' */
+
+// One rule for values that come from another product. They are worked out anew from the live
+// product and never copied into the edits, so they go when their source does.
+
+/** @typedef {'haul' | 'again' | 'barcode' | 'suggestion'} SourceKind */
+/** @typedef {Partial<Record<SourceKind, string>>} SourceIds The product that each fills the form from. */
+
+/**
+ * @typedef {object} Source
+ * @property {{ kind: SourceKind, product: Product }} [from] Absent for the online lookup.
+ * @property {Values} values
+ */
+
+/**
+ * @typedef {object} Context
+ * @property {Values} own The product being edited, or the scanned barcode.
+ * @property {Edits} edits
+ * @property {{ name?: string, brand?: string | null }} hit What the online lookup knows of the barcode.
+ * @property {string} [haulCurrency] A product with no price does not hold it.
+ * @property {Product[]} products
+ * @property {Location[]} locations
+ * @property {Day} today
+ * @property {Vocabulary} vocabulary
+ */
+
+/** @type {FieldName[]} */
+const OF_A_SHADE = ['shade', 'swatch', 'photoPath', 'barcode'];
+/** @type {FieldName[]} */
+const OF_A_HAUL = ['locationId', 'purchaseDate', 'channel', 'orderNumber', 'receiptPhotoPath'];
+const OF_A_PACK = fieldsWith('isOnBarcode');
+const OF_A_LINE = OF_A_PACK.filter((field) => !OF_A_SHADE.includes(field));
+
+/** @type {(product: Product, fields: FieldName[]) => Values} */
+const pick = (product, fields) =>
+  Object.fromEntries(fields.map((field) => [field, product[field]]));
+
+/** @type {(product: Product, fields: FieldName[]) => Values} */
+const packOf = (product, fields) => ({ ...pick(product, fields), hasNoDate: lacksDates(product) });
+
+/** @type {(a: string, b: string) => boolean} */
+const overlap = (a, b) => nameKey(a).includes(nameKey(b)) || nameKey(b).includes(nameKey(a));
+
+/** @type {(product: Product, context: Context) => boolean} */
+function isAnotherLine(product, { hit: { name, brand }, vocabulary }) {
+  const [ownType, hitType] = [typesWith(vocabulary)(product), typeNamedIn(name ?? '', vocabulary)];
+  return (
+    (!!brand && !!product.brand && !overlap(brand, product.brand)) ||
+    (!!ownType && !!hitType && ownType !== hitType)
+  );
+}
+
+/** @type {Record<SourceKind, (product: Product, context: Context) => Values>} The later one wins. */
+const OFFERS = {
+  haul: (product, { haulCurrency = '' }) => ({
+    ...pick(product, OF_A_HAUL),
+    ...(isCurrency(haulCurrency) && { currency: haulCurrency }),
+  }),
+  again: (product, { today }) => ({
+    ...packOf(product, [...OF_A_PACK, ...OF_A_SHADE, 'locationId', 'channel']),
+    // A gift's price says nothing of the next one.
+    ...(Number(product.price) > 0 && pick(product, ['price', 'currency'])),
+    purchaseDate: today,
+  }),
+  barcode(product, context) {
+    const { own, edits, hit } = context;
+    const text = edits.barcode ?? own.barcode ?? '';
+    const read = readBarcode(text);
+    if (read.ok && isSameBarcode(read.value, product.barcode)) return packOf(product, OF_A_PACK);
+    // Changing an owned product's code is how a new shade of it is added.
+    if (!text.trim() || 'createdAt' in own || isAnotherLine(product, context)) return {};
+    return { ...packOf(product, OF_A_LINE), ...(hit.name && { name: undefined }) };
+  },
+  suggestion: (product) => packOf(product, OF_A_LINE),
+};
+
+/**
+ * Leaves out what the form has of its own, and what it could not show.
+ * @type {(offered: Values, context: Context) => Values}
+ */
+function usable(offered, { own, edits: { shade }, locations }) {
+  const { volume, type, swatch = null, locationId } = offered;
+  const isOtherShade =
+    !!offered.shade && nameKey(shade ?? offered.shade) !== nameKey(offered.shade);
+  const unusable = [
+    ...(isOtherShade ? OF_A_SHADE : []),
+    (!volume || own.volume) && 'volumeUnit',
+    !knownType(type) && type !== NO_TYPE && 'type',
+    !swatchOf({ swatch }) && 'swatch',
+    !findById(locations, locationId) && 'locationId',
+    'createdAt' in own && 'hasNoDate',
+  ];
+  return Object.fromEntries(
+    Object.entries(offered).filter(
+      ([field, value]) =>
+        value && !own[/** @type {FieldName} */ (field)] && !unusable.includes(field),
+    ),
+  );
+}
+
+/** @type {(ids: SourceIds, context: Context) => Source[]} */
+export const sourcesOf = (ids, context) => [
+  { values: usable(context.hit, context) },
+  .../** @type {SourceKind[]} */ (Object.keys(OFFERS)).flatMap((kind) => {
+    const product = findById(context.products, ids[kind]);
+    return product
+      ? { from: { kind, product }, values: usable(OFFERS[kind](product, context), context) }
+      : [];
+  }),
+];
+
+/** @type {(own: Values, sources: Source[]) => Values} What the form holds before the user's edits. */
+export const filledIn = (own, sources) =>
+  Object.assign({}, own, ...sources.map(({ values }) => values));
+
+/**
+ * Which of the shown values came from each product.
+ * @type {(sources: Source[], edits: Edits, shown: Draft) =>
+ *   { kind: SourceKind, product: Product, fields: (FieldName | 'hasNoDate')[] }[]}
+ */
+export const creditsOf = (sources, edits, shown) =>
+  sources.flatMap(({ from, values }, place) => {
+    const offered = draftOf(values);
+    const fields = /** @type {(keyof Draft & keyof Values)[]} */ ([
+      ...FIELD_NAMES,
+      'hasNoDate',
+    ]).filter(
+      (field) =>
+        field in values &&
+        !(field in edits) &&
+        !sources.slice(place + 1).some((later) => field in later.values) &&
+        isSameEntry(offered[field], shown[field]) &&
+        // These are part of the volume and of the price.
+        field !== 'volumeUnit' &&
+        !(field === 'currency' && values.price),
+    );
+    return from && fields.length > 0 ? { ...from, fields } : [];
+  });
+
+/**
+ * Whether a typed name is still that of the suggestion taken, added to or corrected.
+ * @type {(typed: string, suggested: string) => boolean}
+ */
+export function isStillNamed(typed, suggested) {
+  const [key, whole] = [nameKey(typed), nameKey(suggested)];
+  const words = wordsOf(suggested);
+  const kept = words.filter((word) => wordsOf(typed).includes(word));
+  return !!key && (key.includes(whole) || whole.startsWith(key) || 2 * kept.length >= words.length);
+}
