@@ -4,13 +4,16 @@ import { readPrice } from '@/utils/input/price';
 import { readLocationName } from '@/utils/inventory/locations';
 import { hasValidCheckDigit } from '@/utils/product/barcodes';
 import { changedFields } from '@/utils/product/changes';
+import { shelfMonthsOf } from '@/utils/product/expiry';
 import { FIELDS, fieldsWith } from '@/utils/product/fields';
+import { isActive } from '@/utils/product/states';
+import { finishDayOf } from '@/utils/product/timeline';
 import { fail, message, ok } from '@/utils/result';
 import { draftOf, isSameEntry } from './draft';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { DateReading, KnownDate } from '@/utils/input/date' */
-/** @import { ProductFields } from '@/utils/records/schema' */
+/** @import { Product, ProductFields } from '@/utils/records/schema' */
 /** @import { Message, Result } from '@/utils/result' */
 /** @import { DateEntry, DateField, Draft, TypedField, Values } from './draft' */
 
@@ -57,13 +60,25 @@ const missingIn = ({ name, category, shelfLifeDate, paoMonths }, errors, { hasNo
     !errors.paoMonths && { shelfLifeDate: message('expiryMissing') }),
 });
 
-/** @type {(values: ProductFields) => Messages} */
-const warningsOf = ({ openedDate, shelfLifeDate, barcode }) => ({
-  ...(!!openedDate &&
-    !!shelfLifeDate &&
-    openedDate > shelfLifeDate && { openedDate: message('openedAfterShelfLife') }),
-  ...(!!barcode && !hasValidCheckDigit(barcode) && { barcode: message('checkDigit') }),
-});
+/** @type {(values: ProductFields, finishDay: Day | null) => Message | null} */
+function doubtOnOpening({ openedDate, madeDate, purchaseDate, shelfLifeDate }, finishDay) {
+  if (!openedDate) return null;
+  if (madeDate && openedDate < madeDate) return message('openedBeforeMade');
+  if (purchaseDate && openedDate < purchaseDate) return message('openedBeforePurchase');
+  if (finishDay && openedDate > finishDay) return message('openedAfterFinish');
+  return shelfLifeDate && openedDate > shelfLifeDate ? message('openedAfterShelfLife') : null;
+}
+
+/** @type {(values: ProductFields, given: Values) => Messages} */
+function warningsOf(values, given) {
+  const saved = 'history' in given ? /** @type {Product} */ (given) : null;
+  const doubt = doubtOnOpening(values, saved && !isActive(values) ? finishDayOf(saved) : null);
+  const { barcode } = values;
+  return {
+    ...(doubt && { openedDate: doubt }),
+    ...(!!barcode && !hasValidCheckDigit(barcode) && { barcode: message('checkDigit') }),
+  };
+}
 
 /**
  * @param {Draft} draft
@@ -104,14 +119,19 @@ export function readDraft(draft, given, today) {
   valueOf('newLocation', readLocationName(draft.newLocation));
 
   const values = /** @type {ProductFields} */ (read);
-  values.madeDate = known.shelfLifeDate?.isMadeOn ? known.shelfLifeDate.day : null;
-  if (values.madeDate) values.shelfLifeDate = plusMonths(values.madeDate, draft.shelfMonths);
+  if (known.shelfLifeDate?.isMadeOn) {
+    values.madeDate = known.shelfLifeDate.day;
+    values.shelfLifeDate = plusMonths(values.madeDate, draft.shelfMonths);
+  } else {
+    // An import can give one beside a printed date. One that made an estimate goes with it.
+    values.madeDate = shelfMonthsOf(given) ? null : (given.madeDate ?? null);
+  }
   if (values.volume === null) values.volumeUnit = null;
   if (values.price === null) values.currency = null;
 
   const errors = { ...missingIn(values, unread, draft), ...unread };
   const fields = Object.keys(errors).length === 0 ? values : null;
-  return { fields, values, errors, warnings: warningsOf(values), known, choices };
+  return { fields, values, errors, warnings: warningsOf(values, given), known, choices };
 }
 
 /**

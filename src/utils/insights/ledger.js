@@ -4,7 +4,7 @@ import { priceOf } from '@/utils/money/price';
 import { oncePerRecord } from '@/utils/oncePerRecord';
 import { expiryOf } from '@/utils/product/expiry';
 import { isActive } from '@/utils/product/states';
-import { liveEvents } from '@/utils/records/history';
+import { finishDayOf } from '@/utils/product/timeline';
 import { periodOf } from './periods';
 
 /** @import { Day } from '@/utils/calendar/days' */
@@ -28,13 +28,8 @@ const spentOn = oncePerRecord(
   (/** @type {Product} */ product) => product.purchaseDate ?? localDayOf(product.createdAt),
 );
 
-/** The day on which it was used up or discarded. A joined history may go on after that. */
-const endedOn = oncePerRecord((/** @type {Product} */ product) =>
-  localDayOf(
-    liveEvents(product)
-      .filter(({ toState }) => toState === product.state)
-      .pop()?.at ?? product.createdAt,
-  ),
+const endedOn = oncePerRecord(
+  (/** @type {Product} */ product) => finishDayOf(product) ?? localDayOf(product.createdAt),
 );
 
 /**

@@ -155,3 +155,24 @@ test('after flying west, an opened date of "tomorrow" blocks no edit', () => {
     /future/,
   );
 });
+
+const FINISHED = product({
+  paoMonths: 6,
+  state: 'usedUp',
+  openedDate: '2026-06-01',
+  history: [{ id: 'e', fromState: 'inUse', toState: 'usedUp', at: '2026-10-15T12:00:00.000Z' }],
+});
+
+test.each([
+  [{ shelfLifeDate: 'MFG 2026-06-02' }, 'Opened before it was made'],
+  [{ shelfLifeDate: 'MFG 2026-06-01' }, undefined],
+  [{ purchaseDate: '2026-06-02' }, 'Opened before it was bought'],
+  [{ purchaseDate: '2026-06-01' }, undefined],
+  [{ openedDate: '2026-10-17' }, 'Opened after it was finished'],
+  [{ openedDate: '2026-10-15' }, undefined],
+  [{ openedDate: '2026-10-17', state: 'inUse' }, undefined],
+])('an opened date that contradicts %j is pointed out, and can be saved', (change, warning) => {
+  const { fields, warnings } = readDraft(changed(draftOf(FINISHED), change), FINISHED, TODAY);
+  expect(warnings.openedDate?.split('.')[0]).toBe(warning);
+  expect(fields).not.toBeNull();
+});

@@ -649,6 +649,10 @@ export const words = {
     locationNameMissing: 'Gib dem Ort einen Namen.',
     locationTaken: (name) => `Du hast schon einen Ort namens ${name}.`,
     openedAfterShelfLife: 'Nach dem Haltbarkeitsdatum geöffnet. Du kannst trotzdem speichern.',
+    openedBeforeMade: 'Vor der Herstellung geöffnet. Du kannst trotzdem speichern.',
+    openedBeforePurchase: 'Vor dem Kauf geöffnet. Du kannst trotzdem speichern.',
+    openedAfterFinish:
+      'Geöffnet, als es schon aufgebraucht oder entsorgt war. Du kannst trotzdem speichern.',
     checkDigit:
       'Die Prüfziffer passt nicht, vielleicht ist eine Ziffer falsch. Du kannst trotzdem speichern.',
     storageFull:

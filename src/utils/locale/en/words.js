@@ -756,6 +756,9 @@ export const words = {
     locationTaken: (name) => `You already have a location called ${name}.`,
 
     openedAfterShelfLife: 'Opened after its shelf-life date. You can still save.',
+    openedBeforeMade: 'Opened before it was made. You can still save.',
+    openedBeforePurchase: 'Opened before it was bought. You can still save.',
+    openedAfterFinish: 'Opened after it was finished. You can still save.',
     checkDigit: 'The check digit does not match, so a digit may be wrong. You can still save.',
 
     storageFull: 'Could not save. Storage may be full: free some space and try again.',

@@ -655,6 +655,9 @@ export const words = {
     locationNameMissing: 'Escribe un nombre para el lugar.',
     locationTaken: (name) => `Ya tienes un lugar llamado ${name}.`,
     openedAfterShelfLife: 'Se abrió después de su fecha de caducidad. Puedes guardarlo igualmente.',
+    openedBeforeMade: 'Se abrió antes de fabricarse. Puedes guardarlo igualmente.',
+    openedBeforePurchase: 'Se abrió antes de comprarse. Puedes guardarlo igualmente.',
+    openedAfterFinish: 'Se abrió después de terminarse. Puedes guardarlo igualmente.',
     checkDigit:
       'El dígito de control no coincide; quizá haya una cifra mal. Puedes guardarlo igualmente.',
     storageFull:
