@@ -75,3 +75,13 @@ test('an edit that makes a product a duplicate of another warns first', async ()
   await tap('Save');
   expect(toner()).toMatchObject({ name: 'Lipstick', notes: 'The spare' });
 });
+
+test('a made-on date that was imported beside a printed one shows, and outlasts an edit', async () => {
+  await launchWith({ products: [{ ...TONER, madeDate: '2026-02-10' }] });
+  await openProduct('Toner');
+  await tap('Edit');
+  expect(screen.getByText('Made 10 February 2026')).toBeVisible();
+  await type('Brand', 'Klairs');
+  await tap('Save');
+  expect(toner()).toMatchObject({ brand: 'Klairs', madeDate: '2026-02-10' });
+});

@@ -1,6 +1,7 @@
 import { Chip, Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { Wrap } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { SHELF_MONTHS } from '@/utils/product/expiry';
 
@@ -21,7 +22,15 @@ export function MadeOnChoices({ form: { draft, reading, change } }) {
       </Wrap>
     );
   }
-  if (!isMadeOn) return null;
+  const { madeDate } = reading.values;
+  if (!madeDate) return null;
+  if (!isMadeOn) {
+    return (
+      <Text preset="small" color="muted">
+        {words.form.madeOn(format.day(madeDate))}
+      </Text>
+    );
+  }
   return (
     <Field label={words.form.keepsFor} hint={format.shelfLife(reading.values) ?? undefined}>
       <Chips
