@@ -1,5 +1,6 @@
 export const LIMITS = Object.freeze({
   products: 5000,
+  copies: 50,
   locations: 100,
   shortText: 80,
   locationName: 30,

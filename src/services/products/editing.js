@@ -4,7 +4,7 @@ import { randomId } from '@/services/device/ids';
 import { keepStaged, releasePhotos, staged } from '@/services/photos/stored';
 import { reportFailure, showToast } from '@/services/state/toasts';
 import { patchOf } from '@/utils/form/reading';
-import { edited, newProduct } from '@/utils/product/changes';
+import { edited, newProduct, spareOf } from '@/utils/product/changes';
 import { photosOf } from '@/utils/product/photos';
 import { changeOf, existing } from '@/utils/records/batch';
 import { tombstoneOf } from '@/utils/records/changeTimes';
@@ -22,7 +22,7 @@ export const newProductId = randomId;
  * Writes the product, and then deletes the photos that it no longer names.
  * @param {string} id
  * @param {Rule<'product'>} rule
- * @param {Change[]} [needed] What the product refers to, to be stored first or not at all.
+ * @param {Change[]} [needed] What belongs with the product, to be stored first or not at all.
  */
 async function writeProduct(id, rule, needed = []) {
   /** @type {string[]} */
@@ -71,14 +71,19 @@ export async function deleteProduct(id) {
  * @property {boolean} hasChosenType
  * @property {ProductFields} fields
  * @property {string} newLocation
+ * @property {number} count
  */
 
 /** @param {Submission} submission */
-function writeForm({ id, saved, fields, newLocation, ...chosen }) {
+function writeForm({ id, saved, fields, newLocation, count, ...chosen }) {
   const location = oneLine(newLocation) ? locationNamed(newLocation) : null;
   const placed = location ? { ...fields, locationId: location.id } : fields;
-  if (!saved) return addProduct(id, placed, location?.changes);
-  return editProduct(id, patchOf(saved, placed, chosen), location?.changes);
+  const needed = location?.changes ?? [];
+  if (saved) return editProduct(id, patchOf(saved, placed, chosen), needed);
+  const spares = Array.from({ length: count - 1 }, randomId).map((spareId) =>
+    changeOf('product', spareId, (_, now) => newProduct(spareId, spareOf(placed), now)),
+  );
+  return addProduct(id, placed, [...needed, ...spares]);
 }
 
 /**

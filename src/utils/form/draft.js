@@ -13,7 +13,7 @@ import { oneLine } from '@/utils/text/cleaning';
 /** @import { Vocabulary } from '@/utils/product/types' */
 /** @import { KnownDate } from '@/utils/input/date' */
 
-/** @typedef {FieldWith<'read'> | 'newLocation'} TextField */
+/** @typedef {FieldWith<'read'> | 'newLocation' | 'count'} TextField */
 /** @typedef {FieldWith<'source'>} DateField */
 /** @typedef {TextField | DateField} TypedField */
 
@@ -57,6 +57,7 @@ export function draftOf(product) {
     shelfMonths: shelfMonths ?? USUAL_SHELF_MONTHS,
     hasNoDate: (product.hasNoDate ?? 'createdAt' in product) && lacksDates(product),
     newLocation: '',
+    count: '',
   });
 }
 

@@ -1,5 +1,6 @@
 import { plusMonths } from '@/utils/calendar/days';
 import { readDate } from '@/utils/input/date';
+import { readCount } from '@/utils/input/numbers';
 import { readPrice } from '@/utils/input/price';
 import { readLocationName } from '@/utils/inventory/locations';
 import { hasValidCheckDigit } from '@/utils/product/barcodes';
@@ -25,6 +26,7 @@ import { draftOf, isSameEntry } from './draft';
  * @typedef {object} DraftReading
  * @property {ProductFields | null} fields Null while there is any error.
  * @property {ProductFields} values What can be read so far, and null for the rest.
+ * @property {number} count How many to save.
  * @property {Messages} errors
  * @property {Messages} warnings These never block saving.
  * @property {Partial<Record<DateField, KnownDate>>} known
@@ -117,6 +119,7 @@ export function readDraft(draft, given, today) {
   if ('currencies' in paid)
     choices.price = paid.currencies.map((entry) => ({ field: 'currency', entry }));
   valueOf('newLocation', readLocationName(draft.newLocation));
+  const count = valueOf('count', readCount(draft.count)) ?? 1;
 
   const values = /** @type {ProductFields} */ (read);
   if (known.shelfLifeDate?.isMadeOn) {
@@ -131,7 +134,7 @@ export function readDraft(draft, given, today) {
 
   const errors = { ...missingIn(values, unread, draft), ...unread };
   const fields = Object.keys(errors).length === 0 ? values : null;
-  return { fields, values, errors, warnings: warningsOf(values, given), known, choices };
+  return { fields, values, count, errors, warnings: warningsOf(values, given), known, choices };
 }
 
 /**

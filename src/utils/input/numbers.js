@@ -9,6 +9,7 @@ import { patternFor } from './words';
 const NUMBER_AND_UNIT = /^(\d+(?:[.,]\d*)?|[.,]\d+) ?(\D*)$/;
 const MONTHS = new RegExp(`^(${patternFor('periodMonths')}|月)?\\.?$`);
 const YEARS = new RegExp(`^${patternFor('periodYears')}\\.?$`);
+const PIECES = new RegExp(`^${patternFor('pcs')}\\.?$`);
 // One country's thousands separator is another's decimal mark.
 const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
@@ -17,7 +18,7 @@ const UNIT_WORDS = [
   // Packs follow the amount with the estimated sign, ℮.
   ['ml', new RegExp(`^${patternFor('ml')}\\.? ?[e℮]?$`)],
   ['g', new RegExp(`^${patternFor('g')}\\.? ?[e℮]?$`)],
-  ['pcs', new RegExp(`^${patternFor('pcs')}\\.?$`)],
+  ['pcs', PIECES],
 ];
 
 /** @param {string} text */
@@ -56,4 +57,17 @@ export function readVolume(typed) {
   }
   const unit = UNIT_WORDS.find(([, words]) => words.test(parts.unit))?.[0] ?? null;
   return parts.unit && !unit ? fail('volumeUnit') : ok({ amount: parts.amount, unit });
+}
+
+/**
+ * @param {string} typed How many of a product. Nothing is one.
+ * @returns {Result<number>}
+ */
+export function readCount(typed) {
+  const text = plainForm(typed).replace(/^[x×] ?| ?[x×]$/, '') || '1';
+  const { amount = NaN, unit = '' } = splitAmount(text) ?? {};
+  const isCount = /^\d+(?![\d.,])/.test(text) && (!unit || PIECES.test(unit));
+  return isCount && amount >= 1 && amount <= LIMITS.copies
+    ? ok(amount)
+    : fail('count', LIMITS.copies);
 }

@@ -30,6 +30,12 @@ export function newProduct(id, fields, now) {
 }
 
 /**
+ * What the spares of a product that was bought several times over hold: only one is ever open.
+ * @type {(fields: ProductFields) => ProductFields}
+ */
+export const spareOf = (fields) => ({ ...fields, state: 'unopened', openedDate: null });
+
+/**
  * The fields of `after` that differ from `before`.
  * @param {ProductFields} before
  * @param {Partial<ProductFields>} after

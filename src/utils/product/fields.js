@@ -177,6 +177,7 @@ export const isDateField = (name) => DATE_FIELDS.has(name);
  */
 const HOSTS = {
   newLocation: 'locationId',
+  count: 'price',
   shelfMonths: 'shelfLifeDate',
   hasNoDate: 'shelfLifeDate',
 };

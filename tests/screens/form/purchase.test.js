@@ -129,3 +129,36 @@ test('Inventory sorts by purchase date, the latest first and none last', async (
   await tap('Sort: Name');
   expect(rowNames()).toEqual(['C', 'D', 'B', 'A']);
 });
+
+describe('How many', () => {
+  test('saves ten masks as ten products, of which one is open', async () => {
+    await launchWith();
+    await fillPurchase({
+      Price: '2',
+      'How many': '10',
+      'New location': 'Fridge',
+      'Opened date': 'today',
+    });
+    await tap('Choose a receipt photo');
+    await tap('Save');
+    expect(screen.getByText('Saved: 10 × Balm')).toBeVisible();
+    expect(screen.getByText('Expires on 5 July 2027')).toBeVisible();
+    const saved = disk.all('product');
+    expect(saved.map(({ state }) => state).sort()).toEqual(['inUse', ...Array(9).fill('unopened')]);
+    const { price, locationId, receiptPhotoPath } = saved.find(({ openedDate }) => openedDate);
+    expect(saved).toMatchObject(Array(10).fill({ price, locationId, receiptPhotoPath }));
+    expect([price, locationId]).toEqual(['2.00', disk.all('location')[0].id]);
+  });
+
+  test('is not offered in Edit, and saves nothing past its limit', async () => {
+    await launchWith();
+    await fillPurchase({ 'How many': '51' });
+    await tap('Save');
+    expect(screen.getByText('Enter a whole number from 1 to 50.')).toBeVisible();
+    await type('How many', '');
+    await tap('Save');
+    await tap('Edit');
+    await tap('Purchase');
+    expect([disk.all('product').length, screen.queryByLabelText('How many')]).toEqual([1, null]);
+  });
+});

@@ -176,3 +176,11 @@ test.each([
   expect(warnings.openedDate?.split('.')[0]).toBe(warning);
   expect(fields).not.toBeNull();
 });
+
+test.each([
+  ...['3', ' ３ ', 'x3', '3×', '3 pcs', '03'].map((text) => [text, 3]),
+  ...['0', '51', '2.5', '1.000', '-2', 'two', '3 ml'].map((text) => [text, null]),
+])('How many typed as %j is %j', (text, count) => {
+  const reading = readCodes(changed(VALID, { count: text }), {}, TODAY);
+  expect(reading.fields && reading.count).toBe(count);
+});

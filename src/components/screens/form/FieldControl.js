@@ -63,6 +63,16 @@ function ChannelControl({ form }) {
   );
 }
 
+/** @param {ControlProps} props */
+function CountControl({ form }) {
+  const { words } = useLocale();
+  const { count, values } = form.reading;
+  const hint = values.openedDate ? words.form.oneOpen : words.form.eachApart;
+  return (
+    <TextField {...form.textProps('count')} placeholder="1" hint={count > 1 ? hint : undefined} />
+  );
+}
+
 /**
  * The fields that need more than a text box.
  * @type {Partial<Record<FieldName, import('react').ComponentType<ControlProps>>>}
@@ -71,7 +81,12 @@ const CONTROLS = {
   volume: VolumeControl,
   locationId: NewLocationControl,
   barcode: BarcodeControl,
-  price: PriceControl,
+  price: ({ form }) => (
+    <>
+      <PriceControl form={form} />
+      {!form.isEditing && <CountControl form={form} />}
+    </>
+  ),
   purchaseDate: PurchaseDateControl,
   channel: ChannelControl,
   photoPath: ({ form }) => <PhotoControl form={form} field="photoPath" />,

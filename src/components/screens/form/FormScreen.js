@@ -18,11 +18,12 @@ export function FormScreen({ route, navigation }) {
   if (params.id && !saved) return <ProductGone />;
 
   /** @param {import('./ProductForm').Outcome} outcome */
-  function leave({ id, currency, addsAnother }) {
+  function leave({ id, count, currency, addsAnother }) {
     const product = findById(useStore.getState().products, id);
     if (saved) return navigation.goBack();
-    if (!addsAnother || !product) return navigation.replace('Product', { id });
-    showToast(message('saved', shadedName(product)));
+    if (product && (addsAnother || count > 1))
+      showToast(message('saved', `${count > 1 ? `${count} × ` : ''}${shadedName(product)}`));
+    if (!addsAnother) return navigation.replace('Product', { id });
     navigation.replace(params.from === 'Scan' ? 'Scan' : 'Form', { haulId: id, currency });
   }
 

@@ -16,18 +16,20 @@ import { useProductForm } from './useProductForm';
 import { useSave } from './useSave';
 import { useSections } from './useSections';
 
-/** @typedef {{ id: string, currency: string, addsAnother: boolean }} Outcome */
+/** @typedef {{ id: string, count: number, currency: string, addsAnother: boolean }} Outcome */
 
 /** @param {Omit<import('./useProductForm').Opening, 'id'> & { onSaved: (outcome: Outcome) => void }} props */
 export function ProductForm({ saved, params, resumed, onSaved }) {
   const { words } = useLocale();
   const [id] = useState(() => saved?.id ?? newProductId());
   const form = useProductForm({ id, saved, params, resumed });
+  const { invalid } = form;
+  const { fields, count } = form.reading;
   const guard = useLeaveGuard(form.hasUnsavedText);
   const addsAnother = useRef(false);
   const saving = useSave(form.repurchased, () => {
     guard.release();
-    onSaved({ id, currency: form.draft.currency ?? '', addsAnother: addsAnother.current });
+    onSaved({ id, count, currency: form.draft.currency ?? '', addsAnother: addsAnother.current });
   });
   const sections = useSections(
     saved ?? { barcode: params.barcode },
@@ -37,11 +39,6 @@ export function ProductForm({ saved, params, resumed, onSaved }) {
   const scroll = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
 
   useEffect(() => holdRestart(), []);
-
-  const {
-    invalid,
-    reading: { fields },
-  } = form;
 
   /** @param {{ addsAnother: boolean }} next */
   function save(next) {
@@ -54,6 +51,7 @@ export function ProductForm({ saved, params, resumed, onSaved }) {
         id,
         saved,
         fields,
+        count,
         newLocation: form.draft.newLocation,
         hasChosenState: form.hasChosenState,
         hasChosenType: form.hasChosenType,

@@ -24,6 +24,12 @@ const KEYBOARDS = /** @type {const} */ ({
   prose: { multiline: true, autoCorrect: true },
 });
 
+/** @param {TypedField} field */
+function keyboardOf(field) {
+  if (field === 'count') return 'digits';
+  return (field !== 'newLocation' && FIELDS[field].keyboard) || 'plain';
+}
+
 /**
  * The draft, with the focus and the errors that are due to be shown.
  * @param {Opening} opening
@@ -55,7 +61,7 @@ export function useProductForm(opening) {
 
   /** @param {TypedField} field */
   const textProps = (field) => ({
-    ...KEYBOARDS[(field !== 'newLocation' && FIELDS[field].keyboard) || 'plain'],
+    ...KEYBOARDS[keyboardOf(field)],
     label: words.fields[field],
     value: format.entry(draft[field]),
     error: errorOf(field),

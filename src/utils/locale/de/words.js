@@ -153,6 +153,7 @@ export const words = {
     notes: 'Notizen',
     price: 'Preis',
     currency: 'Währung',
+    count: 'Anzahl',
     purchaseDate: 'Kaufdatum',
     channel: 'Gekauft bei',
     orderNumber: 'Bestellnummer',
@@ -345,6 +346,9 @@ export const words = {
     today: 'Heute',
     boughtToday: 'Heute gekauft',
     priceHint: 'Zum Beispiel 12,50. Für ein Geschenk 0.',
+    eachApart: 'Jedes Stück wird einzeln gespeichert, zu diesem Preis.',
+    oneOpen:
+      'Jedes Stück wird einzeln gespeichert, zu diesem Preis. Eins ist offen, der Rest ungeöffnet.',
     purchaseHint: 'Ohne Datum zählt die Ausgabe am Tag des Eintragens.',
     channelExample: 'Laden oder Onlineshop',
     madeOn: (day) => `Hergestellt ${day}`,
@@ -629,6 +633,7 @@ export const words = {
     dateFarOff: 'Das liegt über 10 Jahre entfernt. Wenn es stimmt, tippe es an.',
     dateInFuture: 'Dieser Tag liegt in der Zukunft.',
     pao: (most) => `Gib 1 bis ${most} ganze Monate ein.`,
+    count: (most) => `Gib eine ganze Zahl von 1 bis ${most} ein.`,
     volume: (most) => `Gib eine Zahl über 0 und bis ${grouped(most)} ein, etwa 50 oder 3,5.`,
     volumeAmbiguous: (typed) =>
       `${typed} kann Tausender oder Nachkommastellen meinen. Lass das Zeichen weg oder nimm höchstens zwei Nachkommastellen.`,

@@ -155,6 +155,7 @@ export const words = {
     notes: 'Notes',
     price: 'Price',
     currency: 'Currency',
+    count: 'How many',
     purchaseDate: 'Purchase date',
     channel: 'Channel',
     orderNumber: 'Order number',
@@ -379,6 +380,8 @@ export const words = {
     today: 'Today',
     boughtToday: 'Bought today',
     priceHint: 'Such as 12.50. Enter 0 for a gift.',
+    eachApart: 'Each is saved as a product, at this price.',
+    oneOpen: 'Each is saved as a product, at this price. One is open, and the rest sealed.',
     purchaseHint: 'Left empty, spending counts on the day that you add it.',
     channelExample: 'The shop or site',
     /** @param {string} day */
@@ -732,6 +735,8 @@ export const words = {
     dateInFuture: 'That day is in the future.',
     /** @param {number} most */
     pao: (most) => `Enter 1 to ${most} whole months.`,
+    /** @param {number} most */
+    count: (most) => `Enter a whole number from 1 to ${most}.`,
     /** @param {number} most */
     volume: (most) => `Enter a number above 0 and up to ${grouped(most)}, such as 50 or 3.5.`,
     /** @param {string} typed */

@@ -154,6 +154,7 @@ export const words = {
     notes: 'Notas',
     price: 'Precio',
     currency: 'Moneda',
+    count: 'Cantidad',
     purchaseDate: 'Fecha de compra',
     channel: 'Tienda',
     orderNumber: 'Número de pedido',
@@ -347,6 +348,9 @@ export const words = {
     today: 'Hoy',
     boughtToday: 'Comprado hoy',
     priceHint: 'Por ejemplo, 12,50. Si fue un regalo, 0.',
+    eachApart: 'Cada unidad se guarda como un producto, a este precio.',
+    oneOpen:
+      'Cada unidad se guarda como un producto, a este precio. Una queda abierta y el resto, sin abrir.',
     purchaseHint: 'Si la dejas vacía, el gasto cuenta el día en que lo añades.',
     channelExample: 'La tienda o la web',
     madeOn: (day) => `Fabricado el ${day}`,
@@ -636,6 +640,7 @@ export const words = {
     dateFarOff: 'Está a más de 10 años de hoy. Si es correcta, tócala.',
     dateInFuture: 'Ese día aún no ha llegado.',
     pao: (most) => `Escribe de 1 a ${most} meses enteros.`,
+    count: (most) => `Escribe un número entero del 1 al ${most}.`,
     volume: (most) => `Escribe un número mayor que 0 y hasta ${grouped(most)}, como 50 o 3,5.`,
     volumeAmbiguous: (typed) =>
       `${typed} puede ser miles o un decimal. Quita el separador o usa dos decimales como máximo.`,
