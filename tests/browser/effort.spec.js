@@ -19,13 +19,33 @@ async function type(app, label, text) {
   await app.page.keyboard.insertText(text);
 }
 
-test('a mascara opened today takes one text and four taps', async ({ app }) => {
+/** Buttons, choices and boxes of which any part can be seen. */
+const controlsInView = (page) =>
+  page.locator('button, a, input, textarea, [role=radio], [role=button]').evaluateAll(
+    (controls) =>
+      controls.filter((control) => {
+        const { left, top, bottom } = control.getBoundingClientRect();
+        return [top + 2, (top + bottom) / 2].some((y) =>
+          control.contains(document.elementFromPoint(left + 16, y)),
+        );
+      }).length,
+  );
+
+test('a mascara opened today takes one text and four taps, among 22 controls at most', async ({
+  app,
+  page,
+}) => {
   const taps = await countingTaps(app);
   await app.tap('Add manually');
   await type(app, 'Name', 'Sky High Mascara');
-  await app.tap('Typical for mascara: 3M');
-  await app.tap('Today');
-  await app.tap('Save');
+  await expect(app.text('Typical for mascara: 3M')).toBeVisible();
+  const counts = [];
+  for (const control of [app.radio('3 months'), app.button('Today'), app.button('Save')]) {
+    counts.push(await controlsInView(page));
+    await control.click();
+  }
+  expect(Math.min(...counts)).toBeGreaterThan(15);
+  expect(Math.max(...counts)).toBeLessThanOrEqual(22);
   await expect(app.text('Expires on 5 April 2027')).toBeVisible();
   expect(await taps()).toBe(4);
   expect(await app.stored('product')).toMatchObject([
@@ -88,6 +108,7 @@ test('fifteen varied products take at most 75 taps', async ({ app }, info) => {
     if (shade) await type(app, 'Shade', shade);
     if (date) await type(app, 'Shelf-life date', date);
     else await (pao ? app.radio(`${pao} months`).click() : app.tap('No date'));
+    if (opened?.endsWith('ago')) await app.field('Opened date').click();
     if (opened) await app.tap(opened);
     if (place) await app.tap('More details').then(() => type(app, 'New location', place));
     await app.tap(product === FIFTEEN.at(-1) ? 'Save' : 'Save and add another');
@@ -110,6 +131,59 @@ test('fifteen varied products take at most 75 taps', async ({ app }, info) => {
       index < 6 ? 'Bathroom' : 'Vanity',
     ]),
   );
+});
+
+test('a haul of six from one shop, with prices and one receipt, takes at most 35 taps', async ({
+  app,
+  page,
+}, info) => {
+  const taps = await countingTaps(app);
+  const haul = FIFTEEN.filter(({ pao, category }) => pao && !category).slice(0, 6);
+  await app.tap('Add manually');
+  for (const [place, { name, brand, pao }] of haul.entries()) {
+    await expect(app.field('Name')).toHaveValue('');
+    await type(app, 'Name', name);
+    await type(app, 'Brand', brand);
+    await app.radio(`${pao} months`).click();
+    await app.tap('Purchase');
+    await expect(app.field('Price')).toBeFocused();
+    await type(app, 'Price', place === 0 ? '1000円' : `${place + 1}000`);
+    if (place === 0) {
+      await app.tap('Bought today');
+      await type(app, 'Channel', 'Loft');
+      const buffer = await page.screenshot();
+      await app.pickFile('Choose a receipt photo', {
+        name: 'r.png',
+        mimeType: 'image/png',
+        buffer,
+      });
+      await expect(app.button('Remove receipt photo')).toBeVisible();
+    }
+    await app.tap(place === 5 ? 'Save' : 'Save and add another');
+  }
+  await expect(app.heading(haul[5].name)).toBeVisible();
+  info.annotations.push({ type: 'taps', description: String(await taps()) });
+  expect(await taps()).toBeLessThanOrEqual(35);
+  const [receiptPhotoPath] = Object.keys(await app.photos());
+  expect((await app.stored('product')).sort((a, b) => a.price - b.price)).toMatchObject(
+    haul.map(({ name }, place) => ({
+      name,
+      price: `${place + 1}000`,
+      currency: 'JPY',
+      channel: 'Loft',
+      purchaseDate: '2027-01-05',
+      receiptPhotoPath,
+    })),
+  );
+});
+
+test('the form’s footer clears the home bar', async ({ app, page }) => {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { bottom: 34 } });
+  await app.openWith();
+  await app.tap('Add manually');
+  const { y, height } = await app.button('Save').boundingBox();
+  expect(y + height).toBeLessThanOrEqual(page.viewportSize().height - 34);
 });
 
 test('finishing a product and opening its backup takes two taps', async ({ app }) => {

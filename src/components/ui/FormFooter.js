@@ -1,3 +1,4 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
 import { color } from '@/styles/themes';
@@ -5,13 +6,19 @@ import { space } from '@/styles/tokens';
 import { Stack } from './layout';
 import { Text } from './Text';
 
-export const FormFooter = styled(Stack)`
+const Bar = styled(Stack)`
   gap: ${space.sm}px;
   padding: ${space.md}px ${space.lg}px;
   border-top-width: 1px;
   border-color: ${color('hairline')};
   background-color: ${color('background')};
 `;
+
+/** @param {import('react-native').ViewProps} props */
+export function FormFooter(props) {
+  const { bottom } = useSafeAreaInsets();
+  return <Bar {...props} style={{ paddingBottom: bottom + space.md }} />;
+}
 
 /** @param {{ problem: string | null }} props What stands in the way of the button below it. */
 export const FooterProblem = ({ problem }) =>

@@ -42,10 +42,7 @@ export function FormPage({ footer, scrollRef, children }) {
         {children}
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottom }}>
-        <FormFooter
-          style={{ paddingBottom: bottom + space.md }}
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        >
+        <FormFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
           {footer}
         </FormFooter>
       </KeyboardStickyView>

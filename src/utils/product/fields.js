@@ -11,24 +11,24 @@ import { typesWith } from './types';
 
 /** @import { DateSource } from '@/utils/input/date' */
 /** @import { Locale } from '@/utils/locale/display' */
-/** @import { Category, Location, Product, ProductFields } from '@/utils/records/schema' */
+/** @import { Location, ProductFields } from '@/utils/records/schema' */
 /** @import { Result } from '@/utils/result' */
 
 /** @typedef {'quick' | 'details' | 'purchase'} Section */
 /** @typedef {'dates' | 'details' | 'purchase'} Card */
+/** @typedef {Locale & { locations: Location[] }} Context */
 
 /**
  * A field is typed text (`read`), a date (`source`), or picked (`blank`).
  * @typedef {object} Field
  * @property {Section} section Its part of the form.
- * @property {boolean} [isQuickForMakeup] Make-up has it in the quick part instead.
  * @property {(text: string, picked: Pick<ProductFields, 'currency'>) => Result<unknown>} [read]
  * @property {DateSource} [source]
  * @property {unknown} [blank] What is picked in an empty form.
  * @property {'words' | 'decimal' | 'digits' | 'code' | 'price' | 'prose'} [keyboard]
  * @property {boolean} [isOnBarcode] The same for every jar, so that a barcode can tell it.
  * @property {Card} [card] Its part of the product page, below the heading.
- * @property {(product: Product, context: Locale & { locations: Location[] }) => string | null | undefined} [show]
+ * @property {(product: ProductFields, context: Context) => string | null | undefined} [show]
  *   Without this, it shows as stored, or as a day in words.
  */
 
@@ -74,13 +74,7 @@ function showSwatch(product, { words }) {
 const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} */ ({
   name: { section: 'quick', read: readShortText, keyboard: 'words', isOnBarcode: true },
   brand: { section: 'quick', read: readShortText, keyboard: 'words', isOnBarcode: true },
-  shade: {
-    section: 'details',
-    isQuickForMakeup: true,
-    read: readShortText,
-    keyboard: 'words',
-    isOnBarcode: true,
-  },
+  shade: { section: 'quick', read: readShortText, keyboard: 'words', isOnBarcode: true },
   swatch: { section: 'quick', blank: null, isOnBarcode: true, card: 'details', show: showSwatch },
   category: {
     section: 'quick',
@@ -185,31 +179,29 @@ const HOSTS = {
 /** @type {(entry: string) => FieldName} */
 const hostOf = (entry) => HOSTS[entry] ?? entry;
 
-/** @type {(entry: string, category: Category | null) => Section} */
-export function sectionOf(entry, category) {
-  const { section, isQuickForMakeup } = FIELDS[hostOf(entry)];
-  return isQuickForMakeup && category === 'makeup' ? 'quick' : section;
-}
+/** @param {string} entry */
+export const sectionOf = (entry) => FIELDS[hostOf(entry)].section;
 
 /** @type {<E extends string>(entries: E[]) => E[]} */
 export const inFormOrder = (entries) =>
   FIELD_NAMES.flatMap((field) => entries.filter((entry) => hostOf(entry) === field));
 
-/** @type {(section: Section, category: Category | null) => FieldName[]} */
-export const fieldsIn = (section, category) =>
-  FIELD_NAMES.filter((field) => sectionOf(field, category) === section);
+/** @param {Section} section */
+export const fieldsIn = (section) => FIELD_NAMES.filter((field) => sectionOf(field) === section);
+
+/** @type {(field: FieldName, product: ProductFields, context: Context) => string} Empty with no value. */
+export function textOf(field, product, context) {
+  const { show } = FIELDS[field];
+  const value = product[field];
+  const plain = value && isDateField(field) ? context.format.day(String(value)) : value;
+  return String((show ? show(product, context) : plain) ?? '');
+}
 
 /**
  * The filled fields on one card of the product page.
- * @param {Card} card
- * @param {Product} product
- * @param {Locale & { locations: Location[] }} context
+ * @type {(card: Card, product: ProductFields, context: Context) => { field: FieldName, text: string }[]}
  */
 export const factsOn = (card, product, context) =>
-  FIELD_NAMES.filter((field) => FIELDS[field].card === card).flatMap((field) => {
-    const { show } = FIELDS[field];
-    const value = product[field];
-    const plain = value && isDateField(field) ? context.format.day(String(value)) : value;
-    const text = show ? show(product, context) : plain;
-    return text ? { field, text: String(text) } : [];
-  });
+  FIELD_NAMES.filter((field) => FIELDS[field].card === card)
+    .map((field) => ({ field, text: textOf(field, product, context) }))
+    .filter(({ text }) => text);

@@ -8,7 +8,7 @@ import { fail, Refusal } from '@/utils/result';
 /** In pixels. A product's photo is in every row, so it is kept small enough for smooth scrolling. */
 export const LONGEST_EDGE = { photoPath: 640, receiptPhotoPath: 1600 };
 
-const PHOTO_FIELDS = /** @type {PhotoField[]} */ (Object.keys(LONGEST_EDGE));
+export const PHOTO_FIELDS = /** @type {PhotoField[]} */ (Object.keys(LONGEST_EDGE));
 
 // No name in a record can reach outside the photo folder.
 const BARE_NAME = /^[\w-]+\.\w+$/;

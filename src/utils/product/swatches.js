@@ -1,6 +1,8 @@
 import { wordsOf } from '@/utils/text/folding';
 
 /** @import { Words } from '@/utils/locale/en/words' */
+/** @import { Category } from '@/utils/records/schema' */
+/** @import { Type } from './types' */
 
 /** The swatches of each colour family, from light to dark. src/styles has their colours. */
 const FAMILIES = /** @type {const} */ ({
@@ -36,16 +38,45 @@ export const familyOf = ({ swatch }) => FAMILY_OF.get(swatch) ?? null;
 export const swatchOf = ({ swatch }) =>
   FAMILY_OF.has(swatch) ? /** @type {Swatch} */ (swatch) : null;
 
+/** @type {Family[]} */
+const SKIN = ['nude', 'brown'];
+/** @type {Family[]} */
+const DARK = ['black', 'brown'];
+
 /**
- * Every swatch, with the families that a shade's name mentions first: the reds for Ruby Woo.
- * @type {(shade: string, words: Pick<Words, 'swatches' | 'families'>) => Swatch[]}
+ * The families in which each type is usually made. A type that is not here has no colour.
+ * @type {Partial<Record<Type, Family[]>>}
  */
-export function swatchesFor(shade, { swatches, families }) {
+const FAMILIES_OF = {
+  lip: FAMILY_NAMES,
+  nail: FAMILY_NAMES,
+  eyeshadow: ['brown', 'nude', 'metallic', ...FAMILY_NAMES],
+  blush: ['pink', 'coral', 'mauve', 'berry', 'nude', 'red', 'brown', 'metallic'],
+  foundation: SKIN,
+  concealer: SKIN,
+  powder: [...SKIN, 'metallic'],
+  mascara: [...DARK, 'cool'],
+  eyeliner: [...DARK, 'cool', 'metallic', 'mauve', 'nude'],
+  brow: [...DARK, 'nude'],
+};
+
+/** @type {(kind: { category: Category | null, type: Type | null }) => Family[]} */
+export const familiesFor = ({ category, type }) =>
+  type ? (FAMILIES_OF[type] ?? []) : category === 'makeup' ? FAMILY_NAMES : [];
+
+/** @param {Family[]} families Where it is nearly always black or brown, the colour is an aside. */
+export const isColorful = (families) => families.length > 0 && families[0] !== 'black';
+
+/**
+ * The swatches of these families, after those that a shade's name mentions: the reds for Ruby Woo.
+ * @type {(offered: Family[], shade: string, words: Pick<Words, 'swatches' | 'families'>) => Swatch[]}
+ */
+export function swatchesFor(offered, shade, { swatches, families }) {
   const typed = ` ${wordsOf(shade).join(' ')} `;
   const named = FAMILY_NAMES.filter((family) =>
     [families[family], ...FAMILIES[family].map((swatch) => swatches[swatch])].some((name) =>
       typed.includes(/[a-z]/i.test(name) ? ` ${wordsOf(name).join(' ')} ` : name),
     ),
   );
-  return [...new Set([...named, ...FAMILY_NAMES])].flatMap((family) => FAMILIES[family]);
+  return [...new Set([...named, ...offered])].flatMap((family) => FAMILIES[family]);
 }

@@ -28,14 +28,14 @@ test('an opened product takes one text and five taps, and is there after a resta
   await launchWith();
   await tap('Add manually');
   expect(field('Name').props.autoFocus).toBe(true);
-  await type('Name', 'Lash Lift');
+  await type('Name', 'Big Ego');
   await choose('Makeup');
   await choose('6 months');
   await tap('Today');
   await tap('Save');
-  expect(screen.getByRole('heading', { name: 'Lash Lift' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Big Ego' })).toBeVisible();
   await restart();
-  expect(screen.getByTestId('product-row')).toHaveTextContent('Lash LiftSafe181 days leftIn use');
+  expect(screen.getByTestId('product-row')).toHaveTextContent('Big EgoSafe181 days leftIn use');
 });
 
 test('Back skips the saved form, and asks before leaving an unsaved one', async () => {

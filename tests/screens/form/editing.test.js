@@ -71,6 +71,7 @@ test('an edit that makes a product a duplicate of another warns first', async ()
   expect(toner()).toEqual(TONER);
   await tap('Save anyway');
   await tap('Edit');
+  await tap('More details');
   await type('Notes', 'The spare');
   await tap('Save');
   expect(toner()).toMatchObject({ name: 'Lipstick', notes: 'The spare' });

@@ -1,19 +1,20 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useId } from 'react';
 import { styled } from 'styled-components/native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Stack } from '@/components/ui/layout';
+import { Fill, Stack } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
+import { summaryOf } from '@/utils/form/summary';
 import { fieldsIn } from '@/utils/product/fields';
 import { FieldControl } from './FieldControl';
 
 const Toggle = styled(Tappable)`
   flex-direction: row;
   align-items: center;
-  justify-content: space-between;
 `;
 
 /**
@@ -24,17 +25,39 @@ const Toggle = styled(Tappable)`
  * }} props
  */
 export function FormSection({ form, section, isOpen, onToggle }) {
-  const { words } = useLocale();
+  const locale = useLocale();
+  const summaryId = useId();
+  const title = locale.words.form.sections[section];
+  const summary = isOpen ? '' : summaryOf(section, form, locale);
+
+  function toggle() {
+    onToggle();
+    // The price is what Purchase is opened for, most times.
+    if (section === 'purchase' && !isOpen && !form.draft.price)
+      requestAnimationFrame(() => form.focus('price'));
+  }
+
   return (
     <Stack gap="lg">
-      <Toggle aria-expanded={isOpen} onPress={onToggle}>
-        <Text preset="heading">{words.form.sections[section]}</Text>
+      <Toggle
+        aria-label={title}
+        aria-expanded={isOpen}
+        aria-describedby={summary ? summaryId : undefined}
+        accessibilityHint={summary}
+        onPress={toggle}
+      >
+        <Fill>
+          <Text preset="heading">{title}</Text>
+          {summary ? (
+            <Text id={summaryId} preset="small" color="muted" numberOfLines={4}>
+              {summary}
+            </Text>
+          ) : null}
+        </Fill>
         <Icon glyph={isOpen ? ChevronUp : ChevronDown} color="accent" />
       </Toggle>
       {isOpen &&
-        fieldsIn(section, form.draft.category).map((field) => (
-          <FieldControl key={field} form={form} field={field} />
-        ))}
+        fieldsIn(section).map((field) => <FieldControl key={field} form={form} field={field} />)}
     </Stack>
   );
 }

@@ -1,6 +1,6 @@
 import { styled } from 'styled-components/native';
 
-import { Row, Stack } from '@/components/ui/layout';
+import { Fill, Row, Stack } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
 import { EarlierValues, NameSuggestions } from './Suggestions';
 import { SwatchChoice } from './SwatchChoice';
@@ -11,8 +11,6 @@ const Pair = styled(Row)`
 
 /** @param {{ form: import('./useProductForm').Form }} props */
 export function NameFields({ form }) {
-  const isMakeup = form.draft.category === 'makeup';
-
   /** @param {string} field */
   const thenTo = (field) =>
     /** @type {const} */ ({
@@ -23,22 +21,22 @@ export function NameFields({ form }) {
 
   return (
     <Stack gap="sm">
-      <Pair gap="sm">
-        <Stack style={{ flex: 3 }}>
-          <TextField
-            {...form.textProps('name')}
-            {...thenTo('brand')}
-            autoFocus={!form.isEditing && !form.repurchased}
-          />
-        </Stack>
-        <Stack style={{ flex: 2 }}>
-          <TextField {...form.textProps('brand')} {...(isMakeup && thenTo('shade'))} />
-        </Stack>
-      </Pair>
+      <TextField
+        {...form.textProps('name')}
+        {...thenTo('brand')}
+        autoFocus={!form.isEditing && !form.repurchased}
+      />
       {form.suggestsFor === 'name' && <NameSuggestions form={form} />}
+      <Pair gap="sm">
+        <Fill>
+          <TextField {...form.textProps('brand')} {...thenTo('shade')} />
+        </Fill>
+        <Fill>
+          <TextField {...form.textProps('shade')} />
+        </Fill>
+      </Pair>
       {form.suggestsFor === 'brand' && <EarlierValues form={form} field="brand" />}
-      {isMakeup && <TextField {...form.textProps('shade')} />}
-      {(isMakeup || form.draft.swatch) && <SwatchChoice form={form} />}
+      <SwatchChoice form={form} />
     </Stack>
   );
 }

@@ -1,10 +1,12 @@
+import Sparkle from 'lucide-react-native/icons/sparkle';
 import { useState } from 'react';
 import { styled } from 'styled-components/native';
 
-import { Chip, Chips } from '@/components/ui/Chips';
+import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
+import { Icon } from '@/components/ui/Icon';
 import { Input } from '@/components/ui/Input';
-import { Row, Stack, Wrap } from '@/components/ui/layout';
+import { Stack, Wrap } from '@/components/ui/layout';
 import { useLocale } from '@/components/ui/useLocale';
 import { size, space } from '@/styles/tokens';
 import { knownType, TYPES } from '@/utils/product/types';
@@ -25,6 +27,9 @@ const Other = styled(Stack)`
   flex: 1 0 64px;
 `;
 
+/** @param {{ isOn: boolean }} props On the typical period's chip. The hint says it in words. */
+const Mark = ({ isOn }) => <Icon glyph={Sparkle} color={isOn ? 'onAccent' : 'accent'} size={12} />;
+
 /** @param {{ form: import('./useProductForm').Form }} props */
 export function PeriodField({ form }) {
   const { words } = useLocale();
@@ -42,6 +47,8 @@ export function PeriodField({ form }) {
     knownType(form.draft.type)
   );
   const typical = type && TYPES[type].typicalMonths;
+  const advice =
+    typical && !value ? words.form.typical(words.form.typicalOf[type], typical) : undefined;
 
   /** @param {number} months */
   function choose(months) {
@@ -50,7 +57,7 @@ export function PeriodField({ form }) {
   }
 
   return (
-    <Field label={label} error={error} warning={warning} hint={echo}>
+    <Field label={label} error={error} warning={warning} hint={echo ?? advice}>
       <Wrap gap="xs">
         <Chips
           layout={Periods}
@@ -59,6 +66,7 @@ export function PeriodField({ form }) {
             value: months,
             label: words.form.paoChip(months),
             spokenLabel: words.form.months(months),
+            picture: months === typical && <Mark isOn={months === paoMonths} />,
           }))}
           value={paoMonths}
           onChange={choose}
@@ -80,14 +88,6 @@ export function PeriodField({ form }) {
           />
         </Other>
       </Wrap>
-      {typical && !value ? (
-        <Row>
-          <Chip
-            label={words.form.typical(words.form.typicalOf[type], typical)}
-            onPress={() => choose(typical)}
-          />
-        </Row>
-      ) : null}
     </Field>
   );
 }

@@ -31,11 +31,7 @@ export function ProductForm({ saved, params, resumed, onSaved }) {
     guard.release();
     onSaved({ id, count, currency: form.draft.currency ?? '', addsAnother: addsAnother.current });
   });
-  const sections = useSections(
-    saved ?? { barcode: params.barcode },
-    form.draft.category,
-    resumed?.field,
-  );
+  const sections = useSections(form.own, resumed?.field);
   const scroll = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
 
   useEffect(() => holdRestart(), []);
@@ -73,8 +69,8 @@ export function ProductForm({ saved, params, resumed, onSaved }) {
         {/* The answer shows where the user is looking: here after a scan, by the field after typing. */}
         {form.isScanned && <LookupBanner form={form} />}
         <QuickFields form={form} />
-        <FormSection form={form} section="details" {...sections.propsOf('details')} />
         <FormSection form={form} section="purchase" {...sections.propsOf('purchase')} />
+        <FormSection form={form} section="details" {...sections.propsOf('details')} />
       </FormPage>
       {saving.duplicate && (
         <DuplicateDialog

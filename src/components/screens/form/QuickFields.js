@@ -46,7 +46,7 @@ export function QuickFields({ form }) {
       </DateField>
       <PeriodField form={form} />
       <DateField form={form} field="openedDate" placeholder={words.form.openedHint}>
-        {!draft.openedDate && (
+        {!draft.openedDate && form.lastFocused === 'openedDate' && (
           <Strip gap="sm">
             {MONTHS_AGO.map((months) => (
               <Chip

@@ -14,7 +14,8 @@ import { useStore } from '@/services/state/store';
 import { radius } from '@/styles/tokens';
 import { dotted, fullName } from '@/utils/locale/display';
 import { similarShades } from '@/utils/matching/relatives';
-import { swatchesFor, swatchOf } from '@/utils/product/swatches';
+import { familiesFor, isColorful, swatchesFor, swatchOf } from '@/utils/product/swatches';
+import { knownType } from '@/utils/product/types';
 
 /** @typedef {{ form: import('./useProductForm').Form }} Props */
 
@@ -60,14 +61,16 @@ function SimilarShades({ form: { id, reading } }) {
 /** @param {Props} props */
 export function SwatchChoice({ form }) {
   const { words } = useLocale();
+  const { shade, category, type } = form.draft;
   const chosen = swatchOf(form.draft);
-  const { shade } = form.draft;
+  const families = familiesFor({ category, type: knownType(type) });
+  const isAtShade = Boolean(shade) || form.lastFocused === 'shade';
+  if (!chosen && !isColorful(families) && !(isAtShade && families.length > 0)) return null;
+
   // A stored swatch leads, so that it is in view. A tapped one stays where it is.
   const stored = swatchOf(form.start);
-  const swatches = useMemo(
-    () => swatchesFor(stored ? words.swatches[stored] : shade, words),
-    [stored, shade, words],
-  );
+  const offered = swatchesFor(families, stored ? words.swatches[stored] : shade, words);
+  const swatches = chosen && !offered.includes(chosen) ? [chosen, ...offered] : offered;
   return (
     <>
       <Strip role="radiogroup" aria-label={words.fields.swatch}>

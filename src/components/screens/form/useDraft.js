@@ -58,6 +58,7 @@ export function useDraft({ id, saved, params, resumed, isTypingBarcode }) {
 
   return {
     today,
+    own,
     start,
     draft,
     edits,

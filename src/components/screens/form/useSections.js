@@ -3,21 +3,19 @@ import { useState } from 'react';
 import { differingFields, draftOf } from '@/utils/form/draft';
 import { sectionOf } from '@/utils/product/fields';
 
-/** @import { Draft } from '@/utils/form/draft' */
+/** @import { Draft, Values } from '@/utils/form/draft' */
 /** @import { Section } from '@/utils/product/fields' */
 
 /**
  * Which of the form's optional sections are unfolded: at first, those that hold something of its own.
- * @param {import('@/utils/form/draft').Values} own
- * @param {Draft['category']} category
+ * @param {Values} own The product being edited, or the scanned barcode.
  * @param {keyof Draft} [awaited] A field that is about to be filled.
  */
-export function useSections(own, category, awaited) {
-  const sectionHolding = (/** @type {keyof Draft} */ field) => sectionOf(field, category);
+export function useSections(own, awaited) {
   const [open, setOpen] = useState(() =>
     differingFields(draftOf(own), draftOf({ locationId: own.locationId }))
       .concat(awaited ?? [])
-      .map(sectionHolding),
+      .map(sectionOf),
   );
   return {
     /** @param {Section} section */
@@ -29,6 +27,6 @@ export function useSections(own, category, awaited) {
         ),
     }),
     /** @param {(keyof Draft)[]} fields */
-    reveal: (fields) => setOpen([...open, ...fields.map(sectionHolding)]),
+    reveal: (fields) => setOpen([...open, ...fields.map(sectionOf)]),
   };
 }

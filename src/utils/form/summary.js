@@ -1,0 +1,27 @@
+import { dotted } from '@/utils/locale/display';
+import { FIELDS, fieldsIn, textOf } from '@/utils/product/fields';
+import { PHOTO_FIELDS } from '@/utils/product/photos';
+
+/** @import { Locale } from '@/utils/locale/display' */
+/** @import { FieldName, Section } from '@/utils/product/fields' */
+/** @import { DateEntry, Draft } from './draft' */
+/** @import { DraftReading } from './reading' */
+
+/**
+ * What a closed section holds, in one line. Text that cannot be read yet shows as it was typed.
+ * @type {(section: Section, form: { draft: Draft, reading: DraftReading }, locale: Locale) => string}
+ */
+export function summaryOf(section, { draft, reading: { values } }, locale) {
+  /** @param {FieldName} field */
+  function partOf(field) {
+    if (field === 'locationId') return draft.newLocation.trim();
+    if (PHOTO_FIELDS.some((photo) => photo === field))
+      return values[field] ? locale.words.fields[field] : '';
+    // A unit or a currency shows with its amount.
+    if ('blank' in FIELDS[field]) return '';
+    const typed = /** @type {Record<string, DateEntry>} */ (/** @type {object} */ (draft))[field];
+    return textOf(field, values, { ...locale, locations: [] }) || locale.format.entry(typed).trim();
+  }
+  const count = section === 'purchase' && draft.count.trim();
+  return dotted(count && `× ${count}`, ...fieldsIn(section).map(partOf));
+}

@@ -1,0 +1,197 @@
+// Drives the form at random, reads the screen at each Save, and compares that with storage.
+import { screen, within } from '@testing-library/react-native';
+import { get } from 'axios';
+import * as fc from 'fast-check';
+
+import { Photo } from '@/components/product/Photo';
+import { words } from '@/utils/locale/en/words';
+import {
+  button,
+  choose,
+  field,
+  launchWith,
+  openProduct,
+  scan,
+  startPress,
+  tap,
+  type,
+  wait,
+} from '../../support/app';
+import { resetDevice } from '../../support/device';
+import { disk } from '../../support/fakeStorage';
+import { check } from '../../support/property';
+import { BAG, lipstick, productRecord } from '../../support/records';
+
+const [RUBY_CODE, MASCARA_CODE, NEW_CODE] = ['0711719814153', '4006381333931', '3600523307586'];
+const TODAY = '5 January 2027';
+const SHELF = [
+  lipstick({
+    barcode: RUBY_CODE,
+    photoPath: '1-tube.jpg',
+    texture: 'Matte',
+    price: '4.500',
+    currency: 'KWD',
+    channel: 'Boots',
+    locationId: 'bag',
+    notes: 'Not to be copied',
+  }),
+  productRecord({
+    name: 'Sky High Mascara',
+    brand: 'Maybelline',
+    category: 'makeup',
+    swatch: 'black',
+    paoMonths: 9,
+    barcode: MASCARA_CODE,
+    price: '0.00',
+    currency: 'USD',
+  }),
+  productRecord({ name: 'Kabuki', category: 'tool', type: 'brush' }),
+];
+
+const TEXTS = {
+  Name: ['Retro', 'Sky High', 'Kab', 'Hand cream', 'Sky High Mascara Waterproof'],
+  Brand: ['', 'MAC', 'Nivea'],
+  Shade: ['', 'Diva', 'Ruby Woo'],
+  Barcode: ['', RUBY_CODE, MASCARA_CODE, NEW_CODE],
+  Volume: ['', '30'],
+  Price: ['', '2400', '€12'],
+  Channel: ['', 'Loft'],
+  'Order number': ['A-17'],
+};
+const TAPS = ['Clear', 'Today', 'Bought today', 'Choose a receipt photo', 'Choose a photo'];
+const CHOICES = ['6 months', '18 months', 'Cherry', 'Handbag', 'g'];
+
+const isOpen = (section) => button(section).props.accessibilityState.expanded;
+async function setSections(shouldBeOpen) {
+  for (const section of ['Purchase', 'More details'])
+    if (isOpen(section) !== shouldBeOpen) await tap(section);
+}
+
+async function pressIfShown(element) {
+  if (element) startPress(element);
+  await wait();
+}
+const first = (role, name) => screen.queryAllByRole(role, { name })[0];
+
+async function suggest(typed) {
+  await type('Name', typed);
+  const strip = screen.queryAllByLabelText('From your shelf')[0];
+  await pressIfShown(strip && within(strip).getAllByRole('button')[0]);
+}
+
+const textIn = (label) => field(label).props.value || null;
+function chosenIn(group) {
+  const strip = screen.queryAllByLabelText(group)[0];
+  const radio = strip && within(strip).queryByRole('radio', { checked: true });
+  return radio ? (radio.props.accessibilityLabel ?? wordsIn(radio)) : null;
+}
+const wordsIn = (node) => (typeof node === 'string' ? node : node.children.map(wordsIn).join(''));
+const keyOf = (labels, label) => Object.keys(labels).find((key) => labels[key] === label) ?? null;
+const dayIn = (label) => ({ [TODAY]: '2027-01-05' })[textIn(label)] ?? textIn(label);
+
+/** What the open form shows, as a record. */
+function readScreen() {
+  const [category, kind] = wordsIn(first('button', /^(Skincare|Makeup|Tool)/)).split(' · ');
+  const period = screen.queryByRole('radio', { name: /^\d+ months$/, checked: true });
+  const photos = screen.UNSAFE_queryAllByType(Photo).filter(({ props }) => props.size === 88);
+  const price = textIn('Price')?.replace('€', '');
+  return {
+    name: textIn('Name'),
+    brand: textIn('Brand'),
+    shade: textIn('Shade'),
+    swatch: keyOf(words.swatches, chosenIn('Colour')),
+    category: keyOf(words.categories, category),
+    type: keyOf(words.types, kind),
+    shelfLifeDate: textIn('Shelf-life date'),
+    madeDate: null,
+    paoMonths: parseInt(period?.props.accessibilityLabel ?? textIn('Period after opening')) || null,
+    openedDate: dayIn('Opened date'),
+    state: textIn('Opened date') ? 'inUse' : 'unopened',
+    locationId: chosenIn('Location') && 'bag',
+    texture: textIn('Texture'),
+    volume: Number(textIn('Volume')) || null,
+    volumeUnit: textIn('Volume') && chosenIn('Unit'),
+    barcode: textIn('Barcode'),
+    notes: textIn('Notes'),
+    price: price ? Number(price) : null,
+    currency: price ? wordsIn(first('button', /^Currency/)) : null,
+    purchaseDate: dayIn('Purchase date'),
+    channel: textIn('Channel'),
+    orderNumber: textIn('Order number'),
+    receiptPhotoPath: first('button', 'Remove receipt photo') ? photos[0].props.name : null,
+    photoPath: first('button', 'Remove photo') ? photos.at(-1).props.name : null,
+  };
+}
+
+let saves = 0;
+
+async function saveAndCompare() {
+  if (!first('button', /^(Skincare|Makeup|Tool)/) || !textIn('Name')) await type('Name', 'Toner');
+  const wasAsked = first('button', 'No date');
+  await pressIfShown(wasAsked);
+  const shown = readScreen();
+  await setSections(false);
+  const summary = wordsIn(button('Purchase')) + wordsIn(button('More details'));
+  const before = disk.all('product').map(({ id }) => id);
+  await tap('Save and add another');
+  await pressIfShown(first('button', 'Save anyway'));
+
+  const [{ v, id, createdAt, updatedAt, history, ...stored }] = disk
+    .all('product')
+    .filter((product) => !before.includes(product.id));
+  expect({ ...stored, price: stored.price && Number(stored.price) }).toEqual(shown);
+  const summedUp = [
+    ...['texture', 'volume', 'barcode', 'channel', 'orderNumber'].map((name) => stored[name]),
+    stored.price && Math.trunc(stored.price).toLocaleString('en'),
+    stored.purchaseDate && TODAY,
+    stored.photoPath && 'Photo',
+    stored.receiptPhotoPath && 'Receipt photo',
+  ];
+  for (const value of summedUp.filter(Boolean)) expect(summary).toContain(String(value));
+  saves += 1;
+  await pressIfShown(first('button', 'Enter manually'));
+}
+
+/** A step, under the name by which a failure reports it. */
+const step = (name, run) => ({ run, toString: () => name });
+
+const anyStep = fc.oneof(
+  ...Object.entries(TEXTS).map(([label, texts]) =>
+    fc.constantFrom(...texts.map((text) => step(`${label}: ${text}`, () => type(label, text)))),
+  ),
+  ...[
+    ['Retro', 'Sky', 'Kab'].map((text) => step(`suggestion ${text}`, () => suggest(text))),
+    TAPS.map((name) => step(name, () => pressIfShown(first('button', name)))),
+    CHOICES.map((name) => step(name, () => first('radio', name) && choose(name))),
+    [step('save', saveAndCompare)],
+  ].map((steps) => ({ weight: 2, arbitrary: fc.constantFrom(...steps) })),
+);
+
+const anyStart = fc.constantFrom(
+  step('manually', () => tap('Add manually')),
+  step('scan', () => scan(RUBY_CODE)),
+  ...SHELF.map(({ name }) =>
+    step(`buy ${name} again`, async () => {
+      await openProduct(name);
+      await tap('Used up');
+      await tap('Buy again');
+    }),
+  ),
+);
+
+test('every stored value was on the screen at Save, and every shown value is stored', async () => {
+  const steps = fc.array(anyStep, { minLength: 4, maxLength: 8 });
+  const property = fc.asyncProperty(anyStart, steps, async (start, actions) => {
+    resetDevice();
+    get.mockResolvedValue({ data: { status: 1, product: { brands: 'MAC', product_name: 'Lip' } } });
+    await launchWith({ products: SHELF, locations: BAG });
+    await start.run();
+    for (const { run } of [...actions, { run: saveAndCompare }]) {
+      await setSections(true);
+      await run();
+    }
+    screen.unmount();
+  });
+  await check(property, 20);
+  expect(saves).toBeGreaterThan(20);
+});
