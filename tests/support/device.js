@@ -1,6 +1,7 @@
 import { get } from 'axios';
 import { AppState } from 'react-native';
 
+import { picking } from '@/services/photos/picking';
 import { staged } from '@/services/photos/stored';
 import { usePendingImport } from '@/services/state/importing';
 import { useInventoryQuery } from '@/services/state/inventoryQuery';
@@ -30,6 +31,8 @@ export function forgetMemory() {
   dismissToast();
   stopSelecting();
   staged.clear();
+  Object.assign(picking, { isOpen: false, isStuck: false, discarded: [] });
+  gallery.isBusy = false;
   usePendingImport.setState({ log: null });
   useStore.setState(useStore.getInitialState(), true);
   useLocaleStore.setState(useLocaleStore.getInitialState(), true);

@@ -8,7 +8,14 @@ export const PHOTO = { width: 4000, height: 3000, gps: '52.5N 13.4E' };
 
 export const gallery = {
   /** `next` is what the user picks, or null to cancel. `asset` is what the picker says of it. */
-  reset: () => Object.assign(gallery, { next: PHOTO, asset: {}, closesApp: false, pending: null }),
+  reset: () =>
+    Object.assign(gallery, {
+      next: PHOTO,
+      asset: {},
+      closesApp: false,
+      pending: null,
+      isBusy: false,
+    }),
 };
 
 let serial = 0;
@@ -22,7 +29,8 @@ function save(folder, extension, content) {
 }
 
 async function launch() {
-  if (!gallery.next) return { canceled: true, assets: null };
+  // Android's module answers so for as long as an earlier pick has not ended.
+  if (!gallery.next || gallery.isBusy) return { canceled: true, assets: null };
   const { width = 0, height = 0 } = gallery.next;
   const uri = save('ImagePicker', 'jpg', gallery.next);
   const result = {
@@ -30,7 +38,7 @@ async function launch() {
     assets: [{ uri, width, height, mimeType: 'image/jpeg', fileSize: 4e6, ...gallery.asset }],
   };
   if (!gallery.closesApp) return result;
-  gallery.pending = result;
+  Object.assign(gallery, { pending: result, isBusy: true });
   return new Promise(() => {});
 }
 

@@ -1,7 +1,7 @@
 import { askToKeepStorage, storeApp, takeWaitingVersion } from '@/services/device/browser';
 import { logFailure } from '@/services/device/log';
 import { useStore } from '@/services/state/store';
-import { restartInNewVersion } from './restart';
+import { requestRestart } from './restart';
 
 // Storing fetches every file, which should not compete with the first screens.
 const STORE_AFTER_MS = 1500;
@@ -13,7 +13,7 @@ export const refreshStoredApp = () => quietly(storeApp);
 
 /** Keeps the app and the user's data in a browser. Returns the function that stops it. */
 export function stayAvailable() {
-  quietly(() => takeWaitingVersion(restartInNewVersion));
+  quietly(() => takeWaitingVersion(requestRestart));
   const timer = setTimeout(refreshStoredApp, STORE_AFTER_MS);
   // Firefox puts the question to the user, which makes sense only once there is something to lose.
   const unsubscribe = useStore.subscribe(({ products }) => {

@@ -9,7 +9,7 @@ const NEXT_SCREEN_MS = 300;
 
 /** @type {string | null} */
 let zoneAtLaunch = null;
-let isOutdated = false;
+let isRequested = false;
 let holds = 0;
 
 export function noteTimeZone() {
@@ -17,18 +17,19 @@ export function noteTimeZone() {
 }
 
 /**
- * Only a restart brings Hermes's clock to a new zone, or a tab to a new version. It waits for a
- * moment that loses nothing.
+ * Only a restart brings Hermes's clock to a new zone or a tab to a new version, or frees a photo
+ * picker that is stuck. It waits for a moment that loses nothing.
  */
 export function restartIfDue() {
   if (holds > 0 || useToast.getState().toast?.onUndo) return;
-  if (!isOutdated && systemTimeZone() === zoneAtLaunch) return;
+  if (!isRequested && systemTimeZone() === zoneAtLaunch) return;
   noteTimeZone();
-  enqueue(() => reloadAppAsync('A new time zone or version'), 'loadFailed');
+  isRequested = false;
+  enqueue(() => reloadAppAsync('A new time zone, version or picker'), 'loadFailed');
 }
 
-export function restartInNewVersion() {
-  isOutdated = true;
+export function requestRestart() {
+  isRequested = true;
   restartIfDue();
 }
 

@@ -68,6 +68,9 @@ export async function removeAll() {
     remove(new Directory(Paths.cache, name));
 }
 
+/** @type {(uri: string) => boolean} The system empties the cache when it needs the room. */
+export const hasTemporary = (uri) => new File(uri).exists;
+
 /**
  * Only a copy in the app's cache is deleted, never the original in the user's library.
  * @param {string} uri

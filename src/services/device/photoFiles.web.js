@@ -62,6 +62,9 @@ export async function removeMany(names) {
 /** @type {typeof Phone.removeAll} */
 export const removeAll = async () => removeMany(await list());
 
+/** @type {typeof Phone.hasTemporary} */
+export const hasTemporary = () => true;
+
 /** @type {typeof Phone.removeTemporary} */
 export function removeTemporary(uri) {
   URL.revokeObjectURL(uri);

@@ -1,3 +1,4 @@
+import { requestRestart } from '@/services/app/restart';
 import { attempt } from '@/services/data/failures';
 import { randomId } from '@/services/device/ids';
 import {
@@ -6,6 +7,7 @@ import {
   takeInterruption,
 } from '@/services/device/interruption';
 import { logFailure } from '@/services/device/log';
+import { hasTemporary } from '@/services/device/photoFiles';
 import { LIMITS, MEGABYTE } from '@/utils/limits';
 import { pagesOf, photoName } from '@/utils/product/photos';
 import { fail, Refusal } from '@/utils/result';
@@ -33,11 +35,20 @@ import { dropStaged, removeTemporary, staged } from './stored';
  * @property {import('@/utils/product/photos').PhotoField} field The photo that the user was picking.
  */
 
+/**
+ * Android can destroy the screens behind an open picker and leave JavaScript running. The pick then
+ * never ends, and the picker ignores every other until the app has restarted.
+ * @type {{ isOpen: boolean, isStuck: boolean, discarded: string[] }}
+ */
+export const picking = { isOpen: false, isStuck: false, discarded: [] };
+
 /** @returns {Promise<InterruptedForm | null>} The form that was open when Android closed the app. */
 export async function takeInterruptedForm() {
   const note = await takeInterruption().catch((cause) => logFailure('resuming a form', cause));
-  for (const [name, uri] of note?.staged ?? []) staged.set(name, uri);
-  return note?.form ?? null;
+  if (!note) return null;
+  for (const [name, uri] of note.staged) staged.set(name, uri);
+  Object.assign(picking, { isStuck: picking.isOpen, isOpen: false, discarded: [] });
+  return note.form;
 }
 
 const loadPicker = () => import('@/services/device/photoPicker');
@@ -77,13 +88,17 @@ const stage = (field, choose) =>
 export async function pickPhoto(source, form) {
   const picked = await attempt(
     async () => {
+      if (picking.isStuck) throw new Refusal(fail('pickerStuck'));
       const picker = await loadPicker();
       if (source === 'camera' && !(await picker.askForCamera()))
         throw new Refusal(fail('cameraDenied'));
       try {
+        picking.isOpen = true;
         noteInterruption({ form, staged: [...staged] });
         return await picker.pick(source);
       } finally {
+        picking.isOpen = false;
+        discardPhotos(picking.discarded.splice(0));
         forgetInterruption();
       }
     },
@@ -93,10 +108,23 @@ export async function pickPhoto(source, form) {
 }
 
 /** @param {PhotoField} field */
-export const recoverPhoto = (field) => stage(field, async () => (await loadPicker()).pending());
+export async function recoverPhoto(field) {
+  const photo = await stage(field, async () => (await loadPicker()).pending());
+  // By now the form is holding the restart back.
+  if (picking.isStuck) requestRestart();
+  return photo;
+}
 
 /** @param {string} name */
 export const stagedUri = (name) => staged.get(name);
 
+/** @param {string} name Whether it was staged, and its file has gone since. */
+export const isLost = (name) =>
+  pagesOf(name).some((page) => staged.has(page) && !hasTemporary(staged.get(page) ?? ''));
+
 /** @param {string[]} names Those that were staged for a form which has now closed. */
-export const discardPhotos = (names) => names.flatMap(pagesOf).forEach(dropStaged);
+export function discardPhotos(names) {
+  // A form that closes behind the picker may come back, and needs them then.
+  if (picking.isOpen) picking.discarded.push(...names);
+  else names.flatMap(pagesOf).forEach(dropStaged);
+}

@@ -22,7 +22,7 @@ const SOURCES = /** @type {const} */ ([
 export function PhotoControl({ form: { reading, photos, change }, field }) {
   const { words, format } = useLocale();
   const name = photoIn(reading.values, field);
-  const problem = photos.failure?.field === field ? photos.failure.message : undefined;
+  const problem = photos.failure?.fields.includes(field) ? photos.failure.message : undefined;
   return (
     <>
       <Field label={words.fields[field]} error={problem && format.message(problem)}>

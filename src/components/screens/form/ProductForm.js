@@ -39,6 +39,8 @@ export function ProductForm({ saved, params, resumed, onSaved }) {
   /** @param {{ addsAnother: boolean }} next */
   function save(next) {
     if (form.photos.busyField) return;
+    const lost = form.photos.dropLost();
+    if (lost.length > 0) return sections.reveal(lost);
     addsAnother.current = next.addsAnother;
     form.showErrors();
     if (fields) {

@@ -18,7 +18,11 @@ const [WIDE, NARROW] = [{ flex: 3, paddingHorizontal: space.sm }, { flex: 2 }];
 export function SaveFooter({ form, failure, onSave }) {
   const { words, format } = useLocale();
   const { isEditing, question, invalid, wasSubmitted } = form;
-  let problem = failure && format.message(failure);
+  // Its field may be out of view.
+  const lostPhoto =
+    form.photos.failure?.message.code === 'photoLost' && form.photos.failure.message;
+  const cause = lostPhoto || failure;
+  let problem = cause && format.message(cause);
   if (question) problem = words.form.whichDay(words.fields[question], form.causeOf(question) ?? '');
   else if (wasSubmitted && invalid.length > 0)
     problem = words.form.check(invalid.map((field) => words.fields[field]));

@@ -29,6 +29,9 @@ export function useDraft({ id, saved, params, resumed, isTypingBarcode }) {
   /** @type {(kind: SourceKind, productId?: string) => void} */
   const setSource = (kind, productId) => setSourceIds((ids) => ({ ...ids, [kind]: productId }));
 
+  /** @param {keyof Edits} field */
+  const forget = (field) => setEdits(({ [field]: _, ...others }) => others);
+
   const own = saved ?? { barcode: params.barcode };
   const lookup = useBarcodeLookup({
     id,
@@ -77,11 +80,13 @@ export function useDraft({ id, saved, params, resumed, isTypingBarcode }) {
       if (suggested && !isStillNamed(values.name ?? suggested.name, suggested.name))
         setSource('suggestion');
     },
+    forget,
     /** @param {import('@/utils/records/schema').Product} product */
     takeSuggestion(product) {
       setSource('suggestion', product.id);
+      setEdits((current) => ({ ...current, name: product.name }));
       // What was typed of the brand only served to find it.
-      setEdits(({ brand, ...others }) => ({ ...others, name: product.name }));
+      forget('brand');
     },
     /** @param {SourceKind} kind */
     clearSource: (kind) => setSource(kind),

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { discardPhotos, pickPhoto, recoverPhoto } from '@/services/photos/picking';
-import { photosOf } from '@/utils/product/photos';
+import { discardPhotos, isLost, pickPhoto, recoverPhoto } from '@/services/photos/picking';
+import { PHOTO_FIELDS, photosOf } from '@/utils/product/photos';
+import { message } from '@/utils/result';
 
 /** @import { InterruptedForm } from '@/services/photos/picking' */
 /** @import { Edits } from '@/utils/form/draft' */
@@ -10,27 +11,40 @@ import { photosOf } from '@/utils/product/photos';
 
 /**
  * Picks a form's photos, and deletes their temporary files when it closes.
- * @param {Omit<InterruptedForm, 'field'> & { awaited: PhotoField | undefined, change: (edits: Edits) => void }} form
+ * @param {Omit<InterruptedForm, 'field'> & { awaited: PhotoField | undefined, change: (edits: Edits) => void, forget: (field: PhotoField) => void }} form
  *   `awaited` is the photo that the user was picking when Android closed the app.
  */
-export function usePhotoPicker({ awaited, change, ...form }) {
+export function usePhotoPicker({ awaited, change, forget, ...form }) {
   const [busyField, setBusyField] = useState(awaited);
   const [failure, setFailure] = useState(
-    /** @type {{ field: PhotoField, message: Message } | null} */ (null),
+    /** @type {{ fields: PhotoField[], message: Message } | null} */ (null),
   );
   const own = useRef({ names: photosOf(/** @type {object} */ (form.edits)), isClosed: false });
 
   /** @type {(field: PhotoField, result: Result<string | null>) => void} */
   function finish(field, result) {
     setBusyField(undefined);
-    if (!result.ok) return setFailure({ field, message: result.message });
+    if (!result.ok) return setFailure({ fields: [field], message: result.message });
     if (!result.value) return;
     if (own.current.isClosed) return discardPhotos([result.value]);
     own.current.names.push(result.value);
     change({ [field]: result.value });
   }
 
-  const finishRecovery = useEffectEvent(finish);
+  /** @returns {PhotoField[]} Those whose file was gone, and which the form no longer names. */
+  function dropLost() {
+    const lost = PHOTO_FIELDS.filter((field) => isLost(form.edits[field] ?? ''));
+    lost.forEach(forget);
+    if (lost.length > 0) setFailure({ fields: lost, message: message('photoLost') });
+    return lost;
+  }
+
+  const finishRecovery = useEffectEvent(
+    /** @type {typeof finish} */ (field, result) => {
+      dropLost();
+      finish(field, result);
+    },
+  );
   useEffect(() => {
     if (awaited) recoverPhoto(awaited).then((result) => finishRecovery(awaited, result));
   }, [awaited]);
@@ -47,6 +61,7 @@ export function usePhotoPicker({ awaited, change, ...form }) {
   return {
     busyField,
     failure,
+    dropLost,
     /** @type {(field: PhotoField, source: 'camera' | 'library') => Promise<void>} */
     async pick(field, source) {
       if (busyField) return;

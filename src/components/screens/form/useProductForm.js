@@ -43,8 +43,15 @@ export function useProductForm(opening) {
   const inputs = useRef(/** @type {Partial<Record<string, TextInput | null>>} */ ({}));
 
   const held = useDraft({ ...opening, isTypingBarcode: focused === 'barcode' });
-  const { draft, reading, edits, sourceIds, change } = held;
-  const photos = usePhotoPicker({ params, edits, sourceIds, awaited: resumed?.field, change });
+  const { draft, reading, edits, sourceIds, change, forget } = held;
+  const photos = usePhotoPicker({
+    params,
+    edits,
+    sourceIds,
+    awaited: resumed?.field,
+    change,
+    forget,
+  });
 
   /** @param {import('@/utils/result').Message | undefined} message */
   const worded = (message) => message && format.message(message);

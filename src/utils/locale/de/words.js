@@ -671,6 +671,10 @@ export const words = {
     cameraFailed:
       'Die Kamera hat kein Bild geliefert. Versuch es erneut oder wähle aus der Galerie.',
     notAPicture: 'Die Datei ließ sich nicht als Bild lesen. Nimm ein JPEG oder PNG.',
+    pickerStuck:
+      'Fotos lassen sich gerade nicht hinzufügen. Speichere und ergänze das Foto über „Ändern“.',
+    photoLost:
+      'Ein Foto wurde vor dem Speichern gelöscht. Füg es erneut hinzu oder speichere ohne.',
     photoTooLarge: (megabytes) => `Das Bild ist zu groß: höchstens ${megabytes} MB.`,
     photoTooLong: (pages) =>
       `Das Bild ist zu lang: höchstens ${pages} Seiten. Schneide es auf den nötigen Teil zu.`,

@@ -775,6 +775,8 @@ export const words = {
       'The camera is switched off for this app. Allow it in Settings, or choose from the library.',
     cameraFailed: 'The camera gave no picture. Try again, or choose from the library.',
     notAPicture: 'That file could not be read as a picture. Try a JPEG or a PNG.',
+    pickerStuck: 'Photos cannot be added just now. Save, and add it with Edit.',
+    photoLost: 'A photo was cleared away before it was saved. Add it again, or save without it.',
     /** @param {number} megabytes */
     photoTooLarge: (megabytes) => `That picture is too large: the limit is ${megabytes} MB.`,
     /** @param {number} pages */

@@ -675,6 +675,8 @@ export const words = {
       'La cámara está desactivada para esta app. Permítela en los ajustes o elige de la galería.',
     cameraFailed: 'La cámara no ha dado ninguna imagen. Vuelve a intentarlo o elige de la galería.',
     notAPicture: 'Ese archivo no se puede leer como imagen. Prueba con un JPEG o un PNG.',
+    pickerStuck: 'Ahora no se pueden añadir fotos. Guarda y añádela desde Editar.',
+    photoLost: 'Una foto se ha borrado antes de guardarse. Añádela de nuevo o guarda sin ella.',
     photoTooLarge: (megabytes) => `La imagen es demasiado grande: el límite es de ${megabytes} MB.`,
     photoTooLong: (pages) =>
       `La imagen es demasiado larga: el límite es de ${pages} páginas. Recorta la parte que necesites.`,

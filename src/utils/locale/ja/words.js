@@ -635,6 +635,8 @@ export const words = {
     cameraDenied: 'カメラが許可されていません。設定で許可するか、アルバムから選んでください。',
     cameraFailed: '撮影できませんでした。もう一度試すか、アルバムから選んでください。',
     notAPicture: '画像として読めません。JPEGかPNGをお使いください。',
+    pickerStuck: '今は写真を追加できません。保存してから「編集」で追加してください。',
+    photoLost: '保存する前に写真が消去されました。追加し直すか、写真なしで保存してください。',
     photoTooLarge: (megabytes) => `画像が大きすぎます。上限は${megabytes} MBです。`,
     photoTooLong: (pages) =>
       `画像が長すぎます。上限は${pages}ページです。必要な部分を切り抜いてください。`,

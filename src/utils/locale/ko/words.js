@@ -638,6 +638,8 @@ export const words = {
     cameraDenied: '카메라 권한이 꺼져 있어요. 설정에서 허용하거나 앨범에서 골라 주세요.',
     cameraFailed: '사진이 찍히지 않았어요. 다시 시도하거나 앨범에서 골라 주세요.',
     notAPicture: '사진으로 읽을 수 없는 파일이에요. JPEG나 PNG를 써 주세요.',
+    pickerStuck: '지금은 사진을 추가할 수 없어요. 저장한 뒤 ‘수정’에서 추가해 주세요.',
+    photoLost: '저장하기 전에 사진이 지워졌어요. 다시 추가하거나 사진 없이 저장해 주세요.',
     photoTooLarge: (megabytes) => `사진이 너무 커요. 최대 ${megabytes}MB예요.`,
     photoTooLong: (pages) =>
       `사진이 너무 길어요. 최대 ${pages}쪽이에요. 필요한 부분만 잘라 주세요.`,

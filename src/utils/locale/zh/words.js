@@ -612,6 +612,8 @@ export const words = {
     cameraDenied: '本应用没有相机权限。请在设置中允许，或从相册选择。',
     cameraFailed: '相机没有返回照片。请重试，或从相册选择。',
     notAPicture: '无法将此文件识别为图片，请使用 JPEG 或 PNG。',
+    pickerStuck: '暂时无法添加照片。请先保存，再通过“编辑”添加。',
+    photoLost: '有照片在保存前已被清除。请重新添加，或不带照片保存。',
     photoTooLarge: (megabytes) => `图片太大，上限为 ${megabytes} MB。`,
     photoTooLong: (pages) => `图片太长，最多${pages}页。请裁剪出需要的部分。`,
     noRoomForPhoto: '空间不足，无法保存照片。请清理后重试。',
