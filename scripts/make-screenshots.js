@@ -83,7 +83,6 @@ async function main() {
   });
   await shoot('form', '/?/form', async () => {
     await page.getByLabel('Name').fill('Night Cream');
-    await page.getByRole('radio', { name: 'Skincare' }).click();
     await page.getByLabel('Shelf-life date').fill('EXP 03/28');
     await page.getByRole('radio', { name: '12 months' }).click();
     await page.getByRole('button', { name: 'Today' }).click();

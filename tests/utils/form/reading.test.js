@@ -1,5 +1,5 @@
 import { composeDraft, draftOf, withChange } from '@/utils/form/draft';
-import { readDraft as readCodes } from '@/utils/form/reading';
+import { patchOf, readDraft as readCodes } from '@/utils/form/reading';
 import { words as en } from '@/utils/locale/en/words';
 import { worded } from '../../support/english';
 import { product, TODAY } from '../../support/products';
@@ -184,3 +184,12 @@ test.each([
   const reading = readCodes(changed(VALID, { count: text }), {}, TODAY);
   expect(reading.fields && reading.count).toBe(count);
 });
+
+test.each([[{ price: '15.00' }], [{ currency: 'GBP' }]])(
+  'an edit of %j saves price and currency together, whatever has changed since',
+  (change) => {
+    const paid = { price: '12.50', currency: 'EUR' };
+    const saved = product(paid);
+    expect(patchOf(saved, { ...saved, ...change }, {})).toEqual({ ...paid, ...change });
+  },
+);
