@@ -127,6 +127,18 @@ export const filledIn = (own, sources) =>
   Object.assign({}, own, ...sources.map(({ values }) => values));
 
 /**
+ * What goes without saying beside another field.
+ * @type {Partial<Record<keyof Values, FieldName>>}
+ */
+const PART_OF = {
+  brand: 'name',
+  shade: 'name',
+  category: 'type',
+  volumeUnit: 'volume',
+  currency: 'price',
+};
+
+/**
  * Which of the shown values came from each product.
  * @type {(sources: Source[], edits: Edits, shown: Draft) =>
  *   { kind: SourceKind, product: Product, fields: (FieldName | 'hasNoDate')[] }[]}
@@ -142,12 +154,14 @@ export const creditsOf = (sources, edits, shown) =>
         field in values &&
         !(field in edits) &&
         !sources.slice(place + 1).some((later) => field in later.values) &&
-        isSameEntry(offered[field], shown[field]) &&
-        // These are part of the volume and of the price.
-        field !== 'volumeUnit' &&
-        !(field === 'currency' && values.price),
+        isSameEntry(offered[field], shown[field]),
     );
-    return from && fields.length > 0 ? { ...from, fields } : [];
+    return from && fields.length > 0
+      ? {
+          ...from,
+          fields: fields.filter((field) => !fields.some((whole) => PART_OF[field] === whole)),
+        }
+      : [];
   });
 
 /**
