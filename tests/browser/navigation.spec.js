@@ -7,7 +7,6 @@ test('a product takes one text and five taps, and Back skips the form', async ({
   await app.tap('Add manually');
   await expect(app.field('Name')).toBeFocused();
   await page.keyboard.type('Lash Lift');
-  await app.radio('Makeup').click();
   await app.radio('6 months').click();
   await app.tap('Save');
   await expect(app.heading('Lash Lift')).toBeVisible();
