@@ -54,13 +54,28 @@ const packOf = (product, fields) => ({ ...pick(product, fields), hasNoDate: lack
 /** @type {(a: string, b: string) => boolean} */
 const overlap = (a, b) => nameKey(a).includes(nameKey(b)) || nameKey(b).includes(nameKey(a));
 
-/** @type {(product: Product, context: Context) => boolean} */
-function isAnotherLine(product, { hit: { name, brand }, vocabulary }) {
-  const [ownType, hitType] = [typesWith(vocabulary)(product), typeNamedIn(name ?? '', vocabulary)];
+/** @type {(product: Product, other: Values, vocabulary: Vocabulary) => boolean} */
+function isOtherKind(product, { name, type, category }, vocabulary) {
+  const ownType = typesWith(vocabulary)(product);
+  const otherType = knownType(type) ?? typeNamedIn(name ?? '', vocabulary, category);
   return (
-    (!!brand && !!product.brand && !overlap(brand, product.brand)) ||
-    (!!ownType && !!hitType && ownType !== hitType)
+    (!!category && category !== product.category) ||
+    (!!ownType && !!otherType && ownType !== otherType)
   );
+}
+
+/**
+ * Changing a product's code is how a new shade of it is added, unless the lookup knows better.
+ * @type {(product: Product, context: Context) => Values | null} Null where the code is not another.
+ */
+function underOtherCode(product, { own, edits, hit, vocabulary }) {
+  const text = edits.barcode ?? own.barcode ?? '';
+  const read = readBarcode(text);
+  if (!product.barcode || !text.trim() || (read.ok && isSameBarcode(read.value, product.barcode)))
+    return null;
+  const isOtherBrand = !!hit.brand && !!product.brand && !overlap(hit.brand, product.brand);
+  if ('createdAt' in own || isOtherBrand || isOtherKind(product, hit, vocabulary)) return {};
+  return { ...packOf(product, OF_A_LINE), ...(hit.name && { name: undefined }) };
 }
 
 /** @type {Record<SourceKind, (product: Product, context: Context) => Values>} The later one wins. */
@@ -69,34 +84,37 @@ const OFFERS = {
     ...pick(product, OF_A_HAUL),
     ...(isCurrency(haulCurrency) && { currency: haulCurrency }),
   }),
-  again: (product, { today }) => ({
-    ...packOf(product, [...OF_A_PACK, ...OF_A_SHADE, 'locationId', 'channel']),
-    // A gift's price says nothing of the next one.
-    ...(Number(product.price) > 0 && pick(product, ['price', 'currency'])),
-    purchaseDate: today,
-  }),
+  again(product, context) {
+    const pack = underOtherCode(product, context) ?? packOf(product, [...OF_A_PACK, ...OF_A_SHADE]);
+    if (!pack.category) return {};
+    return {
+      ...pack,
+      ...pick(product, ['locationId', 'channel']),
+      // A gift's price says nothing of the next one.
+      ...(Number(product.price) > 0 && pick(product, ['price', 'currency'])),
+      purchaseDate: context.today,
+    };
+  },
   barcode(product, context) {
-    const { own, edits, hit } = context;
-    const text = edits.barcode ?? own.barcode ?? '';
-    const read = readBarcode(text);
-    if (read.ok && isSameBarcode(read.value, product.barcode)) return packOf(product, OF_A_PACK);
-    // Changing an owned product's code is how a new shade of it is added.
-    if (!text.trim() || 'createdAt' in own || isAnotherLine(product, context)) return {};
-    return { ...packOf(product, OF_A_LINE), ...(hit.name && { name: undefined }) };
+    const { own, edits, vocabulary } = context;
+    if (!(edits.barcode ?? own.barcode)?.trim() || isOtherKind(product, own, vocabulary)) return {};
+    return underOtherCode(product, context) ?? packOf(product, OF_A_PACK);
   },
   suggestion: (product) => packOf(product, OF_A_LINE),
 };
+
+/** @type {(offered: Values, edits: Edits) => boolean} */
+const isOtherShade = ({ shade }, edits) =>
+  !!shade && nameKey(edits.shade ?? shade) !== nameKey(shade);
 
 /**
  * Leaves out what the form has of its own, and what it could not show.
  * @type {(offered: Values, context: Context) => Values}
  */
-function usable(offered, { own, edits: { shade }, locations }) {
+function usable(offered, { own, edits, locations }) {
   const { volume, type, swatch = null, locationId } = offered;
-  const isOtherShade =
-    !!offered.shade && nameKey(shade ?? offered.shade) !== nameKey(offered.shade);
   const unusable = [
-    ...(isOtherShade ? OF_A_SHADE : []),
+    ...(isOtherShade(offered, edits) ? OF_A_SHADE : []),
     (!volume || own.volume) && 'volumeUnit',
     !knownType(type) && type !== NO_TYPE && 'type',
     !swatchOf({ swatch }) && 'swatch',
@@ -111,14 +129,25 @@ function usable(offered, { own, edits: { shade }, locations }) {
   );
 }
 
+/**
+ * Two products never describe the one in the form: the newer source replaces the other.
+ * @type {(ids: SourceIds, kind: 'barcode' | 'suggestion', productId: string) => SourceIds}
+ */
+export const withSource = (ids, kind, productId) =>
+  ids.again === productId ? ids : { haul: ids.haul, [kind]: productId };
+
 /** @type {(ids: SourceIds, context: Context) => Source[]} */
 export const sourcesOf = (ids, context) => [
   { values: usable(context.hit, context) },
   .../** @type {SourceKind[]} */ (Object.keys(OFFERS)).flatMap((kind) => {
     const product = findById(context.products, ids[kind]);
-    return product
-      ? { from: { kind, product }, values: usable(OFFERS[kind](product, context), context) }
-      : [];
+    if (!product) return [];
+    const offered = OFFERS[kind](product, context);
+    const values = usable(offered, context);
+    // A scanned code is that of the old shade too.
+    if (isOtherShade(offered, context.edits) && !('createdAt' in context.own))
+      values.barcode = null;
+    return { from: { kind, product }, values };
   }),
 ];
 
@@ -151,7 +180,7 @@ export const creditsOf = (sources, edits, shown) =>
       'hasNoDate',
     ]).filter(
       (field) =>
-        field in values &&
+        values[field] &&
         !(field in edits) &&
         !sources.slice(place + 1).some((later) => field in later.values) &&
         isSameEntry(offered[field], shown[field]),

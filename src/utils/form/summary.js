@@ -11,7 +11,7 @@ import { PHOTO_FIELDS } from '@/utils/product/photos';
  * What a closed section holds, in one line. Text that cannot be read yet shows as it was typed.
  * @type {(section: Section, form: { draft: Draft, reading: DraftReading }, locale: Locale) => string}
  */
-export function summaryOf(section, { draft, reading: { values } }, locale) {
+export function summaryOf(section, { draft, reading: { values, count, errors } }, locale) {
   /** @param {FieldName} field */
   function partOf(field) {
     if (field === 'locationId') return draft.newLocation.trim();
@@ -22,6 +22,6 @@ export function summaryOf(section, { draft, reading: { values } }, locale) {
     const typed = /** @type {Record<string, DateEntry>} */ (/** @type {object} */ (draft))[field];
     return textOf(field, values, { ...locale, locations: [] }) || locale.format.entry(typed).trim();
   }
-  const count = section === 'purchase' && draft.count.trim();
-  return dotted(count && `× ${count}`, ...fieldsIn(section).map(partOf));
+  const several = errors.count ? draft.count : count > 1 && `× ${count}`;
+  return dotted(section === 'purchase' && several, ...fieldsIn(section).map(partOf));
 }

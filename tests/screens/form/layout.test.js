@@ -52,7 +52,7 @@ test('a closed section sums up what it holds, read or not', async () => {
   expect(button('More details')).toHaveTextContent('More details3 g · 3600523307586');
   await tap('Purchase');
   await type('Price', 'lots');
-  await type('How many', '2');
+  await type('How many', 'x2');
   await tap('Purchase');
   expect(button('Purchase')).toHaveTextContent(/× 2 · lots · 5 January/);
 });
@@ -64,4 +64,11 @@ test('the rough answers for an opened date show once that field is touched', asy
   fireEvent(field('Opened date'), 'blur');
   await tap('3 months ago');
   expect(field('Opened date')).toHaveDisplayValue('5 October 2026');
+});
+
+test('a warning stands beside the day as it was read', async () => {
+  await startWith('Toner');
+  await type('Shelf-life date', '2026-01-31');
+  await type('Opened date', '3 months ago');
+  expect(screen.getByText(/^5 October 2026 · Opened after/)).toBeVisible();
 });

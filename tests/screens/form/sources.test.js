@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { get } from 'axios';
 
-import { editProduct } from '@/services/products/editing';
+import { addProduct, editProduct } from '@/services/products/editing';
 import { choose, field, launchWith, openProduct, scan, tap, type } from '../../support/app';
 import { photoNames, storePhoto } from '../../support/fakePhotos';
 import { disk } from '../../support/fakeStorage';
@@ -108,6 +108,27 @@ describe('an owned barcode', () => {
     expect(credits()).toEqual([]);
   });
 
+  test('that was scanned goes with its shade, and is not suggested back', async () => {
+    await launchWith({ products: [ruby()] });
+    await scan(OWNED_CODE);
+    fireEvent(field('Name'), 'focus');
+    expect(screen.queryByLabelText('From your shelf')).toBeNull();
+    await type('Shade', 'Chili');
+    expect(screen.queryByText(/already own/)).toBeNull();
+    await tap('Save');
+    expect(newest()).toMatchObject({ shade: 'Chili', barcode: null, swatch: null, paoMonths: 18 });
+  });
+
+  test('in Edit gives nothing to a product of another kind', async () => {
+    const cream = productRecord({ name: 'Day Cream', shelfLifeDate: '2028-03-31' });
+    await launchWith({ products: [ruby(), cream] });
+    await openProduct('Day Cream');
+    await tap('Edit');
+    await tap('More details');
+    await type('Barcode', OWNED_CODE);
+    expect(credits()).toEqual([]);
+  });
+
   test('in Edit fills the gaps, and stores the type that it shows', async () => {
     const plain = productRecord({ name: 'Mystery', category: 'makeup', paoMonths: 6 });
     await launchWith({ products: [ruby(), plain] });
@@ -181,6 +202,30 @@ describe('Buy again', () => {
     await type('Shade', shade);
     await tap('Save');
     expect(newest()).toMatchObject({ shade, paoMonths: 18, ...expected });
+  });
+
+  test.each([
+    ['unknown', () => {}, { name: 'Retro Matte', price: '20.00' }],
+    [
+      'another brand’s',
+      () => lookupKnows('Nivea', 'Sun Cream'),
+      { name: 'Sun Cream', price: null },
+    ],
+    [
+      'that of another of the user’s products',
+      () =>
+        act(() => addProduct('serum', { name: 'Serum', category: 'skincare', barcode: NEW_CODE })),
+      { name: 'Serum', price: null, volume: null },
+    ],
+  ])('under a code that is %s keeps nothing of the old shade', async (_, prepare, expected) => {
+    await buyAgain(ruby({ photoPath: PHOTO, price: '20.00', currency: 'GBP' }));
+    await prepare();
+    await tap('More details');
+    await type('Barcode', NEW_CODE);
+    await type('Shelf-life date', '03/2029');
+    await tap('Save');
+    if (screen.queryByText('Save anyway')) await tap('Save anyway');
+    expect(newest()).toMatchObject({ ...expected, shade: null, swatch: null, photoPath: null });
   });
 
   test('names no photo that was deleted while the form was open', async () => {

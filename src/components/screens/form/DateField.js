@@ -7,6 +7,7 @@ import { Stack } from '@/components/ui/layout';
 import { PickerButton } from '@/components/ui/PickerButton';
 import { TextField } from '@/components/ui/TextField';
 import { useLocale } from '@/components/ui/useLocale';
+import { dotted } from '@/utils/locale/display';
 import { FIELDS } from '@/utils/product/fields';
 import { Choices } from './Choices';
 
@@ -27,6 +28,7 @@ export function DateField({ form, field, hint, placeholder, shortcut, children }
   const known = reading.known[field];
   const inWords = known && format.entry(known);
   const echo = inWords === format.entry(draft[field]) ? null : inWords;
+  const text = form.textProps(field);
   const choices = reading.choices[field];
   const isPast = FIELDS[field].source === 'remembered';
 
@@ -61,7 +63,8 @@ export function DateField({ form, field, hint, placeholder, shortcut, children }
   return (
     <Stack gap="sm">
       <TextField
-        {...form.textProps(field)}
+        {...text}
+        warning={text.warning && dotted(echo, text.warning)}
         hint={choices ? form.causeOf(field) : (echo ?? hint)}
         placeholder={placeholder}
         autoCapitalize="none"

@@ -20,15 +20,14 @@ const Line = styled(Row)`
  */
 export function FilledFrom({ form }) {
   const { words } = useLocale();
+  const labels = { ...words.fields, hasNoDate: words.form.noDate };
   return form.credits.map(({ kind, product, fields }) => (
     <Line key={kind} gap="xs" aria-live="polite">
       <Fill>
         <Text preset="small">
           {words.form.filledFrom(
             fullName(product),
-            fields.map((field) =>
-              field === 'hasNoDate' ? words.form.noDate : words.fields[field],
-            ),
+            fields.map((field) => labels[field]),
           )}
         </Text>
       </Fill>

@@ -18,7 +18,7 @@ import { findById } from '@/utils/records/collection';
  * It stays after a miss too, so that the form does not jump under the user's finger.
  * @param {{ form: import('./useProductForm').Form }} props
  */
-export function LookupBanner({ form: { id: ownId, lookup } }) {
+export function LookupBanner({ form: { id: ownId, lookup, draft } }) {
   const { words } = useLocale();
   const products = useStore((state) => state.products);
   const { kind, barcode, fields: { brand, name } = {} } = lookup.status ?? {};
@@ -32,6 +32,7 @@ export function LookupBanner({ form: { id: ownId, lookup } }) {
         : [],
     [products, ownId, barcode, brand, name],
   );
+  if (!draft.barcode) return null;
   if (owned.length > 0) return <OwnedBanner matches={owned} />;
   if (!kind || kind === 'owned') return null;
   return (

@@ -6,12 +6,13 @@ import { ProductPicture } from '@/components/product/ProductPicture';
 import { SwatchDot } from '@/components/product/SwatchDot';
 import { Chip } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
+import { Fill, Row } from '@/components/ui/layout';
 import { Strip } from '@/components/ui/Strip';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
-import { radius } from '@/styles/tokens';
+import { radius, space } from '@/styles/tokens';
 import { dotted, fullName } from '@/utils/locale/display';
 import { similarShades } from '@/utils/matching/relatives';
 import { familiesFor, isColorful, swatchesFor, swatchOf } from '@/utils/product/swatches';
@@ -27,6 +28,13 @@ const Ring = styled(Tappable)`
   border-width: 2px;
   border-radius: ${radius.pill}px;
   border-color: ${(props) => (props['aria-checked'] ? props.theme.colors.text : 'transparent')};
+`;
+
+// The colour's name stays in view while the strip scrolls beside it.
+const Beside = styled(Fill)`
+  overflow: hidden;
+  margin-right: -${space.lg}px;
+  padding-right: ${space.lg}px;
 `;
 
 /** @param {Props} props */
@@ -73,22 +81,26 @@ export function SwatchChoice({ form }) {
   const swatches = chosen && !offered.includes(chosen) ? [chosen, ...offered] : offered;
   return (
     <>
-      <Strip role="radiogroup" aria-label={words.fields.swatch}>
+      <Row>
         <Text preset="label" style={{ minWidth: 76 }}>
           {chosen ? words.swatches[chosen] : words.fields.swatch}
         </Text>
-        {swatches.map((swatch) => (
-          <Ring
-            key={swatch}
-            role="radio"
-            aria-label={words.swatches[swatch]}
-            aria-checked={swatch === chosen}
-            onPress={() => form.change({ swatch: swatch === chosen ? null : swatch })}
-          >
-            <SwatchDot swatch={swatch} size={32} />
-          </Ring>
-        ))}
-      </Strip>
+        <Beside>
+          <Strip role="radiogroup" aria-label={words.fields.swatch}>
+            {swatches.map((swatch) => (
+              <Ring
+                key={swatch}
+                role="radio"
+                aria-label={words.swatches[swatch]}
+                aria-checked={swatch === chosen}
+                onPress={() => form.change({ swatch: swatch === chosen ? null : swatch })}
+              >
+                <SwatchDot swatch={swatch} size={32} />
+              </Ring>
+            ))}
+          </Strip>
+        </Beside>
+      </Row>
       <SimilarShades form={form} />
     </>
   );

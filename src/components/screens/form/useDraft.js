@@ -5,7 +5,7 @@ import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 import { composeDraft, differingFields, draftOf, withChange } from '@/utils/form/draft';
 import { readDraft } from '@/utils/form/reading';
-import { creditsOf, filledIn, isStillNamed, sourcesOf } from '@/utils/form/sources';
+import { creditsOf, filledIn, isStillNamed, sourcesOf, withSource } from '@/utils/form/sources';
 import { useBarcodeLookup } from './useBarcodeLookup';
 
 /** @import { Edits } from '@/utils/form/draft' */
@@ -26,8 +26,8 @@ export function useDraft({ id, saved, params, resumed, isTypingBarcode }) {
     resumed?.sourceIds ?? { again: params.againId, haul: params.haulId },
   );
 
-  /** @type {(kind: SourceKind, productId?: string) => void} */
-  const setSource = (kind, productId) => setSourceIds((ids) => ({ ...ids, [kind]: productId }));
+  /** @param {SourceKind} kind */
+  const clearSource = (kind) => setSourceIds((ids) => ({ ...ids, [kind]: undefined }));
 
   /** @param {keyof Edits} field */
   const forget = (field) => setEdits(({ [field]: _, ...others }) => others);
@@ -38,7 +38,7 @@ export function useDraft({ id, saved, params, resumed, isTypingBarcode }) {
     saved,
     text: edits.barcode ?? own.barcode ?? '',
     isTyping: isTypingBarcode,
-    onOwned: (productId) => setSource('barcode', productId),
+    onOwned: (productId) => setSourceIds((ids) => withSource(ids, 'barcode', productId)),
   });
 
   const sources = sourcesOf(sourceIds, {
@@ -70,7 +70,6 @@ export function useDraft({ id, saved, params, resumed, isTypingBarcode }) {
     reading: readDraft(draft, given, today),
     credits: creditsOf(sources, edits, draft),
     repurchased: productFrom('again'),
-    hasTakenSuggestion: Boolean(suggested),
     hasUnsavedText: differingFields(draft, start).some((field) => field in edits),
     hasChosenState: 'state' in edits,
     hasChosenType: 'type' in edits || Boolean(given.type),
@@ -78,17 +77,16 @@ export function useDraft({ id, saved, params, resumed, isTypingBarcode }) {
     change(values) {
       setEdits((current) => withChange(current, values, draft));
       if (suggested && !isStillNamed(values.name ?? suggested.name, suggested.name))
-        setSource('suggestion');
+        clearSource('suggestion');
     },
     forget,
     /** @param {import('@/utils/records/schema').Product} product */
     takeSuggestion(product) {
-      setSource('suggestion', product.id);
+      setSourceIds((ids) => withSource(ids, 'suggestion', product.id));
       setEdits((current) => ({ ...current, name: product.name }));
       // What was typed of the brand only served to find it.
       forget('brand');
     },
-    /** @param {SourceKind} kind */
-    clearSource: (kind) => setSource(kind),
+    clearSource,
   };
 }

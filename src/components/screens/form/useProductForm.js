@@ -99,7 +99,7 @@ export function useProductForm(opening) {
     focused,
     /** What a field offers outlasts its focus, which a tap on the offer would end first. */
     lastFocused,
-    suggestsFor: saved || held.hasTakenSuggestion ? null : lastFocused,
+    suggestsFor: saved || held.credits.some(({ kind }) => kind !== 'haul') ? null : lastFocused,
     causeOf,
     errorOf,
     textProps,
