@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Gift from 'lucide-react-native/icons/gift';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import Pause from 'lucide-react-native/icons/pause';
 import Trash from 'lucide-react-native/icons/trash';
@@ -17,6 +18,7 @@ const LOOKS = /** @type {const} */ ({
   idle: { glyph: Pause, tone: 'notice' },
   usedUp: { glyph: CircleCheck, tone: 'good' },
   discarded: { glyph: Trash, tone: 'danger' },
+  gaveAway: { glyph: Gift, tone: 'accent' },
 });
 
 const NARROWEST = 56;
@@ -68,14 +70,14 @@ export function Tile({ glyph, tone, label, onPress }) {
 
 /**
  * The button that marks a product. Without `onPress` it names the state that the product is in already.
- * @param {{ toState: import('@/utils/product/states').NextState, onPress?: () => void }} props
+ * @param {{ mark: import('@/utils/product/states').Mark, onPress?: () => void }} props
  */
-export function MarkTile({ toState, onPress }) {
+export function MarkTile({ mark, onPress }) {
   const { words } = useLocale();
   return (
     <Tile
-      {...LOOKS[toState]}
-      label={onPress ? words.marks[toState] : words.detail.now(words.states[toState])}
+      {...LOOKS[mark]}
+      label={onPress ? words.marks[mark] : words.detail.now(words.states[mark])}
       onPress={onPress}
     />
   );

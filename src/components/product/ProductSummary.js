@@ -6,6 +6,7 @@ import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
 import { dotted } from '@/utils/locale/display';
 import { expiryOf, tiersOn } from '@/utils/product/expiry';
+import { statusOf } from '@/utils/product/states';
 import { useLocationName } from './hooks';
 import { ProductPicture } from './ProductPicture';
 import { TierBadge } from './TierBadge';
@@ -52,7 +53,7 @@ export function ProductSummary({ product, aside, location: given }) {
             </Text>
           )}
           <Text preset="small" color="muted">
-            {dotted(words.states[product.state], tier && location)}
+            {dotted(words.states[statusOf(product)], tier && location)}
           </Text>
         </View>
       </View>

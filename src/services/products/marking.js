@@ -9,7 +9,7 @@ import { asNeverChanged } from '@/utils/records/changeTimes';
 import { fail, message, ok, Refusal } from '@/utils/result';
 
 /** @import { Offer } from '@/services/state/toasts' */
-/** @import { NextState } from '@/utils/product/states' */
+/** @import { Mark } from '@/utils/product/states' */
 /** @import { Change } from '@/utils/records/batch' */
 /** @import { Product } from '@/utils/records/schema' */
 /** @import { Failure, Message, Result } from '@/utils/result' */
@@ -83,28 +83,27 @@ async function changeWithUndo(ids, { update, back, said, needed, isSuccess, offe
 
 /**
  * @param {string[]} ids
- * @param {NextState} toState
+ * @param {Mark} mark
  * @param {Offer} [offer] What the user may want to do next.
  */
-export function markProducts(ids, toState, offer) {
+export function markProducts(ids, mark, offer) {
   /** @type {Map<string, string>} */
   const eventIds = new Map(ids.map((id) => [id, randomId()]));
   const eventOf = (/** @type {Product} */ { id }) => String(eventIds.get(id));
   return changeWithUndo(ids, {
-    update: (product, now) => marked(product, toState, eventOf(product), now),
-    back: (before) => (product, now) =>
-      undone(product, { eventId: eventOf(before), wasOpened: before.openedDate !== null }, now),
+    update: (product, now) => marked(product, mark, eventOf(product), now),
+    back: (before) => (product, now) => undone(product, { eventId: eventOf(before), before }, now),
     said: (changed) =>
       changed.length === 1
-        ? message('marked', toState, shadedName(changed[0]))
-        : message('markedMany', toState, changed.length),
-    isSuccess: toState === 'usedUp',
+        ? message('marked', mark, shadedName(changed[0]))
+        : message('markedMany', mark, changed.length),
+    isSuccess: mark === 'usedUp',
     offer,
   });
 }
 
-/** @type {(id: string, toState: NextState, offer?: Offer) => ReturnType<typeof markProducts>} */
-export const markProduct = (id, toState, offer) => markProducts([id], toState, offer);
+/** @type {(id: string, mark: Mark, offer?: Offer) => ReturnType<typeof markProducts>} */
+export const markProduct = (id, mark, offer) => markProducts([id], mark, offer);
 
 /**
  * @param {string[]} ids

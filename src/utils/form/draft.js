@@ -3,13 +3,14 @@ import { inCurrency, readPrice } from '@/utils/input/price';
 import { LIMITS } from '@/utils/limits';
 import { shelfMonthsOf, USUAL_SHELF_MONTHS } from '@/utils/product/expiry';
 import { FIELDS, fieldsWith } from '@/utils/product/fields';
-import { openingAfter } from '@/utils/product/states';
+import { finishDayOf } from '@/utils/product/finish';
+import { isActive, openingAfter } from '@/utils/product/states';
 import { knownType, typeNamedIn, TYPES } from '@/utils/product/types';
 import { oneLine } from '@/utils/text/cleaning';
 
 /** @import { FieldWith } from '@/utils/product/fields' */
 /** @import { Day } from '@/utils/calendar/days' */
-/** @import { Category, ProductFields } from '@/utils/records/schema' */
+/** @import { Category, Product, ProductFields } from '@/utils/records/schema' */
 /** @import { Vocabulary } from '@/utils/product/types' */
 /** @import { KnownDate } from '@/utils/input/date' */
 
@@ -37,6 +38,12 @@ const unlessBlank = (entry) => (typeof entry === 'string' && !oneLine(entry) ? n
 
 /** @type {(a: Draft[keyof Draft], b: Draft[keyof Draft]) => boolean} */
 export const isSameEntry = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
+
+/**
+ * With the finish date that its History gives, where it has none of its own.
+ * @type {(product: Product) => Product}
+ */
+export const asShown = (product) => ({ ...product, finishedDate: finishDayOf(product) });
 
 /** @param {Values} product */
 export const lacksDates = ({ shelfLifeDate, paoMonths }) => !shelfLifeDate && !paoMonths;
@@ -123,7 +130,15 @@ export function composeDraft(given, edits, today, vocabulary) {
     { state: edits.state, openedDate: typed === undefined ? undefined : unlessBlank(typed) },
     entryOf(today),
   );
-  const entered = { ...given, ...edits, state, openedDate: openedDate ?? typed ?? '' };
+  const entered = {
+    ...given,
+    ...edits,
+    state,
+    openedDate: openedDate ?? typed ?? '',
+    finishedDate: isActive({ state })
+      ? ''
+      : (edits.finishedDate ?? (isActive(given) ? entryOf(today) : given.finishedDate)),
+  };
   const draft = { ...entered, ...classify(entered, vocabulary) };
   const paid = readPrice(draft.price, draft.currency ?? '');
   return paid.ok && paid.value ? { ...draft, currency: paid.value.currency } : draft;

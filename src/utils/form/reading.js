@@ -7,10 +7,8 @@ import { hasValidCheckDigit } from '@/utils/product/barcodes';
 import { changedFields } from '@/utils/product/changes';
 import { shelfMonthsOf } from '@/utils/product/expiry';
 import { FIELDS, fieldsWith } from '@/utils/product/fields';
-import { isActive } from '@/utils/product/states';
-import { finishDayOf } from '@/utils/product/timeline';
 import { fail, message, ok } from '@/utils/result';
-import { draftOf, isSameEntry } from './draft';
+import { asShown, draftOf, isSameEntry } from './draft';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { DateReading, KnownDate } from '@/utils/input/date' */
@@ -62,22 +60,22 @@ const missingIn = ({ name, category, shelfLifeDate, paoMonths }, errors, { hasNo
     !errors.paoMonths && { shelfLifeDate: message('expiryMissing') }),
 });
 
-/** @type {(values: ProductFields, finishDay: Day | null) => Message | null} */
-function doubtOnOpening({ openedDate, madeDate, purchaseDate, shelfLifeDate }, finishDay) {
+/** @type {(values: ProductFields) => Message | null} */
+function doubtOnOpening({ openedDate, madeDate, purchaseDate, shelfLifeDate, finishedDate }) {
   if (!openedDate) return null;
   if (madeDate && openedDate < madeDate) return message('openedBeforeMade');
   if (purchaseDate && openedDate < purchaseDate) return message('openedBeforePurchase');
-  if (finishDay && openedDate > finishDay) return message('openedAfterFinish');
+  if (finishedDate && openedDate > finishedDate) return message('openedAfterFinish');
   return shelfLifeDate && openedDate > shelfLifeDate ? message('openedAfterShelfLife') : null;
 }
 
-/** @type {(values: ProductFields, given: Values) => Messages} */
-function warningsOf(values, given) {
-  const saved = 'history' in given ? /** @type {Product} */ (given) : null;
-  const doubt = doubtOnOpening(values, saved && !isActive(values) ? finishDayOf(saved) : null);
+/** @type {(values: ProductFields) => Messages} */
+function warningsOf(values) {
+  const doubt = doubtOnOpening(values);
   const { barcode } = values;
   return {
     ...(doubt && { openedDate: doubt }),
+    ...(doubt?.code === 'openedAfterFinish' && { finishedDate: doubt }),
     ...(!!barcode && !hasValidCheckDigit(barcode) && { barcode: message('checkDigit') }),
   };
 }
@@ -134,19 +132,19 @@ export function readDraft(draft, given, today) {
 
   const errors = { ...missingIn(values, unread, draft), ...unread };
   const fields = Object.keys(errors).length === 0 ? values : null;
-  return { fields, values, count, errors, warnings: warningsOf(values, given), known, choices };
+  return { fields, values, count, errors, warnings: warningsOf(values), known, choices };
 }
 
 /**
  * What saving an edit is to change: only what the user changed, so that it undoes nothing newer.
- * @param {ProductFields} saved
+ * @param {Product} saved
  * @param {ProductFields} fields
  * @param {{ hasChosenState: boolean, hasChosenType: boolean }} chosen Otherwise the state only follows
  *   the opened date, and the type the name.
  * @returns {Partial<ProductFields>}
  */
 export function patchOf(saved, fields, { hasChosenState, hasChosenType }) {
-  const patch = changedFields(saved, fields);
+  const patch = changedFields(asShown(saved), fields);
   if (!hasChosenState) delete patch.state;
   // The type that the name gives shows without being stored, so it is no reason to write.
   if (!saved.type && !hasChosenType && !patch.name) delete patch.type;

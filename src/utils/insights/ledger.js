@@ -3,8 +3,8 @@ import { groupBy } from '@/utils/lists';
 import { priceOf } from '@/utils/money/price';
 import { oncePerRecord } from '@/utils/oncePerRecord';
 import { expiryOf } from '@/utils/product/expiry';
-import { isActive } from '@/utils/product/states';
-import { finishDayOf } from '@/utils/product/timeline';
+import { finishDayOf } from '@/utils/product/finish';
+import { isActive, statusOf } from '@/utils/product/states';
 import { periodOf } from './periods';
 
 /** @import { Day } from '@/utils/calendar/days' */
@@ -37,7 +37,7 @@ const endedOn = oncePerRecord(
  * @type {(product: Product, today: Day) => Day | null}
  */
 function wastedOn(product, today) {
-  if (product.state === 'usedUp') return null;
+  if (['usedUp', 'gaveAway'].includes(statusOf(product))) return null;
   const expiry = expiryOf(product);
   const end = isActive(product) ? null : endedOn(product);
   const lost = expiry && expiry < (end ?? today) ? expiry : end;

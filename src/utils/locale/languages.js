@@ -6,7 +6,7 @@ import { ja } from './ja';
 import { ko } from './ko';
 import { zh } from './zh';
 
-/** @import { Category, State } from '@/utils/records/schema' */
+/** @import { Category } from '@/utils/records/schema' */
 /** @import { Type } from '@/utils/product/types' */
 /** @import { Words } from './en/words' */
 
@@ -49,7 +49,7 @@ import { zh } from './zh';
  * @typedef {object} SheetWords
  * @property {Partial<Record<import('@/utils/spreadsheet/vocabulary').SheetField, string>>} headings
  * @property {Partial<Record<Category, string>>} categories
- * @property {Partial<Record<State, string>>} states
+ * @property {Partial<Record<import('@/utils/product/states').Status, string>>} states
  * @property {string} nothing What stands for an empty cell.
  * @property {string} total What begins a row of totals.
  */

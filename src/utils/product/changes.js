@@ -1,12 +1,12 @@
 import { dayOf } from '@/utils/calendar/days';
-import { revised } from '@/utils/records/changeTimes';
+import { groupOf, revised } from '@/utils/records/changeTimes';
 import { followingHistory, liveEvents } from '@/utils/records/history';
-import { FORMAT_VERSION } from '@/utils/records/schema';
+import { FORMAT_VERSION, withoutUnused } from '@/utils/records/schema';
 import { fail, Refusal } from '@/utils/result';
-import { canMark, openingAfter } from './states';
+import { canMark, fieldsFor, isActive, openingAfter, statusOf } from './states';
 
 /** @import { Product, ProductFields, UsageEvent } from '@/utils/records/schema' */
-/** @import { NextState } from './states' */
+/** @import { Mark } from './states' */
 
 // A rule that has nothing to change returns the record that it was given, and nothing is written.
 
@@ -21,7 +21,7 @@ export function newProduct(id, fields, now) {
   return {
     v: FORMAT_VERSION,
     id,
-    ...fields,
+    ...withoutUnused(fields),
     ...openingAfter({ state: 'unopened', openedDate: null }, fields, dayOf(now)),
     createdAt: at,
     updatedAt: at,
@@ -44,37 +44,46 @@ export const spareOf = (fields) => ({ ...fields, state: 'unopened', openedDate: 
 export const changedFields = (before, after) =>
   Object.fromEntries(
     Object.entries(after).filter(
-      ([field, value]) => before[/** @type {keyof ProductFields} */ (field)] !== value,
+      ([field, value]) =>
+        (before[/** @type {keyof ProductFields} */ (field)] ?? null) !== (value ?? null),
     ),
   );
 
 /**
- * A state or opened date that the user sets replaces what History had overruled.
+ * A state that the user sets, or a date that goes with it, replaces what History had overruled.
  * @type {(product: Product, change: Partial<ProductFields>, now: Date) => Product}
  */
 function changed(product, change, now) {
   const { overruled, ...shown } = product;
-  return revised(
-    'product',
-    'state' in change || 'openedDate' in change ? shown : product,
-    /** @type {Partial<Product>} */ (change),
-    now,
+  const isOfState = groupOf('product', 'state').some((field) => field in change);
+  return withoutUnused(
+    revised('product', isOfState ? shown : product, /** @type {Partial<Product>} */ (change), now),
   );
 }
 
 /**
- * An edit may correct the state to any other, and records that as an event.
- * @param {Product} product
- * @param {Partial<ProductFields>} change
- * @param {string} eventId
- * @param {Date} now
- * @returns {Product}
+ * What a change of state leaves of how the product ended.
+ * @type {(product: Product, change: Partial<ProductFields>, now: Date) => Partial<ProductFields>}
  */
-export function edited(product, change, eventId, now) {
-  const fields = changedFields(product, {
-    ...change,
-    ...openingAfter(product, change, dayOf(now)),
-  });
+function endingAfter(product, change, now) {
+  const { state = product.state } = change;
+  if (isActive({ state })) return { finishedDate: null, gaveAway: null };
+  const { finishedDate = null, gaveAway = null } = isActive(product)
+    ? change
+    : { ...product, ...change };
+  return {
+    // The event says that much.
+    finishedDate: isActive(product) && finishedDate === dayOf(now) ? null : finishedDate,
+    gaveAway: state === 'discarded' ? gaveAway : null,
+  };
+}
+
+/**
+ * Applies the fields that differ, and records a change of state as an event.
+ * @type {(product: Product, change: Partial<ProductFields>, eventId: string, now: Date) => Product}
+ */
+function recorded(product, change, eventId, now) {
+  const fields = changedFields(product, { ...change, ...endingAfter(product, change, now) });
   if (Object.keys(fields).length === 0) return product;
 
   const next = changed(product, fields, now);
@@ -87,38 +96,46 @@ export function edited(product, change, eventId, now) {
     at: now.toISOString(),
   };
   if (fields.openedDate && fields.openedDate !== dayOf(now)) event.openedDate = fields.openedDate;
+  if (next.gaveAway) event.gaveAway = true;
   // Behind a slow clock, `at` would sort it before the events that it follows.
   if (next.updatedAt !== event.at) event.updatedAt = next.updatedAt;
   return { ...next, history: [...product.history, event] };
 }
 
 /**
- * @param {Product} product
- * @param {NextState} toState
- * @param {string} eventId
- * @param {Date} now
+ * An edit may correct the state to any other.
+ * @type {(product: Product, change: Partial<ProductFields>, eventId: string, now: Date) => Product}
  */
-export function marked(product, toState, eventId, now) {
-  if (product.state === toState) return product;
-  if (!canMark(product, toState)) throw new Refusal(fail('finished'));
-  return edited(product, { state: toState }, eventId, now);
+export const edited = (product, change, eventId, now) =>
+  recorded(product, { ...change, ...openingAfter(product, change, dayOf(now)) }, eventId, now);
+
+/** @type {(product: Product, mark: Mark, eventId: string, now: Date) => Product} */
+export function marked(product, mark, eventId, now) {
+  if (statusOf(product) === mark) return product;
+  if (!canMark(product, mark)) throw new Refusal(fail('finished'));
+  return edited(product, fieldsFor(mark), eventId, now);
 }
 
 /**
  * Takes back one event, provided that it is still the latest.
  * @param {Product} product
- * @param {{ eventId: string, wasOpened: boolean }} undo `wasOpened`: it had an opened date before.
+ * @param {{ eventId: string, before: Product }} undo
  * @param {Date} now
  * @returns {Product}
  */
-export function undone(product, { eventId, wasOpened }, now) {
+export function undone(product, { eventId, before }, now) {
   const event = product.history.find(({ id }) => id === eventId);
   if (event?.deletedAt) return product;
   if (!event || event !== liveEvents(product).pop()) throw new Refusal(fail('staleUndo'));
 
-  const before = { state: event.fromState, openedDate: wasOpened ? product.openedDate : null };
+  const earlier = {
+    state: event.fromState,
+    openedDate: before.openedDate && product.openedDate,
+    finishedDate: before.finishedDate,
+    gaveAway: before.gaveAway,
+  };
   return followingHistory({
-    ...changed(product, before, now),
+    ...changed(product, earlier, now),
     history: product.history.map((other) =>
       other === event ? { ...event, deletedAt: now.toISOString() } : other,
     ),

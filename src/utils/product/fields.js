@@ -6,12 +6,13 @@ import { ok } from '@/utils/result';
 import { readNotes, readShortText } from '@/utils/text/cleaning';
 import { readBarcode } from './barcodes';
 import { paoEndOf } from './expiry';
+import { finishDayOf } from './finish';
 import { swatchOf } from './swatches';
 import { typesWith } from './types';
 
 /** @import { DateSource } from '@/utils/input/date' */
 /** @import { Locale } from '@/utils/locale/display' */
-/** @import { Location, ProductFields } from '@/utils/records/schema' */
+/** @import { Location, Product, ProductFields } from '@/utils/records/schema' */
 /** @import { Result } from '@/utils/result' */
 
 /** @typedef {'quick' | 'details' | 'purchase'} Section */
@@ -102,6 +103,17 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
   },
   openedDate: { section: 'quick', source: 'remembered', card: 'dates' },
   state: { section: 'quick', blank: 'unopened' },
+  // Chosen with the state.
+  gaveAway: { section: 'quick', blank: null },
+  finishedDate: {
+    section: 'quick',
+    source: 'remembered',
+    card: 'dates',
+    show: (product, { format }) => {
+      const day = finishDayOf(/** @type {Product} */ (product));
+      return day && format.day(day);
+    },
+  },
 
   // A new one is named here. Those that the user has are chosen in the quick part.
   locationId: {

@@ -1,15 +1,31 @@
+import { STATES } from '@/utils/records/schema';
+
 /** @import { State } from '@/utils/records/schema' */
 
-/** @typedef {Exclude<State, 'unopened'>} NextState The state that a one-tap action leads to. */
+/** @typedef {State | 'gaveAway'} Status A state as the user reads it. Giving away is a way of discarding. */
+/** @typedef {Exclude<Status, 'unopened'>} Mark What a one-tap action leads to. */
 
-/** @type {readonly NextState[]} */
-export const NEXT_STATES = ['inUse', 'idle', 'usedUp', 'discarded'];
+/** @type {readonly Status[]} */
+export const STATUSES = [...STATES, 'gaveAway'];
+
+/** @type {readonly Mark[]} */
+export const TILE_MARKS = ['inUse', 'idle', 'usedUp', 'discarded'];
+
+/** @type {(product: { state: State, gaveAway?: boolean | null }) => Status} */
+export const statusOf = ({ state, gaveAway }) =>
+  state === 'discarded' && gaveAway ? 'gaveAway' : state;
+
+/** @type {(status: Status) => { state: State, gaveAway: true | null }} */
+export const fieldsFor = (status) =>
+  status === 'gaveAway'
+    ? { state: 'discarded', gaveAway: true }
+    : { state: status, gaveAway: null };
 
 /** @param {{ state: State }} product */
 export const isActive = ({ state }) => state !== 'usedUp' && state !== 'discarded';
 
-/** @type {(product: { state: State }, toState: NextState) => boolean} */
-export const canMark = (product, toState) => isActive(product) && product.state !== toState;
+/** @type {(product: { state: State }, mark: Mark) => boolean} */
+export const canMark = (product, mark) => isActive(product) && product.state !== mark;
 
 /**
  * @template D A day, or the form's entry for one.

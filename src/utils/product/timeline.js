@@ -1,6 +1,5 @@
 import { dayOf } from '@/utils/calendar/days';
 import { liveEvents } from '@/utils/records/history';
-import { isActive } from './states';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { Product, State } from '@/utils/records/schema' */
@@ -35,15 +34,4 @@ export function timelineOf(product) {
   const place = isFirstEvent && entries[0].day > openedDate ? 0 : entries.indexOf(opening);
   others.splice(place, 0, { ...opening, day: openedDate });
   return others;
-}
-
-/**
- * The day on which it was used up or discarded, if History has it. A joined one may go on after that.
- * @type {(product: Product) => Day | null}
- */
-export function finishDayOf(product) {
-  const event = liveEvents(product)
-    .filter(({ toState }) => toState === product.state)
-    .pop();
-  return event && !isActive(product) ? dayOf(new Date(event.at)) : null;
 }

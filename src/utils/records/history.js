@@ -1,7 +1,7 @@
 import { dayOf } from '@/utils/calendar/days';
 import { groupBy } from '@/utils/lists';
 import { sortedBy } from '@/utils/text/sorting';
-import { FORMAT_VERSION } from './schema';
+import { FORMAT_VERSION, withoutUnused } from './schema';
 import { rankOfContent, sortable, timeOf } from './versions';
 
 /** @import { Product, UsageEvent } from './schema' */
@@ -54,12 +54,27 @@ function openedDateBy(events) {
 export function followingHistory(product) {
   if (product.history.length === 0) return product;
   const { overruled, ...rest } = product;
-  const written = overruled ?? { state: product.state, openedDate: product.openedDate };
+  const written = overruled ? withoutUnused({ ...rest, ...overruled }) : product;
   const events = liveEvents(product);
-  const state = events[events.length - 1]?.toState ?? product.history[0].fromState;
-  if (state === written.state) return overruled ? { ...rest, ...written } : product;
+  const last = events[events.length - 1];
+  const state = last?.toState ?? product.history[0].fromState;
+  if (state === written.state) return written;
+
   const openedDate = state === 'unopened' ? null : (written.openedDate ?? openedDateBy(events));
-  return state === product.state && openedDate === product.openedDate
-    ? product
-    : { ...rest, state, openedDate, overruled: written };
+  const gaveAway = last?.gaveAway && !written.gaveAway;
+  const shown = { state, openedDate, ...(gaveAway && { gaveAway }) };
+  const isShown =
+    state === product.state &&
+    openedDate === product.openedDate &&
+    product.gaveAway === (gaveAway || written.gaveAway);
+  if (isShown) return product;
+  return {
+    ...written,
+    ...shown,
+    overruled: {
+      state: written.state,
+      openedDate: written.openedDate,
+      ...(gaveAway && { gaveAway: null }),
+    },
+  };
 }

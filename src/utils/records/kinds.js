@@ -57,7 +57,7 @@ const TABLE = /** @type {const} @satisfies {Record<string, RecordKind>} */ ({
     name: 'products',
     travels: 'sync',
     fieldGroups: [
-      ['state', 'openedDate'],
+      ['state', 'openedDate', 'finishedDate', 'gaveAway'],
       ['shelfLifeDate', 'madeDate'],
       ['price', 'currency'],
       ['volume', 'volumeUnit'],

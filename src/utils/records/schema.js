@@ -28,6 +28,12 @@ const oneOf = (values) => v.union(...values.map((value) => v.literal(value)));
  */
 const orNull = (type) => type.nullable().optional(() => null);
 
+/**
+ * Absent until it is used, so that a record without it is stored as earlier releases stored it.
+ * @type {<T>(type: v.Type<T>) => v.Optional<T | null>}
+ */
+const orAbsent = (type) => type.nullable().optional();
+
 /** @type {<T>(type: v.Type<T>, fallback: T) => v.Type<T>} */
 const orElse = (type, fallback) => type.nullable(() => fallback).optional(() => fallback);
 
@@ -62,6 +68,7 @@ export const UsageEventSchema = loose({
   toState: state,
   at: instant,
   openedDate: textThat(isDay).optional(),
+  gaveAway: v.boolean().optional(),
   updatedAt: instant.optional(),
   deletedAt: instant.nullable().optional(),
 });
@@ -77,6 +84,8 @@ export const ProductSchema = loose({
   madeDate: optionalDay,
   paoMonths: orNull(wholeNumber(1, LIMITS.paoMonths)),
   openedDate: optionalDay,
+  finishedDate: orAbsent(textThat(isDay)),
+  gaveAway: orAbsent(v.boolean()),
   brand: optionalText,
   shade: optionalText,
   swatch: optionalText,
@@ -97,7 +106,7 @@ export const ProductSchema = loose({
   updatedAt: instant,
   changedAt,
   refilings: wholeNumber(0, 999).optional(),
-  overruled: loose({ state, openedDate: optionalDay }).optional(),
+  overruled: loose({ state, openedDate: optionalDay, gaveAway: orAbsent(v.boolean()) }).optional(),
   history: orElse(v.array(UsageEventSchema), []),
 });
 
@@ -189,6 +198,22 @@ export const defaultsOf = oncePerRecord((/** @type {v.ObjectType} */ { shape }) 
     }),
   ),
 );
+
+/**
+ * Leaves out the empty fields that are stored only when they hold something.
+ * @type {<F extends Partial<Product>>(fields: F) => F}
+ */
+export const withoutUnused = (fields) =>
+  /** @type {any} */ (
+    Object.fromEntries(
+      Object.entries(fields).filter(
+        ([field, value]) =>
+          (value ?? null) !== null ||
+          !(field in ProductSchema.shape) ||
+          field in defaultsOf(ProductSchema),
+      ),
+    )
+  );
 
 /** @type {Settings} */
 export const DEFAULT_SETTINGS = SettingsSchema.parse({ v: FORMAT_VERSION });

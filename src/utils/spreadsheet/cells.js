@@ -4,6 +4,7 @@ import { readPrice } from '@/utils/input/price';
 import { readLocationName } from '@/utils/inventory/locations';
 import { LIMITS } from '@/utils/limits';
 import { FIELDS, isDateField } from '@/utils/product/fields';
+import { fieldsFor } from '@/utils/product/states';
 import { typeNamedIn, TYPES } from '@/utils/product/types';
 import { fail, ok } from '@/utils/result';
 import { orderOfColumn, readDateCell } from './dateColumn';
@@ -69,7 +70,7 @@ function dateReader({ heading, target }, cells, key, { words, today, answers }) 
       // Some only tick off what is open.
       const state =
         target === 'openedDate' && !/\d/.test(cell) && vocabularyOf(words).state(cell)?.value;
-      if (state) return ok({ state });
+      if (state) return ok(fieldsFor(state));
       const read = readDateCell(cell, { source, order, today });
       if (!read.ok && doubt && !order && read.message.code === 'cellDateUnclear') return ok({});
       return giving(read, (date) => ({
@@ -137,9 +138,10 @@ export function readerOf(column, cells, key, context) {
       return {
         read(cell, row) {
           const state = vocabulary.state(cell);
-          return state?.value === 'unopened' && row.openedDate
+          if (!state) return fail('cellUnknownWord');
+          return state.value === 'unopened' && row.openedDate
             ? fail('cellSealedButOpened')
-            : known(target, state);
+            : ok(fieldsFor(state.value));
         },
       };
     case 'currency':

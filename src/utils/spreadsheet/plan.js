@@ -8,7 +8,7 @@ import { oncePerRecord } from '@/utils/oncePerRecord';
 import { changeOf } from '@/utils/records/batch';
 import { revived, rowInstant } from '@/utils/records/changeTimes';
 import { keyOf } from '@/utils/records/kinds';
-import { CATEGORIES, FORMAT_VERSION } from '@/utils/records/schema';
+import { CATEGORIES, FORMAT_VERSION, withoutUnused } from '@/utils/records/schema';
 import { fail, message, Refusal } from '@/utils/result';
 import { nameKey } from '@/utils/text/folding';
 import { readRows } from './rows';
@@ -160,8 +160,7 @@ export function planSheet(sheets, shelf, context) {
     return /** @type {Product} */ ({
       v: FORMAT_VERSION,
       id,
-      ...fields,
-      category: fields.category ?? category,
+      ...withoutUnused({ ...fields, category: fields.category ?? category }),
       locationId,
       notes,
       createdAt: now.toISOString(),

@@ -57,7 +57,7 @@ function completed({ location, ...values }, isOwn, { words }) {
   if (named && isOwn) fields.type = NO_TYPE;
   if (fields.madeDate) fields.shelfLifeDate ??= plusMonths(fields.madeDate, USUAL_SHELF_MONTHS);
   // An open one with no day given gets no opened date: today would be a guess.
-  fields.state ??= fields.openedDate ? 'inUse' : 'unopened';
+  fields.state ??= fields.finishedDate ? 'usedUp' : fields.openedDate ? 'inUse' : 'unopened';
   if (fields.volume === null) fields.volumeUnit = null;
   if (fields.price === null) fields.currency = null;
   return fields;

@@ -8,12 +8,12 @@ import { nameKey } from '@/utils/text/folding';
 /** @import { FieldName } from '@/utils/product/fields' */
 /** @import { Words } from '@/utils/locale/en/words' */
 
-/** @typedef {Exclude<FieldName, import('@/utils/product/photos').PhotoField>} SheetField */
+/** @typedef {Exclude<FieldName, import('@/utils/product/photos').PhotoField | 'gaveAway'>} SheetField */
 /** @typedef {SheetField | 'id' | 'skip'} Target What a column is taken as. */
 
-/** Every field that a cell can hold. */
+/** Every field that has a column. Gave away is a word in the status column. */
 export const SHEET_FIELDS = /** @type {SheetField[]} */ (
-  FIELD_NAMES.filter((field) => !(field in LONGEST_EDGE))
+  FIELD_NAMES.filter((field) => !(field in LONGEST_EDGE) && field !== 'gaveAway')
 );
 
 /**

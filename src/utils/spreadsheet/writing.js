@@ -4,6 +4,8 @@ import { dayOf } from '@/utils/calendar/days';
 import { priceOf } from '@/utils/money/price';
 import { expiryOf } from '@/utils/product/expiry';
 import { isDateField } from '@/utils/product/fields';
+import { finishDayOf } from '@/utils/product/finish';
+import { statusOf } from '@/utils/product/states';
 import { swatchOf } from '@/utils/product/swatches';
 import { typesWith } from '@/utils/product/types';
 import { findById } from '@/utils/records/collection';
@@ -42,7 +44,8 @@ export function spreadsheetOf({ products, locations }, { words, decimalMark, now
       swatch: swatch && words.swatches[swatch],
       category: words.categories[product.category],
       type: type && words.types[type],
-      state: words.states[product.state],
+      state: words.states[statusOf(product)],
+      finishedDate: finishDayOf(product),
       paoMonths: product.paoMonths,
       volume: decimal(product.volume),
       price: isPriced ? decimal(product.price) : null,

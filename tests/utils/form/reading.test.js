@@ -1,4 +1,4 @@
-import { composeDraft, draftOf, withChange } from '@/utils/form/draft';
+import { asShown, composeDraft, draftOf, withChange } from '@/utils/form/draft';
 import { patchOf, readDraft as readCodes } from '@/utils/form/reading';
 import { words as en } from '@/utils/locale/en/words';
 import { worded } from '../../support/english';
@@ -172,7 +172,11 @@ test.each([
   [{ openedDate: '2026-10-15' }, undefined],
   [{ openedDate: '2026-10-17', state: 'inUse' }, undefined],
 ])('an opened date that contradicts %j is pointed out, and can be saved', (change, warning) => {
-  const { fields, warnings } = readDraft(changed(draftOf(FINISHED), change), FINISHED, TODAY);
+  const { fields, warnings } = readDraft(
+    changed(draftOf(asShown(FINISHED)), change),
+    FINISHED,
+    TODAY,
+  );
   expect(warnings.openedDate?.split('.')[0]).toBe(warning);
   expect(fields).not.toBeNull();
 });

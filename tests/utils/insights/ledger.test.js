@@ -72,7 +72,12 @@ test.each([
   ['expired, then used up', () => mark(bought('30.00', { shelfLifeDate: '2027-01-03' }), 'usedUp')],
   [
     'discarded, then undone',
-    () => undone(mark(bought('30.00'), 'discarded'), { eventId: 'e', wasOpened: false }, NOW),
+    () =>
+      undone(
+        mark(bought('30.00'), 'discarded'),
+        { eventId: 'e', before: { openedDate: null } },
+        NOW,
+      ),
   ],
   ['on its last day', () => bought('30.00', { shelfLifeDate: TODAY })],
 ])('a product that is %s is no waste', (_, make) => expect(tally([make()], 'waste').count).toBe(0));

@@ -1,5 +1,5 @@
 import { edited, marked, undone } from '@/utils/product/changes';
-import { canMark, NEXT_STATES } from '@/utils/product/states';
+import { canMark, TILE_MARKS } from '@/utils/product/states';
 import { liveEvents } from '@/utils/records/history';
 import { STATES } from '@/utils/records/schema';
 import { product, TODAY } from '../../support/products';
@@ -10,7 +10,7 @@ const NOW = new Date('2027-01-05T10:00:00Z');
 test('only the allowed moves are offered', () =>
   expect(
     Object.fromEntries(
-      STATES.map((state) => [state, NEXT_STATES.filter((move) => canMark({ state }, move))]),
+      STATES.map((state) => [state, TILE_MARKS.filter((move) => canMark({ state }, move))]),
     ),
   ).toEqual({
     unopened: ['inUse', 'idle', 'usedUp', 'discarded'],
@@ -45,7 +45,7 @@ test('a finished product moves only by an edit, which is an event too', () => {
 });
 
 test('Undo takes back its own event and no later one', () => {
-  const undo = { eventId: 'open', wasOpened: false };
+  const undo = { eventId: 'open', before: { openedDate: null } };
   const opened = marked(product(), 'inUse', 'open', NOW);
   const back = undone(opened, undo, NOW);
   expect(back).toMatchObject({
@@ -65,7 +65,7 @@ test('updatedAt does not run backwards with the clock', () =>
 
 test('an event has the real time, even after a write with the clock far ahead', () => {
   const opened = marked(product({ updatedAt: '2037-01-05T10:00:00.000Z' }), 'inUse', 'e', NOW);
-  expect(undone(opened, { eventId: 'e', wasOpened: false }, NOW).history).toMatchObject([
-    { at: NOW.toISOString(), deletedAt: NOW.toISOString() },
-  ]);
+  expect(undone(opened, { eventId: 'e', before: { openedDate: null } }, NOW).history).toMatchObject(
+    [{ at: NOW.toISOString(), deletedAt: NOW.toISOString() }],
+  );
 });

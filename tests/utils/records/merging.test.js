@@ -21,20 +21,25 @@ describe('merging', () => {
     ...Object.entries({
       state: STATES,
       openedDate: ['2026-10-01', '2026-11-01', null],
+      finishedDate: ['2026-12-01', null],
       notes: ['A', 'B', null],
       price: ['1.00', '2.00'],
       currency: ['EUR', 'USD'],
       photoPath: ['a.jpg', null],
       later: [1, { a: 2 }],
     }).map(([field, values]) => fc.record({ [field]: fc.constantFrom(...values) })),
+    fc.constant({ state: 'discarded', gaveAway: true }),
   );
   const STEPS = {
     edit: (version, { change, now, id }) => edited(version, change, id, now),
     undo(version, { now }) {
       const eventId = liveEvents(version).at(-1)?.id;
-      return eventId ? undone(version, { eventId, wasOpened: false }, now) : version;
+      return eventId ? undone(version, { eventId, before: { openedDate: null } }, now) : version;
     },
-    editIn020: ({ overruled, ...version }, { change: { state, openedDate, ...change }, now }) => ({
+    editIn020: (
+      { overruled, ...version },
+      { change: { state, openedDate, gaveAway, finishedDate, ...change }, now },
+    ) => ({
       ...version,
       ...change,
       updatedAt: new Date(Math.max(now, Date.parse(version.updatedAt) + 1)).toISOString(),
@@ -165,4 +170,12 @@ test('a mark follows an event that came ahead of its version, from a fast clock'
     day(1),
   );
   expect(merge(elsewhere, finished).state).toBe('usedUp');
+});
+
+test('a gift stays a gift when another device corrects the opened date later', () => {
+  const given = edited(base, { state: 'discarded', gaveAway: true }, 'a', day(1));
+  const corrected = edited(base, { openedDate: '2026-10-01' }, 'b', day(0));
+  const later = edited(corrected, { openedDate: '2026-10-02' }, 'c', day(2));
+  for (const merged of [merge(given, later), merge(later, given)])
+    expect(merged).toMatchObject({ state: 'discarded', gaveAway: true, openedDate: '2026-10-02' });
 });

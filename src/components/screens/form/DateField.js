@@ -35,6 +35,12 @@ export function DateField({ form, field, hint, placeholder, shortcut, children }
   /** @param {import('@/utils/input/date').KnownDate} picked */
   const pick = (picked) => form.change({ [field]: picked });
 
+  /** @type {Partial<Record<typeof field, string>>} */
+  const spokenToday = {
+    purchaseDate: words.form.boughtToday,
+    finishedDate: words.form.finishedToday,
+  };
+
   const buttons = (
     <>
       {shortcut}
@@ -42,7 +48,7 @@ export function DateField({ form, field, hint, placeholder, shortcut, children }
         <Button
           preset="plain"
           label={words.form.today}
-          aria-label={field === 'purchaseDate' ? words.form.boughtToday : undefined}
+          aria-label={spokenToday[field]}
           onPress={() => pick({ day: today })}
         />
       )}

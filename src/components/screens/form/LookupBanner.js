@@ -9,7 +9,7 @@ import { useStore } from '@/services/state/store';
 import { dotted, fullName } from '@/utils/locale/display';
 import { findOwned } from '@/utils/matching/duplicates';
 import { expiryOf } from '@/utils/product/expiry';
-import { isActive } from '@/utils/product/states';
+import { isActive, statusOf } from '@/utils/product/states';
 import { findById } from '@/utils/records/collection';
 
 /** @import { Match } from '@/utils/matching/duplicates' */
@@ -72,7 +72,7 @@ function OwnedBanner({ matches }) {
       key: product.id,
       label: dotted(
         isSame ? listed.length > 1 && product.shade : fullName(product),
-        words.states[product.state],
+        words.states[statusOf(product)],
         isActive(product) &&
           expiryOf(product) &&
           format.ifEstimated(format.timeLeft(product, today), product),

@@ -2,14 +2,12 @@ import Clock from 'lucide-react-native/icons/clock';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Chip, Chips, optionsOf } from '@/components/ui/Chips';
-import { Field } from '@/components/ui/Field';
+import { Chip } from '@/components/ui/Chips';
 import { Stack } from '@/components/ui/layout';
 import { Strip } from '@/components/ui/Strip';
 import { useLocale } from '@/components/ui/useLocale';
 import { plusMonths } from '@/utils/calendar/days';
 import { expiryOf } from '@/utils/product/expiry';
-import { STATES } from '@/utils/records/schema';
 import { DateField } from './DateField';
 import { FilledFrom } from './FilledFrom';
 import { KindFields } from './KindFields';
@@ -17,13 +15,14 @@ import { LocationField } from './LocationField';
 import { MadeOnChoices } from './MadeOnChoices';
 import { NameFields } from './NameFields';
 import { PeriodField } from './PeriodField';
+import { StatusFields } from './StatusFields';
 
 const MONTHS_AGO = [1, 3, 6, 12];
 
 /** @param {{ form: import('./useProductForm').Form }} props */
 export function QuickFields({ form }) {
   const { words, format } = useLocale();
-  const { draft, reading, today, isEditing, change } = form;
+  const { draft, reading, today, saved, change } = form;
   const expiry = expiryOf(reading.values);
   const isUndated = !draft.shelfLifeDate && !draft.paoMonths;
   const noDate = isUndated && !draft.hasNoDate && (
@@ -58,16 +57,7 @@ export function QuickFields({ form }) {
           </Strip>
         )}
       </DateField>
-      {isEditing && (
-        <Field label={words.fields.state}>
-          <Chips
-            label={words.fields.state}
-            options={optionsOf(STATES, words.states)}
-            value={draft.state}
-            onChange={(state) => change({ state })}
-          />
-        </Field>
-      )}
+      {saved && <StatusFields form={form} saved={saved} />}
       {expiry && (
         <Banner
           glyph={Clock}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useDefaultCurrency } from '@/components/product/hooks';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
-import { composeDraft, differingFields, draftOf, withChange } from '@/utils/form/draft';
+import { asShown, composeDraft, differingFields, draftOf, withChange } from '@/utils/form/draft';
 import { readDraft } from '@/utils/form/reading';
 import { creditsOf, filledIn, isStillNamed, sourcesOf, withSource } from '@/utils/form/sources';
 import { useBarcodeLookup } from './useBarcodeLookup';
@@ -32,7 +32,7 @@ export function useDraft({ id, saved, params, resumed, isTypingBarcode }) {
   /** @param {keyof Edits} field */
   const forget = (field) => setEdits(({ [field]: _, ...others }) => others);
 
-  const own = saved ?? { barcode: params.barcode };
+  const own = saved ? asShown(saved) : { barcode: params.barcode };
   const lookup = useBarcodeLookup({
     id,
     saved,

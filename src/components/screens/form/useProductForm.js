@@ -92,6 +92,7 @@ export function useProductForm(opening) {
     question: wasSubmitted ? inDoubt[0] : undefined,
     invalid: inFormOrder(/** @type {(TypedField | 'category')[]} */ (Object.keys(reading.errors))),
     id,
+    saved,
     isEditing: Boolean(saved),
     isScanned: draft.barcode === params.barcode,
     photos,

@@ -69,12 +69,8 @@ function Actions({ ids }) {
   return (
     <Tiles>
       {
-        /** @type {const} */ (['usedUp', 'discarded']).map((toState) => (
-          <MarkTile
-            key={toState}
-            toState={toState}
-            onPress={() => thenStop(markProducts(ids, toState))}
-          />
+        /** @type {const} */ (['usedUp', 'discarded', 'gaveAway']).map((mark) => (
+          <MarkTile key={mark} mark={mark} onPress={() => thenStop(markProducts(ids, mark))} />
         ))
       }
       <Tile

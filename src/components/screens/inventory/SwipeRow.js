@@ -117,7 +117,7 @@ function Actions() {
       {isRevealed && (
         <Tiles gap="xs">
           {nextStates.map((toState) => (
-            <MarkTile key={toState} toState={toState} onPress={() => mark(product, toState)} />
+            <MarkTile key={toState} mark={toState} onPress={() => mark(product, toState)} />
           ))}
         </Tiles>
       )}

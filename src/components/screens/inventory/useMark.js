@@ -6,15 +6,15 @@ import { useStore } from '@/services/state/store';
 import { dismissToast } from '@/services/state/toasts';
 import { nextToOpen } from '@/utils/matching/relatives';
 
-/** @import { NextState } from '@/utils/product/states' */
+/** @import { Mark } from '@/utils/product/states' */
 /** @import { Product } from '@/utils/records/schema' */
 
 /** Marks a product from its row. Used up offers in its toast what the product's page would. */
 export function useMark() {
   const { navigate } = useNavigation();
   return useCallback(
-    (/** @type {Product} */ product, /** @type {NextState} */ toState) => {
-      if (toState !== 'usedUp') return markProduct(product.id, toState);
+    (/** @type {Product} */ product, /** @type {Mark} */ mark) => {
+      if (mark !== 'usedUp') return markProduct(product.id, mark);
       const { products, today } = useStore.getState();
       const next = nextToOpen(products, product, today);
       function buyAgain() {
@@ -23,7 +23,7 @@ export function useMark() {
       }
       return markProduct(
         product.id,
-        toState,
+        mark,
         next
           ? { action: 'openNext', onPress: () => markProduct(next.id, 'inUse') }
           : { action: 'buyAgain', onPress: buyAgain },

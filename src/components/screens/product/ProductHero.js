@@ -10,6 +10,7 @@ import { TONES } from '@/styles/themes';
 import { dotted } from '@/utils/locale/display';
 import { sharePassed, tiersOn } from '@/utils/product/expiry';
 import { photoIn } from '@/utils/product/photos';
+import { statusOf } from '@/utils/product/states';
 import { PhotoLink } from './PhotoLinks';
 
 /** @param {{ product: import('@/utils/records/schema').Product }} props */
@@ -37,7 +38,7 @@ export function ProductHero({ product }) {
           {byline ? <Text color="muted">{byline}</Text> : null}
           <Row>
             <Badge
-              label={words.states[product.state]}
+              label={words.states[statusOf(product)]}
               tone={product.state === 'usedUp' ? 'good' : 'neutral'}
             />
           </Row>

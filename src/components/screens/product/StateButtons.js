@@ -1,9 +1,12 @@
+import Gift from 'lucide-react-native/icons/gift';
 import { styled } from 'styled-components/native';
 
 import { MarkTile } from '@/components/product/MarkTile';
-import { Wrap } from '@/components/ui/layout';
+import { Button } from '@/components/ui/Button';
+import { Stack, Wrap } from '@/components/ui/layout';
+import { useLocale } from '@/components/ui/useLocale';
 import { markProduct } from '@/services/products/marking';
-import { canMark, NEXT_STATES } from '@/utils/product/states';
+import { canMark, TILE_MARKS } from '@/utils/product/states';
 
 const Tiles = styled(Wrap)`
   align-items: stretch;
@@ -14,15 +17,25 @@ const Tiles = styled(Wrap)`
  * @param {{ product: import('@/utils/records/schema').Product }} props
  */
 export function StateButtons({ product }) {
+  const { words } = useLocale();
   return (
-    <Tiles gap="sm">
-      {NEXT_STATES.map((toState) => (
-        <MarkTile
-          key={toState}
-          toState={toState}
-          onPress={canMark(product, toState) ? () => markProduct(product.id, toState) : undefined}
-        />
-      ))}
-    </Tiles>
+    <Stack>
+      {' '}
+      <Tiles gap="sm">
+        {TILE_MARKS.map((mark) => (
+          <MarkTile
+            key={mark}
+            mark={mark}
+            onPress={canMark(product, mark) ? () => markProduct(product.id, mark) : undefined}
+          />
+        ))}
+      </Tiles>
+      <Button
+        preset="plain"
+        glyph={Gift}
+        label={words.marks.gaveAway}
+        onPress={() => markProduct(product.id, 'gaveAway')}
+      />
+    </Stack>
   );
 }

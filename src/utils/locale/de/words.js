@@ -35,6 +35,7 @@ const MARKED = {
   idle: 'Pausiert',
   usedUp: 'Aufgebraucht',
   discarded: 'Entsorgt',
+  gaveAway: 'Verschenkt',
 };
 const EACH = { D: 'pro Tag', W: 'pro Woche', M: 'pro Monat', Y: 'pro Jahr' };
 const PERIODS = { D: 'Tage', W: 'Wochen', M: 'Monate', Y: 'Jahre' };
@@ -120,8 +121,15 @@ export const words = {
     idle: 'Pausiert',
     usedUp: 'Aufgebraucht',
     discarded: 'Entsorgt',
+    gaveAway: 'Verschenkt',
   },
-  marks: { inUse: 'Öffnen', idle: 'Pause', usedUp: 'Leer', discarded: 'Entsorgen' },
+  marks: {
+    inUse: 'Öffnen',
+    idle: 'Pause',
+    usedUp: 'Leer',
+    discarded: 'Entsorgen',
+    gaveAway: 'Verschenkt',
+  },
   tiers: {
     expired: 'Abgelaufen',
     nearExpiry: 'Läuft ab',
@@ -142,6 +150,8 @@ export const words = {
     paoMonths: 'Haltbarkeit nach dem Öffnen',
     openedDate: 'Geöffnet am',
     state: 'Status',
+    gaveAway: 'Verschenkt',
+    finishedDate: 'Beendet am',
     brand: 'Marke',
     shade: 'Farbton',
     texture: 'Textur',
@@ -320,6 +330,7 @@ export const words = {
     sections: { details: 'Weitere Angaben', purchase: 'Kauf' },
     shelfLifeHint: 'z. B. 03/2028',
     openedHint: 'Noch zu',
+    notKnown: 'Unbekannt',
     paoOther: 'Andere',
     typical: (type, count) => `Üblich für ${type}: ${count}M`,
     typicalOf: {
@@ -345,6 +356,7 @@ export const words = {
     monthsSealed: (count) => `${months(count)} ungeöffnet`,
     today: 'Heute',
     boughtToday: 'Heute gekauft',
+    finishedToday: 'Heute beendet',
     priceHint: 'Zum Beispiel 12,50. Für ein Geschenk 0.',
     eachApart: 'Jedes Stück wird einzeln gespeichert, zu diesem Preis.',
     oneOpen:
@@ -359,6 +371,7 @@ export const words = {
       shelfLifeDate: 'Kalender: Haltbar bis',
       openedDate: 'Kalender: Geöffnet am',
       purchaseDate: 'Kalender: Kaufdatum',
+      finishedDate: 'Kalender für das Ende',
     },
     startsWhenOpened: 'Die Frist beginnt, wenn du es öffnest.',
     check: (fields) => `Noch nicht gespeichert. Bitte prüfen: ${fields.join(', ')}.`,

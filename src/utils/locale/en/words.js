@@ -25,7 +25,13 @@ const yearsAndMonths = (months) =>
 /** @type {(text: string, shade: string | null) => string} */
 const withShade = (text, shade) => (shade ? `${text} (shade ${shade})` : text);
 
-const MARKED = { inUse: 'Opened', idle: 'Marked idle', usedUp: 'Used up', discarded: 'Discarded' };
+const MARKED = {
+  inUse: 'Opened',
+  idle: 'Marked idle',
+  usedUp: 'Used up',
+  discarded: 'Discarded',
+  gaveAway: 'Gave away',
+};
 
 /** @import { Type } from '@/utils/product/types' */
 
@@ -122,8 +128,15 @@ export const words = {
     idle: 'Idle',
     usedUp: 'Used up',
     discarded: 'Discarded',
+    gaveAway: 'Gave away',
   },
-  marks: { inUse: 'Open', idle: 'Idle', usedUp: 'Used up', discarded: 'Discard' },
+  marks: {
+    inUse: 'Open',
+    idle: 'Idle',
+    usedUp: 'Used up',
+    discarded: 'Discard',
+    gaveAway: 'Gave away',
+  },
   tiers: {
     expired: 'Expired',
     nearExpiry: 'Near expiry',
@@ -144,6 +157,8 @@ export const words = {
     paoMonths: 'Period after opening',
     openedDate: 'Opened date',
     state: 'Status',
+    gaveAway: 'Gave away',
+    finishedDate: 'Finished on',
     brand: 'Brand',
     shade: 'Shade',
     texture: 'Texture',
@@ -348,6 +363,7 @@ export const words = {
     sections: { details: 'More details', purchase: 'Purchase' },
     shelfLifeHint: 'Such as 03/2028',
     openedHint: 'Still sealed',
+    notKnown: 'Not known',
     paoOther: 'Other',
     /** @type {(type: string, months: number) => string} */
     typical: (type, months) => `Typical for ${type}: ${months}M`,
@@ -379,6 +395,7 @@ export const words = {
     monthsSealed: (months) => `${counted(months, 'month')} sealed`,
     today: 'Today',
     boughtToday: 'Bought today',
+    finishedToday: 'Finished today',
     priceHint: 'Such as 12.50. Enter 0 for a gift.',
     eachApart: 'Each is saved as a product, at this price.',
     oneOpen: 'Each is saved as a product, at this price. One is open, and the rest sealed.',
@@ -393,6 +410,7 @@ export const words = {
       shelfLifeDate: 'Shelf life calendar',
       openedDate: 'Opening calendar',
       purchaseDate: 'Purchase calendar',
+      finishedDate: 'Finish calendar',
     },
     startsWhenOpened: 'The countdown starts when you open it.',
     /** @param {string[]} fields */

@@ -34,6 +34,7 @@ const MARKED = {
   idle: 'Has pausado',
   usedUp: 'Has terminado',
   discarded: 'Has tirado',
+  gaveAway: 'Has regalado',
 };
 const EACH = { D: 'al día', W: 'a la semana', M: 'al mes', Y: 'al año' };
 const PERIODS = { D: 'días', W: 'semanas', M: 'meses', Y: 'años' };
@@ -121,8 +122,15 @@ export const words = {
     idle: 'En pausa',
     usedUp: 'Terminado',
     discarded: 'Tirado',
+    gaveAway: 'Regalado',
   },
-  marks: { inUse: 'Abrir', idle: 'Pausar', usedUp: 'Terminado', discarded: 'Tirar' },
+  marks: {
+    inUse: 'Abrir',
+    idle: 'Pausar',
+    usedUp: 'Terminado',
+    discarded: 'Tirar',
+    gaveAway: 'Regalar',
+  },
   tiers: {
     expired: 'Caducado',
     nearExpiry: 'Al límite',
@@ -143,6 +151,8 @@ export const words = {
     paoMonths: 'Duración una vez abierto',
     openedDate: 'Fecha de apertura',
     state: 'Estado',
+    gaveAway: 'Regalado',
+    finishedDate: 'Fecha de fin',
     brand: 'Marca',
     shade: 'Tono',
     texture: 'Textura',
@@ -323,6 +333,7 @@ export const words = {
     sections: { details: 'Más detalles', purchase: 'Compra' },
     shelfLifeHint: 'P. ej. 03/2028',
     openedHint: 'Aún sin abrir',
+    notKnown: 'No se sabe',
     paoOther: 'Otra',
     typical: (type, count) => `Lo habitual en ${type}: ${count}M`,
     typicalOf: {
@@ -347,6 +358,7 @@ export const words = {
     monthsSealed: (count) => `${months(count)} sin abrir`,
     today: 'Hoy',
     boughtToday: 'Comprado hoy',
+    finishedToday: 'Terminado hoy',
     priceHint: 'Por ejemplo, 12,50. Si fue un regalo, 0.',
     eachApart: 'Cada unidad se guarda como un producto, a este precio.',
     oneOpen:
@@ -361,6 +373,7 @@ export const words = {
       shelfLifeDate: 'Calendario de caducidad',
       openedDate: 'Calendario de apertura',
       purchaseDate: 'Calendario de compra',
+      finishedDate: 'Calendario de finalización',
     },
     startsWhenOpened: 'La cuenta atrás empieza cuando lo abras.',
     check: (fields) => `Aún no se ha guardado. Revisa: ${fields.join(', ')}.`,

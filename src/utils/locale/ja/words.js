@@ -28,6 +28,7 @@ const MARKED = {
   idle: 'お休みにしました',
   usedUp: '使い切りました',
   discarded: '処分しました',
+  gaveAway: '譲りました',
 };
 const EACH = { D: '日額', W: '週額', M: '月額', Y: '年額' };
 const PERIODS = { D: '日', W: '週間', M: 'か月', Y: '年' };
@@ -106,8 +107,9 @@ export const words = {
     idle: 'お休み中',
     usedUp: '使い切り',
     discarded: '処分済み',
+    gaveAway: '譲った',
   },
-  marks: { inUse: '開封', idle: 'お休み', usedUp: '使い切り', discarded: '処分' },
+  marks: { inUse: '開封', idle: 'お休み', usedUp: '使い切り', discarded: '処分', gaveAway: '譲る' },
   tiers: {
     expired: '期限切れ',
     nearExpiry: '期限間近',
@@ -128,6 +130,8 @@ export const words = {
     paoMonths: '開封後の使用期間',
     openedDate: '開封日',
     state: '状態',
+    gaveAway: '譲った',
+    finishedDate: '終了日',
     brand: 'ブランド',
     shade: '色番',
     texture: 'テクスチャー',
@@ -300,6 +304,7 @@ export const words = {
     sections: { details: '詳しい情報', purchase: '購入情報' },
     shelfLifeHint: '例：2028/03',
     openedHint: '未開封',
+    notKnown: '不明',
     paoOther: 'その他',
     typical: (type, count) => `${type}の目安：${count}M`,
     typicalOf: {
@@ -324,6 +329,7 @@ export const words = {
     monthsSealed: (count) => `未開封で${months(count)}`,
     today: '今日',
     boughtToday: '今日購入',
+    finishedToday: '今日終了',
     priceHint: '例：1,980。もらい物は0。',
     eachApart: '1点ずつ、この価格で保存します。',
     oneOpen: '1点ずつ、この価格で保存します。1点は開封済み、残りは未開封です。',
@@ -337,6 +343,7 @@ export const words = {
       shelfLifeDate: '使用期限を選ぶ',
       openedDate: '開封日を選ぶ',
       purchaseDate: '購入日を選ぶ',
+      finishedDate: '終了日のカレンダー',
     },
     startsWhenOpened: '開封した日からカウントします。',
     check: (fields) => `まだ保存されていません。確認：${fields.join('、')}`,

@@ -31,6 +31,7 @@ const MARKED = {
   idle: '보관 중이에요',
   usedUp: '다 썼어요',
   discarded: '버렸어요',
+  gaveAway: '나눔했어요',
 };
 const EACH = { D: '매일', W: '매주', M: '매월', Y: '매년' };
 const PERIODS = { D: '일', W: '주', M: '개월', Y: '년' };
@@ -109,8 +110,9 @@ export const words = {
     idle: '보관 중',
     usedUp: '공병',
     discarded: '폐기',
+    gaveAway: '나눔',
   },
-  marks: { inUse: '개봉', idle: '보관', usedUp: '공병', discarded: '버리기' },
+  marks: { inUse: '개봉', idle: '보관', usedUp: '공병', discarded: '버리기', gaveAway: '나눔' },
   tiers: {
     expired: '만료',
     nearExpiry: '임박',
@@ -131,6 +133,8 @@ export const words = {
     paoMonths: '개봉 후 사용기간',
     openedDate: '개봉일',
     state: '상태',
+    gaveAway: '나눔',
+    finishedDate: '종료일',
     brand: '브랜드',
     shade: '호수',
     texture: '제형',
@@ -302,6 +306,7 @@ export const words = {
     sections: { details: '상세 정보', purchase: '구매 정보' },
     shelfLifeHint: '예: 2028.03',
     openedHint: '아직 미개봉',
+    notKnown: '모름',
     paoOther: '기타',
     typical: (type, count) => `${type} 평균: ${count}M`,
     typicalOf: {
@@ -326,6 +331,7 @@ export const words = {
     monthsSealed: (count) => `미개봉 ${months(count)}`,
     today: '오늘',
     boughtToday: '오늘 구매',
+    finishedToday: '오늘 종료',
     priceHint: '예: 18,000. 선물이면 0.',
     eachApart: '하나씩 이 가격으로 저장해요.',
     oneOpen: '하나씩 이 가격으로 저장해요. 하나는 개봉, 나머지는 미개봉이에요.',
@@ -339,6 +345,7 @@ export const words = {
       shelfLifeDate: '사용기한 달력',
       openedDate: '개봉일 달력',
       purchaseDate: '구매일 달력',
+      finishedDate: '다 쓴 날 달력',
     },
     startsWhenOpened: '개봉하면 기간이 시작돼요.',
     check: (fields) => `아직 저장되지 않았어요. 확인할 항목: ${fields.join(', ')}`,

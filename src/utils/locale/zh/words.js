@@ -23,7 +23,13 @@ const yearsAndMonths = (all) => `${Math.floor(all / 12)}年${all % 12 ? months(a
 /** @type {(text: string, shade: string | null) => string} */
 const withShade = (text, shade) => (shade ? `${text}（色号 ${shade}）` : text);
 
-const MARKED = { inUse: '已开封', idle: '已闲置', usedUp: '已空瓶', discarded: '已丢弃' };
+const MARKED = {
+  inUse: '已开封',
+  idle: '已闲置',
+  usedUp: '已空瓶',
+  discarded: '已丢弃',
+  gaveAway: '已送人',
+};
 const EACH = { D: '每天', W: '每周', M: '每月', Y: '每年' };
 const PERIODS = { D: '天', W: '周', M: '个月', Y: '年' };
 
@@ -101,8 +107,9 @@ export const words = {
     idle: '闲置',
     usedUp: '已空瓶',
     discarded: '已丢弃',
+    gaveAway: '已送人',
   },
-  marks: { inUse: '开封', idle: '闲置', usedUp: '空瓶', discarded: '丢弃' },
+  marks: { inUse: '开封', idle: '闲置', usedUp: '空瓶', discarded: '丢弃', gaveAway: '送人' },
   tiers: {
     expired: '已过期',
     nearExpiry: '临期',
@@ -123,6 +130,8 @@ export const words = {
     paoMonths: '开封后保质期',
     openedDate: '开封日期',
     state: '状态',
+    gaveAway: '已送人',
+    finishedDate: '结束日期',
     brand: '品牌',
     shade: '色号',
     texture: '质地',
@@ -291,6 +300,7 @@ export const words = {
     sections: { details: '更多信息', purchase: '购买信息' },
     shelfLifeHint: '如 2028/03',
     openedHint: '尚未开封',
+    notKnown: '不详',
     paoOther: '其他',
     typical: (type, count) => `${type}一般为 ${count}M`,
     typicalOf: {
@@ -315,6 +325,7 @@ export const words = {
     monthsSealed: (count) => `未开封${months(count)}`,
     today: '今天',
     boughtToday: '今天购买',
+    finishedToday: '今天结束',
     priceHint: '如 128.50，赠品填 0。',
     eachApart: '每件单独保存，价格均为此价。',
     oneOpen: '每件单独保存，价格均为此价。一件已开封，其余未开封。',
@@ -328,6 +339,7 @@ export const words = {
       shelfLifeDate: '选择限用日期',
       openedDate: '选择开封日期',
       purchaseDate: '选择购买日期',
+      finishedDate: '结束日期日历',
     },
     startsWhenOpened: '开封后开始倒计时。',
     check: (fields) => `尚未保存，请检查：${fields.join('、')}。`,

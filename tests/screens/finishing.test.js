@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+
+import { choose, field, launchWith, openProduct, openTab, tap, type } from '../support/app';
+import { disk } from '../support/fakeStorage';
+import { productRecord } from '../support/records';
+
+const stored = () => disk.all('product')[0];
+const finishShown = () => screen.getByTestId('fact-finishedDate');
+
+async function openToner(fields) {
+  const toner = { name: 'Toner', paoMonths: 6, price: '58.00', currency: 'USD', ...fields };
+  await launchWith({ products: [productRecord(toner)] });
+  await openProduct('Toner');
+}
+
+test('Gave away is one tap, is no waste, and can be undone whole', async () => {
+  await openToner();
+  await tap('Gave away');
+  expect(stored()).toMatchObject({ state: 'discarded', gaveAway: true });
+  await tap('Undo');
+  expect([stored().state, 'gaveAway' in stored()]).toEqual(['unopened', false]);
+  await tap('Gave away');
+  await tap('Back');
+  await openTab('Insights');
+  expect(screen.getByTestId('waste')).toHaveTextContent('Nothing wasted');
+});
+
+test('Finished on is the day of the mark, is stored only once corrected, and goes with the finish', async () => {
+  await openToner();
+  await tap('Used up');
+  expect(finishShown()).toHaveTextContent('Finished on5 January 2027');
+  await tap('Edit');
+  await type('Brand', 'Klairs');
+  await tap('Save');
+  expect(stored()).not.toHaveProperty('finishedDate');
+
+  await tap('Edit');
+  expect(field('Finished on')).toHaveDisplayValue('5 January 2027');
+  await type('Finished on', '2026-12-20');
+  await choose('Gave away');
+  await tap('Save');
+  expect(stored()).toMatchObject({ finishedDate: '2026-12-20', gaveAway: true });
+  expect(finishShown()).toHaveTextContent('Finished on20 December 2026');
+
+  await tap('Edit');
+  await choose('Idle');
+  expect(screen.queryByLabelText('Finished on')).toBeNull();
+  await tap('Save');
+  expect(Object.keys(stored()).filter((key) => /finished|gave/.test(key))).toEqual([]);
+});
+
+test('a finish with no known day says so in Edit, and takes none unasked', async () => {
+  await launchWith({ products: [productRecord({ name: 'Old', state: 'usedUp', paoMonths: 6 })] });
+  await openTab('Inventory');
+  await tap('Finished');
+  await openProduct('Old');
+  await tap('Edit');
+  expect(field('Finished on').props.placeholder).toBe('Not known');
+  await choose('Discarded');
+  await tap('Save');
+  expect(screen.queryByTestId('fact-finishedDate')).toBeNull();
+});
