@@ -62,6 +62,7 @@ const SAMPLES = {
     orderNumber: 'SE-1',
     receiptPhotoPath: '2-b.jpg',
     photoPath: '1-a.jpg',
+    isImported: true,
     createdAt: BEFORE,
     refilings: 1,
     overruled: { state: 'idle', openedDate: '2026-10-01' },

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { button, choose, launchWith, openTab, rowNames, tap } from '../support/app';
+import { button, choose, launchWith, openProduct, openTab, rowNames, tap } from '../support/app';
 import { productRecord } from '../support/records';
 
 const bought = (name, price, purchaseDate, fields) =>
@@ -31,7 +31,7 @@ test.each([
   [[], 'Toner: × 2', ['Toner', 'Toner']],
   [['Previous month'], 'Waste: €30.00, 1 product', ['Toner']],
   [['Previous month'], 'Expired, still owned: €30.00, 1 product', ['Toner']],
-  [['Previous month'], 'Used up: 1 product', ['Sample']],
+  [[], 'Used up: In no month: 1 used up on an unknown day', ['Sample']],
   [['Previous month'], /^Spent: 1 has no purchase date/, ['Toner']],
 ])('after %j a screen reader has "%s", which opens its products', async (steps, figure, names) => {
   await openInsights();
@@ -67,4 +67,68 @@ test('with no prices it says so, and still counts', async () => {
   expect(screen.queryByText('Spent')).toBeNull();
   for (const figure of ['Waste: 1 product', 'Unopened: 1 product'])
     expect(button(figure)).toBeVisible();
+});
+
+test('an import’s undated prices are listed apart, and are no spending of this month', async () => {
+  const row = (name, fields) =>
+    bought(name, '40.00', null, { isImported: true, createdAt: '2027-01-05T09:00:00Z', ...fields });
+  await openInsights([
+    row('Serum'),
+    row('Old', { state: 'discarded', purchaseDate: '2021-05-01' }),
+  ]);
+  expect(button(/^Spent: \D+0\.00$/)).toBeVisible();
+  expect(screen.getByTestId('waste')).toHaveTextContent('Nothing wasted');
+  expect(screen.getByText('In no month: 1 discarded on an unknown day · €40.00')).toBeVisible();
+  await tap('Spent: In no month: 1 bought on an unknown day · €40.00');
+  expect(rowNames()).toEqual(['Serum']);
+  expect(screen.getByText('Bought: day not known')).toBeVisible();
+});
+
+test('a discard of what expired earlier is explained, with the day that counted', async () => {
+  await launchWith({
+    products: [bought('Toner', '30.00', '2026-03-10', { shelfLifeDate: '2026-11-20' })],
+  });
+  await openProduct('Toner');
+  await tap('Delete');
+  expect(screen.getByText(/no longer count in Insights/)).toBeVisible();
+  await tap('Cancel');
+  await tap('Discard');
+  await tap('Back');
+  await openTab('Insights');
+  expect(screen.queryByText('Nothing wasted')).toBeNull();
+  await tap(/^Waste: You discarded 1 product that had expired earlier/);
+  expect(screen.getByText('Expired: 20 November 2026')).toBeVisible();
+});
+
+test('Year and Month keep to the time in view', async () => {
+  await openInsights([bought('Old', '5.00', '2025-03-01')]);
+  await tap('Previous month');
+  await choose('Year');
+  expect(button('Previous year')).toBeEnabled();
+  expect(screen.getByText('2026')).toBeVisible();
+  await tap('Previous year');
+  await choose('Month');
+  expect(screen.getByText('December 2025')).toBeVisible();
+});
+
+test('an empty month is in the user’s own currency, and the currency chips keep their order', async () => {
+  const yen = (day) => bought('Mask', '3000', day, { currency: 'JPY' });
+  await launchWith({
+    products: [
+      yen('2026-12-03'),
+      yen('2026-12-04'),
+      yen('2026-10-04'),
+      bought('Gel', '5.00', '2026-11-01'),
+    ],
+    settings: { currency: 'GBP' },
+  });
+  await openTab('Insights');
+  expect(screen.getByTestId('spent')).toHaveTextContent('£0.00');
+  for (let step = 0; step < 3; step += 1) {
+    expect(screen.getAllByText(/^(EUR|JPY)$/).map(({ props }) => props.children)).toEqual([
+      'EUR',
+      'JPY',
+    ]);
+    await tap('Previous month');
+  }
 });

@@ -18,9 +18,10 @@ export const ProductRow = memo(
   /**
    * @param {import('@/components/ui/Tappable').TappableProps & {
    *   product: import('@/utils/records/schema').Product, onOpen: (id: string) => void, aside?: import('react').ReactNode,
+   *   note?: string | null,
    * }} props
    */
-  function ProductRow({ product, aside, onOpen, ...props }) {
+  function ProductRow({ product, aside, note, onOpen, ...props }) {
     const { colors } = useTheme();
     return (
       <Tappable
@@ -29,7 +30,7 @@ export const ProductRow = memo(
         onPress={() => onOpen(product.id)}
         {...props}
       >
-        <ProductSummary product={product} aside={aside} />
+        <ProductSummary product={product} aside={aside} note={note} />
       </Tappable>
     );
   },

@@ -25,10 +25,10 @@ const styles = StyleSheet.create({
 });
 
 /**
- * @param {{ product: import('@/utils/records/schema').Product, aside?: import('react').ReactNode, location?: string }} props
+ * @param {{ product: import('@/utils/records/schema').Product, aside?: import('react').ReactNode, note?: string | null, location?: string }} props
  *   `location` is for one that is not stored yet.
  */
-export function ProductSummary({ product, aside, location: given }) {
+export function ProductSummary({ product, aside, note, location: given }) {
   const { words, format } = useLocale();
   const today = useStore((state) => state.today);
   const tier = tiersOn(today)(product);
@@ -56,6 +56,7 @@ export function ProductSummary({ product, aside, location: given }) {
             {dotted(words.states[statusOf(product)], tier && location)}
           </Text>
         </View>
+        {note ? <Text preset="small">{note}</Text> : null}
       </View>
       {typeof aside === 'string' ? <Text preset="label">{aside}</Text> : aside}
     </View>

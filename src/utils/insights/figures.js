@@ -2,17 +2,20 @@ import { groupBy } from '@/utils/lists';
 import { duplicateGroups } from '@/utils/matching/duplicates';
 import { priceOf } from '@/utils/money/price';
 import { isActive } from '@/utils/product/states';
+import { wasteOf } from './dating';
+import { DATINGS } from './ledger';
 
+/** @import { Day } from '@/utils/calendar/days' */
 /** @import { Money } from '@/utils/money/price' */
 /** @import { Category, Product, State } from '@/utils/records/schema' */
-/** @import { Ledger } from './ledger' */
+/** @import { Book, Ledger } from './ledger' */
 /** @import { Period } from './periods' */
 
 /**
  * Names one number in Insights. The number and the list behind it both come from this, so they
  * cannot differ.
  * @typedef {object} Figure
- * @property {keyof typeof MEASURES} measure
+ * @property {keyof typeof TABLE} measure
  * @property {Period} [period]
  * @property {string} [currency]
  * @property {Category} [category]
@@ -20,43 +23,73 @@ import { isActive } from '@/utils/product/states';
  * @property {string} [productId] For duplicates: only those that are the same as this one.
  */
 
-/** @type {(months: Map<Period, Product[]>, figure: Figure) => Product[]} */
-const during = (months, { period = '' }) =>
+/**
+ * A measure takes the products of one book in the figure's period, or else all, and narrows them.
+ * @typedef {{ book?: Book, among?: (products: Product[], figure: any, today: Day) => Product[] }} Measure
+ */
+
+/** @type {(isWanted: (product: Product) => unknown) => (products: Product[]) => Product[]} */
+const those = (isWanted) => (products) => products.filter(isWanted);
+
+const TABLE = /** @satisfies {Record<string, Measure>} */ ({
+  spent: { book: 'bought', among: those(priceOf) },
+  spentUndated: {
+    book: 'bought',
+    among: those((product) => !product.purchaseDate && priceOf(product)),
+  },
+  bought: { book: 'bought' },
+  finished: { book: 'finished' },
+  waste: { book: 'wasted' },
+  discarded: { book: 'wasted', among: those((product) => !isActive(product)) },
+  expired: { book: 'wasted', among: those(isActive) },
+  wastedEarlier: {
+    book: 'discarded',
+    among: (products, { period }, today) =>
+      products.filter((product) => (wasteOf(product, today)?.day ?? period) < period),
+  },
+  recorded: {},
+  owned: { among: those(isActive) },
+  duplicates: {
+    among: (products, { productId }) =>
+      duplicateGroups(products)
+        .filter((group) => !productId || group.some(({ id }) => id === productId))
+        .flat(),
+  },
+});
+
+// A browser's address can hold any text, so this is a map.
+/** @type {Map<string, Measure>} */
+const MEASURES = new Map(Object.entries(TABLE));
+
+/** @type {(months: Map<Period, Product[]>, period?: Period) => Product[]} */
+const during = (months, period = '') =>
   months.get(period) ??
   [...months.keys()]
     .filter((month) => month.startsWith(period))
     .sort()
     .flatMap((month) => months.get(month) ?? []);
 
-/** @satisfies {Record<string, (ledger: Ledger, figure: any) => Product[]>} */
-const MEASURES = {
-  spent: ({ bought }, figure) => during(bought, figure).filter(priceOf),
-  spentUndated: ({ bought }, figure) =>
-    during(bought, figure).filter((product) => !product.purchaseDate && priceOf(product)),
-  bought: ({ bought }, figure) => during(bought, figure),
-  finished: ({ finished }, figure) => during(finished, figure),
-  waste: ({ wasted }, figure) => during(wasted, figure),
-  discarded: ({ wasted }, figure) => during(wasted, figure).filter((product) => !isActive(product)),
-  expired: ({ wasted }, figure) => during(wasted, figure).filter(isActive),
-  recorded: ({ products }) => products,
-  owned: ({ products }) => products.filter(isActive),
-  duplicates: ({ products }, { productId }) =>
-    duplicateGroups(products)
-      .filter((group) => !productId || group.some(({ id }) => id === productId))
-      .flat(),
-};
-
 /** @type {(ledger: Ledger, figure: Figure) => Product[]} */
-export function productsBehind(ledger, figure) {
-  const { measure, currency, category, state } = figure;
-  // A browser's address can hold any text.
-  if (!Object.keys(MEASURES).includes(measure)) return [];
-  return MEASURES[measure](ledger, figure).filter(
+export function productsBehind({ products, books, today }, figure) {
+  const { period, currency, category, state } = figure;
+  const measure = MEASURES.get(figure.measure);
+  if (!measure) return [];
+  const inPeriod = measure.book ? during(books[measure.book], period) : products;
+  return (measure.among?.(inPeriod, figure, today) ?? inPeriod).filter(
     (product) =>
       (!currency || priceOf(product)?.currency === currency) &&
       (!category || product.category === category) &&
       (!state || product.state === state),
   );
+}
+
+/**
+ * The day by which a product counts towards a figure.
+ * @type {(figure: Figure, product: Product, today: Day) => import('./dating').Dating | null}
+ */
+export function datingIn({ measure }, product, today) {
+  const book = measure === 'wastedEarlier' ? 'wasted' : MEASURES.get(measure)?.book;
+  return book ? DATINGS[book](product, today) : null;
 }
 
 /**

@@ -1,75 +1,52 @@
-import { dayOf } from '@/utils/calendar/days';
 import { groupBy } from '@/utils/lists';
 import { priceOf } from '@/utils/money/price';
-import { oncePerRecord } from '@/utils/oncePerRecord';
-import { expiryOf } from '@/utils/product/expiry';
-import { finishDayOf } from '@/utils/product/finish';
-import { isActive, statusOf } from '@/utils/product/states';
-import { periodOf } from './periods';
+import { endingOf, spendingOf, wasteOf } from './dating';
+import { NO_MONTH, periodOf } from './periods';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { Product } from '@/utils/records/schema' */
+/** @import { Dating } from './dating' */
 /** @import { Period } from './periods' */
+
+/** What can befall a product, and when it counts. */
+export const DATINGS =
+  /** @satisfies {Record<string, (product: Product, today: Day) => Dating | null>} */ ({
+    bought: (product) => spendingOf(product),
+    wasted: wasteOf,
+    finished: (product) => endingOf(product, 'usedUp'),
+    discarded: (product) => endingOf(product, 'discarded'),
+  });
+
+/** @typedef {keyof typeof DATINGS} Book */
 
 /**
  * Products by the month in which each thing befell them.
- * @typedef {object} Ledger
- * @property {Product[]} products
- * @property {Map<Period, Product[]>} bought
- * @property {Map<Period, Product[]>} wasted
- * @property {Map<Period, Product[]>} finished
+ * @typedef {{ products: Product[], today: Day, books: Record<Book, Map<Period, Product[]>> }} Ledger
  */
-
-/** @param {string} instant */
-const localDayOf = (instant) => dayOf(new Date(instant));
-
-/** @type {(product: Product) => Day} */
-const spentOn = oncePerRecord(
-  (/** @type {Product} */ product) => product.purchaseDate ?? localDayOf(product.createdAt),
-);
-
-const endedOn = oncePerRecord(
-  (/** @type {Product} */ product) => finishDayOf(product) ?? localDayOf(product.createdAt),
-);
-
-/**
- * At the earlier of discard and expiry, but never before the user had it.
- * @type {(product: Product, today: Day) => Day | null}
- */
-function wastedOn(product, today) {
-  if (['usedUp', 'gaveAway'].includes(statusOf(product))) return null;
-  const expiry = expiryOf(product);
-  const end = isActive(product) ? null : endedOn(product);
-  const lost = expiry && expiry < (end ?? today) ? expiry : end;
-  return lost && (lost > spentOn(product) ? lost : spentOn(product));
-}
-
-/** @type {(products: Product[], dayIn: (product: Product) => Day | null) => Map<Period, Product[]>} */
-function byMonth(products, dayIn) {
-  const months = groupBy(products, (product) => periodOf(dayIn(product) ?? '', 'month'));
-  months.delete('');
-  return months;
-}
 
 /** @type {(products: Product[], today: Day) => Ledger} */
-export const ledgerOf = (products, today) => ({
-  products,
-  bought: byMonth(products, spentOn),
-  wasted: byMonth(products, (product) => wastedOn(product, today)),
-  finished: byMonth(products, (product) => (product.state === 'usedUp' ? endedOn(product) : null)),
-});
+export function ledgerOf(products, today) {
+  const books = Object.entries(DATINGS).map(([book, datingOf]) => {
+    const months = groupBy(products, (product) => {
+      const dating = datingOf(product, today);
+      return dating && (dating.day ? periodOf(dating.day, 'month') : NO_MONTH);
+    });
+    months.delete(null);
+    return [book, months];
+  });
+  return { products, today, books: Object.fromEntries(books) };
+}
 
 /**
  * The first and the last month that the user can step to.
- * @type {(ledger: Ledger, today: Day) => { first: Period, last: Period }}
+ * @type {(ledger: Ledger) => { first: Period, last: Period }}
  */
-export function spanOf({ bought, wasted, finished }, today) {
-  const months = [
-    periodOf(today, 'month'),
-    ...bought.keys(),
-    ...wasted.keys(),
-    ...finished.keys(),
-  ].sort();
+export function spanOf({ books, today }) {
+  const months = Object.values(books)
+    .flatMap((book) => [...book.keys()])
+    .filter((month) => month !== NO_MONTH)
+    .concat(periodOf(today, 'month'))
+    .sort();
   return { first: months[0], last: months[months.length - 1] };
 }
 

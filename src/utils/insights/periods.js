@@ -7,6 +7,9 @@ import { plusMonths } from '@/utils/calendar/days';
 
 export const UNITS = /** @type {const} */ (['month', 'year']);
 
+/** Stands for a period, and holds what has no known day. */
+export const NO_MONTH = 'none';
+
 const MONTHS_BESIDE_A_MONTH = 6;
 
 /** @type {(period: Period) => Unit} */
@@ -31,3 +34,10 @@ export const chartedMonths = (period) =>
     : Array.from({ length: MONTHS_BESIDE_A_MONTH }, (_, index) =>
         stepped(period, index + 1 - MONTHS_BESIDE_A_MONTH),
       );
+
+/**
+ * The month to come back to after stepping to a year: the same one if it is in it, or else its last so far.
+ * @type {(month: Period, year: Period, today: Day) => Period}
+ */
+export const monthIn = (month, year, today) =>
+  month.startsWith(year) ? month : [`${year}-12`, periodOf(today, 'month')].sort()[0];

@@ -31,7 +31,8 @@ export const rowInstant = (importedAt) => instantAt(ROWS_UNTIL - Math.floor(impo
  */
 export const provisionalInstant = (importedAt) => instantAt(Math.floor(importedAt / 1000));
 
-const ID_FROM_CELLS = /^\w{8}-\w{4}-5/;
+/** @param {{ id?: string }} record Its id was worked out from a spreadsheet's cells. */
+export const hasRowId = ({ id = '' }) => /^\w{8}-\w{4}-5/.test(id);
 
 /**
  * For a version that does not say which fields changed. 0.2.0 dated a row at its import.
@@ -39,7 +40,7 @@ const ID_FROM_CELLS = /^\w{8}-\w{4}-5/;
  */
 const timeOfAllFields = ({ id, createdAt, updatedAt }) =>
   timeOf(
-    createdAt && createdAt === updatedAt && ID_FROM_CELLS.test(id)
+    createdAt && createdAt === updatedAt && hasRowId({ id })
       ? rowInstant(timeOf(createdAt))
       : updatedAt,
   );

@@ -102,6 +102,7 @@ export const ProductSchema = loose({
   orderNumber: optionalText,
   receiptPhotoPath: optionalText,
   photoPath: optionalText,
+  isImported: orAbsent(v.boolean()),
   createdAt: instant,
   updatedAt: instant,
   changedAt,
@@ -180,7 +181,7 @@ export const TombstoneSchema = loose({
 /** @typedef {typeof STATES[number]} State */
 /** @typedef {typeof VOLUME_UNITS[number]} VolumeUnit */
 /** @typedef {v.Infer<typeof ProductSchema>} Product */
-/** @typedef {Omit<Product, 'v' | 'id' | 'createdAt' | 'updatedAt' | 'changedAt' | 'refilings' | 'overruled' | 'history'>} ProductFields */
+/** @typedef {Omit<Product, 'v' | 'id' | 'isImported' | 'createdAt' | 'updatedAt' | 'changedAt' | 'refilings' | 'overruled' | 'history'>} ProductFields */
 /** @typedef {NonNullable<Product['changedAt']>} ChangedAt */
 /** @typedef {v.Infer<typeof UsageEventSchema>} UsageEvent */
 /** @typedef {v.Infer<typeof EntitlementSchema>} Entitlement */

@@ -6,7 +6,7 @@ import { LIMITS } from '@/utils/limits';
 import { groupBy } from '@/utils/lists';
 import { oncePerRecord } from '@/utils/oncePerRecord';
 import { changeOf } from '@/utils/records/batch';
-import { revived, rowInstant } from '@/utils/records/changeTimes';
+import { hasRowId, revived, rowInstant } from '@/utils/records/changeTimes';
 import { keyOf } from '@/utils/records/kinds';
 import { CATEGORIES, FORMAT_VERSION, withoutUnused } from '@/utils/records/schema';
 import { fail, message, Refusal } from '@/utils/result';
@@ -163,6 +163,8 @@ export function planSheet(sheets, shelf, context) {
       ...withoutUnused({ ...fields, category: fields.category ?? category }),
       locationId,
       notes,
+      // The app's own spreadsheet keeps the ids, which then cannot tell.
+      ...(!hasRowId({ id }) && { isImported: true }),
       createdAt: now.toISOString(),
       updatedAt: rowInstant(now.getTime()),
       history: [],

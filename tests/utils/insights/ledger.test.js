@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 
 import { productsBehind, tallyOf } from '@/utils/insights/figures';
 import { ledgerOf, spanOf } from '@/utils/insights/ledger';
-import { chartedMonths } from '@/utils/insights/periods';
+import { chartedMonths, NO_MONTH } from '@/utils/insights/periods';
 import { duplicateGroups } from '@/utils/matching/duplicates';
-import { marked, undone } from '@/utils/product/changes';
+import { edited, marked, undone } from '@/utils/product/changes';
 import { CATEGORIES, STATES } from '@/utils/records/schema';
 import { format } from '../../support/english';
 import { product, TODAY } from '../../support/products';
@@ -94,7 +94,7 @@ test('an entry and a finish at 23:30 on 31 December in Los Angeles are Decemberâ
 });
 
 test('the periods run from the earliest month to this one', () =>
-  expect(spanOf(ledgerOf([bought('1.00', { purchaseDate: '2024-02-29' })], TODAY), TODAY)).toEqual({
+  expect(spanOf(ledgerOf([bought('1.00', { purchaseDate: '2024-02-29' })], TODAY))).toEqual({
     first: '2024-02',
     last: '2027-01',
   }));
@@ -108,7 +108,48 @@ test('duplicates are the same, not the similar, and only what the user still has
   expect(duplicateGroups([...same, ...others])).toEqual([same]);
 });
 
-test('months add up to the year, categories to the total, and each figure to its products', () => {
+const ROW_ID = '3f0c1b1e-7a52-5c1d-9e44-0a1b2c3d4e5f';
+const addedToday = (fields) =>
+  bought('40.00', { purchaseDate: null, createdAt: NOW.toISOString(), ...fields });
+const on = (day) => new Date(`${day}T12:00:00Z`);
+const monthsOf = (products, book) => [...ledgerOf(products, TODAY).books[book].keys()];
+
+test.each([
+  ['imported', { id: ROW_ID }, 'bought', NO_MONTH],
+  ['imported from the appâ€™s own sheet', { isImported: true }, 'bought', NO_MONTH],
+  ['opened six months ago', { openedDate: '2026-07-05' }, 'bought', NO_MONTH],
+  ['opened on the last day of last month', { openedDate: '2026-12-31' }, 'bought', NO_MONTH],
+  ['opened earlier this month', { openedDate: '2027-01-01' }, 'bought', '2027-01'],
+  ['imported as discarded', { state: 'discarded', purchaseDate: '2021-05-01' }, 'wasted', NO_MONTH],
+  ['imported as used up', { state: 'usedUp' }, 'finished', NO_MONTH],
+  [
+    'imported with its finish',
+    { state: 'usedUp', finishedDate: '2026-04-02' },
+    'finished',
+    '2026-04',
+  ],
+  ['imported and long expired', { id: ROW_ID, shelfLifeDate: '2024-03-31' }, 'wasted', '2024-03'],
+])(
+  'added today and %s, it counts in the month that is known, or in none',
+  (_, fields, book, month) => expect(monthsOf([addedToday(fields)], book)).toEqual([month]),
+);
+
+test('a correction of how it ended keeps the day, and a second finish does not', () => {
+  const discarded = marked(bought('30.00'), 'discarded', 'a', on('2027-01-05'));
+  const corrected = edited(discarded, { state: 'usedUp' }, 'b', on('2027-02-02'));
+  expect(monthsOf([corrected], 'finished')).toEqual(['2027-01']);
+  const back = edited(corrected, { state: 'idle' }, 'c', on('2027-02-03'));
+  expect(monthsOf([marked(back, 'usedUp', 'd', on('2027-03-01'))], 'finished')).toEqual([
+    '2027-03',
+  ]);
+});
+
+test('what is given away is no waste, though it had expired', () =>
+  expect(
+    monthsOf([mark(bought('58.00', { shelfLifeDate: '2027-01-03' }), 'gaveAway')], 'wasted'),
+  ).toEqual([]));
+
+test('every priced product is in one month or apart, and months and categories add up', () => {
   const anyProduct = fc.record({
     cents: fc.option(fc.nat(50_000)),
     currency: fc.constantFrom('EUR', 'USD'),
@@ -116,6 +157,8 @@ test('months add up to the year, categories to the total, and each figure to its
     state: fc.constantFrom(...STATES),
     purchaseDate: fc.option(anyDay(-500, 0)),
     shelfLifeDate: fc.option(anyDay(-500, 100)),
+    openedDate: fc.option(anyDay(-500, 0)),
+    isImported: fc.boolean(),
     entered: anyDay(-500, 0),
     moved: anyDay(-500, 0),
   });
@@ -149,6 +192,11 @@ test('months add up to the year, categories to the total, and each figure to its
             .filter((one) => one.currency === 'EUR' && wanted(one))
             .map(({ cents }) => cents ?? 0),
         );
+      const spentIn = ({ purchaseDate, entered, isImported, openedDate, state, moved }) => {
+        const earlier = [openedDate, ['usedUp', 'discarded'].includes(state) && moved];
+        const isWrong = isImported || earlier.some((day) => day && day < entered.slice(0, 7));
+        return purchaseDate ?? (isWrong ? NO_MONTH : entered);
+      };
       const years = ['2025', '2026', '2027'];
 
       for (const period of years) {
@@ -165,9 +213,15 @@ test('months add up to the year, categories to the total, and each figure to its
           amount({ measure: 'discarded', period }) + amount({ measure: 'expired', period }),
         ).toBe(amount({ measure: 'waste', period }));
         expect(amount({ measure: 'spent', period })).toBe(
-          inEuros(({ purchaseDate, entered }) => (purchaseDate ?? entered).startsWith(period)),
+          inEuros((one) => spentIn(one).startsWith(period)),
         );
       }
+      const placed = [...years.flatMap(chartedMonths), NO_MONTH].flatMap((period) =>
+        productsBehind(ledger, { measure: 'spent', period }),
+      );
+      expect(placed.map(({ id }) => id).sort()).toEqual(
+        products.flatMap(({ id, price }) => (price ? id : [])),
+      );
       expect(sum(years.map((period) => amount({ measure: 'waste', period })))).toBe(
         inEuros(
           ({ state, shelfLifeDate }) =>

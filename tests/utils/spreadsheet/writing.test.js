@@ -62,7 +62,10 @@ describe('Export spreadsheet', () => {
       category: fc.constant('makeup'),
       type: fc.constantFrom(null, 'none', 'nail'),
       swatch: fc.constantFrom(null, 'pinkNude'),
-      state: fc.constantFrom('inUse', 'idle', 'usedUp', 'discarded'),
+      life: fc.constantFrom(
+        ...['inUse', 'idle', 'usedUp', 'discarded'].map((state) => ({ state })),
+        { state: 'discarded', gaveAway: true, finishedDate: '2026-04-02' },
+      ),
       shelfLifeDate: fc.option(anyDay(-9000, 9000)),
       madeDate: fc.constant(null),
       openedDate: fc.option(anyDay(-9000, 1)),
@@ -77,8 +80,8 @@ describe('Export spreadsheet', () => {
         fc.array(anyProduct, { minLength: 1, maxLength: 4 }),
         fc.constantFrom('.', ','),
         async (all, mark) => {
-          const products = all.map(({ paid: [price, currency], ...fields }, index) =>
-            productRecord({ ...fields, price, currency, id: uuid(index) }),
+          const products = all.map(({ paid: [price, currency], life, ...fields }, index) =>
+            productRecord({ ...fields, ...life, price, currency, id: uuid(index) }),
           );
           const before = exportOf({ products, locations: [locationRecord('bag', '=Bag')] }, mark);
           const cells = Papa.parse(before.text, {
@@ -88,11 +91,14 @@ describe('Export spreadsheet', () => {
 
           const plan = await read(before.text);
           const valuesOf = (collection) =>
-            placed(collection).map(({ createdAt, updatedAt, locationId, ...fields }) => ({
-              ...fields,
-              type: typesWith(en)(fields),
-            }));
+            placed(collection).map(
+              ({ isImported, createdAt, updatedAt, locationId, ...fields }) => ({
+                ...fields,
+                type: typesWith(en)(fields),
+              }),
+            );
           expect([plan.problems, plan.questions]).toEqual([[], []]);
+          expect(plan.products.every(({ isImported }) => isImported)).toBe(true);
           expect(valuesOf(plan)).toEqual(valuesOf(before));
         },
       ),

@@ -2,6 +2,8 @@ import { Chips, optionsOf } from '@/components/ui/Chips';
 import { Stack } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
 import { useLocale } from '@/components/ui/useLocale';
+import { spendingOf } from '@/utils/insights/dating';
+import { newProduct } from '@/utils/product/changes';
 import { fieldsWith } from '@/utils/product/fields';
 import { VOLUME_UNITS } from '@/utils/records/schema';
 import { DateField } from './DateField';
@@ -49,7 +51,15 @@ function BarcodeControl({ form }) {
 /** @param {ControlProps} props */
 function PurchaseDateControl({ form }) {
   const { words } = useLocale();
-  return <DateField form={form} field="purchaseDate" hint={words.form.purchaseHint} />;
+  const { values } = form.reading;
+  const { day } = spendingOf({
+    ...(form.saved ?? newProduct(form.id, values, new Date())),
+    ...values,
+  });
+  const ifEmpty = day ? words.form.purchaseHint : words.form.purchaseInNoMonth;
+  return (
+    <DateField form={form} field="purchaseDate" hint={values.purchaseDate ? undefined : ifEmpty} />
+  );
 }
 
 /** @param {ControlProps} props */

@@ -26,9 +26,10 @@ const Count = styled(FigureLink)`
  * @param {{
  *   title: string, ledger: import('@/utils/insights/ledger').Ledger,
  *   rows: { label: string, figure: import('@/utils/insights/figures').Figure, fill: import('@/styles/themes').ColorName }[],
+ *   children?: import('react').ReactNode,
  * }} props
  */
-export function CountBars({ title, ledger, rows }) {
+export function CountBars({ title, ledger, rows, children }) {
   const { words } = useLocale();
   const { colors } = useTheme();
   const counts = rows.map(({ figure }) => productsBehind(ledger, figure).length);
@@ -49,6 +50,7 @@ export function CountBars({ title, ledger, rows }) {
             </Bar>
           </Count>
         ))}
+        {children}
       </Card>
     </Section>
   );

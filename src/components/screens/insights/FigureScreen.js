@@ -12,8 +12,9 @@ import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
-import { productsBehind, totalsOf } from '@/utils/insights/figures';
+import { datingIn, productsBehind, totalsOf } from '@/utils/insights/figures';
 import { ledgerOf } from '@/utils/insights/ledger';
+import { NO_MONTH } from '@/utils/insights/periods';
 import { dotted } from '@/utils/locale/display';
 import { priceOf } from '@/utils/money/price';
 
@@ -39,7 +40,7 @@ export function FigureScreen({ route: { params: figure } }) {
   const scope = dotted(
     category && words.categories[category],
     state && words.states[state],
-    period && format.period(period),
+    period && (period === NO_MONTH ? words.insights.noMonth : format.period(period)),
   );
 
   return (
@@ -48,9 +49,16 @@ export function FigureScreen({ route: { params: figure } }) {
       renderScrollComponent={renderListScroll}
       renderItem={({ item }) => {
         const price = priceOf(item);
+        const dating = datingIn(figure, item, today);
+        const day = dating?.day ? format.day(dating.day) : words.insights.noDay;
         return (
           <RowSlot>
-            <ProductRow product={item} aside={price && format.money(price)} onOpen={openProduct} />
+            <ProductRow
+              product={item}
+              aside={price && format.money(price)}
+              note={dating && words.insights.spoken(words.insights.causes[dating.cause], [day])}
+              onOpen={openProduct}
+            />
           </RowSlot>
         );
       }}
@@ -64,6 +72,7 @@ export function FigureScreen({ route: { params: figure } }) {
           <Text color="muted">
             {dotted(words.products(products.length), ...totalsOf(products).map(format.money))}
           </Text>
+          {period === NO_MONTH && <Text color="muted">{words.insights.giveDay}</Text>}
         </Heading>
       }
       ListEmptyComponent={

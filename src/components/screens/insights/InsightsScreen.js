@@ -9,8 +9,9 @@ import { Segments } from '@/components/ui/Segments';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 import { hasPrices, ledgerOf, spanOf } from '@/utils/insights/ledger';
-import { periodOf, UNITS } from '@/utils/insights/periods';
+import { monthIn, periodOf, UNITS } from '@/utils/insights/periods';
 import { CountBars } from './CountBars';
+import { InNoMonth } from './Footnotes';
 import { Overview } from './Overview';
 import { PeriodStepper } from './PeriodStepper';
 import { Spending } from './Spending';
@@ -27,9 +28,10 @@ export function InsightsScreen() {
   const ledger = useMemo(() => ledgerOf(products, today), [products, today]);
 
   const [unit, setUnit] = useState(/** @type {Unit} */ ('month'));
-  // Until the user steps, each follows today.
-  const [stepped, setStepped] = useState(/** @type {Partial<Record<Unit, Period>>} */ ({}));
-  const period = stepped[unit] ?? periodOf(today, unit);
+  // Until the user steps, it follows today.
+  const [stepped, setStepped] = useState(/** @type {Period | null} */ (null));
+  const month = stepped ?? periodOf(today, 'month');
+  const period = periodOf(month, unit);
   const { measures, flow, noPricesTitle, noPrices, units } = words.insights;
 
   return (
@@ -40,8 +42,8 @@ export function InsightsScreen() {
         </PageTitle>
         <PeriodStepper
           period={period}
-          span={spanOf(ledger, today)}
-          onChange={(next) => setStepped({ ...stepped, [unit]: next })}
+          span={spanOf(ledger)}
+          onChange={(next) => setStepped(unit === 'year' ? monthIn(month, next, today) : next)}
         />
         <Stack gap="xl">
           {hasPrices(ledger) ? (
@@ -61,7 +63,10 @@ export function InsightsScreen() {
           { label: measures.bought, figure: { measure: 'bought', period }, fill: 'chartRose' },
           { label: measures.finished, figure: { measure: 'finished', period }, fill: 'chartSage' },
         ]}
-      />
+      >
+        <InNoMonth ledger={ledger} measure="bought" />
+        <InNoMonth ledger={ledger} measure="finished" />
+      </CountBars>
       <Overview ledger={ledger} />
     </Page>
   );

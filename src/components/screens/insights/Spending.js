@@ -9,7 +9,9 @@ import { productsBehind, tallyOf, totalsOf } from '@/utils/insights/figures';
 import { chartedMonths } from '@/utils/insights/periods';
 import { CategorySplit } from './CategorySplit';
 import { FigureLink } from './FigureLink';
+import { Footnote, InNoMonth } from './Footnotes';
 import { MonthChart } from './MonthChart';
+import { Total } from './Total';
 
 /**
  * A total for each currency, and charts for one at a time.
@@ -26,9 +28,14 @@ export function Spending({ ledger, period }) {
   const charted = totalsOf(
     months.flatMap((month) => productsBehind(ledger, { measure: 'spent', period: month })),
   );
-  const currencies = [...new Set([...spent.totals, ...charted].map(({ currency }) => currency))];
-  const currency = currencies.includes(picked) ? picked : (currencies[0] ?? usualCurrency);
-  const totals = spent.totals.length > 0 ? spent.totals : [{ minor: 0, currency }];
+  const inView = [...spent.totals, ...charted].map(({ currency }) => currency);
+  const currencies = [...new Set(inView)].sort(
+    (a, b) => Number(b === usualCurrency) - Number(a === usualCurrency) || (a < b ? -1 : 1),
+  );
+  const currency = currencies.includes(picked)
+    ? picked
+    : (spent.totals[0]?.currency ?? currencies[0] ?? usualCurrency);
+  const totals = spent.totals.length > 0 ? spent.totals : [{ minor: 0, currency: usualCurrency }];
   const label = words.insights.measures.spent;
 
   return (
@@ -46,21 +53,11 @@ export function Spending({ ledger, period }) {
               label={label}
               values={[format.money(total)]}
             >
-              <Text preset="display">{format.money(total)}</Text>
+              <Total preset="display">{format.money(total)}</Total>
             </FigureLink>
           ))}
-          {undated.count > 0 && (
-            <FigureLink
-              figure={undated.figure}
-              label={label}
-              values={[words.insights.undated(undated.count)]}
-              style={{ justifyContent: 'center' }}
-            >
-              <Text preset="small" color="muted">
-                {words.insights.undated(undated.count)}
-              </Text>
-            </FigureLink>
-          )}
+          <Footnote tally={undated} label={label} text={words.insights.undated(undated.count)} />
+          <InNoMonth ledger={ledger} measure="spent" />
         </Stack>
         {currencies.length > 1 && (
           <Chips

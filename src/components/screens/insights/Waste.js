@@ -4,17 +4,21 @@ import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { tallyOf } from '@/utils/insights/figures';
 import { FigureLink, FigureRow } from './FigureLink';
+import { Footnote, InNoMonth } from './Footnotes';
+import { Total } from './Total';
 
 /** @param {import('./InsightsScreen').CardProps} props */
 export function Waste({ ledger, period }) {
   const { words, format } = useLocale();
-  const { measures, withUnpriced, noWaste } = words.insights;
+  const { measures, withUnpriced, noWaste, noNewWaste, wastedEarlier } = words.insights;
   const all = tallyOf(ledger, { measure: 'waste', period });
+  const earlier = tallyOf(ledger, { measure: 'wastedEarlier', period });
   const amounts = all.totals.map(format.money);
+  const none = earlier.count > 0 ? noNewWaste : noWaste;
   const [headline, note] =
     amounts.length > 0
       ? [amounts, withUnpriced(all.count, all.unpriced)]
-      : [[all.count > 0 ? words.products(all.count) : noWaste]];
+      : [[all.count > 0 ? words.products(all.count) : none]];
 
   return (
     <Section title={measures.waste}>
@@ -26,9 +30,11 @@ export function Waste({ ledger, period }) {
           values={headline.concat(note ?? [])}
           style={{ justifyContent: 'center' }}
         >
-          <Text preset="title" color={all.count > 0 ? 'orange' : 'green'}>
-            {headline.join('\n')}
-          </Text>
+          {headline.map((line) => (
+            <Total key={line} preset="title" color={all.count > 0 ? 'orange' : 'green'}>
+              {line}
+            </Total>
+          ))}
           {note && (
             <Text preset="small" color="muted">
               {note}
@@ -49,6 +55,8 @@ export function Waste({ ledger, period }) {
               />
             );
           })}
+        <Footnote tally={earlier} label={measures.waste} text={wastedEarlier(earlier.count)} />
+        <InNoMonth ledger={ledger} measure="waste" />
       </Card>
     </Section>
   );

@@ -362,6 +362,7 @@ export const words = {
     oneOpen:
       'Jedes Stück wird einzeln gespeichert, zu diesem Preis. Eins ist offen, der Rest ungeöffnet.',
     purchaseHint: 'Ohne Datum zählt die Ausgabe am Tag des Eintragens.',
+    purchaseInNoMonth: 'Ohne Datum zählt der Preis in keinem Monat.',
     channelExample: 'Laden oder Onlineshop',
     madeOn: (day) => `Hergestellt ${day}`,
     isMadeOn: 'Das ist das Herstelldatum',
@@ -406,6 +407,7 @@ export const words = {
       waste: 'Verschwendet',
       discarded: 'Entsorgt',
       expired: 'Abgelaufen, noch da',
+      wastedEarlier: 'Früher abgelaufen',
       recorded: 'Nach Status',
       owned: 'In deinem Regal',
       duplicates: 'Doppelte Farbtöne',
@@ -413,6 +415,21 @@ export const words = {
     spoken: (label, values) => `${label}: ${values.join(', ')}`,
     undated: (count) =>
       `${counted(count, 'hat kein Kaufdatum und zählt', 'haben kein Kaufdatum und zählen')} am Tag des Eintragens`,
+    noMonth: 'In keinem Monat',
+    noDay: 'Tag unbekannt',
+    giveDay: 'Trag unter „Ändern“ das Datum ein, dann zählt es in diesem Monat.',
+    unknownDay: {
+      bought: (count) => `${products(count)} ohne Kaufdatum`,
+      waste: (count) => `${products(count)} an unbekanntem Tag entsorgt`,
+      finished: (count) => `${products(count)} an unbekanntem Tag aufgebraucht`,
+    },
+    causes: {
+      bought: 'Gekauft',
+      added: 'Hinzugefügt',
+      expired: 'Abgelaufen',
+      usedUp: 'Aufgebraucht',
+      discarded: 'Entsorgt',
+    },
     withUnpriced: (count, unpriced) =>
       unpriced > 0 ? `${products(count)}, ${grouped(unpriced)} ohne Preis` : products(count),
     noPricesTitle: 'Mit Preisen siehst du deine Ausgaben',
@@ -421,6 +438,9 @@ export const words = {
     byCategory: 'Wofür',
     share: (share, count) => `${Math.round(share * 100)} % · ${products(count)}`,
     noWaste: 'Nichts verschwendet',
+    noNewWaste: 'Nichts Neues verschwendet',
+    wastedEarlier: (count) =>
+      `Entsorgt, aber schon früher abgelaufen und damals gezählt: ${products(count)}`,
     flow: 'Rein und raus',
     times: (count) => `× ${grouped(count)}`,
     noDuplicates: 'Du hast keinen Farbton doppelt.',
@@ -474,7 +494,7 @@ export const words = {
     finished: 'Aus Versehen markiert? Korrigiere den Status unter „Ändern“.',
     deleteTitle: 'Dieses Produkt löschen?',
     deleteMessage: (name) =>
-      `${name} wird samt Verlauf, Fotos und Erinnerungen gelöscht. Das lässt sich nicht rückgängig machen.`,
+      `${name} wird samt Verlauf, Fotos und Erinnerungen gelöscht und zählt nicht mehr in der Statistik. Das lässt sich nicht rückgängig machen.`,
     goneTitle: 'Dieses Produkt gibt es nicht mehr',
     gone: 'Es wurde gelöscht.',
   },

@@ -400,6 +400,7 @@ export const words = {
     eachApart: 'Each is saved as a product, at this price.',
     oneOpen: 'Each is saved as a product, at this price. One is open, and the rest sealed.',
     purchaseHint: 'Left empty, spending counts on the day that you add it.',
+    purchaseInNoMonth: 'Left empty, its price counts in no month.',
     channelExample: 'The shop or site',
     /** @param {string} day */
     madeOn: (day) => `Made ${day}`,
@@ -452,6 +453,7 @@ export const words = {
       waste: 'Waste',
       discarded: 'Discarded',
       expired: 'Expired, still owned',
+      wastedEarlier: 'Expired earlier',
       recorded: 'By state',
       owned: 'On your shelf',
       duplicates: 'Duplicate shades',
@@ -463,6 +465,22 @@ export const words = {
       count === 1
         ? '1 has no purchase date, and counts on the day it was added'
         : `${grouped(count)} have no purchase date, and count on the day they were added`,
+    noMonth: 'In no month',
+    noDay: 'day not known',
+    giveDay: 'Give one its date under Edit, and it moves to that month.',
+    /** @type {Record<'bought' | 'waste' | 'finished', (count: number) => string>} */
+    unknownDay: {
+      bought: (count) => `${grouped(count)} bought on an unknown day`,
+      waste: (count) => `${grouped(count)} discarded on an unknown day`,
+      finished: (count) => `${grouped(count)} used up on an unknown day`,
+    },
+    causes: {
+      bought: 'Bought',
+      added: 'Added',
+      expired: 'Expired',
+      usedUp: 'Used up',
+      discarded: 'Discarded',
+    },
     /** @type {(count: number, unpriced: number) => string} */
     withUnpriced: (count, unpriced) =>
       unpriced > 0 ? `${products(count)}, ${grouped(unpriced)} with no price` : products(count),
@@ -473,6 +491,10 @@ export const words = {
     /** @type {(share: number, count: number) => string} */
     share: (share, count) => `${Math.round(share * 100)}% · ${products(count)}`,
     noWaste: 'Nothing wasted',
+    noNewWaste: 'No new waste',
+    /** @param {number} count */
+    wastedEarlier: (count) =>
+      `You discarded ${products(count)} that had expired earlier, and counted as waste then`,
     flow: 'In and out',
     /** @param {number} count */
     times: (count) => `× ${grouped(count)}`,
@@ -538,7 +560,7 @@ export const words = {
     deleteTitle: 'Delete this product?',
     /** @param {string} name */
     deleteMessage: (name) =>
-      `${name} will go, with its history, photos and reminders. This cannot be undone.`,
+      `${name} will go, with its history, photos and reminders, and will no longer count in Insights. This cannot be undone.`,
     goneTitle: 'This product is gone',
     gone: 'It has been deleted.',
   },

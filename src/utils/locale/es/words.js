@@ -364,6 +364,7 @@ export const words = {
     oneOpen:
       'Cada unidad se guarda como un producto, a este precio. Una queda abierta y el resto, sin abrir.',
     purchaseHint: 'Si la dejas vacía, el gasto cuenta el día en que lo añades.',
+    purchaseInNoMonth: 'Si lo dejas vacío, el precio no cuenta en ningún mes.',
     channelExample: 'La tienda o la web',
     madeOn: (day) => `Fabricado el ${day}`,
     isMadeOn: 'Es la fecha de fabricación',
@@ -408,6 +409,7 @@ export const words = {
       waste: 'Desperdicio',
       discarded: 'Tirados',
       expired: 'Caducados que aún tienes',
+      wastedEarlier: 'Caducados antes',
       recorded: 'Por estado',
       owned: 'Lo que tienes',
       duplicates: 'Tonos repetidos',
@@ -417,6 +419,21 @@ export const words = {
       count === 1
         ? '1 no tiene fecha de compra y cuenta el día en que se añadió'
         : `${grouped(count)} no tienen fecha de compra y cuentan el día en que se añadieron`,
+    noMonth: 'Sin mes',
+    noDay: 'fecha desconocida',
+    giveDay: 'Añade la fecha desde Editar y pasará a ese mes.',
+    unknownDay: {
+      bought: (count) => `${products(count)} sin fecha de compra`,
+      waste: (count) => `${products(count)} sin fecha de desecho`,
+      finished: (count) => `${products(count)} sin fecha de fin`,
+    },
+    causes: {
+      bought: 'Comprado',
+      added: 'Añadido',
+      expired: 'Caducado',
+      usedUp: 'Terminado',
+      discarded: 'Desechado',
+    },
     withUnpriced: (count, unpriced) =>
       unpriced > 0 ? `${products(count)}, ${grouped(unpriced)} sin precio` : products(count),
     noPricesTitle: 'Añade precios para ver tu gasto',
@@ -425,6 +442,9 @@ export const words = {
     byCategory: 'En qué se fue',
     share: (share, count) => `${Math.round(share * 100)} % · ${products(count)}`,
     noWaste: 'Nada desperdiciado',
+    noNewWaste: 'Sin desperdicio nuevo',
+    wastedEarlier: (count) =>
+      `Has desechado ${products(count)} cuya caducidad fue anterior; el desperdicio se contó entonces`,
     flow: 'Entradas y salidas',
     times: (count) => `× ${grouped(count)}`,
     noDuplicates: 'No tienes ningún tono repetido.',
@@ -478,7 +498,7 @@ export const words = {
     finished: '¿Lo marcaste por error? Corrige su estado en Editar.',
     deleteTitle: '¿Eliminar este producto?',
     deleteMessage: (name) =>
-      `Se eliminará ${name} con su historial, fotos y avisos. No se puede deshacer.`,
+      `Se eliminará ${name} con su historial, fotos y avisos, y dejará de contar en Análisis. No se puede deshacer.`,
     goneTitle: 'Este producto ya no está',
     gone: 'Se ha eliminado.',
   },
