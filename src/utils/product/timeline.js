@@ -1,37 +1,100 @@
 import { dayOf } from '@/utils/calendar/days';
 import { liveEvents } from '@/utils/records/history';
+import { finishDayOf, finishEventOf } from './finish';
+import { isActive, statusOf } from './states';
 
 /** @import { Day } from '@/utils/calendar/days' */
-/** @import { Product, State } from '@/utils/records/schema' */
-
-/** @typedef {{ id: string, day: Day, event?: { fromState: State, toState: State } }} Entry */
+/** @import { Product } from '@/utils/records/schema' */
+/** @import { Status } from './states' */
 
 /**
- * What has happened to a product, oldest first. The entry that opened it bears its opened date,
- * which the user may have corrected since.
- * @param {Product} product
- * @returns {Entry[]} The one with no event is its adding.
+ * @typedef {object} Line
+ * @property {string} id
+ * @property {'added' | 'opened' | 'status'} kind
+ * @property {Day | null} day Null where it is not known, or is known to be wrong.
+ * @property {Status} [from]
+ * @property {Status} [to] The status that it leaves the product in.
+ */
+
+/** @type {(product: Product) => Line[]} The finish bears the day that the user may have corrected. */
+function statusLines(product) {
+  const events = liveEvents(product);
+  const finish = isActive(product) ? undefined : finishEventOf(product);
+  const status = statusOf(product);
+  if (events.length === 0) {
+    // Imported in this state.
+    const isPlain = status === 'unopened' || status === 'inUse';
+    return isPlain ? [] : [{ id: 'status', kind: 'status', day: finishDayOf(product), to: status }];
+  }
+  /** @type {(index: number) => Status} */
+  const statusAfter = (index) =>
+    index === events.length - 1
+      ? status
+      : statusOf({ state: events[index].toState, gaveAway: events[index].gaveAway });
+  return events.map((event, index) => ({
+    id: event.id,
+    kind: 'status',
+    day: event === finish ? finishDayOf(product) : dayOf(new Date(event.at)),
+    from: statusOf({ state: event.fromState, gaveAway: events[index - 1]?.gaveAway }),
+    to: statusAfter(index),
+  }));
+}
+
+/** @type {(lines: Line[], index: number, line: Line) => Line[]} */
+const inserted = (lines, index, line) => [...lines.slice(0, index), line, ...lines.slice(index)];
+
+/** @type {(lines: Line[], isBefore: (day: Day) => boolean) => number} */
+const placeAfter = (lines, isBefore) =>
+  lines.map(({ day }) => day !== null && isBefore(day)).lastIndexOf(true) + 1;
+
+/**
+ * The line that opened it bears the opened date. Where there is none, or the date is before its
+ * cause, the opening is a line of its own.
+ * @type {(lines: Line[], product: Product) => Line[]}
+ */
+function withOpening(lines, product) {
+  const { openedDate: day, state } = product;
+  if (!day || state === 'unopened') return lines;
+  const unsealed = lines.map(({ from }) => from).lastIndexOf('unopened');
+  const index =
+    unsealed < 0 ? -1 : lines.findIndex(({ to }, at) => at >= unsealed && to === 'inUse');
+  if (index >= 0 && (lines[index - 1]?.day ?? day) <= day)
+    return lines.map((line, at) => (at === index ? { ...line, day } : line));
+
+  const finish = lines.findIndex(({ id }) => id === finishEventOf(product)?.id);
+  const latest =
+    state === 'inUse'
+      ? lines.length
+      : !isActive(product) && finish >= 0
+        ? finish
+        : lines.length - 1;
+  const place = Math.min(
+    placeAfter(lines, (other) => other < day),
+    latest,
+  );
+  return inserted(lines, place, { id: 'opened', kind: 'opened', day, to: 'inUse' });
+}
+
+/**
+ * A tap's day can be later than what followed it, once that has been corrected.
+ * @type {(lines: Line[]) => Line[]}
+ */
+const withoutWrongDays = (lines) =>
+  lines.map((line, index) =>
+    lines.slice(index + 1).some(({ day }) => day && line.day && day < line.day)
+      ? { ...line, day: null }
+      : line,
+  );
+
+/**
+ * What has happened to a product, oldest first. No day is before that of an earlier line, and the
+ * last line gives the product's status.
+ * @type {(product: Product) => Line[]}
  */
 export function timelineOf(product) {
-  const { id, createdAt, openedDate } = product;
-  /** @type {Entry[]} */
-  const entries = [
-    { id, day: dayOf(new Date(createdAt)) },
-    ...liveEvents(product).map((event) => ({
-      id: event.id,
-      day: dayOf(new Date(event.at)),
-      event,
-    })),
-  ];
-  const unsealed = entries.map(({ event }) => event?.fromState).lastIndexOf('unopened');
-  const opening =
-    unsealed > 0 && entries.slice(unsealed).find(({ event }) => event?.toState === 'inUse');
-  if (!opening || !openedDate) return entries;
-
-  const others = entries.filter((entry) => entry !== opening);
-  // It goes before the adding at most: the last line must be the event that gave the product its state.
-  const isFirstEvent = opening === entries[1];
-  const place = isFirstEvent && entries[0].day > openedDate ? 0 : entries.indexOf(opening);
-  others.splice(place, 0, { ...opening, day: openedDate });
-  return others;
+  const lines = withoutWrongDays(withOpening(statusLines(product), product));
+  const day = dayOf(new Date(product.createdAt));
+  const place = placeAfter(lines, (other) => other < day);
+  const to = place === lines.length ? statusOf(product) : undefined;
+  return inserted(lines, place, { id: 'added', kind: 'added', day, to });
 }

@@ -1,27 +1,82 @@
-import { edited, marked } from '@/utils/product/changes';
-import { timelineOf } from '@/utils/product/timeline';
-import { product } from '../../support/products';
+import * as fc from 'fast-check';
 
-const NOW = new Date('2027-01-05T10:00:00Z');
+import { edited, marked } from '@/utils/product/changes';
+import { fieldsFor, STATUSES, statusOf } from '@/utils/product/states';
+import { timelineOf } from '@/utils/product/timeline';
+import { STATES } from '@/utils/records/schema';
+import { product } from '../../support/products';
+import { anyDay, check, dayAt } from '../../support/property';
+
+const on = (day) => new Date(`${day}T10:00:00Z`);
+const NOW = on('2027-01-05');
+const told = (owned) =>
+  timelineOf(owned).map(({ kind, to, day }) => `${kind === 'status' ? to : kind} ${day}`);
 
 test.each([
   ['2026-12-08', ['added 2026-11-20', 'inUse 2026-12-08', 'idle 2026-12-25', 'inUse 2027-01-05']],
   ['2026-10-01', ['inUse 2026-10-01', 'added 2026-11-20', 'idle 2026-12-25', 'inUse 2027-01-05']],
-])('History follows an opened date that is corrected to %s', (openedDate, steps) => {
-  const opened = marked(product(), 'inUse', 'a', new Date('2026-12-20T10:00:00Z'));
-  const rested = marked(opened, 'idle', 'b', new Date('2026-12-25T10:00:00Z'));
-  const corrected = edited(marked(rested, 'inUse', 'c', NOW), { openedDate }, 'd', NOW);
-  expect(
-    timelineOf(corrected).map(({ event, day }) => `${event?.toState ?? 'added'} ${day}`),
-  ).toEqual(steps);
+])('History follows an opened date that is corrected to %s', (openedDate, lines) => {
+  const rested = marked(
+    marked(product(), 'inUse', 'a', on('2026-12-20')),
+    'idle',
+    'b',
+    on('2026-12-25'),
+  );
+  expect(told(edited(marked(rested, 'inUse', 'c', NOW), { openedDate }, 'd', NOW))).toEqual(lines);
 });
 
-test('History ends in the product’s state, though its opened date is before an earlier move', () => {
-  const finished = marked(product(), 'usedUp', 'a', new Date('2026-12-20T10:00:00Z'));
-  const reopened = edited(finished, { state: 'inUse', openedDate: '2026-12-01' }, 'b', NOW);
-  expect(timelineOf(reopened).map(({ event }) => event?.toState)).toEqual([
-    undefined,
-    'usedUp',
-    'inUse',
+test('a discard by mistake, corrected to an earlier opening, ends in In use', () => {
+  const discarded = marked(product(), 'discarded', 'a', on('2027-01-01'));
+  expect(told(edited(discarded, { state: 'inUse', openedDate: '2026-12-05' }, 'b', NOW))).toEqual([
+    'added 2026-11-20',
+    'opened 2026-12-05',
+    'discarded 2027-01-01',
+    'inUse 2027-01-05',
   ]);
+});
+
+test.each([
+  [{ openedDate: '2026-11-20' }, ['added 2026-11-20', 'opened 2026-11-20']],
+  [{ openedDate: '2026-08-01' }, ['opened 2026-08-01', 'added 2026-11-20']],
+  [{ state: 'usedUp' }, ['added 2026-11-20', 'usedUp null']],
+])('a product added with %j shows it', (fields, lines) =>
+  expect(told(product(fields))).toEqual(lines),
+);
+
+test('a corrected finish bears its day, and takes that of a tap which it now precedes', () => {
+  const done = marked(marked(product(), 'idle', 'a', on('2027-01-02')), 'usedUp', 'b', NOW);
+  expect(told(edited(done, { finishedDate: '2026-12-10' }, 'c', NOW))).toEqual([
+    'added 2026-11-20',
+    'idle null',
+    'usedUp 2026-12-10',
+  ]);
+});
+
+test('History is in the order of cause, shows an opening, and ends in the product’s status', () => {
+  const anyDate = fc.option(anyDay(-90, 0));
+  const anyChange = fc.oneof(
+    fc.constantFrom(...STATUSES).map(fieldsFor),
+    fc.record({ openedDate: anyDate }),
+    fc.record({ finishedDate: anyDate }),
+    fc.record({ state: fc.constantFrom(...STATES), openedDate: anyDate, finishedDate: anyDate }),
+  );
+  const anyStart = fc.record({ state: fc.constantFrom(...STATES.slice(1)), openedDate: anyDate });
+  const anySteps = fc.array(fc.tuple(anyChange, anyDay(-45, 0)), { maxLength: 6 });
+  check(
+    fc.property(fc.option(anyStart, { freq: 2 }), anySteps, (start, steps) => {
+      const owned = steps.reduce(
+        (current, [change, day], index) => edited(current, change, `e${index}`, on(day)),
+        product({ ...start, createdAt: on(dayAt(-40)).toISOString() }),
+      );
+      const lines = timelineOf(owned);
+      const days = lines.flatMap(({ day }) => day ?? []);
+      expect(days).toEqual([...days].sort());
+      expect(lines.at(-1).to).toBe(statusOf(owned));
+      expect(lines.flatMap(({ id, from }) => (from ? id : []))).toEqual(
+        owned.history.map(({ id }) => id),
+      );
+      if (owned.openedDate) expect(lines.some(({ to }) => to === 'inUse')).toBe(true);
+    }),
+    500,
+  );
 });

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { color } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
+import { dotted } from '@/utils/locale/display';
 import { timelineOf } from '@/utils/product/timeline';
 
 const Entry = styled(Row)`
@@ -31,6 +32,12 @@ const Line = styled(View)`
   background-color: ${color('hairline')};
 `;
 
+/** @type {(line: import('@/utils/product/timeline').Line, words: import('@/utils/locale/en/words').Words) => string} */
+function titleOf({ kind, from, to = 'unopened' }, { detail, states }) {
+  if (kind !== 'status') return detail[kind];
+  return from ? detail.event(states[from], states[to]) : states[to];
+}
+
 /**
  * The timeline, newest first.
  * @param {{ product: import('@/utils/records/schema').Product }} props
@@ -40,20 +47,19 @@ export function History({ product }) {
   const entries = timelineOf(product).reverse();
   return (
     <Card role="list" gap="md">
-      {entries.map(({ id, day, event }, index) => (
-        <Entry key={id} role="listitem" gap="md">
+      {entries.map((line, index) => (
+        <Entry key={line.id} role="listitem" gap="md">
           <Rail>
             <Dot />
             {index < entries.length - 1 && <Line />}
           </Rail>
           <Fill>
-            <Text>
-              {event
-                ? words.detail.event(words.states[event.fromState], words.states[event.toState])
-                : words.detail.added}
-            </Text>
+            <Text>{titleOf(line, words)}</Text>
             <Text preset="small" color="muted">
-              {format.day(day)}
+              {dotted(
+                line.day ? format.day(line.day) : words.detail.dayNotKnown,
+                line.kind === 'added' && line.to && line.to !== 'unopened' && words.states[line.to],
+              )}
             </Text>
           </Fill>
         </Entry>

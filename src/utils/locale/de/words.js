@@ -483,6 +483,8 @@ export const words = {
     purchase: 'Kauf',
     history: 'Verlauf',
     added: 'Eingetragen',
+    opened: 'Geöffnet',
+    dayNotKnown: 'Tag unbekannt',
     event: (from, to) => `${from} → ${to}`,
     passed: (percent) => `${percent} % der Zeit sind vorbei`,
     others: 'Auch in deinem Regal',

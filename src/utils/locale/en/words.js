@@ -545,6 +545,8 @@ export const words = {
     purchase: 'Purchase',
     history: 'History',
     added: 'Added',
+    opened: 'Opened',
+    dayNotKnown: 'Day not known',
     /** @type {(from: string, to: string) => string} */
     event: (from, to) => `${from} → ${to}`,
     /** @param {number} percent */

@@ -487,6 +487,8 @@ export const words = {
     purchase: 'Compra',
     history: 'Historial',
     added: 'Añadido',
+    opened: 'Abierto',
+    dayNotKnown: 'Fecha desconocida',
     event: (from, to) => `${from} → ${to}`,
     passed: (percent) => `Ha pasado el ${percent} % de su tiempo`,
     others: 'También tienes',

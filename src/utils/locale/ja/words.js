@@ -453,6 +453,8 @@ export const words = {
     purchase: '購入情報',
     history: '履歴',
     added: '追加',
+    opened: '開封',
+    dayNotKnown: '日付不明',
     event: (from, to) => `${from} → ${to}`,
     passed: (percent) => `期間の${percent}%が経過`,
     others: 'ほかの手持ち',

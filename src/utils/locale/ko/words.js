@@ -455,6 +455,8 @@ export const words = {
     purchase: '구매 정보',
     history: '기록',
     added: '추가함',
+    opened: '개봉',
+    dayNotKnown: '날짜 모름',
     event: (from, to) => `${from} → ${to}`,
     passed: (percent) => `기간의 ${percent}% 지남`,
     others: '함께 보유 중',

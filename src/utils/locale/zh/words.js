@@ -437,6 +437,8 @@ export const words = {
     purchase: '购买信息',
     history: '使用记录',
     added: '已添加',
+    opened: '开封',
+    dayNotKnown: '日期不详',
     event: (from, to) => `${from} → ${to}`,
     passed: (percent) => `期限已过去${percent}%`,
     others: '同款库存',
