@@ -1,6 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { choose, field, launchWith, openProduct, openTab, tap, type } from '../support/app';
+import {
+  choose,
+  field,
+  homeList,
+  launchWith,
+  openProduct,
+  openTab,
+  tap,
+  type,
+} from '../support/app';
 import { disk } from '../support/fakeStorage';
 import { productRecord } from '../support/records';
 
@@ -59,4 +68,16 @@ test('a finish with no known day says so in Edit, and takes none unasked', async
   await choose('Discarded');
   await tap('Save');
   expect(screen.queryByTestId('fact-finishedDate')).toBeNull();
+});
+
+test('an open product with no opened date says so, and asks for one', async () => {
+  await launchWith({ products: [productRecord({ name: 'Toner', state: 'inUse', paoMonths: 6 })] });
+  expect(homeList()).toEqual(['No opened date', 'Toner']);
+  await openProduct('Toner');
+  expect(screen.queryByText(/when (you open it|opened)/)).toBeNull();
+  await tap('When did you open it?');
+  await tap('1 month ago');
+  await tap('Save');
+  expect(screen.getByText('Expires on 5 June 2027')).toBeVisible();
+  expect(screen.getByText('Opened')).toBeVisible();
 });

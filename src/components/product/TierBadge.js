@@ -10,6 +10,7 @@ export const TIER_TONES = {
   urgent: 'caution',
   watch: 'notice',
   safe: 'good',
+  openUndated: 'neutral',
   undated: 'neutral',
   noDate: 'neutral',
 };

@@ -4,7 +4,7 @@ import { tiersOn } from '@/utils/product/expiry';
 /** @import { Tier } from '@/utils/product/expiry' */
 /** @import { Product } from '@/utils/records/schema' */
 
-/** @typedef {'soon' | 'expired' | 'later' | 'undated' | 'noDate'} Group */
+/** @typedef {'soon' | 'expired' | 'later' | 'openUndated' | 'undated' | 'noDate'} Group */
 
 /**
  * Home's tier counts and its groups, in the order shown.
@@ -20,6 +20,7 @@ export function groupForHome(products, today) {
     urgent: [],
     watch: [],
     safe: [],
+    openUndated: [],
     undated: [],
     noDate: [],
   };
@@ -32,6 +33,7 @@ export function groupForHome(products, today) {
     { key: 'soon', data: byTier.nearExpiry.concat(byTier.urgent) },
     { key: 'expired', data: byTier.expired },
     { key: 'later', data: byTier.watch.concat(byTier.safe) },
+    { key: 'openUndated', data: byTier.openUndated },
     { key: 'undated', data: byTier.undated },
     { key: 'noDate', data: byTier.noDate },
   ];

@@ -1,7 +1,7 @@
 import { dayOf, daysBetween, monthsBetween, partsOf, timeOf } from '@/utils/calendar/days';
 import { decimalsOf } from '@/utils/money/currencies';
 import { majorOf } from '@/utils/money/price';
-import { expiryOf, isExpiryEstimated, shelfMonthsOf } from '@/utils/product/expiry';
+import { expiryOf, isExpiryEstimated, shelfMonthsOf, whyNoExpiry } from '@/utils/product/expiry';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { DateEntry } from '@/utils/form/draft' */
@@ -152,7 +152,7 @@ function formatsIn(words, tag) {
     /** @type {(dates: Dates, today: Day) => string} */
     timeLeft(dates, today) {
       const expiry = expiryOf(dates);
-      if (!expiry) return words.tiers[dates.paoMonths ? 'undated' : 'noDate'];
+      if (!expiry) return words.tiers[whyNoExpiry(dates)];
       return words.timeLeft(daysBetween(today, expiry));
     },
 
@@ -172,7 +172,15 @@ function formatsIn(words, tag) {
     /** @type {(dates: Dates, today: Day) => string} */
     expiry(dates, today) {
       const expiry = expiryOf(dates);
-      if (!expiry) return dates.paoMonths ? words.form.startsWhenOpened : words.form.neverExpires;
+      if (!expiry) {
+        const { needsOpenedDate, startsWhenOpened, neverExpires } = words.form;
+        const reasons = {
+          openUndated: needsOpenedDate,
+          undated: startsWhenOpened,
+          noDate: neverExpires,
+        };
+        return reasons[whyNoExpiry(dates)];
+      }
       return ifEstimated(words.detail.expiry(day(expiry), expiry < today), dates);
     },
 

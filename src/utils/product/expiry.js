@@ -9,10 +9,10 @@ import { isActive } from './states';
 
 export const TIERS = /** @type {const} */ (['expired', 'nearExpiry', 'urgent', 'watch', 'safe']);
 
-/**
- * @typedef {typeof TIERS[number] | 'undated' | 'noDate'} Tier The last two stand for having none:
- *   until it is opened, or for good.
- */
+/** For a product with no expiry: until its opened date is given, until it is opened, or for good. */
+export const NO_TIERS = /** @type {const} */ (['openUndated', 'undated', 'noDate']);
+
+/** @typedef {typeof TIERS[number] | typeof NO_TIERS[number]} Tier */
 
 /** The most days left that each tier holds. Beyond the last, a product is safe. */
 export const TIER_LIMITS = { nearExpiry: 7, urgent: 30, watch: 90 };
@@ -55,6 +55,16 @@ export const shelfMonthsOf = ({ madeDate, shelfLifeDate }) =>
 export const isExpiryEstimated = (dates) =>
   shelfMonthsOf(dates) !== undefined && decidingField(dates) === 'shelfLifeDate';
 
+/** @param {Dates & Partial<Pick<Product, 'state'>>} product Its period runs, from a day that is not known. */
+export const lacksOpenedDate = ({ state, paoMonths, openedDate }) =>
+  state === 'inUse' && !!paoMonths && !openedDate;
+
+/** @type {(dates: Dates) => typeof NO_TIERS[number]} */
+export function whyNoExpiry(dates) {
+  if (lacksOpenedDate(dates)) return 'openUndated';
+  return dates.paoMonths ? 'undated' : 'noDate';
+}
+
 /**
  * Works out a day's tier boundaries once, so that rating a product is a string comparison.
  * @param {Day} today
@@ -67,7 +77,7 @@ export function tiersOn(today) {
   return (product) => {
     if (!isActive(product)) return null;
     const expiry = expiryOf(product);
-    if (!expiry) return product.paoMonths ? 'undated' : 'noDate';
+    if (!expiry) return whyNoExpiry(product);
     if (expiry < today) return 'expired';
     if (expiry <= nearExpiryEnd) return 'nearExpiry';
     if (expiry <= urgentEnd) return 'urgent';

@@ -28,6 +28,7 @@ export function QuickFields({ form }) {
   const noDate = isUndated && !draft.hasNoDate && (
     <Button preset="plain" label={words.form.noDate} onPress={() => change({ hasNoDate: true })} />
   );
+  const isSealed = draft.state === 'unopened';
   const hasNoDate = isUndated && draft.hasNoDate;
   return (
     <Stack gap="lg">
@@ -44,8 +45,12 @@ export function QuickFields({ form }) {
         <MadeOnChoices form={form} />
       </DateField>
       <PeriodField form={form} />
-      <DateField form={form} field="openedDate" placeholder={words.form.openedHint}>
-        {!draft.openedDate && form.lastFocused === 'openedDate' && (
+      <DateField
+        form={form}
+        field="openedDate"
+        placeholder={isSealed ? words.form.openedHint : words.form.notKnown}
+      >
+        {!draft.openedDate && (draft.state === 'inUse' || form.lastFocused === 'openedDate') && (
           <Strip gap="sm">
             {MONTHS_AGO.map((months) => (
               <Chip

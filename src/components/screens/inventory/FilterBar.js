@@ -15,7 +15,7 @@ import { useLocale } from '@/components/ui/useLocale';
 import { changeQuery, NO_FILTERS, useInventoryQuery } from '@/services/state/inventoryQuery';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
-import { TIERS } from '@/utils/product/expiry';
+import { NO_TIERS, TIERS } from '@/utils/product/expiry';
 import { FAMILY_NAMES, sampleOf } from '@/utils/product/swatches';
 import { TYPE_NAMES, TYPES, typesIn } from '@/utils/product/types';
 import { CATEGORIES, STATES } from '@/utils/records/schema';
@@ -59,7 +59,7 @@ function useFilterOptions() {
       })),
     },
     { filter: 'state', options: optionsOf(STATES, words.states) },
-    { filter: 'tier', options: optionsOf([...TIERS, 'undated', 'noDate'], words.tiers) },
+    { filter: 'tier', options: optionsOf([...TIERS, ...NO_TIERS], words.tiers) },
     {
       filter: 'locationId',
       options: locations.map(({ id, name }) => ({ value: id, label: name })),

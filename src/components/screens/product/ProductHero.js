@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { ProductPicture } from '@/components/product/ProductPicture';
 import { TIER_TONES, TierBadge } from '@/components/product/TierBadge';
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { Card, Divider, Fill, Row, Spread, Stack } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
@@ -8,7 +11,7 @@ import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 import { TONES } from '@/styles/themes';
 import { dotted } from '@/utils/locale/display';
-import { sharePassed, tiersOn } from '@/utils/product/expiry';
+import { lacksOpenedDate, sharePassed, tiersOn } from '@/utils/product/expiry';
 import { photoIn } from '@/utils/product/photos';
 import { statusOf } from '@/utils/product/states';
 import { PhotoLink } from './PhotoLinks';
@@ -16,6 +19,7 @@ import { PhotoLink } from './PhotoLinks';
 /** @param {{ product: import('@/utils/records/schema').Product }} props */
 export function ProductHero({ product }) {
   const { words, format } = useLocale();
+  const { navigate } = useNavigation();
   const today = useStore((state) => state.today);
   const tier = tiersOn(today)(product);
   const share = tier && sharePassed(product, today);
@@ -64,6 +68,13 @@ export function ProductHero({ product }) {
             <Text preset="small" color="muted">
               {format.expiry(product, today)}
             </Text>
+            {lacksOpenedDate(product) && (
+              <Button
+                preset="secondary"
+                label={words.detail.whenOpened}
+                onPress={() => navigate('Form', { id: product.id })}
+              />
+            )}
           </Stack>
         </>
       )}

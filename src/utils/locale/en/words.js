@@ -143,6 +143,7 @@ export const words = {
     urgent: 'Urgent',
     watch: 'Watch',
     safe: 'Safe',
+    openUndated: 'No opened date',
     undated: 'Set when opened',
     noDate: 'No date',
   },
@@ -230,6 +231,7 @@ export const words = {
       soon: 'Within 30 days',
       expired: 'Expired',
       later: 'Later',
+      openUndated: 'No opened date',
       undated: 'Set when opened',
       noDate: 'No date',
     },
@@ -414,6 +416,7 @@ export const words = {
       finishedDate: 'Finish calendar',
     },
     startsWhenOpened: 'The countdown starts when you open it.',
+    needsOpenedDate: 'It is open, but its period cannot be counted without the day.',
     /** @param {string[]} fields */
     check: (fields) => `Not saved yet. Check: ${fields.join(', ')}.`,
     /** @type {(field: string, cause: string) => string} */
@@ -547,6 +550,7 @@ export const words = {
     added: 'Added',
     opened: 'Opened',
     dayNotKnown: 'Day not known',
+    whenOpened: 'When did you open it?',
     /** @type {(from: string, to: string) => string} */
     event: (from, to) => `${from} → ${to}`,
     /** @param {number} percent */
