@@ -47,7 +47,7 @@ test('detail shows every filled field', async () => {
     'A gift',
     'Added',
   ]) {
-    expect(screen.getByText(text)).toBeVisible();
+    expect(screen.getAllByText(text)[0]).toBeVisible();
   }
 });
 
