@@ -29,6 +29,65 @@ describe('Select', () => {
     expect(screen.queryByRole('button', { name: /^Select/ })).toBeNull();
   });
 
+  test.each([
+    ['Only the 1 in view', ['unopened', 'discarded', 'unopened']],
+    ['All 3', ['discarded', 'discarded', 'discarded']],
+    ['Cancel', ['unopened', 'unopened', 'unopened']],
+  ])('asks before it ends what a search hides: %s', async (answer, after) => {
+    await selectAll();
+    await type('Search', 'B');
+    expect(screen.getByText('3 selected · 2 hidden')).toBeVisible();
+    await tap('Discard');
+    expect(screen.getByText('Your search or filters hide 2 of them.')).toBeVisible();
+    await tap(answer);
+    expect(states()).toEqual(after);
+  });
+
+  test('asks too with no match on the screen', async () => {
+    await selectAll();
+    await type('Search', 'zzz');
+    await tap('Gave away');
+    expect([states(), screen.queryByText(/in view/)]).toEqual([Array(3).fill('unopened'), null]);
+    await tap('All 3');
+    expect(disk.all('product').map(({ gaveAway }) => gaveAway)).toEqual([true, true, true]);
+  });
+
+  test('Move leaves a finished one alone', async () => {
+    const [, second] = await selectAll();
+    await act(() => markProduct(second.id, 'usedUp'));
+    await tap('Move');
+    expect(screen.getByText('Move 2 products')).toBeVisible();
+    await tap('Handbag');
+    expect(disk.all('product').map(({ locationId }) => locationId ?? null)).toEqual([
+      'bag',
+      null,
+      'bag',
+    ]);
+  });
+
+  test('under Finished puts each back as it was, with Undo', async () => {
+    const ended = (fromState) => [
+      { id: fromState, fromState, toState: 'discarded', at: '2026-12-01T10:00:00Z' },
+    ];
+    const gift = { gaveAway: true, finishedDate: '2026-11-25' };
+    const products = [
+      { history: ended('unopened'), ...gift },
+      { history: ended('idle'), openedDate: '2026-10-01' },
+      { history: ended('inUse') },
+      { openedDate: '2026-10-01' },
+    ].map((fields) => productRecord({ ...fields, state: 'discarded' }));
+    await launchWith({ products });
+    await openTab('Inventory');
+    for (const name of ['Finished', 'Select', 'Select all']) await tap(name);
+    expect(screen.queryByRole('button', { name: 'Move' })).toBeNull();
+    await tap('Put back');
+    expect(states()).toEqual(['unopened', 'idle', 'inUse', 'inUse']);
+    expect(disk.all('product')[2].openedDate).toBeNull();
+    await tap('Undo');
+    expect(states()).toEqual(Array(4).fill('discarded'));
+    expect(disk.all('product')[0]).toMatchObject(gift);
+  });
+
   test('marks those that are ticked, with their reminders and one Undo', async () => {
     await selectAll();
     await tap(/^B/, 'checkbox');

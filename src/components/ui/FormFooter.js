@@ -6,7 +6,7 @@ import { space } from '@/styles/tokens';
 import { Stack } from './layout';
 import { Text } from './Text';
 
-const Bar = styled(Stack)`
+export const Footer = styled(Stack)`
   gap: ${space.sm}px;
   padding: ${space.md}px ${space.lg}px;
   border-top-width: 1px;
@@ -14,10 +14,10 @@ const Bar = styled(Stack)`
   background-color: ${color('background')};
 `;
 
-/** @param {import('react-native').ViewProps} props */
+/** @param {import('react-native').ViewProps} props A footer that reaches down to the home bar. */
 export function FormFooter(props) {
   const { bottom } = useSafeAreaInsets();
-  return <Bar {...props} style={{ paddingBottom: bottom + space.md }} />;
+  return <Footer {...props} style={{ paddingBottom: bottom + space.md }} />;
 }
 
 /** @param {{ problem: string | null }} props What stands in the way of the button below it. */

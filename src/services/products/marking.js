@@ -3,7 +3,8 @@ import { write } from '@/services/data/write';
 import { randomId } from '@/services/device/ids';
 import { reportFailure, showToast, showUndo } from '@/services/state/toasts';
 import { shadedName } from '@/utils/locale/display';
-import { edited, marked, undone } from '@/utils/product/changes';
+import { edited, marked, putBack, undone } from '@/utils/product/changes';
+import { isActive } from '@/utils/product/states';
 import { changeOf, existing } from '@/utils/records/batch';
 import { asNeverChanged } from '@/utils/records/changeTimes';
 import { fail, message, ok, Refusal } from '@/utils/result';
@@ -82,25 +83,48 @@ async function changeWithUndo(ids, { update, back, said, needed, isSuccess, offe
 }
 
 /**
+ * For a change that is recorded as an event, which Undo then takes back.
+ * @type {(change: (product: Product, eventId: string, now: Date) => Product) => { update: Update, back: (before: Product) => Update }}
+ */
+function asEvent(change) {
+  /** @type {Map<string, string>} */
+  const eventIds = new Map();
+  return {
+    update(product, now) {
+      const eventId = randomId();
+      eventIds.set(product.id, eventId);
+      return change(product, eventId, now);
+    },
+    back: (before) => (product, now) =>
+      undone(product, { eventId: String(eventIds.get(before.id)), before }, now),
+  };
+}
+
+/** @type {(mark: Mark) => (changed: Product[]) => Message} */
+const saidOf = (mark) => (changed) =>
+  changed.length === 1
+    ? message('marked', mark, shadedName(changed[0]))
+    : message('markedMany', mark, changed.length);
+
+/**
  * @param {string[]} ids
  * @param {Mark} mark
  * @param {Offer} [offer] What the user may want to do next.
  */
-export function markProducts(ids, mark, offer) {
-  /** @type {Map<string, string>} */
-  const eventIds = new Map(ids.map((id) => [id, randomId()]));
-  const eventOf = (/** @type {Product} */ { id }) => String(eventIds.get(id));
-  return changeWithUndo(ids, {
-    update: (product, now) => marked(product, mark, eventOf(product), now),
-    back: (before) => (product, now) => undone(product, { eventId: eventOf(before), before }, now),
-    said: (changed) =>
-      changed.length === 1
-        ? message('marked', mark, shadedName(changed[0]))
-        : message('markedMany', mark, changed.length),
+export const markProducts = (ids, mark, offer) =>
+  changeWithUndo(ids, {
+    ...asEvent((product, eventId, now) => marked(product, mark, eventId, now)),
+    said: saidOf(mark),
     isSuccess: mark === 'usedUp',
     offer,
   });
-}
+
+/** @param {string[]} ids */
+export const putProductsBack = (ids) =>
+  changeWithUndo(ids, {
+    ...asEvent(putBack),
+    said: (changed) => message('putBack', changed.length),
+  });
 
 /** @type {(id: string, mark: Mark, offer?: Offer) => ReturnType<typeof markProducts>} */
 export const markProduct = (id, mark, offer) => markProducts([id], mark, offer);
@@ -112,7 +136,8 @@ export const markProduct = (id, mark, offer) => markProducts([id], mark, offer);
 export const relocateProducts = (ids, { id: locationId, name, changes }) =>
   changeWithUndo(ids, {
     needed: changes,
-    update: (product, now) => edited(product, { locationId }, randomId(), now),
+    update: (product, now) =>
+      isActive(product) ? edited(product, { locationId }, randomId(), now) : product,
     back: (before) => (product, now) => {
       if (product.locationId !== locationId) throw new Refusal(fail('movedSince'));
       return edited(product, { locationId: before.locationId }, randomId(), now);

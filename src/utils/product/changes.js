@@ -3,6 +3,7 @@ import { groupOf, revised } from '@/utils/records/changeTimes';
 import { followingHistory, liveEvents } from '@/utils/records/history';
 import { FORMAT_VERSION, withoutUnused } from '@/utils/records/schema';
 import { fail, Refusal } from '@/utils/result';
+import { finishEventOf } from './finish';
 import { canMark, fieldsFor, isActive, openingAfter, statusOf } from './states';
 
 /** @import { Product, ProductFields, UsageEvent } from '@/utils/records/schema' */
@@ -114,6 +115,17 @@ export function marked(product, mark, eventId, now) {
   if (statusOf(product) === mark) return product;
   if (!canMark(product, mark)) throw new Refusal(fail('finished'));
   return edited(product, fieldsFor(mark), eventId, now);
+}
+
+/**
+ * Returns a finished product to the state that it had on the shelf.
+ * @type {(product: Product, eventId: string, now: Date) => Product}
+ */
+export function putBack(product, eventId, now) {
+  if (isActive(product)) return product;
+  const earlier = finishEventOf(product)?.fromState ?? 'unopened';
+  const state = earlier === 'unopened' && product.openedDate ? 'inUse' : earlier;
+  return recorded(product, { state }, eventId, now);
 }
 
 /**

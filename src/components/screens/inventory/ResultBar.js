@@ -10,7 +10,9 @@ import { changeQuery, useInventoryQuery } from '@/services/state/inventoryQuery'
 import { select, stopSelecting, useSelection } from '@/services/state/selection';
 import { useStore } from '@/services/state/store';
 import { size, space } from '@/styles/tokens';
+import { dotted } from '@/utils/locale/display';
 import { isActive } from '@/utils/product/states';
+import { useTicked } from './useTicked';
 
 const Bar = styled(Row)`
   min-height: ${size.touch + space.xs}px;
@@ -54,6 +56,7 @@ const Controls = memo(
 export function ResultBar({ results: { query, shown, among, isExact } }) {
   const { words } = useLocale();
   const ids = useSelection((state) => state.ids);
+  const { ticked, hidden } = useTicked(shown);
   const count =
     isExact || shown.length === 0
       ? words.inventory[query.isFinished ? 'countFinished' : 'count'](shown.length, among)
@@ -65,7 +68,12 @@ export function ResultBar({ results: { query, shown, among, isExact } }) {
     <Bar>
       <Fill>
         <Text aria-live="polite" preset={ids ? 'label' : 'small'} color={ids ? 'text' : 'muted'}>
-          {ids ? words.inventory.selected(ids.size) : count}
+          {ids
+            ? dotted(
+                words.inventory.selected(ticked.length),
+                hidden.size > 0 && words.inventory.outOfView(hidden.size),
+              )
+            : count}
         </Text>
       </Fill>
       {ids ? (

@@ -1,25 +1,35 @@
 import { useFocusEffect } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useCallback, useState } from 'react';
 import { styled } from 'styled-components/native';
 
 import { MarkTile, Tile } from '@/components/product/MarkTile';
+import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
 import { Dialog } from '@/components/ui/Dialog';
-import { FormFooter } from '@/components/ui/FormFooter';
+import { Footer } from '@/components/ui/FormFooter';
 import { Wrap } from '@/components/ui/layout';
 import { NameEditor } from '@/components/ui/NameEditor';
 import { useLocale } from '@/components/ui/useLocale';
 import { locationNamed } from '@/services/products/locations';
-import { markProducts, relocateProducts } from '@/services/products/marking';
+import { markProducts, putProductsBack, relocateProducts } from '@/services/products/marking';
 import { stopSelecting, useSelection } from '@/services/state/selection';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
+import { dotted } from '@/utils/locale/display';
+import { isActive } from '@/utils/product/states';
+import { useResults } from './useResults';
+import { useTicked } from './useTicked';
 
+/** @import { Mark } from '@/utils/product/states' */
+/** @import { Product } from '@/utils/records/schema' */
 /** @import { Result } from '@/utils/result' */
 
-const Tiles = styled(FormFooter)`
-  flex-direction: row;
+const ENDINGS = /** @type {const} */ (['usedUp', 'discarded', 'gaveAway']);
+
+const Tiles = styled(Footer)`
+  flex-flow: row wrap;
   padding: ${space.sm}px ${space.lg}px;
 `;
 
@@ -33,12 +43,16 @@ async function thenStop(action) {
   return result;
 }
 
-/** @param {{ ids: string[], onClose: () => void }} props */
-function MoveDialog({ ids, onClose }) {
+/** @param {{ ids: string[], hidden: number, onClose: () => void }} props */
+function MoveDialog({ ids, hidden, onClose }) {
   const { words } = useLocale();
   const locations = useStore((state) => state.locations);
   return (
-    <Dialog title={words.inventory.moveTitle(ids.length)} onCancel={onClose}>
+    <Dialog
+      title={words.inventory.moveTitle(ids.length)}
+      message={hidden > 0 ? words.inventory.someHidden(hidden) : undefined}
+      onCancel={onClose}
+    >
       {locations.length > 0 && (
         <Wrap gap="sm">
           {locations.map(({ id, name }) => (
@@ -62,31 +76,85 @@ function MoveDialog({ ids, onClose }) {
   );
 }
 
-/** @param {{ ids: string[] }} props */
-function Actions({ ids }) {
+/** @param {{ mark: Mark, ids: string[], inView: string[], onClose: () => void }} props */
+function HiddenDialog({ mark, ids, inView, onClose }) {
   const { words } = useLocale();
-  const [isMoving, setMoving] = useState(false);
+  /** @param {string[]} chosen */
+  function end(chosen) {
+    onClose();
+    thenStop(markProducts(chosen, mark));
+  }
+  return (
+    <Dialog
+      title={dotted(words.marks[mark], words.products(ids.length))}
+      message={words.inventory.someHidden(ids.length - inView.length)}
+      confirm={{
+        label: words.inventory.allTicked(ids.length),
+        isDestructive: true,
+        onPress: () => end(ids),
+      }}
+      onCancel={onClose}
+    >
+      {inView.length > 0 && (
+        <Button label={words.inventory.onlyInView(inView.length)} onPress={() => end(inView)} />
+      )}
+    </Dialog>
+  );
+}
+
+/** @param {Product[]} products */
+const idsOf = (products) => products.map(({ id }) => id);
+
+function Actions() {
+  const { words } = useLocale();
+  const { ticked, hidden } = useTicked(useResults().shown);
+  const [asked, setAsked] = useState(/** @type {Mark | 'move' | null} */ (null));
+  const owned = ticked.filter(isActive);
+  const finished = ticked.filter((product) => !isActive(product));
+  const ids = idsOf(owned);
+  const inView = idsOf(owned.filter((product) => !hidden.has(product)));
+  const close = () => setAsked(null);
+
+  /** @param {Mark} mark */
+  const end = (mark) =>
+    inView.length < ids.length ? setAsked(mark) : thenStop(markProducts(ids, mark));
+
   return (
     <Tiles>
-      {
-        /** @type {const} */ (['usedUp', 'discarded', 'gaveAway']).map((mark) => (
-          <MarkTile key={mark} mark={mark} onPress={() => thenStop(markProducts(ids, mark))} />
-        ))
-      }
-      <Tile
-        glyph={MapPin}
-        tone="notice"
-        label={words.inventory.move}
-        onPress={() => setMoving(true)}
-      />
-      {isMoving && <MoveDialog ids={ids} onClose={() => setMoving(false)} />}
+      {owned.length > 0 && (
+        <>
+          {ENDINGS.map((mark) => (
+            <MarkTile key={mark} mark={mark} onPress={() => end(mark)} />
+          ))}
+          <Tile
+            glyph={MapPin}
+            tone="notice"
+            label={words.inventory.move}
+            onPress={() => setAsked('move')}
+          />
+        </>
+      )}
+      {finished.length > 0 && (
+        <Tile
+          glyph={Undo2}
+          tone="accent"
+          label={words.inventory.putBack}
+          onPress={() => thenStop(putProductsBack(idsOf(finished)))}
+        />
+      )}
+      {asked === 'move' && (
+        <MoveDialog ids={ids} hidden={ids.length - inView.length} onClose={close} />
+      )}
+      {asked && asked !== 'move' && (
+        <HiddenDialog mark={asked} ids={ids} inView={inView} onClose={close} />
+      )}
     </Tiles>
   );
 }
 
 /** What can be done with the ticked products. Leaving the screen ends the selection. */
 export function SelectionBar() {
-  const ids = useSelection((state) => state.ids);
+  const hasTicks = useSelection(({ ids }) => Boolean(ids?.size));
   useFocusEffect(useCallback(() => stopSelecting, []));
-  return ids && ids.size > 0 && <Actions ids={[...ids]} />;
+  return hasTicks && <Actions />;
 }

@@ -290,6 +290,11 @@ export const words = {
     selectAll: 'Alle',
     selectNone: 'Keine',
     selected: (count) => `${grouped(count)} gewählt`,
+    outOfView: (count) => `${grouped(count)} ausgeblendet`,
+    someHidden: (count) => `Deine Suche oder Filter blenden ${grouped(count)} davon aus.`,
+    onlyInView: (count) => `Nur sichtbare (${grouped(count)})`,
+    allTicked: (count) => `Alle (${grouped(count)})`,
+    putBack: 'Zurücklegen',
     move: 'Umräumen',
     moveThere: 'Dorthin räumen',
     moveTitle: (count) => `${products(count)} umräumen`,
@@ -645,6 +650,7 @@ export const words = {
   messages: {
     marked: (state, name) => `${MARKED[state]}: ${name}`,
     markedMany: (state, count) => `${MARKED[state]}: ${products(count)}`,
+    putBack: (count) => `Wieder im Regal: ${products(count)}`,
     relocated: (count, location) => `Neuer Ort für ${products(count)}: ${location}`,
     nothingChanged: 'Nichts zu ändern: Sie sind schon so oder im Archiv.',
     partlyUndone: (count) =>

@@ -313,6 +313,15 @@ export const words = {
     selectNone: 'Select none',
     /** @param {number} count */
     selected: (count) => `${grouped(count)} selected`,
+    /** @param {number} count */
+    outOfView: (count) => `${grouped(count)} hidden`,
+    /** @param {number} count */
+    someHidden: (count) => `Your search or filters hide ${grouped(count)} of them.`,
+    /** @param {number} count */
+    onlyInView: (count) => `Only the ${grouped(count)} in view`,
+    /** @param {number} count */
+    allTicked: (count) => `All ${grouped(count)}`,
+    putBack: 'Put back',
     move: 'Move',
     moveThere: 'Move there',
     /** @param {number} count */
@@ -748,6 +757,8 @@ export const words = {
     marked: (state, name) => `${MARKED[state]}: ${name}`,
     /** @type {(state: keyof typeof MARKED, count: number) => string} */
     markedMany: (state, count) => `${MARKED[state]}: ${products(count)}`,
+    /** @param {number} count */
+    putBack: (count) => `Back on your shelf: ${products(count)}`,
     /** @type {(count: number, location: string) => string} */
     relocated: (count, location) => `Moved to ${location}: ${products(count)}`,
     nothingChanged: 'Nothing to change: they are like that already, or finished.',

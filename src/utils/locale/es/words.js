@@ -293,6 +293,11 @@ export const words = {
     selectAll: 'Todos',
     selectNone: 'Ninguno',
     selected: (count) => counted(count, 'elegido'),
+    outOfView: (count) => `${grouped(count)} sin mostrar`,
+    someHidden: (count) => `Tu búsqueda o tus filtros ocultan ${grouped(count)}.`,
+    onlyInView: (count) => `Solo lo que se ve (${grouped(count)})`,
+    allTicked: (count) => `Todo (${grouped(count)})`,
+    putBack: 'Recuperar',
     move: 'Mover',
     moveThere: 'Mover ahí',
     moveTitle: (count) => `Mover ${products(count)}`,
@@ -652,6 +657,7 @@ export const words = {
   messages: {
     marked: (state, name) => `${MARKED[state]}: ${name}`,
     markedMany: (state, count) => `${MARKED[state]} ${products(count)}`,
+    putBack: (count) => `Has recuperado ${products(count)}`,
     relocated: (count, location) => `Has movido ${products(count)} a ${location}`,
     nothingChanged: 'Nada que cambiar: ya están así o están terminados.',
     partlyUndone: (count) =>
