@@ -11,7 +11,7 @@ import {
   type,
 } from '../support/app';
 import { disk } from '../support/fakeStorage';
-import { productRecord } from '../support/records';
+import { BAG, locationRecord, productRecord } from '../support/records';
 
 const stored = () => disk.all('product')[0];
 const finishShown = () => screen.getByTestId('fact-finishedDate');
@@ -80,4 +80,39 @@ test('an open product with no opened date says so, and asks for one', async () =
   await tap('Save');
   expect(screen.getByText('Expires on 5 June 2027')).toBeVisible();
   expect(screen.getByText('Opened')).toBeVisible();
+});
+
+describe('Open next', () => {
+  async function finishWithTwoBackups(mark) {
+    const toner = (fields) =>
+      productRecord({ name: 'Toner', paoMonths: 6, locationId: 'box', ...fields });
+    await launchWith({
+      locations: [...BAG, locationRecord('box', 'Backup box')],
+      products: [toner({ openedDate: '2026-10-01', locationId: 'bag' }), toner(), toner()],
+    });
+    await openProduct('In use · Handbag');
+    await tap(mark);
+    await tap('Open next');
+  }
+  const places = () => disk.all('product').map(({ state, locationId }) => `${state} ${locationId}`);
+
+  test.each(['Used up', 'Discard'])(
+    'after %s opens one in its place, and only one',
+    async (mark) => {
+      await finishWithTwoBackups(mark);
+      expect(places().slice(1)).toEqual(['inUse bag', 'unopened box']);
+      await tap('Back');
+      await openTab('Inventory');
+      await tap('Finished');
+      await tap(/^Toner/);
+      expect(screen.getByText(/^Marked by mistake/)).toBeVisible();
+      expect(screen.queryByText('Open next')).toBeNull();
+    },
+  );
+
+  test('is undone with its move', async () => {
+    await finishWithTwoBackups('Used up');
+    await tap('Undo');
+    expect(places()).toEqual(['usedUp bag', 'unopened box', 'unopened box']);
+  });
 });

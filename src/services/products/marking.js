@@ -1,12 +1,14 @@
 import { watchSharing } from '@/services/data/sharing';
 import { write } from '@/services/data/write';
 import { randomId } from '@/services/device/ids';
+import { useStore } from '@/services/state/store';
 import { reportFailure, showToast, showUndo } from '@/services/state/toasts';
 import { shadedName } from '@/utils/locale/display';
 import { edited, marked, putBack, undone } from '@/utils/product/changes';
-import { isActive } from '@/utils/product/states';
+import { canMark, isActive } from '@/utils/product/states';
 import { changeOf, existing } from '@/utils/records/batch';
 import { asNeverChanged } from '@/utils/records/changeTimes';
+import { findById } from '@/utils/records/collection';
 import { fail, message, ok, Refusal } from '@/utils/result';
 
 /** @import { Offer } from '@/services/state/toasts' */
@@ -84,9 +86,11 @@ async function changeWithUndo(ids, { update, back, said, needed, isSuccess, offe
 
 /**
  * For a change that is recorded as an event, which Undo then takes back.
- * @type {(change: (product: Product, eventId: string, now: Date) => Product) => { update: Update, back: (before: Product) => Update }}
+ * @param {(product: Product, eventId: string, now: Date) => Product} change
+ * @param {(before: Product, current: Product) => Partial<Product>} [alsoBack]
+ * @returns {{ update: Update, back: (before: Product) => Update }}
  */
-function asEvent(change) {
+function asEvent(change, alsoBack) {
   /** @type {Map<string, string>} */
   const eventIds = new Map();
   return {
@@ -96,7 +100,11 @@ function asEvent(change) {
       return change(product, eventId, now);
     },
     back: (before) => (product, now) =>
-      undone(product, { eventId: String(eventIds.get(before.id)), before }, now),
+      undone(
+        product,
+        { eventId: String(eventIds.get(before.id)), before, also: alsoBack?.(before, product) },
+        now,
+      ),
   };
 }
 
@@ -118,6 +126,27 @@ export const markProducts = (ids, mark, offer) =>
     isSuccess: mark === 'usedUp',
     offer,
   });
+
+/**
+ * Opens a backup, which moves to where the finished one was kept.
+ * @type {(id: string, finished: Product) => ReturnType<typeof markProducts>}
+ */
+export function openInPlaceOf(id, { locationId }) {
+  const place = findById(useStore.getState().locations, locationId) && { locationId };
+  return changeWithUndo([id], {
+    ...asEvent(
+      (product, eventId, now) => {
+        if (!isActive(product)) throw new Refusal(fail('finished'));
+        return canMark(product, 'inUse')
+          ? edited(product, { state: 'inUse', ...place }, eventId, now)
+          : product;
+      },
+      (before, current) =>
+        place && current.locationId === locationId ? { locationId: before.locationId } : {},
+    ),
+    said: saidOf('inUse'),
+  });
+}
 
 /** @param {string[]} ids */
 export const putProductsBack = (ids) =>

@@ -1,4 +1,5 @@
 import { expiryOf } from '@/utils/product/expiry';
+import { finishDayOf } from '@/utils/product/finish';
 import { isActive } from '@/utils/product/states';
 import { familyOf } from '@/utils/product/swatches';
 import { typesWith } from '@/utils/product/types';
@@ -27,18 +28,36 @@ export const othersOf = (products, product) =>
     (other) => isSameShade(other, product),
   );
 
+/** @type {(products: Product[], product: Product, today: Day) => boolean} */
+function hasSuccessor(products, product, today) {
+  const finish = isActive(product) ? today : finishDayOf(product);
+  return products.some(
+    (other) =>
+      other.id !== product.id &&
+      other.openedDate !== null &&
+      other.openedDate >= (finish ?? '') &&
+      // Of two that were finished on one day, the older is not the successor.
+      (isActive(other) || other.openedDate > (product.openedDate ?? '')) &&
+      isSameLine(other, product) &&
+      isSameShade(other, product),
+  );
+}
+
 /**
- * The sealed one of the same shade that expires first, and has not yet.
+ * The sealed one of the same shade that expires first, and has not yet. None once one has been
+ * opened in its place.
  * @type {(products: Product[], product: Product, today: Day) => Product | undefined}
  */
-export const nextToOpen = (products, product, today) =>
-  othersOf(products, product).find(
+export function nextToOpen(products, product, today) {
+  const next = othersOf(products, product).find(
     (other) =>
       isSameShade(other, product) &&
       other.state !== 'inUse' &&
       !other.openedDate &&
       (expiryOf(other) ?? today) >= today,
   );
+  return next && !hasSuccessor(products, product, today) ? next : undefined;
+}
 
 /**
  * The user's products of this type in the same swatch, and then in the same family, whatever the brand.

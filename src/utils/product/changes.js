@@ -131,11 +131,12 @@ export function putBack(product, eventId, now) {
 /**
  * Takes back one event, provided that it is still the latest.
  * @param {Product} product
- * @param {{ eventId: string, before: Product }} undo
+ * @param {{ eventId: string, before: Product, also?: Partial<ProductFields> }} undo `also` is what
+ *   else changed with the event.
  * @param {Date} now
  * @returns {Product}
  */
-export function undone(product, { eventId, before }, now) {
+export function undone(product, { eventId, before, also }, now) {
   const event = product.history.find(({ id }) => id === eventId);
   if (event?.deletedAt) return product;
   if (!event || event !== liveEvents(product).pop()) throw new Refusal(fail('staleUndo'));
@@ -145,6 +146,7 @@ export function undone(product, { eventId, before }, now) {
     openedDate: before.openedDate && product.openedDate,
     finishedDate: before.finishedDate,
     gaveAway: before.gaveAway,
+    ...also,
   };
   return followingHistory({
     ...changed(product, earlier, now),

@@ -1,22 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { markProduct } from '@/services/products/marking';
+import { markProduct, openInPlaceOf } from '@/services/products/marking';
 import { useStore } from '@/services/state/store';
 import { dismissToast } from '@/services/state/toasts';
 import { nextToOpen } from '@/utils/matching/relatives';
+import { fieldsFor, isActive } from '@/utils/product/states';
 
 /** @import { Mark } from '@/utils/product/states' */
 /** @import { Product } from '@/utils/records/schema' */
 
-/** Marks a product from its row. Used up offers in its toast what the product's page would. */
+/** Marks a product from its row. An ending offers in its toast what the product's page would. */
 export function useMark() {
   const { navigate } = useNavigation();
   return useCallback(
     (/** @type {Product} */ product, /** @type {Mark} */ mark) => {
-      if (mark !== 'usedUp') return markProduct(product.id, mark);
+      if (isActive(fieldsFor(mark))) return markProduct(product.id, mark);
       const { products, today } = useStore.getState();
       const next = nextToOpen(products, product, today);
+      if (next) {
+        const onPress = () => openInPlaceOf(next.id, product);
+        return markProduct(product.id, mark, { action: 'openNext', onPress });
+      }
       function buyAgain() {
         dismissToast();
         navigate('Form', { againId: product.id });
@@ -24,9 +29,7 @@ export function useMark() {
       return markProduct(
         product.id,
         mark,
-        next
-          ? { action: 'openNext', onPress: () => markProduct(next.id, 'inUse') }
-          : { action: 'buyAgain', onPress: buyAgain },
+        mark === 'usedUp' ? { action: 'buyAgain', onPress: buyAgain } : undefined,
       );
     },
     [navigate],

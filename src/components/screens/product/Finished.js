@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Card, Fill, Row, Stack, Wrap } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
-import { markProduct } from '@/services/products/marking';
+import { openInPlaceOf } from '@/services/products/marking';
 import { useStore } from '@/services/state/store';
 import { color } from '@/styles/themes';
 import { nextToOpen } from '@/utils/matching/relatives';
@@ -37,18 +37,24 @@ export function BuyAgain({ product, preset }) {
   );
 }
 
-/** @param {Props} props */
-function UsedUp({ product }) {
+/** @param {Props & { nextId: string }} props */
+function OpenNext({ product, nextId }) {
   const { words } = useLocale();
   const { dispatch } = useNavigation();
-  const next = useStore(({ products, today }) => nextToOpen(products, product, today));
 
-  /** @param {string} id */
-  function open(id) {
-    dispatch(StackActions.replace('Product', { id }));
-    markProduct(id, 'inUse');
+  function open() {
+    dispatch(StackActions.replace('Product', { id: nextId }));
+    openInPlaceOf(nextId, product);
   }
 
+  return (
+    <Button glyph={PackageOpen} label={words.actions.openNext} style={GROWING} onPress={open} />
+  );
+}
+
+/** @param {Props & { next: Props['product'] | undefined }} props */
+function UsedUp({ product, next }) {
+  const { words } = useLocale();
   return (
     <Success gap="md">
       <Row gap="md">
@@ -61,14 +67,7 @@ function UsedUp({ product }) {
         </Fill>
       </Row>
       <Wrap gap="sm">
-        {next && (
-          <Button
-            glyph={PackageOpen}
-            label={words.actions.openNext}
-            style={GROWING}
-            onPress={() => open(next.id)}
-          />
-        )}
+        {next && <OpenNext product={product} nextId={next.id} />}
         <BuyAgain product={product} preset={next ? 'secondary' : 'primary'} />
       </Wrap>
     </Success>
@@ -81,9 +80,14 @@ function UsedUp({ product }) {
  */
 export function Finished({ product }) {
   const { words } = useLocale();
+  const next = useStore(({ products, today }) => nextToOpen(products, product, today));
   return (
     <Stack gap="sm">
-      {product.state === 'usedUp' && <UsedUp product={product} />}
+      {product.state === 'usedUp' ? (
+        <UsedUp product={product} next={next} />
+      ) : (
+        next && <OpenNext product={product} nextId={next.id} />
+      )}
       <Text preset="small" color="muted" align="center">
         {words.detail.finished}
       </Text>
