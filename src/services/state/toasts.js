@@ -11,6 +11,7 @@ import { create } from 'zustand';
  * @property {() => void} [onUndo]
  * @property {boolean} [isSuccess]
  * @property {Offer} [offer]
+ * @property {string} [productId] What it is about, so that it stays off another product's page.
  * @property {() => void} [onExpire] It has gone, and its Undo was not tapped.
  */
 
@@ -40,16 +41,25 @@ export function dismissToast() {
 
 /**
  * The newest toast replaces the one showing. In a queue, an Undo would show after its time.
- * @type {(toast: Omit<Toast, 'id'>, duration: number) => void}
+ * @type {(toast: Omit<Toast, 'id'>, duration: number) => () => void} Returns what takes it away, if it still shows.
  */
 function show(toast, duration) {
   lastId += 1;
-  replaceToast({ ...toast, id: lastId })?.onExpire?.();
+  const id = lastId;
+  replaceToast({ ...toast, id })?.onExpire?.();
   timer = setTimeout(dismissToast, duration);
+  return () => {
+    if (useToast.getState().toast?.id === id) dismissToast();
+  };
 }
 
-/** @param {Message} message */
-export const showToast = (message) => show({ message }, MESSAGE_MS);
+/** @type {(message: Message, productId?: string) => () => void} */
+export const showToast = (message, productId) => show({ message, productId }, MESSAGE_MS);
+
+/** @param {string} productId The one whose page has opened. */
+export function dismissToastOfOthers(productId) {
+  if ((useToast.getState().toast?.productId ?? productId) !== productId) dismissToast();
+}
 
 /**
  * For actions that have no field to put their error beside.

@@ -16,10 +16,10 @@ import { message } from '@/utils/result';
 async function shareExport(file) {
   const names = await photoFiles.list();
   if (names.length === 0) return files.share(file.name, (append) => append([file.text]));
-  showToast(message('packingPhotos', names.length));
+  const dismiss = showToast(message('packingPhotos', names.length));
   const { writeArchive } = await import('@/utils/backup/zip');
   return files.share(file.name.replace(/json$/, 'zip'), (append) =>
-    writeArchive(file, { names, read: photoFiles.read }, append),
+    writeArchive(file, { names, read: photoFiles.read }, append).finally(dismiss),
   );
 }
 

@@ -22,7 +22,7 @@ export function FormScreen({ route, navigation }) {
     const product = findById(useStore.getState().products, id);
     if (saved) return navigation.goBack();
     if (product && (addsAnother || count > 1))
-      showToast(message('saved', `${count > 1 ? `${count} × ` : ''}${shadedName(product)}`));
+      showToast(message('saved', `${count > 1 ? `${count} × ` : ''}${shadedName(product)}`), id);
     if (!addsAnother) return navigation.replace('Product', { id });
     navigation.replace(params.from === 'Scan' ? 'Scan' : 'Form', { haulId: id, currency });
   }

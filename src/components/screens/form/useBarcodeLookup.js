@@ -55,10 +55,12 @@ export function useBarcodeLookup({ id, saved, text, isTyping, onOwned }) {
       if (request.signal.aborted) return;
       setAnswer({ ...found, barcode });
       if (found.kind === 'owned') reportOwned(found.fields.id);
-      if (found.kind === 'notFound' || found.kind === 'failed') showToast(message('notFound'));
     });
     return () => request.abort();
   }, [barcode, id, isAnswered]);
+
+  const isMiss = current?.kind === 'notFound' || current?.kind === 'failed';
+  useEffect(() => (isMiss ? showToast(message('notFound')) : undefined), [isMiss]);
 
   return {
     /** @type {LookupStatus} */

@@ -8,6 +8,7 @@ import { Page, Section } from '@/components/ui/Page';
 import { useLocale } from '@/components/ui/useLocale';
 import { deleteProduct } from '@/services/products/editing';
 import { useStore } from '@/services/state/store';
+import { dismissToastOfOthers } from '@/services/state/toasts';
 import { photoIn } from '@/utils/product/photos';
 import { isActive } from '@/utils/product/states';
 import { findById } from '@/utils/records/collection';
@@ -29,6 +30,8 @@ export function ProductScreen({ route, navigation }) {
   const [isConfirming, setConfirming] = useState(false);
   const product = stored ?? deleted;
   const exists = Boolean(product);
+
+  useLayoutEffect(() => dismissToastOfOthers(id), [id]);
 
   useLayoutEffect(() => {
     navigation.setOptions({
