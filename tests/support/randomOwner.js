@@ -195,7 +195,8 @@ function createOwner(count, isSynced) {
       const location = locationNamed(place);
       await relocateProducts(targets.map(String), location);
       if (!(await stands(undo))) return;
-      for (const id of targets.filter(toldOf)) remember(id, { locationId: location.id });
+      for (const id of targets.filter(toldOf))
+        if (!FINAL.includes(toldOf(id).state)) remember(id, { locationId: location.id });
     },
     async importSheet({ dates, undo }) {
       const rows = dates.map((date) => [`row ${added++}`, date]);

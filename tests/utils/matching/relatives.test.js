@@ -27,7 +27,7 @@ test('similar shades are of the type, the same swatch first, whatever the brand'
 test('the next to open is the sealed one of that shade that expires first, and is still good', () => {
   const jar = (notes, more) => ({ name: 'Tint', shade: '06', notes, ...more });
   const products = shelfOf(
-    jar('mine', { state: 'usedUp' }),
+    jar('mine', { state: 'usedUp', finishedDate: TODAY }),
     jar('expired', { shelfLifeDate: '2027-01-04' }),
     jar('open', { openedDate: '2027-01-01', paoMonths: 1 }),
     jar('another shade', { shade: '07', shelfLifeDate: '2027-01-06' }),
