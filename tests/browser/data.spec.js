@@ -110,6 +110,17 @@ test('double clicks write once', async ({ app }) => {
   expect(await app.stored('product')).toMatchObject([{ history: [{ toState: 'inUse' }] }]);
 });
 
+test('a double click on Continue ends on Home', async ({ app, page }) => {
+  await app.open();
+  const { x, y, width, height } = await app.button('Continue').boundingBox();
+  const spot = [x + width / 2, y + height - 2];
+  await page.mouse.click(...spot);
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+});
+
 test('Delete all data removes what is the app’s, and nothing else', async ({ app, page }) => {
   await app.openWith({ ...TONER, raw: { 'another-app': 'kept' } });
   await app.openTab('Settings');

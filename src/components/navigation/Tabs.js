@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { PlatformPressable } from '@react-navigation/elements';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
+import { isSecondTap } from '@/components/ui/doubleTap';
 import { Icon } from '@/components/ui/Icon';
 import { BelowStatusBar } from '@/components/ui/Page';
 import { useLocale } from '@/components/ui/useLocale';
@@ -13,6 +15,17 @@ import { ScreenToast } from './Toasts';
 
 /** @type {ReturnType<typeof createBottomTabNavigator<import('./routes').TabParams>>} */
 const Tab = createBottomTabNavigator();
+
+/**
+ * A screen's main button lies where the tab bar then appears, which must not get half of a double tap.
+ * @param {import('@react-navigation/bottom-tabs').BottomTabBarButtonProps} props
+ */
+const TabButton = ({ onPress, ...props }) => (
+  <PlatformPressable
+    {...props}
+    onPress={(event) => isSecondTap(/** @type {any} */ (event)) || onPress?.(event)}
+  />
+);
 
 export function Tabs() {
   const { words } = useLocale();
@@ -34,6 +47,7 @@ export function Tabs() {
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { ...type.tag, fontFamily: 'System' },
         tabBarAllowFontScaling: false,
+        tabBarButton: TabButton,
         tabBarStyle: {
           height: size.tabBar + bottom,
           paddingTop: space.xs,

@@ -1,3 +1,4 @@
+import { oneAtATime } from '@/services/data/queue';
 import { write } from '@/services/data/write';
 import { deviceCurrency } from '@/services/device/region';
 import { askForReminders } from '@/services/reminders/scheduling';
@@ -28,10 +29,10 @@ export function dismissUnreadable() {
   return changeSettings({ dismissedKeys: keys.filter((key) => key !== SETTINGS_KEY) });
 }
 
-export async function finishOnboarding() {
+export const finishOnboarding = oneAtATime(async () => {
   await askForReminders();
   await changeSettings({ onboarded: true });
-}
+});
 
 /**
  * The currency of a new price: the one chosen in Settings, or else the device's.
