@@ -84,6 +84,12 @@ test('an unreadable record is named where it is legible, and can be dismissed fo
   expect(Object.fromEntries(disk.items)).toMatchObject(raw);
 });
 
+test('the notice says how many records it does not name', async () => {
+  const cut = (_, index) => [`product:${index}`, `{"v":1,"name":"Balm ${index}","sha`];
+  await launchWith({ raw: Object.fromEntries(Array.from({ length: 11 }, cut)) });
+  expect(screen.getByText(/^(Product: .*\s){5}And 6 more/)).toBeVisible();
+});
+
 test('damaged settings can be set again, and their text is kept for the export', async () => {
   await launchWith({ ...TONER, raw: { settings: '{"v":1,"remi' } });
   await openTab('Settings');

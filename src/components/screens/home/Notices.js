@@ -29,6 +29,7 @@ function UnreadableNotice() {
           ? words.home.unreadableLocation(name)
           : words.home.unreadableProduct(name),
     );
+  if (records.length > MOST_NAMED) lines.push(words.home.andMore(records.length - MOST_NAMED));
   return (
     <Banner
       glyph={TriangleAlert}

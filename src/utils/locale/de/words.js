@@ -233,6 +233,7 @@ export const words = {
     unreadableProduct: (name) => (name ? `Produkt: ${name}` : 'Ein Produkt ohne lesbaren Namen'),
     unreadableLocation: (name) => (name ? `Ort: ${name}` : 'Ein Ort ohne lesbaren Namen'),
     unreadableSettings: 'Deine Einstellungen. Bis du sie neu setzt, gelten die Standardzeiten.',
+    andMore: (count) => `Und ${counted(count, 'weiterer', 'weitere')}.`,
     unreadable:
       'Beschädigt oder von einer neueren Version gespeichert. Der Text bleibt erhalten und ist im Export.',
   },
@@ -671,6 +672,7 @@ export const words = {
     periodAsDate: 'Das ist die Haltbarkeit nach dem Öffnen. Wähle sie im Feld dafür.',
     packDate: 'Das ist ein Datum von der Packung. Es gehört zu „Haltbar bis“.',
     monthMissing: 'Ergänze den Monat, etwa 03/2028.',
+    yearAlone: 'Ergänze den Monat oder nimm den Jahresanfang.',
     yearMissing: 'Ergänze das ganze Jahr, etwa 15. März 2028.',
     dateAmbiguous: 'Das lässt sich verschieden lesen. Welcher Tag ist gemeint?',
     dateUnsure: 'Ist es dieser Tag? Tippe ihn an oder schreib das Jahr aus.',

@@ -248,6 +248,8 @@ export const words = {
     /** @param {string | null} name */
     unreadableLocation: (name) => (name ? `Location: ${name}` : 'A location with no legible name'),
     unreadableSettings: 'Your settings. The default times apply until you set them again.',
+    /** @param {number} count */
+    andMore: (count) => `And ${count} more.`,
     unreadable:
       'Damaged, or saved by a newer version. The stored text is kept, and is in an export.',
   },
@@ -784,6 +786,7 @@ export const words = {
     periodAsDate: 'That is the period after opening. Choose it under Period after opening.',
     packDate: 'That is a date from the pack. It belongs under Shelf-life date.',
     monthMissing: 'Add the month, as in 03/2028.',
+    yearAlone: 'Add the month, or take the start of that year.',
     yearMissing: 'Add the year in full, as in 15 March 2028.',
     dateAmbiguous: 'This can be read in more than one way. Which is it?',
     dateUnsure: 'Is this the day? Tap it, or write the year in full.',

@@ -237,6 +237,7 @@ export const words = {
     unreadableProduct: (name) => (name ? `Producto: ${name}` : 'Un producto sin nombre legible'),
     unreadableLocation: (name) => (name ? `Lugar: ${name}` : 'Un lugar sin nombre legible'),
     unreadableSettings: 'Tus ajustes. Se usan las horas predeterminadas hasta que las cambies.',
+    andMore: (count) => `Y ${count} más.`,
     unreadable:
       'Dañado o guardado por una versión más reciente. El texto se conserva y se incluye al exportar.',
   },
@@ -678,6 +679,7 @@ export const words = {
     periodAsDate: 'Eso es la duración una vez abierto. Elígela en su campo.',
     packDate: 'Esa fecha es del envase. Va en Fecha de caducidad.',
     monthMissing: 'Añade el mes, como en 03/2028.',
+    yearAlone: 'Añade el mes o elige el primer día de ese año.',
     yearMissing: 'Añade el año completo, como en 15 de marzo de 2028.',
     dateAmbiguous: 'Se puede leer de varias formas. ¿Cuál es?',
     dateUnsure: '¿Es este día? Tócalo o escribe el año completo.',

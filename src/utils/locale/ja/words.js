@@ -213,6 +213,7 @@ export const words = {
     unreadableProduct: (name) => (name ? `コスメ：${name}` : '名前を読み取れないコスメ'),
     unreadableLocation: (name) => (name ? `場所：${name}` : '名前を読み取れない場所'),
     unreadableSettings: '設定。再設定するまで既定の時刻を使います。',
+    andMore: (count) => `ほか${count}件`,
     unreadable:
       '破損しているか、新しいバージョンで保存されています。内容は残り、書き出しにも含まれます。',
   },
@@ -638,6 +639,7 @@ export const words = {
     periodAsDate: 'これは開封後の使用期間です。その欄で選んでください。',
     packDate: 'これはパッケージの日付です。「使用期限」に入力してください。',
     monthMissing: '2028/03のように月も入力してください。',
+    yearAlone: '月も入力するか、その年の最初の日を選んでください。',
     yearMissing: '2028年3月15日のように年を4桁で入力してください。',
     dateAmbiguous: '読み方が複数あります。どれですか？',
     dateUnsure: 'この日ですか？ タップするか、年を4桁で入力してください。',

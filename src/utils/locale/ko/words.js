@@ -216,6 +216,7 @@ export const words = {
     unreadableProduct: (name) => (name ? `제품: ${name}` : '이름을 읽을 수 없는 제품'),
     unreadableLocation: (name) => (name ? `장소: ${name}` : '이름을 읽을 수 없는 장소'),
     unreadableSettings: '설정. 다시 정할 때까지 기본 시간을 사용해요.',
+    andMore: (count) => `외 ${count}개`,
     unreadable:
       '손상되었거나 더 새로운 버전에서 저장됐어요. 내용은 그대로 남고 내보내기에도 포함돼요.',
   },
@@ -639,6 +640,7 @@ export const words = {
     periodAsDate: '개봉 후 사용기간이에요. 해당 항목에서 골라 주세요.',
     packDate: '포장에 적힌 날짜예요. ‘사용기한’에 입력해 주세요.',
     monthMissing: '2028.03처럼 월도 입력해 주세요.',
+    yearAlone: '월도 입력하거나 그해 첫날을 선택해 주세요.',
     yearMissing: '2028년 3월 15일처럼 연도를 모두 입력해 주세요.',
     dateAmbiguous: '여러 가지로 읽혀요. 어느 날인가요?',
     dateUnsure: '이 날이 맞나요? 누르거나 연도를 네 자리로 적어 주세요.',

@@ -213,6 +213,7 @@ export const words = {
     unreadableProduct: (name) => (name ? `产品：${name}` : '一件名称无法辨认的产品'),
     unreadableLocation: (name) => (name ? `位置：${name}` : '一个名称无法辨认的位置'),
     unreadableSettings: '你的设置。重新设置前将使用默认时间。',
+    andMore: (count) => `另有${count}条。`,
     unreadable: '记录已损坏，或由更新的版本保存。原文会保留，并包含在导出文件中。',
   },
   reminders: {
@@ -613,6 +614,7 @@ export const words = {
     periodAsDate: '这是开封后保质期，请在对应一栏选择。',
     packDate: '这是包装上的日期，请填在“限用日期”。',
     monthMissing: '请补上月份，如 2028/03。',
+    yearAlone: '请补上月份，或选该年的第一天。',
     yearMissing: '请补上完整年份，如2028年3月15日。',
     dateAmbiguous: '有多种读法，是哪一天？',
     dateUnsure: '是这一天吗？请点选，或写出完整年份。',
