@@ -12,6 +12,7 @@ import { asShown, draftOf, isSameEntry } from './draft';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { DateReading, KnownDate } from '@/utils/input/date' */
+/** @import { DateOrder } from '@/utils/locale/dateOrder' */
 /** @import { Product, ProductFields } from '@/utils/records/schema' */
 /** @import { Message, Result } from '@/utils/result' */
 /** @import { DateEntry, DateField, Draft, TypedField, Values } from './draft' */
@@ -38,11 +39,11 @@ import { asShown, draftOf, isSameEntry } from './draft';
 const isAsStored = (field, draft, stored) =>
   draft[field] === stored[field] && (field !== 'price' || draft.currency === stored.currency);
 
-/** @type {(field: DateField, draft: Draft, stored: Draft, today: Day) => DateReading} */
-function readDateField(field, draft, stored, today) {
+/** @type {(field: DateField, draft: Draft, stored: Draft, today: Day, order?: DateOrder | null) => DateReading} */
+function readDateField(field, draft, stored, today, order) {
   const entry = draft[field];
   const { source = 'printed' } = FIELDS[field];
-  if (typeof entry === 'string') return readDate(entry, source, today);
+  if (typeof entry === 'string') return readDate(entry, source, today, order);
   // A browser's calendar lets any day be typed. A stored day is not judged again, so that an opened
   // date which is "tomorrow" after a flight west blocks no edit.
   const isTooLate =
@@ -84,9 +85,10 @@ function warningsOf(values) {
  * @param {Draft} draft
  * @param {Values} given The product being edited, with what was filled in from others.
  * @param {Day} today
+ * @param {DateOrder | null} [order] That of the user's region.
  * @returns {DraftReading}
  */
-export function readDraft(draft, given, today) {
+export function readDraft(draft, given, today, order) {
   const stored = draftOf(given);
   /** @type {Pick<DraftReading, 'errors' | 'known' | 'choices'>} */
   const { errors: unread, known, choices } = { errors: {}, known: {}, choices: {} };
@@ -108,7 +110,7 @@ export function readDraft(draft, given, today) {
     read[field] = result ? valueOf(field, result) : (given[field] ?? null);
   }
   for (const field of fieldsWith('source')) {
-    const result = readDateField(field, draft, stored, today);
+    const result = readDateField(field, draft, stored, today, order);
     if ('choices' in result) choices[field] = result.choices.map((entry) => ({ field, entry }));
     known[field] = valueOf(field, result) ?? undefined;
     read[field] = known[field]?.day ?? null;

@@ -3,7 +3,7 @@ import { LIMITS } from '@/utils/limits';
 import { fail, ok } from '@/utils/result';
 import { plainForm } from '@/utils/text/cleaning';
 import { foldLetters } from '@/utils/text/folding';
-import { readingsOf, yearlessReadingsOf } from './dateReadings';
+import { inOwnOrder, readingsOf, yearlessReadingsOf } from './dateReadings';
 import { readStamp } from './dateStamp';
 import { readRelativeDate } from './relativeDate';
 import { patternFor } from './words';
@@ -11,6 +11,7 @@ import { patternFor } from './words';
 /** @import { Reading } from './dateReadings' */
 /** @import { Stamp } from './dateStamp' */
 /** @import { Day } from '@/utils/calendar/days' */
+/** @import { DateOrder } from '@/utils/locale/dateOrder' */
 /** @import { Failure, Result } from '@/utils/result' */
 
 /**
@@ -43,9 +44,10 @@ export const likelyDays = (isPast, today) => [
  * @param {Stamp} stamp
  * @param {DateSource} source
  * @param {Day} today
+ * @param {DateOrder | null} [order]
  * @returns {DateReading}
  */
-function judge(stamp, source, today) {
+function judge(stamp, source, today, order) {
   const isMadeOn = stamp.mark === 'made';
   const isPast = isMadeOn || source === 'remembered';
   const [earliest, latest] = likelyDays(isPast, today);
@@ -65,16 +67,23 @@ function judge(stamp, source, today) {
 
   const shapes = readingsOf(stamp);
   const yearless = yearlessReadingsOf(stamp, today);
-  // From memory, "12/25" is as often a day as a month. A pack always prints the year.
-  const real = [...shapes, ...(source === 'remembered' ? yearless : [])].filter(({ last }) =>
-    isDay(last),
+  const isOwn = source === 'remembered';
+  // From memory, "12/25" is as often a day as a month, and "20 Oct" is a day. A pack always prints the year.
+  const isDayAndName = isOwn && yearless.length > 0 && stamp.parts[1]?.role === 'm';
+  const possible = [...(isDayAndName ? [] : shapes), ...(isOwn ? yearless : [])].filter(
+    ({ last }) => isDay(last),
   );
+  const real = isOwn && order && !stamp.saysYearFirst ? inOwnOrder(possible, order) : possible;
   const likely = real.filter(isLikely);
-  const settled = likely.filter(({ isYearFirst }) => isYearFirst && stamp.saysYearFirst);
+  const settled = likely.filter((reading) => reading.order.startsWith('y') && stamp.saysYearFirst);
   const candidates = settled.length > 0 ? settled : likely;
   const choices = distinct(candidates);
 
   const digits = stamp.parts.length === 1 ? (stamp.parts[0]?.digits ?? '') : '';
+  if (isOwn && YEAR_ALONE.test(digits)) {
+    const day = `${digits}-01-01`;
+    return day > today ? fail('dateInFuture') : { ...fail('yearAlone'), choices: [{ day }] };
+  }
   const mayBeBatchCode = digits.length === 4;
   if (mayBeBatchCode && choices.length === 0) {
     return YEAR_ALONE.test(digits) ? fail('monthMissing') : notADate(source);
@@ -106,14 +115,15 @@ function judge(stamp, source, today) {
 }
 
 /**
- * Reads a date as it is printed or recalled. The phone's locale has no say: packs come from
- * everywhere.
+ * Reads a date as it is printed or recalled. The region's order has no say in a printed one: packs
+ * come from everywhere.
  * @param {string} typed
  * @param {DateSource} source
  * @param {Day} today
+ * @param {DateOrder | null} [order]
  * @returns {DateReading}
  */
-export function readDate(typed, source, today) {
+export function readDate(typed, source, today, order) {
   const plain = plainForm(typed);
   if (!plain) return ok(null);
   if (plain.length > LIMITS.shortText) return notADate(source);
@@ -127,5 +137,5 @@ export function readDate(typed, source, today) {
   const stamp = readStamp(text);
   if (!stamp) return notADate(source);
   if (source === 'remembered' && stamp.mark) return fail('packDate');
-  return judge(stamp, source, today);
+  return judge(stamp, source, today, order);
 }

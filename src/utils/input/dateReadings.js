@@ -8,7 +8,7 @@ import { isDay, lastDateOf, makeDay, partsOf } from '@/utils/calendar/days';
  * @typedef {object} Reading
  * @property {Day} first The same as `last`, unless the stamp names only a month.
  * @property {Day} last
- * @property {boolean} isYearFirst
+ * @property {string} order Such as "dmy", or "md" where there is no year.
  * @property {boolean} isUsual Whether people write this text in that order.
  */
 
@@ -72,7 +72,7 @@ export function readingsOf({ parts, isAsian }) {
     return {
       first: makeDay(year, month, isMonthAlone ? 1 : date),
       last: makeDay(year, month, isMonthAlone ? lastDateOf(year, month) : date),
-      isYearFirst,
+      order,
       // Canada never puts the day first, and "03 de 2028" is Spanish for March.
       isUsual: isYearFirst ? hasFullYear || isAsian : !(order === 'dmy' && parts[1]?.isCanadian),
     };
@@ -95,6 +95,16 @@ export function yearlessReadingsOf({ parts, isAsian }, today) {
       [year, year - 1]
         .map((candidate) => makeDay(candidate, found.month, found.date ?? 1))
         .find((candidate) => isDay(candidate) && candidate <= today);
-    return day ? { first: day, last: day, isYearFirst: false, isUsual: true } : [];
+    return day ? { first: day, last: day, order, isUsual: true } : [];
   });
+}
+
+/**
+ * Where the user's own order gives a real day, the other orders of those parts do not compete with it.
+ * @type {(readings: Reading[], own: import('@/utils/locale/dateOrder').DateOrder) => Reading[]}
+ */
+export function inOwnOrder(readings, own) {
+  const mine = readings.find(({ order }) => order === own || order === own.replace('y', ''));
+  if (!mine) return readings;
+  return [{ ...mine, isUsual: true }, ...readings.filter(({ order }) => !order.includes('d'))];
 }

@@ -2,6 +2,7 @@ import { dayOf, daysBetween, monthsBetween, partsOf, timeOf } from '@/utils/cale
 import { decimalsOf } from '@/utils/money/currencies';
 import { majorOf } from '@/utils/money/price';
 import { expiryOf, isExpiryEstimated, shelfMonthsOf, whyNoExpiry } from '@/utils/product/expiry';
+import { dateOrderIn } from './dateOrder';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { DateEntry } from '@/utils/form/draft' */
@@ -12,7 +13,7 @@ import { expiryOf, isExpiryEstimated, shelfMonthsOf, whyNoExpiry } from '@/utils
 /** @import { Message } from '@/utils/result' */
 /** @import { Words } from './en/words' */
 
-/** @typedef {{ words: Words, tag: string, format: ReturnType<typeof formatsIn> }} Locale */
+/** @typedef {{ words: Words, tag: string, dateOrder: import('./dateOrder').DateOrder | null, format: ReturnType<typeof formatsIn> }} Locale */
 
 const MOST_NAMES_IN_A_LINE = 10;
 
@@ -203,5 +204,5 @@ function formatsIn(words, tag) {
 /** @type {(words: Words, region?: string | null) => Locale} */
 export function localeOf(words, region) {
   const tag = region ? `${words.language}-${region}` : words.language;
-  return { words, tag, format: formatsIn(words, tag) };
+  return { words, tag, dateOrder: dateOrderIn(region), format: formatsIn(words, tag) };
 }

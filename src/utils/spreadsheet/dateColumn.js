@@ -79,5 +79,6 @@ export function readDateCell(cell, { source, order, today }) {
   const read = readDate(day ?? text, source, today);
   if (read.ok || ['dateInFuture', 'noSuchDay', 'monthMissing'].includes(read.message.code))
     return read;
+  if (read.message.code === 'yearAlone') return fail('monthMissing');
   return fail('choices' in read ? 'cellDateUnclear' : 'cellNoDate');
 }

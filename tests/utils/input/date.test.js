@@ -2,14 +2,15 @@ import * as fc from 'fast-check';
 
 import { isDay } from '@/utils/calendar/days';
 import { readDate } from '@/utils/input/date';
+import { dateOrderIn } from '@/utils/locale/dateOrder';
 import { format } from '../../support/english';
 import { TODAY } from '../../support/products';
 import { anyDay, check } from '../../support/property';
 import { setTimeZone, ZONES } from '../../support/timeZone';
 
 /** The reading with its days alone. */
-function read(text, source) {
-  const { ok, value, choices, message } = readDate(text, source, TODAY);
+function read(text, source, region) {
+  const { ok, value, choices, message } = readDate(text, source, TODAY, dateOrderIn(region));
   return {
     ok,
     message: message && format.message(message),
@@ -18,7 +19,7 @@ function read(text, source) {
   };
 }
 const shelfLife = (text) => read(text, 'printed');
-const opened = (text) => read(text, 'remembered');
+const opened = (text, region) => read(text, 'remembered', region);
 const rows = (table) =>
   Object.entries(table).flatMap(([answer, texts]) => texts.map((text) => [text, answer]));
 
@@ -252,3 +253,37 @@ test('any text gives real days or a message, and never a future opened date', ()
     ),
     1000,
   ));
+
+describe('the user’s own date', () => {
+  test.each([
+    ['03.12.2026', 'DE', '2026-12-03'],
+    ['3/12/2026', 'ES', '2026-12-03'],
+    ['3/12/2026', 'US', '2026-03-12'],
+    ['3/12', 'GB', '2026-12-03'],
+    ['3/12', 'JP', '2026-03-12'],
+    ['26.12.15', 'KR', '2026-12-15'],
+    ['25.11.20', 'KR', '2025-11-20'],
+    ['25.11.20', 'DE', '2020-11-25'],
+    ['15/03/2026', 'US', '2026-03-15'],
+    ['2026-03-12', 'DE', '2026-03-12'],
+    ['20 Oct', null, '2026-10-20'],
+  ])('%s in %s is %s, unasked', (text, region, value) =>
+    expect(opened(text, region)).toEqual({ ok: true, value }),
+  );
+
+  test.each([
+    ['3/12/2026', 'CA'],
+    ['3/12/2026', null],
+    ['3/12/2026', 'KR'],
+    ['10/26', 'US'],
+    ['01.02.2027', 'DE'],
+  ])('%s in %s is not guessed', (text, region) => expect(opened(text, region).ok).toBe(false));
+
+  test('is not how a pack is read', () =>
+    expect(read('03.12.2027', 'printed', 'DE').choices).toHaveLength(2));
+
+  test('may be a year alone, which is offered as its first day', () => {
+    expect(opened('2021')).toMatchObject({ ok: false, choices: ['2021-01-01'] });
+    expect(opened('2028').choices).toBeUndefined();
+  });
+});

@@ -16,7 +16,7 @@ import { useBarcodeLookup } from './useBarcodeLookup';
  * @param {import('./useProductForm').Opening & { isTypingBarcode: boolean }} form
  */
 export function useDraft({ id, saved, params, resumed, isTypingBarcode }) {
-  const { words } = useLocale();
+  const { words, dateOrder } = useLocale();
   const today = useStore((state) => state.today);
   const products = useStore((state) => state.products);
   const locations = useStore((state) => state.locations);
@@ -67,7 +67,7 @@ export function useDraft({ id, saved, params, resumed, isTypingBarcode }) {
     edits,
     sourceIds,
     lookup,
-    reading: readDraft(draft, given, today),
+    reading: readDraft(draft, given, today, dateOrder),
     credits: creditsOf(sources, edits, draft),
     repurchased: productFrom('again'),
     hasUnsavedText: differingFields(draft, start).some((field) => field in edits),
