@@ -31,10 +31,12 @@ function statusLines(product) {
     index === events.length - 1
       ? status
       : statusOf({ state: events[index].toState, gaveAway: events[index].gaveAway });
+  // A day that the user gave is that of the ending which holds, not of one corrected since.
+  const dated = finish && product.finishedDate ? events[events.length - 1] : finish;
   return events.map((event, index) => ({
     id: event.id,
     kind: 'status',
-    day: event === finish ? finishDayOf(product) : dayOf(new Date(event.at)),
+    day: event === dated ? finishDayOf(product) : dayOf(new Date(event.at)),
     from: statusOf({ state: event.fromState, gaveAway: events[index - 1]?.gaveAway }),
     to: statusAfter(index),
   }));
@@ -54,12 +56,20 @@ const placeAfter = (lines, isBefore) =>
  */
 function withOpening(lines, product) {
   const { openedDate: day, state } = product;
-  if (!day || state === 'unopened') return lines;
+  if (state === 'unopened') return lines;
   const unsealed = lines.map(({ from }) => from).lastIndexOf('unopened');
   const index =
     unsealed < 0 ? -1 : lines.findIndex(({ to }, at) => at >= unsealed && to === 'inUse');
-  if (index >= 0 && (lines[index - 1]?.day ?? day) <= day)
-    return lines.map((line, at) => (at === index ? { ...line, day } : line));
+  if (index >= 0 && (!day || (lines[index - 1]?.day ?? day) <= day)) {
+    // The user's own dates outrank the day of a tap.
+    const own = isActive(product) ? undefined : finishDayOf(product);
+    return lines.map((line, at) => {
+      if (at === index) return { ...line, day };
+      const isTooEarly = at > index && day && line.day && line.day < day && line.day !== own;
+      return isTooEarly ? { ...line, day: null } : line;
+    });
+  }
+  if (!day) return lines;
 
   const finish = lines.findIndex(({ id }) => id === finishEventOf(product)?.id);
   const latest =
@@ -72,7 +82,11 @@ function withOpening(lines, product) {
     placeAfter(lines, (other) => other < day),
     latest,
   );
-  return inserted(lines, place, { id: 'opened', kind: 'opened', day, to: 'inUse' });
+  // It turns out to have been open by then.
+  const corrected = lines.map((line, at) =>
+    at === place && line.from === 'unopened' ? { ...line, from: undefined } : line,
+  );
+  return inserted(corrected, place, { id: 'opened', kind: 'opened', day, to: 'inUse' });
 }
 
 /**

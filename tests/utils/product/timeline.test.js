@@ -52,6 +52,27 @@ test('a corrected finish bears its day, and takes that of a tap which it now pre
   ]);
 });
 
+test('a finish date goes with the corrected ending', () => {
+  const discarded = marked(product(), 'discarded', 'a', on('2026-12-05'));
+  const corrected = edited(discarded, { state: 'usedUp', finishedDate: '2026-12-20' }, 'b', NOW);
+  expect(told(corrected).slice(1)).toEqual(['discarded 2026-12-05', 'usedUp 2026-12-20']);
+});
+
+test.each([
+  ['2026-12-28', ['inUse 2026-12-28', 'idle null', 'usedUp 2027-01-05']],
+  [null, ['inUse null', 'idle 2026-12-25', 'usedUp 2027-01-05']],
+])('an opened date of %s outranks the days of taps', (openedDate, lines) => {
+  const opened = marked(product(), 'inUse', 'a', on('2026-12-20'));
+  const done = marked(marked(opened, 'idle', 'b', on('2026-12-25')), 'usedUp', 'c', NOW);
+  expect(told(edited(done, { openedDate }, 'd', NOW)).slice(1)).toEqual(lines);
+});
+
+test('nothing is unopened straight after its opening', () => {
+  const done = marked(product(), 'usedUp', 'a', NOW);
+  const lines = timelineOf(edited(done, { openedDate: '2026-12-01' }, 'b', NOW));
+  expect(lines.map(({ from }) => from)).not.toContain('unopened');
+});
+
 test('History is in the order of cause, shows an opening, and ends in the product’s status', () => {
   const anyDate = fc.option(anyDay(-90, 0));
   const anyChange = fc.oneof(
@@ -72,7 +93,7 @@ test('History is in the order of cause, shows an opening, and ends in the produc
       const days = lines.flatMap(({ day }) => day ?? []);
       expect(days).toEqual([...days].sort());
       expect(lines.at(-1).to).toBe(statusOf(owned));
-      expect(lines.flatMap(({ id, from }) => (from ? id : []))).toEqual(
+      expect(lines.flatMap(({ id }) => (/^e\d/.test(id) ? id : []))).toEqual(
         owned.history.map(({ id }) => id),
       );
       if (owned.openedDate) expect(lines.some(({ to }) => to === 'inUse')).toBe(true);
