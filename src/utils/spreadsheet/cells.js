@@ -98,13 +98,18 @@ function priceReader({ heading, unit }, cells, key, { currency: usualCurrency, a
       : [];
   });
   const answer = doubt?.currencies.find((code) => code === answers[key]);
+  // Beside several signs, a bare number is no more of the one that was asked about than of another.
+  const signs = new Set(distinct.flatMap((cell) => /[^\d.,\s]+/.exec(marked(cell))?.[0] ?? []));
+  /** @param {string} cell */
+  const assumedFor = (cell) =>
+    (signs.size === 1 || /[^\d.,\s]/.test(marked(cell)) ? answer : null) ?? usualCurrency;
   return {
     question: doubt && { key, kind: 'currency', heading, ...doubt },
     read(cell, row) {
       // Below 24.50, the point in 12.345 is no thousands separator.
       const group = ONE_GROUP.exec(cell)?.[1];
       if (group && decimalMarks.has(group)) return fail('priceAmbiguous', cell);
-      const read = readPrice(marked(cell), row.currency ?? answer ?? usualCurrency);
+      const read = readPrice(marked(cell), row.currency ?? assumedFor(cell));
       if ('currencies' in read) return answer ? fail('unknownCurrency') : ok({});
       return giving(read, (paid) => paid ?? {});
     },

@@ -143,6 +143,16 @@ describe('the order of day and month', () => {
     ).toHaveLength(1));
 });
 
+test('beside several signs, a bare price is not in the currency that was asked about', async () => {
+  const cells = ['£30', '18', '¥3000'];
+  const asked = await column('Price', cells);
+  const { products } = await column('Price', cells, {
+    currency: 'GBP',
+    answers: { [asked.questions[0].key]: 'JPY' },
+  });
+  expect(products.map(({ currency }) => currency)).toEqual(['GBP', 'GBP', 'JPY']);
+});
+
 test('a sign that several currencies share is asked about once, and a heading’s counts', async () => {
   const { questions } = await column('Price', ['$5', '$6']);
   expect(questions).toMatchObject([{ kind: 'currency' }]);
