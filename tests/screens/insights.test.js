@@ -132,3 +132,11 @@ test('an empty month is in the user’s own currency, and the currency chips kee
     await tap('Previous month');
   }
 });
+
+test('what was given away has its own count', async () => {
+  await openInsights(
+    [true, false].map((gaveAway) => productRecord({ state: 'discarded', gaveAway })),
+  );
+  expect(button('Gave away: 1 product')).toBeVisible();
+  expect(button('Discarded: 1 product')).toBeVisible();
+});

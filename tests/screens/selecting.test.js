@@ -83,6 +83,7 @@ describe('Select', () => {
     await tap('Put back');
     expect(states()).toEqual(['unopened', 'idle', 'inUse', 'inUse']);
     expect(disk.all('product')[2].openedDate).toBeNull();
+    expect(screen.getByText('4 products')).toBeVisible();
     await tap('Undo');
     expect(states()).toEqual(Array(4).fill('discarded'));
     expect(disk.all('product')[0]).toMatchObject(gift);

@@ -1,13 +1,13 @@
 import { groupBy } from '@/utils/lists';
 import { duplicateGroups } from '@/utils/matching/duplicates';
 import { priceOf } from '@/utils/money/price';
-import { isActive } from '@/utils/product/states';
+import { isActive, statusOf } from '@/utils/product/states';
 import { wasteOf } from './dating';
 import { DATINGS } from './ledger';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { Money } from '@/utils/money/price' */
-/** @import { Category, Product, State } from '@/utils/records/schema' */
+/** @import { Category, Product } from '@/utils/records/schema' */
 /** @import { Book, Ledger } from './ledger' */
 /** @import { Period } from './periods' */
 
@@ -19,7 +19,7 @@ import { DATINGS } from './ledger';
  * @property {Period} [period]
  * @property {string} [currency]
  * @property {Category} [category]
- * @property {State} [state]
+ * @property {import('@/utils/product/states').Status} [state]
  * @property {string} [productId] For duplicates: only those that are the same as this one.
  */
 
@@ -79,7 +79,7 @@ export function productsBehind({ products, books, today }, figure) {
     (product) =>
       (!currency || priceOf(product)?.currency === currency) &&
       (!category || product.category === category) &&
-      (!state || product.state === state),
+      (!state || statusOf(product) === state),
   );
 }
 

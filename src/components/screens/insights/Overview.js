@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { fullName } from '@/utils/locale/display';
 import { duplicateGroups } from '@/utils/matching/duplicates';
-import { isActive } from '@/utils/product/states';
+import { fieldsFor, isActive, STATUSES } from '@/utils/product/states';
 import { CATEGORIES, STATES } from '@/utils/records/schema';
 import { CountBars } from './CountBars';
 import { FigureRow } from './FigureLink';
@@ -68,11 +68,13 @@ export const Overview = memo(
         <CountBars
           title={words.insights.measures.recorded}
           ledger={ledger}
-          rows={STATES.map((state) => ({
-            label: words.states[state],
-            figure: { measure: 'recorded', state },
-            fill: isActive({ state }) ? 'chartRose' : 'outline',
-          }))}
+          rows={(ledger.products.some(({ gaveAway }) => gaveAway) ? STATUSES : STATES).map(
+            (state) => ({
+              label: words.states[state],
+              figure: { measure: 'recorded', state },
+              fill: isActive(fieldsFor(state)) ? 'chartRose' : 'outline',
+            }),
+          )}
         />
         <Duplicates ledger={ledger} />
       </>

@@ -32,10 +32,11 @@ export function Spending({ ledger, period }) {
   const currencies = [...new Set(inView)].sort(
     (a, b) => Number(b === usualCurrency) - Number(a === usualCurrency) || (a < b ? -1 : 1),
   );
+  const paid = currencies.flatMap((code) => spent.totals.filter((one) => one.currency === code));
   const currency = currencies.includes(picked)
     ? picked
-    : (spent.totals[0]?.currency ?? currencies[0] ?? usualCurrency);
-  const totals = spent.totals.length > 0 ? spent.totals : [{ minor: 0, currency: usualCurrency }];
+    : (paid[0]?.currency ?? currencies[0] ?? usualCurrency);
+  const totals = paid.length > 0 ? paid : [{ minor: 0, currency: usualCurrency }];
   const label = words.insights.measures.spent;
 
   return (

@@ -14,6 +14,7 @@ import { NameEditor } from '@/components/ui/NameEditor';
 import { useLocale } from '@/components/ui/useLocale';
 import { locationNamed } from '@/services/products/locations';
 import { markProducts, putProductsBack, relocateProducts } from '@/services/products/marking';
+import { changeQuery } from '@/services/state/inventoryQuery';
 import { stopSelecting, useSelection } from '@/services/state/selection';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
@@ -119,6 +120,11 @@ function Actions() {
   const end = (mark) =>
     inView.length < ids.length ? setAsked(mark) : thenStop(markProducts(ids, mark));
 
+  async function putBack() {
+    await thenStop(putProductsBack(idsOf(finished)));
+    if (useStore.getState().products.every(isActive)) changeQuery({ isFinished: false });
+  }
+
   return (
     <Tiles>
       {owned.length > 0 && (
@@ -135,12 +141,7 @@ function Actions() {
         </>
       )}
       {finished.length > 0 && (
-        <Tile
-          glyph={Undo2}
-          tone="accent"
-          label={words.inventory.putBack}
-          onPress={() => thenStop(putProductsBack(idsOf(finished)))}
-        />
+        <Tile glyph={Undo2} tone="accent" label={words.inventory.putBack} onPress={putBack} />
       )}
       {asked === 'move' && (
         <MoveDialog ids={ids} hidden={ids.length - inView.length} onClose={close} />
