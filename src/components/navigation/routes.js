@@ -52,8 +52,15 @@ import { deferred } from './deferred';
  *   inherits nothing of this one.
  */
 
+/** @param {keyof typeof import('./laterScreens')} name */
+const later = (name) =>
+  deferred(
+    async () =>
+      /** @type {import('react').ComponentType<any>} */ ((await import('./laterScreens'))[name]),
+  );
+
 /**
- * Every screen past onboarding. They are preloaded in this order, which is also that of the tabs.
+ * Every screen past onboarding. The tabs are in this order.
  * @type {Record<keyof TabParams | Exclude<keyof StackParams, 'Tabs' | 'Onboarding'>, Route>}
  */
 const ROUTES = {
@@ -61,15 +68,13 @@ const ROUTES = {
     path: 'form',
     placesToasts: true,
     title: (words, params) => (params?.id ? words.form.editTitle : words.form.addTitle),
-    screen: deferred(async () => (await import('@/components/screens/form/FormScreen')).FormScreen),
+    screen: later('FormScreen'),
   },
   Product: {
     path: 'product/:id',
     title: (words) => words.detail.title,
     getId: ({ params }) => params.id,
-    screen: deferred(
-      async () => (await import('@/components/screens/product/ProductScreen')).ProductScreen,
-    ),
+    screen: later('ProductScreen'),
   },
   Home: { path: '', glyph: House, title: (words) => words.tabs.Home, screen: HomeScreen },
   Inventory: {
@@ -77,15 +82,13 @@ const ROUTES = {
     placesToasts: true,
     glyph: LayoutGrid,
     title: (words) => words.tabs.Inventory,
-    screen: deferred(
-      async () => (await import('@/components/screens/inventory/InventoryScreen')).InventoryScreen,
-    ),
+    screen: later('InventoryScreen'),
   },
   Add: { path: 'add', glyph: CirclePlus, title: (words) => words.tabs.Add, screen: AddScreen },
   Scan: {
     path: 'scan',
     title: (words) => words.actions.scan,
-    screen: deferred(async () => (await import('@/components/screens/scan/ScanScreen')).ScanScreen),
+    screen: later('ScanScreen'),
   },
   Insights: {
     path: 'insights',
@@ -99,53 +102,41 @@ const ROUTES = {
     path: 'figure/:measure',
     title: (words, /** @type {StackParams['Figure']} */ { measure }) =>
       words.insights.measures[measure],
-    screen: deferred(
-      async () => (await import('@/components/screens/insights/FigureScreen')).FigureScreen,
-    ),
+    screen: later('FigureScreen'),
   },
   Settings: {
     path: 'settings',
     glyph: Settings,
     title: (words) => words.tabs.Settings,
-    screen: deferred(
-      async () => (await import('@/components/screens/settings/SettingsScreen')).SettingsScreen,
-    ),
+    screen: later('SettingsScreen'),
   },
   Photo: {
     path: 'photo/:id/:field',
     title: (words, { field }) =>
       field === 'photoPath' ? words.fields.photoPath : words.fields.receiptPhotoPath,
-    screen: deferred(
-      async () => (await import('@/components/screens/photo/PhotoScreen')).PhotoScreen,
-    ),
+    screen: later('PhotoScreen'),
   },
   Locations: {
     path: 'locations',
     placesToasts: true,
     title: (words) => words.locations.title,
-    screen: deferred(
-      async () => (await import('@/components/screens/settings/LocationsScreen')).LocationsScreen,
-    ),
+    screen: later('LocationsScreen'),
   },
   Upcoming: {
     path: 'upcoming',
     title: (words) => words.reminders.upcoming,
-    screen: deferred(
-      async () => (await import('@/components/screens/settings/UpcomingScreen')).UpcomingScreen,
-    ),
+    screen: later('UpcomingScreen'),
   },
   Import: {
     path: 'import',
     placesToasts: true,
     title: (words) => words.actions.import,
-    screen: deferred(
-      async () => (await import('@/components/screens/import/ImportScreen')).ImportScreen,
-    ),
+    screen: later('ImportScreen'),
   },
   Pro: {
     path: 'pro',
     title: (words) => words.sync.toggle,
-    screen: deferred(async () => (await import('@/components/screens/pro/ProScreen')).ProScreen),
+    screen: later('ProScreen'),
   },
 };
 
