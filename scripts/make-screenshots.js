@@ -42,7 +42,7 @@ const SHELF = [
     name: 'Retro Matte',
     brand: 'M·A·C',
     shade: 'Ruby Woo',
-    type: 'lip',
+    type: 'lipstick',
     swatch: 'ruby',
     category: 'makeup',
     openedDate: '2026-06-01',

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { useLocale } from '@/components/ui/useLocale';
+import { typesWith } from '@/utils/product/naming';
 import { photoIn } from '@/utils/product/photos';
 import { swatchOf } from '@/utils/product/swatches';
-import { typesWith } from '@/utils/product/types';
 import { Drawing } from './Drawing';
 import { Photo } from './Photo';
 import { SwatchDot } from './SwatchDot';

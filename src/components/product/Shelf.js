@@ -11,7 +11,7 @@ const BOARD = 'M2 44h76';
 const PLACES = /** @type {const} */ ([
   { type: 'brush', x: 2.5, scale: 1.05 },
   { type: 'serum', x: 14, scale: 1.35 },
-  { type: 'lip', x: 33.5, scale: 0.9 },
+  { type: 'lipstick', x: 33.5, scale: 0.9 },
   { type: 'perfume', x: 48, scale: 1.1 },
 ]);
 const SHORT_SCREEN = 640;

@@ -4,14 +4,15 @@ import { LIMITS } from '@/utils/limits';
 import { shelfMonthsOf, USUAL_SHELF_MONTHS } from '@/utils/product/expiry';
 import { FIELDS, fieldsWith } from '@/utils/product/fields';
 import { finishDayOf } from '@/utils/product/finish';
+import { proposalFor, typeIn } from '@/utils/product/naming';
 import { isActive, openingAfter } from '@/utils/product/states';
-import { knownType, typeNamedIn, TYPES } from '@/utils/product/types';
+import { knownType, TYPES } from '@/utils/product/types';
 import { oneLine } from '@/utils/text/cleaning';
 
 /** @import { FieldWith } from '@/utils/product/fields' */
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { Category, Product, ProductFields } from '@/utils/records/schema' */
-/** @import { Vocabulary } from '@/utils/product/types' */
+/** @import { Vocabulary } from '@/utils/product/typeWords' */
 /** @import { KnownDate } from '@/utils/input/date' */
 
 /** @typedef {FieldWith<'read'> | 'newLocation' | 'count'} TextField */
@@ -108,9 +109,11 @@ export function withChange(edits, change, shown) {
  */
 function classify({ name, type, category }, vocabulary) {
   const known = knownType(type);
-  if (type && (!known || TYPES[known].category === category)) return { type, category };
-  const named = typeNamedIn(name.slice(0, LIMITS.shortText), vocabulary, category);
-  return { type: named, category: category ?? (named && TYPES[named].category) };
+  const text = name.slice(0, LIMITS.shortText);
+  if (type && (!known || TYPES[known].category === category))
+    return { type: typeIn({ type, name: text, category }, vocabulary) ?? type, category };
+  const proposal = proposalFor(text, vocabulary, category);
+  return { type: proposal.type, category: category ?? proposal.category };
 }
 
 /**

@@ -149,7 +149,7 @@ export function patchOf(saved, fields, { hasChosenState, hasChosenType }) {
   const patch = changedFields(asShown(saved), fields);
   if (!hasChosenState) delete patch.state;
   // The type that the name gives shows without being stored, so it is no reason to write.
-  if (!saved.type && !hasChosenType && !patch.name) delete patch.type;
+  if ((saved.type ?? 'lip') === 'lip' && !hasChosenType && !patch.name) delete patch.type;
   // An amount means nothing without its currency, which another tab may have changed.
   const { price, currency } = fields;
   return patch.price || patch.currency ? { ...patch, price, currency } : patch;

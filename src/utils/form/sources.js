@@ -1,15 +1,16 @@
 import { isCurrency } from '@/utils/money/currencies';
 import { isSameBarcode, readBarcode } from '@/utils/product/barcodes';
 import { FIELD_NAMES, fieldsWith } from '@/utils/product/fields';
+import { typeIn, typesWith } from '@/utils/product/naming';
 import { swatchOf } from '@/utils/product/swatches';
-import { knownType, NO_TYPE, typeNamedIn, typesWith } from '@/utils/product/types';
+import { knownType, mayBeOneType, NO_TYPE } from '@/utils/product/types';
 import { findById } from '@/utils/records/collection';
 import { nameKey, wordsOf } from '@/utils/text/folding';
 import { draftOf, isSameEntry, lacksDates } from './draft';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { FieldName } from '@/utils/product/fields' */
-/** @import { Vocabulary } from '@/utils/product/types' */
+/** @import { Vocabulary } from '@/utils/product/typeWords' */
 /** @import { Location, Product } from '@/utils/records/schema' */
 /** @import { Draft, Edits, Values } from './draft' */
 
@@ -57,10 +58,13 @@ const overlap = (a, b) => nameKey(a).includes(nameKey(b)) || nameKey(b).includes
 /** @type {(product: Product, other: Values, vocabulary: Vocabulary) => boolean} */
 function isOtherKind(product, { name, type, category }, vocabulary) {
   const ownType = typesWith(vocabulary)(product);
-  const otherType = knownType(type) ?? typeNamedIn(name ?? '', vocabulary, category);
+  const otherType = typeIn(
+    { type: knownType(type), name: name ?? '', category: category ?? null },
+    vocabulary,
+  );
   return (
     (!!category && category !== product.category) ||
-    (!!ownType && !!otherType && ownType !== otherType)
+    (!!ownType && !!otherType && !mayBeOneType(ownType, otherType))
   );
 }
 

@@ -1,8 +1,9 @@
 import { searchProducts } from '@/utils/matching/search';
 import { tiersOn } from '@/utils/product/expiry';
+import { typesWith } from '@/utils/product/naming';
 import { isActive } from '@/utils/product/states';
 import { familyOf } from '@/utils/product/swatches';
-import { typesWith } from '@/utils/product/types';
+import { isOfType } from '@/utils/product/types';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { Tier } from '@/utils/product/expiry' */
@@ -47,7 +48,7 @@ export function filterProducts(products, query, today, words) {
       (!state || product.state === state) &&
       (!locationId || product.locationId === locationId) &&
       (!family || familyOf(product) === family) &&
-      (!type || typeOf(product) === type) &&
+      (!type || isOfType(typeOf(product), type)) &&
       (!tier || tierOf(product) === tier),
   );
   return {

@@ -7,7 +7,6 @@ import { ko } from './ko';
 import { zh } from './zh';
 
 /** @import { Category } from '@/utils/records/schema' */
-/** @import { Type } from '@/utils/product/types' */
 /** @import { Words } from './en/words' */
 
 /**
@@ -42,6 +41,9 @@ import { zh } from './zh';
  * @property {string} [ml]
  * @property {string} [g]
  * @property {string} [pcs]
+ * @property {string} [without] In a name, before what the product lacks.
+ * @property {string} [free] After it.
+ * @property {string} [with] Before what it comes with.
  */
 
 /**
@@ -75,18 +77,10 @@ export const languageFor = (chosen, ofDevice) =>
  * The same words, knowing these other languages' names for types too: packs come in any language.
  * @type {(words: Words, others: Words[]) => Words}
  */
-export function withTypesOf(words, others) {
-  const types = /** @type {Type[]} */ (Object.keys(words.types));
-  /** @type {(list: 'typeWords' | 'typeHints') => any} */
-  const joined = (list) =>
-    Object.fromEntries(
-      types.map((type) => [
-        type,
-        [words, ...others].flatMap((one) => one[list][type] ?? []).join(', '),
-      ]),
-    );
-  return { ...words, typeWords: joined('typeWords'), typeHints: joined('typeHints') };
-}
+export const withTypesOf = (words, others) => ({
+  ...words,
+  typeWords: [...new Set([words, ...others].flatMap(({ typeWords }) => typeWords))],
+});
 
 /** @param {LanguageCode} language */
 export const loadWords = async (language) =>

@@ -1,8 +1,8 @@
 import { expiryOf } from '@/utils/product/expiry';
 import { finishDayOf } from '@/utils/product/finish';
+import { typesWith } from '@/utils/product/naming';
 import { isActive } from '@/utils/product/states';
 import { familyOf } from '@/utils/product/swatches';
-import { typesWith } from '@/utils/product/types';
 import { isSameLine, isSameShade } from './duplicates';
 
 /** @import { Day } from '@/utils/calendar/days' */
@@ -63,7 +63,7 @@ export function nextToOpen(products, product, today) {
  * The user's products of this type in the same swatch, and then in the same family, whatever the brand.
  * @param {Product[]} products
  * @param {Pick<ProductFields, 'type' | 'name' | 'category' | 'swatch'> & { id: string }} product
- * @param {import('@/utils/product/types').Vocabulary} vocabulary
+ * @param {import('@/utils/product/typeWords').Vocabulary} vocabulary
  */
 export function similarShades(products, product, vocabulary) {
   const family = familyOf(product);

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/utils/limits';
 import { oncePerRecord } from '@/utils/oncePerRecord';
+import { typesWith } from '@/utils/product/naming';
 import { familyOf, swatchOf } from '@/utils/product/swatches';
-import { typesWith } from '@/utils/product/types';
 import { foldLetters, tellingWordsOf, wordsOf } from '@/utils/text/folding';
 import { isOneTypoApart } from '@/utils/text/typos';
 
@@ -40,7 +40,14 @@ const tagsWith = oncePerRecord((/** @type {Words} */ words) => {
     const tags =
       shared.get(key) ??
       [
-        ...(type ? [words.types[type], ...words.typeWords[type].split(', ')] : []),
+        ...(type
+          ? [
+              words.types[type],
+              ...words.typeWords.flatMap(({ names, searched }) =>
+                [names[type], searched?.[type]].flatMap((list) => list?.split(/,\s+/) ?? []),
+              ),
+            ]
+          : []),
         ...(family && swatch ? [words.families[family], words.swatches[swatch]] : []),
       ]
         .map((tag) => ` | ${spaced(tag)}`)

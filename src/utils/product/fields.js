@@ -7,8 +7,8 @@ import { readNotes, readShortText } from '@/utils/text/cleaning';
 import { readBarcode } from './barcodes';
 import { paoEndOf } from './expiry';
 import { finishDayOf } from './finish';
+import { typesWith } from './naming';
 import { swatchOf } from './swatches';
-import { typesWith } from './types';
 
 /** @import { DateSource } from '@/utils/input/date' */
 /** @import { Locale } from '@/utils/locale/display' */

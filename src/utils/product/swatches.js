@@ -48,6 +48,10 @@ const DARK = ['black', 'brown'];
  * @type {Partial<Record<Type, Family[]>>}
  */
 const FAMILIES_OF = {
+  lipstick: FAMILY_NAMES,
+  lipGloss: FAMILY_NAMES,
+  lipBalm: FAMILY_NAMES,
+  lipLiner: FAMILY_NAMES,
   lip: FAMILY_NAMES,
   nail: FAMILY_NAMES,
   eyeshadow: ['brown', 'nude', 'metallic', ...FAMILY_NAMES],
@@ -55,6 +59,8 @@ const FAMILIES_OF = {
   foundation: SKIN,
   concealer: SKIN,
   powder: [...SKIN, 'metallic'],
+  bronzer: ['brown', 'nude', 'metallic', 'coral'],
+  highlighter: ['metallic', 'nude', 'pink', 'coral', 'mauve'],
   mascara: [...DARK, 'cool'],
   eyeliner: [...DARK, 'cool', 'metallic', 'mauve', 'nude'],
   brow: [...DARK, 'nude'],

@@ -4,8 +4,9 @@ import { readPrice } from '@/utils/input/price';
 import { readLocationName } from '@/utils/inventory/locations';
 import { LIMITS } from '@/utils/limits';
 import { FIELDS, isDateField } from '@/utils/product/fields';
+import { proposalFor } from '@/utils/product/naming';
 import { fieldsFor } from '@/utils/product/states';
-import { typeNamedIn, TYPES } from '@/utils/product/types';
+import { TYPES } from '@/utils/product/types';
 import { fail, ok } from '@/utils/result';
 import { orderOfColumn, readDateCell } from './dateColumn';
 import { vocabularyOf } from './vocabulary';
@@ -52,7 +53,7 @@ const kindReader = (words) => (cell, row) => {
   if (category) return ok({ category: row.category ?? category });
   const type =
     vocabulary.type(cell)?.value ??
-    typeNamedIn(cell.slice(0, LIMITS.shortText), words, row.category);
+    proposalFor(cell.slice(0, LIMITS.shortText), words, row.category).type;
   return type && (!row.category || TYPES[type].category === row.category)
     ? ok({ type, category: TYPES[type].category })
     : fail('cellUnknownWord');

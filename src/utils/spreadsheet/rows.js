@@ -2,7 +2,8 @@ import { plusMonths } from '@/utils/calendar/days';
 import { LIMITS } from '@/utils/limits';
 import { USUAL_SHELF_MONTHS } from '@/utils/product/expiry';
 import { FIELD_NAMES } from '@/utils/product/fields';
-import { NO_TYPE, typeNamedIn, TYPES } from '@/utils/product/types';
+import { proposalFor } from '@/utils/product/naming';
+import { NO_TYPE } from '@/utils/product/types';
 import { message } from '@/utils/result';
 import { cutToShortText, readNotes } from '@/utils/text/cleaning';
 import { readerOf } from './cells';
@@ -52,9 +53,9 @@ function completed({ location, ...values }, isOwn, { words }) {
   const named =
     fields.type || (fields.category && !isOwn)
       ? null
-      : typeNamedIn(fields.name, words, fields.category);
-  fields.category ??= named && TYPES[named].category;
-  if (named && isOwn) fields.type = NO_TYPE;
+      : proposalFor(fields.name, words, fields.category);
+  fields.category ??= named?.category ?? null;
+  if (named?.type && isOwn) fields.type = NO_TYPE;
   if (fields.madeDate) fields.shelfLifeDate ??= plusMonths(fields.madeDate, USUAL_SHELF_MONTHS);
   // An open one with no day given gets no opened date: today would be a guess.
   fields.state ??= fields.finishedDate ? 'usedUp' : fields.openedDate ? 'inUse' : 'unopened';

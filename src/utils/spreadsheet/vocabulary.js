@@ -70,7 +70,10 @@ export const vocabularyOf = oncePerRecord((/** @type {AllWords} */ words) => {
       all.map(({ states }) => states),
       sheetWords.map(({ states }) => states),
     ),
-    type: lookupIn(all.map(({ types }) => types)),
+    type: lookupIn(
+      all.map(({ types }) => types),
+      words.typeWords.map(({ searched = {} }) => searched),
+    ),
     swatch: lookupIn(all.map(({ swatches }) => swatches)),
     unit: lookupIn(all.map(({ units }) => units)),
     total: lookupIn(

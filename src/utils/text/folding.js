@@ -3,6 +3,9 @@ const TRADEMARKS = /[™®©℠]/g;
 const ACCENTS = /([a-zα-ωе])[\u0300-\u036f]+/g;
 const NON_ASCII = /[^\0-\x7f]/;
 
+/** Chinese and Japanese leave no spaces, and Korean often leaves them out. */
+export const UNSPACED = /[\u1100-\u11ff\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
+
 /**
  * Letters whose accent Unicode does not split off.
  * @type {Record<string, string>}

@@ -8,7 +8,7 @@ import { localeOf } from '@/utils/locale/display';
 import { words as en } from '@/utils/locale/en/words';
 import { LANGUAGE_CODES, languageFor, loadWords } from '@/utils/locale/languages';
 import { searchProducts } from '@/utils/matching/search';
-import { typeNamedIn } from '@/utils/product/types';
+import { proposalFor } from '@/utils/product/naming';
 import { spreadsheetOf } from '@/utils/spreadsheet/writing';
 import { planOf } from '../../support/importer';
 import { anyDay, check } from '../../support/property';
@@ -73,7 +73,7 @@ test.each([
 );
 
 test.each([
-  ['de', 'Matter Lippenstift', 'lip'],
+  ['de', 'Matter Lippenstift', 'lipstick'],
   ['de', 'Hyaluron Gesichtsserum', 'serum'],
   ['de', 'Puderpinsel', 'brush'],
   ['de', 'Airbrush Foundation', 'foundation'],
@@ -83,11 +83,11 @@ test.each([
   ['zh', '眼影刷', 'brush'],
   ['zh', '小棕瓶眼部精华', 'eyeCream'],
   ['ja', 'パウダーチーク', 'blush'],
-  ['ja', 'リップクリーム', 'lip'],
+  ['ja', 'リップクリーム', 'lipBalm'],
   ['ko', '자작나무 수분 선크림', 'sunscreen'],
   ['ko', 'Sky High Mascara', 'mascara'],
 ])('in %s, %s is of the type %s', async (language, name, type) =>
-  expect(typeNamedIn(name, await loadWords(language))).toBe(type),
+  expect(proposalFor(name, await loadWords(language)).type).toBe(type),
 );
 
 test.each([
@@ -178,8 +178,8 @@ describe.each(LANGUAGE_CODES)('%s', (language) => {
     const textsOf = (entry) =>
       typeof entry === 'string' ? [entry] : Object.values(entry).flatMap(textsOf);
     const english = new Set(textsOf(en).filter((text) => text.includes(' ')));
-    expect(
-      textsOf({ ...words, typeWords: '', typeHints: '' }).filter((text) => english.has(text)),
-    ).toEqual(['Open Beauty Facts']);
+    expect(textsOf({ ...words, typeWords: '' }).filter((text) => english.has(text))).toEqual([
+      'Open Beauty Facts',
+    ]);
   });
 });

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { collect } from '@/utils/inventory/collect';
 import { words as en } from '@/utils/locale/en/words';
-import { typesWith } from '@/utils/product/types';
+import { typesWith } from '@/utils/product/naming';
 import { spreadsheetOf } from '@/utils/spreadsheet/writing';
 import { readNotes, readShortText } from '@/utils/text/cleaning';
 import { placed, planOf } from '../../support/importer';

@@ -4,13 +4,17 @@ import { useState } from 'react';
 import { Drawing } from '@/components/product/Drawing';
 import { Chip, Chips, optionsOf } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
-import { Row } from '@/components/ui/layout';
+import { Row, Stack } from '@/components/ui/layout';
 import { Strip } from '@/components/ui/Strip';
 import { useLocale } from '@/components/ui/useLocale';
 import { space } from '@/styles/tokens';
+import { LIMITS } from '@/utils/limits';
 import { dotted } from '@/utils/locale/display';
-import { knownType, NO_TYPE, typesIn } from '@/utils/product/types';
+import { proposalFor } from '@/utils/product/naming';
+import { knownType, NO_TYPE, TYPES, typesIn } from '@/utils/product/types';
 import { CATEGORIES } from '@/utils/records/schema';
+
+/** @import { Type } from '@/utils/product/types' */
 
 // All four fit one line on a small phone.
 const SNUG = { flexGrow: 1, paddingHorizontal: space.xs };
@@ -24,27 +28,62 @@ export function KindFields({ form }) {
   const { words } = useLocale();
   const { category } = form.draft;
   const type = knownType(form.draft.type);
+  const { candidates } = proposalFor(form.draft.name.slice(0, LIMITS.shortText), words, category);
   // The proposed or stored type leads, so that it is in view. A tapped one stays where it is.
   const [leader, setLeader] = useState(type);
   if (!form.hasChosenType && leader !== type) setLeader(type);
-  const types = typesIn(category).sort((a, b) => Number(b === leader) - Number(a === leader));
+  /** @param {Type} one */
+  const placeOf = (one) => (one === leader || candidates.includes(one) ? 0 : 1);
+  const types = typesIn(category)
+    // The general one is for a name that says no more, and is no answer of its own.
+    .filter((one) => one !== 'lip' || leader === 'lip')
+    .sort((a, b) => placeOf(a) - placeOf(b));
   const [isOpen, setOpen] = useState(false);
-  if (category && !isOpen) {
+
+  /** @type {(value: Type) => import('@/components/ui/Chips').Option<Type>} */
+  const optionOf = (value) => ({
+    value,
+    label: words.types[value],
+    picture: <Drawing category={TYPES[value].category} type={value} size={32} />,
+  });
+  /** @param {Type} chosen */
+  const choose = (chosen) => form.change({ category: TYPES[chosen].category, type: chosen });
+  const doubt = !form.draft.type && candidates.length > 1 && (
+    <Chips
+      layout={Strip}
+      chipStyle={PICTURED}
+      label={words.form.whichType}
+      options={candidates.map(optionOf)}
+      value={null}
+      onChange={choose}
+    />
+  );
+  const needsType = Boolean(form.draft.swatch) && !form.draft.type;
+
+  if (category && !isOpen && !needsType) {
     return (
-      <Row>
-        <Chip
-          label={dotted(words.categories[category], type && words.types[type])}
-          picture={<Drawing category={category} type={type} size={32} />}
-          glyph={ChevronDown}
-          aria-expanded={false}
-          style={PICTURED}
-          onPress={() => setOpen(true)}
-        />
-      </Row>
+      <Stack gap="sm">
+        <Row>
+          <Chip
+            label={dotted(words.categories[category], type && words.types[type])}
+            picture={<Drawing category={category} type={type} size={32} />}
+            glyph={ChevronDown}
+            aria-expanded={false}
+            style={PICTURED}
+            onPress={() => setOpen(true)}
+          />
+        </Row>
+        {doubt}
+      </Stack>
     );
   }
   return (
-    <Field label={words.fields.category} error={form.errorOf('category')}>
+    <Field
+      label={words.fields.category}
+      error={form.errorOf('category')}
+      hint={needsType ? words.form.typeForShades : undefined}
+    >
+      {!category && doubt}
       <Chips
         label={words.fields.category}
         options={optionsOf(CATEGORIES, words.categories)}
@@ -61,13 +100,9 @@ export function KindFields({ form }) {
           layout={Strip}
           chipStyle={PICTURED}
           label={words.fields.type}
-          options={types.map((value) => ({
-            value,
-            label: words.types[value],
-            picture: <Drawing category={category} type={value} size={32} />,
-          }))}
+          options={types.map(optionOf)}
           value={type}
-          onChange={(chosen) => form.change({ category, type: chosen })}
+          onChange={choose}
           onClear={() => form.change({ category, type: NO_TYPE })}
         />
       )}

@@ -24,5 +24,8 @@ export const de = {
     periodMonths: 'monate?',
     periodYears: 'jahre?',
     pcs: 'stk|stück',
+    without: 'ohne',
+    free: 'freie?[nrs]?',
+    with: 'mit',
   },
 };

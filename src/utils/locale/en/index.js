@@ -34,5 +34,8 @@ export const en = {
     ml: 'ml|millilit(?:re|er)s?',
     g: 'g|gr|grams?',
     pcs: 'pcs?|pieces?|ea',
+    without: 'no|non|without|sans',
+    free: 'free',
+    with: 'with|avec',
   },
 };

@@ -378,6 +378,8 @@ export const words = {
     openedHint: 'Still sealed',
     notKnown: 'Not known',
     paoOther: 'Other',
+    whichType: 'Which type is it?',
+    typeForShades: 'Choose its type to see your similar shades.',
     /** @type {(type: string, months: number) => string} */
     typical: (type, months) => `Typical for ${type}: ${months}M`,
     /** @type {Record<import('@/utils/product/types').TypeWithPeriod, string>} */
@@ -385,6 +387,7 @@ export const words = {
       cleanser: 'cleanser',
       serum: 'serum',
       sunscreen: 'sunscreen',
+      lipstick: 'lipstick',
       lip: 'lipstick',
       mascara: 'mascara',
       foundation: 'foundation',

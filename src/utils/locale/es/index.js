@@ -26,5 +26,7 @@ export const es = {
     periodMonths: 'mes(?:es)?',
     periodYears: 'años?',
     pcs: 'uds?|unidades',
+    without: 'sin',
+    with: 'con',
   },
 };

@@ -18,5 +18,6 @@ export const ja = {
     periodMonths: '[ヶケかカ]月',
     periodYears: '年',
     pcs: '個|枚',
+    free: 'フリー|不使用',
   },
 };

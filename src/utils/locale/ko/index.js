@@ -18,5 +18,6 @@ export const ko = {
     periodMonths: '개월',
     periodYears: '년',
     pcs: '매|개',
+    free: '프리',
   },
 };

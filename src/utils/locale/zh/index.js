@@ -22,5 +22,6 @@ export const zh = {
     ml: '毫升',
     g: '克',
     pcs: '片',
+    without: '.*(?:无|不含)',
   },
 };
