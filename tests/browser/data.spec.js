@@ -111,7 +111,7 @@ test('double clicks write once', async ({ app }) => {
 });
 
 test('a double click on Continue ends on Home', async ({ app, page }) => {
-  await app.open();
+  await page.goto(app.url);
   const { x, y, width, height } = await app.button('Continue').boundingBox();
   const spot = [x + width / 2, y + height - 2];
   await page.mouse.click(...spot);

@@ -88,7 +88,7 @@ test('no reader loads before the user taps Import, and the preview is accessible
     return ['MissingQuotes', 'Shift_JIS', 'sharedStrings'].filter((mark) => text.includes(mark));
   };
   await app.openWith();
-  await page.waitForResponse(/ProScreen/);
+  await page.waitForResponse(/InsightsScreen/);
   expect(await loaded()).toEqual([]);
   await pick(app, `${POLISHES}Essie,1,,Red,Cream\n`);
   await expect(app.radio('Makeup')).toBeVisible();
