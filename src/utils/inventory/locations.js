@@ -8,12 +8,19 @@ import { nameKey } from '@/utils/text/folding';
 
 /** @import { Location, Product } from '@/utils/records/schema' */
 
+// A hyphen between words is only punctuation, but Shelf A+ is not Shelf A-.
+const SIGNS = /[+*]|[-−](?![\s\S]*[^\s+*−-])/g;
+
+/** @param {string} name Equal for two names of one location. */
+export const locationKey = (name) =>
+  nameKey(name) + (name.normalize('NFKC').match(SIGNS) ?? []).join('').replace(/−/g, '-');
+
 /** @param {string} typed */
 export const readLocationName = (typed) => readLine(typed, LIMITS.locationName);
 
 /** @type {(locations: Location[], name: string) => Location | undefined} */
 export const findLocationNamed = (locations, name) =>
-  locations.find((location) => nameKey(location.name) === nameKey(name));
+  locations.find((location) => locationKey(location.name) === locationKey(name));
 
 /** @type {(products: Product[], location: Location) => number} */
 export const countStoredIn = (products, { id }) =>
@@ -48,7 +55,7 @@ export const newLocation = (id, typed, locations, updatedAt) => ({
  */
 export const joinsByName = (locations) =>
   new Map(
-    [...groupBy(locations, ({ name }) => nameKey(name)).values()].flatMap(([kept, ...others]) =>
+    [...groupBy(locations, ({ name }) => locationKey(name)).values()].flatMap(([kept, ...others]) =>
       others.map(({ id }) => [id, kept.id]),
     ),
   );

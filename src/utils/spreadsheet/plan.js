@@ -1,7 +1,7 @@
 import { v5 as idFrom } from 'uuid';
 
 import { NO_COUNTS } from '@/utils/importing/plan';
-import { findLocationNamed, newLocation } from '@/utils/inventory/locations';
+import { findLocationNamed, locationKey, newLocation } from '@/utils/inventory/locations';
 import { LIMITS } from '@/utils/limits';
 import { groupBy } from '@/utils/lists';
 import { oncePerRecord } from '@/utils/oncePerRecord';
@@ -10,7 +10,6 @@ import { hasRowId, revived, rowInstant } from '@/utils/records/changeTimes';
 import { keyOf } from '@/utils/records/kinds';
 import { CATEGORIES, FORMAT_VERSION, withoutUnused } from '@/utils/records/schema';
 import { fail, message, Refusal } from '@/utils/result';
-import { nameKey } from '@/utils/text/folding';
 import { readRows } from './rows';
 import { findHeadings, tableOf } from './table';
 import { SHEET_FIELDS } from './vocabulary';
@@ -74,7 +73,7 @@ function missingLocations(names, { locations }, now) {
   for (const name of names) {
     if (all.length >= LIMITS.locations) break;
     if (findLocationNamed(all, name)) continue;
-    const id = idFrom(JSON.stringify(nameKey(name)), ID_SPACE);
+    const id = idFrom(JSON.stringify(locationKey(name)), ID_SPACE);
     all.push(newLocation(id, name, all, rowInstant(now.getTime())));
   }
   return all.slice(locations.length);
@@ -140,9 +139,9 @@ export function planSheet(sheets, shelf, context) {
   const named = [...new Set(rows.flatMap(({ location }) => location ?? []))];
   const locations = missingLocations(named, shelf, now);
   const idsByName = new Map(
-    [...shelf.locations, ...locations].map(({ id, name }) => [nameKey(name), id]),
+    [...shelf.locations, ...locations].map(({ id, name }) => [locationKey(name), id]),
   );
-  const locationIds = new Map(named.map((name) => [name, idsByName.get(nameKey(name))]));
+  const locationIds = new Map(named.map((name) => [name, idsByName.get(locationKey(name))]));
   const products = rows.map(({ id, row, location, fields }) => {
     const locationId = locationIds.get(location ?? '') ?? null;
     const isPlaced = !location || locationId !== null;

@@ -6,3 +6,11 @@ test.each([
 ])('%s and %s are two locations', (name, other) =>
   expect(findLocationNamed([{ name }], other)).toBeUndefined(),
 );
+
+test.each([
+  ['Shelf A+', 'Shelf A-', false],
+  ['Shelf A', 'Shelf A-', false],
+  ['Make-up bag', 'makeup bag', true],
+])('%s is %s: %s', (name, other, isOne) =>
+  expect(Boolean(findLocationNamed([{ name }], other))).toBe(isOne),
+);
