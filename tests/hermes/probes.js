@@ -75,11 +75,11 @@ export async function probe(entries) {
     ),
     home: groupForHome(products, TODAY).groups.map(({ data }) => ids(data)),
     byName: ids(sortProducts(products, 'name')),
-    searches: ['loreal', 'CRÈME', '설화', 'lipstik', 'sunblock', '06'].map((text) =>
-      ids(searchProducts(products, text, en).matches),
+    searches: ['loreal', 'CRÈME', '설화', '설ㅎ', 'ぱっく', 'lipstik', 'sunblock', '06'].map(
+      (text) => ids(searchProducts(products, text, en).matches),
     ),
     types: products.map(typesWith(en)),
-    duplicate: findDuplicate(products, { ...first, id: 'new' })?.product.id,
+    duplicate: findDuplicate(products, { ...first, id: 'new' }, en)?.product.id,
     timelines: products.map(timelineOf),
     lookup: readLookupReply({ status: 1, product: { brands: 'Dolce &amp; Gabbana' } }, 'en'),
     reminders: planReminders(collection, NOW).map(format.reminder),

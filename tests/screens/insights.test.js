@@ -10,8 +10,8 @@ const SHELF = [
   bought('Serum', '40.00', '2027-01-02'),
   bought('Blush', '12.50', '2027-01-03', { category: 'makeup' }),
   bought('Mask', '3000', '2027-01-03', { currency: 'JPY' }),
-  bought('Toner', '30.00', '2026-12-10', { shelfLifeDate: '2026-12-20' }),
-  bought('Toner', '5.00', null, { createdAt: '2026-12-01T10:00:00Z' }),
+  bought('Toner', '30.00', '2026-12-10', { shelfLifeDate: '2026-12-20', shade: '1' }),
+  bought('Toner', '5.00', null, { createdAt: '2026-12-01T10:00:00Z', shade: '1' }),
   productRecord({ name: 'Sample', state: 'usedUp', createdAt: '2026-12-02T10:00:00Z' }),
 ];
 
@@ -28,7 +28,7 @@ test.each([
   [[], 'Bought: 3 products', ['Blush', 'Mask', 'Serum']],
   [[], 'Skincare: 4 products', ['Toner', 'Mask', 'Serum', 'Toner']],
   [[], 'Used up: 1 product', ['Sample']],
-  [[], 'Toner: × 2', ['Toner', 'Toner']],
+  [[], 'Toner (1): × 2', ['Toner', 'Toner']],
   [['Previous month'], 'Waste: €30.00, 1 product', ['Toner']],
   [['Previous month'], 'Expired, still owned: €30.00, 1 product', ['Toner']],
   [[], 'Used up: In no month: 1 used up on an unknown day', ['Sample']],

@@ -168,3 +168,17 @@ test('allowing the camera in system settings starts it on the user’s return', 
   expect(screen.getByText('No camera available')).toBeVisible();
   expect(screen.getByText('Enter manually')).toBeVisible();
 });
+
+test('a new shade of a line is not called owned, and its shades are folded', async () => {
+  const shades = Array.from({ length: 12 }, (_, index) => `${110 + index}`);
+  const products = shades.map((shade) => productRecord({ brand: 'Acme', name: 'Fit Me', shade }));
+  await launchWith({ products });
+  get.mockResolvedValue({
+    data: { status: 1, product: { brands: 'Acme', product_name: 'Fit Me' } },
+  });
+  await scan('3600523307586');
+  expect(screen.getByText('You have this in 12 shades')).toBeVisible();
+  expect(screen.queryByText(/^110 · /)).toBeNull();
+  await tap('Show all 12');
+  expect(screen.getByText(/^110 · /)).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { isSameBrand } from '@/utils/matching/likeness';
 import { isCurrency } from '@/utils/money/currencies';
 import { isSameBarcode, readBarcode } from '@/utils/product/barcodes';
 import { FIELD_NAMES, fieldsWith } from '@/utils/product/fields';
@@ -52,9 +53,6 @@ const pick = (product, fields) =>
 /** @type {(product: Product, fields: FieldName[]) => Values} */
 const packOf = (product, fields) => ({ ...pick(product, fields), hasNoDate: lacksDates(product) });
 
-/** @type {(a: string, b: string) => boolean} */
-const overlap = (a, b) => nameKey(a).includes(nameKey(b)) || nameKey(b).includes(nameKey(a));
-
 /** @type {(product: Product, other: Values, vocabulary: Vocabulary) => boolean} */
 function isOtherKind(product, { name, type, category }, vocabulary) {
   const ownType = typesWith(vocabulary)(product);
@@ -77,7 +75,7 @@ function underOtherCode(product, { own, edits, hit, vocabulary }) {
   const read = readBarcode(text);
   if (!product.barcode || !text.trim() || (read.ok && isSameBarcode(read.value, product.barcode)))
     return null;
-  const isOtherBrand = !!hit.brand && !!product.brand && !overlap(hit.brand, product.brand);
+  const isOtherBrand = !!hit.brand && !!product.brand && !isSameBrand(hit.brand, product.brand);
   if ('createdAt' in own || isOtherBrand || isOtherKind(product, hit, vocabulary)) return {};
   return { ...packOf(product, OF_A_LINE), ...(hit.name && { name: undefined }) };
 }

@@ -1,8 +1,8 @@
 import { groupBy } from '@/utils/lists';
-import { duplicateGroups } from '@/utils/matching/duplicates';
 import { priceOf } from '@/utils/money/price';
 import { isActive, statusOf } from '@/utils/product/states';
 import { wasteOf } from './dating';
+import { duplicateGroups } from './duplicateShades';
 import { DATINGS } from './ledger';
 
 /** @import { Day } from '@/utils/calendar/days' */

@@ -23,13 +23,22 @@ import { isOfType } from '@/utils/product/types';
 /** @typedef {Filters & { search: string, sort: import('./sortOrders').Sort }} Query */
 
 /**
+ * @typedef {object} Results
+ * @property {Product[]} shown
+ * @property {number} among How many were looked through.
+ * @property {number} hidden How many the search finds and the filters leave out.
+ * @property {number} uncoloured How many might be of the colour searched for, but have none.
+ * @property {Product} [firstByType] From here on, they only share a type with the search.
+ * @property {boolean} isExact
+ */
+
+/**
  * Finished products show only when the user asks for them, by a filter or a search.
  * @param {Product[]} products
  * @param {Filters & { search: string }} query
  * @param {Day} today
  * @param {import('@/utils/locale/en/words').Words} words
- * @returns {{ shown: Product[], among: number, hidden: number, isExact: boolean }} `among` counts what
- *   was looked through, and `hidden` what the search finds and the filters leave out.
+ * @returns {Results}
  */
 export function filterProducts(products, query, today, words) {
   const { search, category, type, family, state, tier, locationId } = query;
@@ -39,22 +48,29 @@ export function filterProducts(products, query, today, words) {
   const isAskedFor = (product) =>
     isActive(product) ? !wantsFinished : wantsFinished || isSearching;
 
-  const { matches, isExact } = searchProducts(products, search, words);
+  const {
+    matches,
+    isExact,
+    byType = [],
+    uncoloured = [],
+  } = searchProducts(products, search, words);
   const [tierOf, typeOf] = [tiersOn(today), typesWith(words)];
-  const shown = matches.filter(
-    (product) =>
-      isAskedFor(product) &&
-      (!category || product.category === category) &&
-      (!state || product.state === state) &&
-      (!locationId || product.locationId === locationId) &&
-      (!family || familyOf(product) === family) &&
-      (!type || isOfType(typeOf(product), type)) &&
-      (!tier || tierOf(product) === tier),
-  );
+  /** @param {Product} product */
+  const passes = (product) =>
+    isAskedFor(product) &&
+    (!category || product.category === category) &&
+    (!state || product.state === state) &&
+    (!locationId || product.locationId === locationId) &&
+    (!family || familyOf(product) === family) &&
+    (!type || isOfType(typeOf(product), type)) &&
+    (!tier || tierOf(product) === tier);
+  const shown = matches.filter(passes);
   return {
     shown,
     among: products.filter(isAskedFor).length,
     hidden: isSearching ? matches.length - shown.length : 0,
+    uncoloured: uncoloured.filter(passes).length,
+    firstByType: byType.find(passes),
     isExact,
   };
 }

@@ -1,3 +1,4 @@
+import { groupBy } from '@/utils/lists';
 import { oncePerRecord } from '@/utils/oncePerRecord';
 import { expiryOf } from '@/utils/product/expiry';
 import { isActive } from '@/utils/product/states';
@@ -27,12 +28,25 @@ const purchaseRankOf = oncePerRecord((/** @type {Product} */ product) => {
 
 const RANKS = { name: nameRankOf, purchaseDate: purchaseRankOf };
 
+// Their characters have no order of their own: they go by how they are read.
+const COLLATED = ['zh', 'ja'];
+
+/** @type {(products: Product[], language: string) => Product[]} */
+function byReading(products, language) {
+  const { compare } = new Intl.Collator(language, { numeric: true });
+  const groups = groupBy(products, ({ name }) => name);
+  return [...groups.keys()].sort(compare).flatMap((name) => groups.get(name) ?? []);
+}
+
 /**
  * @param {Product[]} products In use-first order.
  * @param {Sort} sort
+ * @param {string} [language]
  */
-export const sortProducts = (products, sort) =>
-  sort === 'expiry' ? products : sortedBy(products, RANKS[sort]);
+export function sortProducts(products, sort, language = 'en') {
+  if (sort === 'name' && COLLATED.includes(language)) return byReading(products, language);
+  return sort === 'expiry' ? products : sortedBy(products, RANKS[sort]);
+}
 
 /** @param {Location} location */
 export const placeOf = ({ sortOrder, id }) => `${padNumbers(String(sortOrder))} ${id}`;

@@ -2,81 +2,74 @@ import { expiryOf } from '@/utils/product/expiry';
 import { finishDayOf } from '@/utils/product/finish';
 import { typesWith } from '@/utils/product/naming';
 import { isActive } from '@/utils/product/states';
-import { familyOf } from '@/utils/product/swatches';
-import { isSameLine, isSameShade } from './duplicates';
+import { swatchesNear, swatchOf } from '@/utils/product/swatches';
+import { mayBeOneType } from '@/utils/product/types';
+import { isOfOneShade, matchesOf } from './likeness';
 
 /** @import { Day } from '@/utils/calendar/days' */
+/** @import { Vocabulary } from '@/utils/product/typeWords' */
 /** @import { Product, ProductFields } from '@/utils/records/schema' */
 
-// Each takes the products in use-first order, and keeps to it.
+// Each takes the products in use-first order, and keeps to it among those that are equally close.
 
-/** @type {<T>(items: T[], isFirst: (item: T) => boolean) => T[]} */
-const withFirst = (items, isFirst) => [
-  ...items.filter(isFirst),
-  ...items.filter((item) => !isFirst(item)),
-];
+/** @type {(products: Product[], product: Product, vocabulary: Vocabulary) => import('./likeness').Match[]} */
+const relativesOf = (products, product, vocabulary) =>
+  matchesOf(products, product, vocabulary).filter((match) => match.product.id !== product.id);
 
 /**
- * What else the user has of this brand and name, the same shade first.
- * @type {(products: Product[], product: Product) => Product[]}
+ * What else the user has of this line, the same shade first.
+ * @type {(products: Product[], product: Product, vocabulary: Vocabulary) => Product[]}
  */
-export const othersOf = (products, product) =>
-  withFirst(
-    products.filter(
-      (other) => other.id !== product.id && isActive(other) && isSameLine(other, product),
-    ),
-    (other) => isSameShade(other, product),
-  );
+export const othersOf = (products, product, vocabulary) =>
+  relativesOf(products, product, vocabulary)
+    .map((match) => match.product)
+    .filter(isActive);
 
-/** @type {(products: Product[], product: Product, today: Day) => boolean} */
-function hasSuccessor(products, product, today) {
+/** @type {(other: Product, product: Product, today: Day) => boolean} */
+function isSuccessor(other, product, today) {
   const finish = isActive(product) ? today : finishDayOf(product);
-  return products.some(
-    (other) =>
-      other.id !== product.id &&
-      other.openedDate !== null &&
-      other.openedDate >= (finish ?? '') &&
-      // Of two that were finished on one day, the older is not the successor.
-      (isActive(other) || other.openedDate > (product.openedDate ?? '')) &&
-      isSameLine(other, product) &&
-      isSameShade(other, product),
+  return (
+    other.openedDate !== null &&
+    other.openedDate >= (finish ?? '') &&
+    // Of two that were finished on one day, the older is not the successor.
+    (isActive(other) || other.openedDate > (product.openedDate ?? ''))
   );
 }
 
 /**
  * The sealed one of the same shade that expires first, and has not yet. None once one has been
  * opened in its place.
- * @type {(products: Product[], product: Product, today: Day) => Product | undefined}
+ * @type {(products: Product[], product: Product, today: Day, vocabulary: Vocabulary) => Product | undefined}
  */
-export function nextToOpen(products, product, today) {
-  const next = othersOf(products, product).find(
-    (other) =>
-      isSameShade(other, product) &&
+export function nextToOpen(products, product, today, vocabulary) {
+  const matches = relativesOf(products, product, vocabulary).filter(isOfOneShade);
+  if (matches.some((match) => isSuccessor(match.product, product, today))) return undefined;
+  const sealed = matches.filter(
+    ({ product: other }) =>
+      isActive(other) &&
       other.state !== 'inUse' &&
       !other.openedDate &&
       (expiryOf(other) ?? today) >= today,
   );
-  return next && !hasSuccessor(products, product, today) ? next : undefined;
+  return sealed[0]?.product;
 }
 
 /**
- * The user's products of this type in the same swatch, and then in the same family, whatever the brand.
+ * The user's products of this type that are near in colour, the nearest first, whatever the brand.
  * @param {Product[]} products
  * @param {Pick<ProductFields, 'type' | 'name' | 'category' | 'swatch'> & { id: string }} product
- * @param {import('@/utils/product/typeWords').Vocabulary} vocabulary
+ * @param {Vocabulary} vocabulary
  */
 export function similarShades(products, product, vocabulary) {
-  const family = familyOf(product);
-  if (!family) return [];
   const typeOf = typesWith(vocabulary);
-  return withFirst(
+  const swatch = swatchOf(product);
+  return (swatch ? swatchesNear(swatch) : []).flatMap((near) =>
     products.filter(
       (other) =>
-        familyOf(other) === family &&
+        other.swatch === near &&
         other.id !== product.id &&
         isActive(other) &&
-        typeOf(other) === typeOf(product),
+        mayBeOneType(typeOf(other), typeOf(product)),
     ),
-    (other) => other.swatch === product.swatch,
   );
 }

@@ -38,6 +38,21 @@ export const familyOf = ({ swatch }) => FAMILY_OF.get(swatch) ?? null;
 export const swatchOf = ({ swatch }) =>
   FAMILY_OF.has(swatch) ? /** @type {Swatch} */ (swatch) : null;
 
+// The pairs that are at most 11.5 apart by CIEDE2000, the nearest first. A test holds this to the colours.
+const NEAR = `caramel-bronze beige-peach pinkNude-peach fuchsia-raspberry rose-dustyRose
+  cherry-brick ivory-beige scarlet-cherry ruby-brick brick-chestnut cherry-ruby
+  caramel-terracotta ruby-raspberry scarlet-terracotta ruby-wine honey-bronze
+  beige-honey wine-plum rose-hotPink pinkNude-dustyRose`;
+const NEAR_PAIRS = NEAR.split(/\s+/).map((pair) => /** @type {Swatch[]} */ (pair.split('-')));
+
+/** @type {(swatch: Swatch) => Swatch[]} Itself first. */
+export const swatchesNear = (swatch) => [
+  swatch,
+  ...NEAR_PAIRS.filter((pair) => pair.includes(swatch)).flatMap((pair) =>
+    pair.filter((other) => other !== swatch),
+  ),
+];
+
 /** @type {Family[]} */
 const SKIN = ['nude', 'brown'];
 /** @type {Family[]} */

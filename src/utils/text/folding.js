@@ -6,6 +6,12 @@ const NON_ASCII = /[^\0-\x7f]/;
 /** Chinese and Japanese leave no spaces, and Korean often leaves them out. */
 export const UNSPACED = /[\u1100-\u11ff\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
 
+/** The last character before Latin letters or digits give way to such a script, or the reverse. */
+export const SCRIPT_EDGE = new RegExp(
+  `[a-z](?=${UNSPACED.source})|\\d(?![号號호])(?=${UNSPACED.source})|${UNSPACED.source}(?=[a-z\\d])`,
+  'gi',
+);
+
 /**
  * Letters whose accent Unicode does not split off.
  * @type {Record<string, string>}

@@ -94,7 +94,10 @@ const dayIn = (label) => ({ [TODAY]: '2027-01-05' })[textIn(label)] ?? textIn(la
 
 /** What the open form shows, as a record. */
 function readScreen() {
-  const [category, kind] = wordsIn(first(KIND)).split(' · ');
+  // A colour without a type keeps the choices open.
+  const [category, kind] = chosenIn('Category')
+    ? [chosenIn('Category'), chosenIn('Type')]
+    : wordsIn(first(KIND)).split(' · ');
   const period = screen.queryAllByLabelText(/^\d+ months$/).find(isChecked);
   const photos = screen.UNSAFE_queryAllByType(Photo).filter(({ props }) => props.size === 88);
   const price = textIn('Price')?.replace('€', '');

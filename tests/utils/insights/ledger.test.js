@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
+import { duplicateGroups } from '@/utils/insights/duplicateShades';
 import { productsBehind, tallyOf } from '@/utils/insights/figures';
 import { ledgerOf, spanOf } from '@/utils/insights/ledger';
 import { chartedMonths, NO_MONTH } from '@/utils/insights/periods';
-import { duplicateGroups } from '@/utils/matching/duplicates';
 import { edited, marked, undone } from '@/utils/product/changes';
 import { CATEGORIES, STATES } from '@/utils/records/schema';
 import { format } from '../../support/english';
@@ -106,6 +106,8 @@ test('duplicates are the same, not the similar, and only what the user still has
     lipstick,
   );
   expect(duplicateGroups([...same, ...others])).toEqual([same]);
+  expect(duplicateGroups([lipstick({ state: 'inUse' }), ...same])).toEqual([]);
+  expect(duplicateGroups([lipstick({ shade: null }), lipstick({ shade: null })])).toEqual([]);
 });
 
 const ROW_ID = '3f0c1b1e-7a52-5c1d-9e44-0a1b2c3d4e5f';

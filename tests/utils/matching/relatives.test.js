@@ -35,8 +35,8 @@ test('the next to open is the sealed one of that shade that expires first, and i
     jar('next', { shade: 'No. 6', shelfLifeDate: '2028-01-01' }),
   );
   const mine = products.at(-1);
-  expect(nextToOpen(products, mine, TODAY).notes).toBe('next');
-  expect(othersOf(products, mine).map(({ notes }) => notes)).toEqual([
+  expect(nextToOpen(products, mine, TODAY, en).notes).toBe('next');
+  expect(othersOf(products, mine, en).map(({ notes }) => notes)).toEqual([
     'expired',
     'open',
     'next',
@@ -44,3 +44,17 @@ test('the next to open is the sealed one of that shade that expires first, and i
     'another shade',
   ]);
 });
+
+test('a product of no type has no similar shades', () => {
+  const products = shelfOf({ name: 'One', swatch: 'ruby' }, { name: 'Two', swatch: 'ruby' });
+  expect(similarShades(products, products[0], en)).toEqual([]);
+});
+
+test.each([{ shade: '120' }, { brand: null }])(
+  'a sealed one with %j is the next to open',
+  (sealed) => {
+    const jar = { brand: 'Maybelline', name: 'Fit Me', shade: '120 Classic Ivory' };
+    const products = shelfOf({ ...jar, ...sealed }, { ...jar, state: 'usedUp' });
+    expect(nextToOpen(products, products[1], TODAY, en)).toBe(products[0]);
+  },
+);

@@ -1,6 +1,9 @@
+import { colord, extend } from 'colord';
+import lab from 'colord/plugins/lab';
+
 import { SWATCH_COLORS } from '@/styles/swatches';
 import { words as en } from '@/utils/locale/en/words';
-import { FAMILY_NAMES, swatchesFor } from '@/utils/product/swatches';
+import { FAMILY_NAMES, swatchesFor, swatchesNear } from '@/utils/product/swatches';
 
 test('every swatch has a colour and a name, and a shade’s own family comes first', () => {
   const all = swatchesFor(FAMILY_NAMES, '', en);
@@ -10,4 +13,21 @@ test('every swatch has a colour and a name, and a shade’s own family comes fir
     'wine',
     'plum',
   ]);
+});
+
+test('swatches are near when their colours are, whatever their family', () => {
+  extend([lab]);
+  const all = Object.keys(SWATCH_COLORS);
+  for (const swatch of all) {
+    const distanceTo = (other) => colord(SWATCH_COLORS[swatch]).delta(SWATCH_COLORS[other]);
+    expect(swatchesNear(swatch).map(distanceTo)).toEqual(
+      all
+        .map(distanceTo)
+        .filter((distance) => distance <= 0.115)
+        .sort((a, b) => a - b),
+    );
+  }
+  expect(swatchesNear('ruby')).toContain('wine');
+  expect(swatchesNear('caramel')).not.toContain('ivory');
+  expect(swatchesNear('blue')).toEqual(['blue']);
 });

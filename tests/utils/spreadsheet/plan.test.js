@@ -49,7 +49,7 @@ test('a European list gives the same six with their types, and tells of its titl
   expect(placed(plan)).toMatchObject(SIX);
   expect(plan.products.map(({ type }) => type)).toEqual([
     'moisturiser',
-    'lip',
+    'lipstick',
     'sunscreen',
     'sunscreen',
     'mascara',

@@ -5,14 +5,16 @@ import { useLocale } from '@/components/ui/useLocale';
 
 /**
  * @param {{
- *   match: import('@/utils/matching/duplicates').Match, onSave: () => void, onCancel: () => void,
+ *   match: import('@/utils/matching/likeness').Match, onSave: () => void, onCancel: () => void,
  * }} props
  */
-export function DuplicateDialog({ match: { product, isSame }, onSave, onCancel }) {
+export function DuplicateDialog({ match: { product, grade }, onSave, onCancel }) {
   const { words } = useLocale();
+  const isSame = grade === 'same';
+  const title = product.shade ? words.form.duplicateTitle : words.form.duplicateProductTitle;
   return (
     <Dialog
-      title={isSame ? words.form.duplicateTitle : words.form.lookalikeTitle}
+      title={isSame ? title : words.form.lookalikeTitle}
       message={isSame ? words.form.duplicate : words.form.lookalike}
       confirm={{ label: words.actions.saveAnyway, onPress: onSave }}
       onCancel={onCancel}

@@ -1,18 +1,20 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 import { dotted, fullName } from '@/utils/locale/display';
-import { findOwned } from '@/utils/matching/duplicates';
+import { closestOf, findOwned } from '@/utils/matching/duplicates';
 import { expiryOf } from '@/utils/product/expiry';
 import { isActive, statusOf } from '@/utils/product/states';
 import { findById } from '@/utils/records/collection';
 
-/** @import { Match } from '@/utils/matching/duplicates' */
+/** @import { Match } from '@/utils/matching/likeness' */
+
+const MOST_UNFOLDED = 3;
 
 /**
  * It stays after a miss too, so that the form does not jump under the user's finger.
@@ -25,15 +27,18 @@ export function LookupBanner({ form: { id: ownId, lookup, draft } }) {
   const owned = useMemo(
     () =>
       barcode
-        ? findOwned(
-            products.filter(({ id }) => id !== ownId),
-            { barcode, brand, name },
+        ? closestOf(
+            findOwned(
+              products.filter(({ id }) => id !== ownId),
+              { barcode, brand, name },
+              words,
+            ),
           )
         : [],
-    [products, ownId, barcode, brand, name],
+    [products, ownId, barcode, brand, name, words],
   );
   if (!draft.barcode) return null;
-  if (owned.length > 0) return <OwnedBanner matches={owned} />;
+  if (owned.length > 0) return <OwnedBanner key={barcode} matches={owned} />;
   if (!kind || kind === 'owned') return null;
   return (
     <Banner
@@ -47,10 +52,11 @@ export function LookupBanner({ form: { id: ownId, lookup, draft } }) {
 
 /** @type {(listed: Match[], words: import('@/utils/locale/en/words').Words) => string} */
 function titleOf(listed, words) {
-  const sure = listed.filter(({ isSame }) => isSame).map(({ product }) => product);
-  const shades = [...new Set(sure.flatMap(({ shade }) => shade ?? []))].join(', ');
-  if (!listed.some(({ product }) => isActive(product))) return words.scan.ownedBefore(shades);
-  return sure.length > 0 ? words.scan.owned(shades) : words.scan.mayOwn;
+  const [{ grade, product }] = listed;
+  const shades = [...new Set(listed.map((match) => match.product.shade))];
+  if (grade === 'line') return words.scan.inShades(shades.length);
+  if (grade === 'likely') return isActive(product) ? words.scan.mayOwn : words.scan.mayHaveOwned;
+  return words.scan[isActive(product) ? 'owned' : 'ownedBefore'](shades.filter(Boolean).join(', '));
 }
 
 /**
@@ -62,16 +68,23 @@ function OwnedBanner({ matches }) {
   const { dispatch } = useNavigation();
   const today = useStore((state) => state.today);
   const locations = useStore((state) => state.locations);
-  const active = matches.filter(({ product }) => isActive(product));
-  const listed = active.length > 0 ? active : matches;
+  const [isUnfolded, setUnfolded] = useState(false);
+  const isOnShelf = isActive(matches[0].product);
+  const isLine = matches[0].grade === 'line';
+  const isFolded = !isUnfolded && matches.length > MOST_UNFOLDED;
+  const listed = isFolded ? matches.slice(0, isLine ? 0 : MOST_UNFOLDED - 1) : matches;
 
   /** @param {Match} match */
-  function linkTo({ product, isSame }) {
+  function linkTo({ product, grade }) {
     const location = isActive(product) && findById(locations, product.locationId);
     return {
       key: product.id,
       label: dotted(
-        isSame ? listed.length > 1 && product.shade : fullName(product),
+        grade === 'same'
+          ? matches.length > 1 && product.shade
+          : isLine && product.shade
+            ? product.shade
+            : fullName(product),
         words.states[statusOf(product)],
         isActive(product) &&
           expiryOf(product) &&
@@ -85,10 +98,15 @@ function OwnedBanner({ matches }) {
   return (
     <Banner
       glyph={CircleCheck}
-      tone={active.length > 0 ? 'accent' : 'neutral'}
-      title={titleOf(listed, words)}
-      message={active.length > 1 ? words.scan.onShelf(active.length) : undefined}
-      actions={listed.map(linkTo)}
+      tone={isOnShelf && !isLine ? 'accent' : 'neutral'}
+      title={titleOf(matches, words)}
+      message={
+        isOnShelf && !isLine && matches.length > 1 ? words.scan.onShelf(matches.length) : undefined
+      }
+      actions={[
+        ...listed.map(linkTo),
+        isFolded && { label: words.scan.showAll(matches.length), onPress: () => setUnfolded(true) },
+      ]}
     />
   );
 }

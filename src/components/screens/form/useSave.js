@@ -1,11 +1,13 @@
 import { useRef, useState } from 'react';
 
+import { useLocale } from '@/components/ui/useLocale';
 import { saveForm } from '@/services/products/editing';
 import { useStore } from '@/services/state/store';
-import { findDuplicate, isSameShade } from '@/utils/matching/duplicates';
+import { findDuplicate } from '@/utils/matching/duplicates';
+import { identityKey } from '@/utils/matching/identity';
 
 /** @import { Submission } from '@/services/products/editing' */
-/** @import { Match } from '@/utils/matching/duplicates' */
+/** @import { Match } from '@/utils/matching/likeness' */
 
 /**
  * Saving, with the duplicate warning before it and the reason after a failure.
@@ -13,6 +15,7 @@ import { findDuplicate, isSameShade } from '@/utils/matching/duplicates';
  * @param {() => void} onSaved
  */
 export function useSave(repurchased, onSaved) {
+  const { words } = useLocale();
   const [warning, setWarning] = useState(
     /** @type {{ duplicate: Match, submission: Submission } | null} */ (null),
   );
@@ -42,9 +45,10 @@ export function useSave(repurchased, onSaved) {
       const duplicate = findDuplicate(
         useStore.getState().products,
         submission.fields,
+        words,
         submission.saved,
       );
-      const isMeant = repurchased && isSameShade(repurchased, submission.fields);
+      const isMeant = repurchased && identityKey(repurchased) === identityKey(submission.fields);
       if (duplicate && !isMeant && !isBusy.current) setWarning({ duplicate, submission });
       else write(submission);
     },

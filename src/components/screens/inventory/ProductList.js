@@ -7,7 +7,7 @@ import { Fill } from '@/components/ui/layout';
 import { renderListScroll } from '@/components/ui/listScroll';
 import { space } from '@/styles/tokens';
 import { ResultBar } from './ResultBar';
-import { AllFinished, MoreMatches, NoMatches } from './ResultNotes';
+import { AllFinished, MoreMatches, NoMatches, SameType } from './ResultNotes';
 import { SwipeRow } from './SwipeRow';
 import { useLateSwipeable } from './useLateSwipeable';
 import { useMark } from './useMark';
@@ -28,7 +28,7 @@ const STAY_PUT = { disabled: true };
 /** The products that match. Rows are recycled, so that scrolling sets up no new gestures. */
 export function ProductList() {
   const results = useResults();
-  const { query, shown, among, hidden } = results;
+  const { query, shown, among, hidden, uncoloured, firstByType } = results;
 
   // The list works out a place for every row that it is given, before it shows any.
   const isFirstFrame = useDeferredValue(false, true);
@@ -43,9 +43,12 @@ export function ProductList() {
   const { Swipeable, noteTouch } = useLateSwipeable();
   const renderItem = useCallback(
     (/** @type {{ item: Product }} */ { item }) => (
-      <SwipeRow product={item} onOpen={openProduct} mark={mark} Swipeable={Swipeable} />
+      <>
+        {item === firstByType && <SameType />}
+        <SwipeRow product={item} onOpen={openProduct} mark={mark} Swipeable={Swipeable} />
+      </>
     ),
-    [openProduct, mark, Swipeable],
+    [openProduct, mark, Swipeable, firstByType],
   );
 
   return (
@@ -59,13 +62,15 @@ export function ProductList() {
         overrideProps={FIRST_PASS}
         drawDistance={DRAW_AHEAD}
         ListHeaderComponent={
-          shown.length > 0 && hidden > 0 ? <MoreMatches hidden={hidden} /> : null
+          shown.length > 0 && hidden + uncoloured > 0 ? (
+            <MoreMatches hidden={hidden} uncoloured={uncoloured} />
+          ) : null
         }
         ListEmptyComponent={
           among === 0 && !query.isFinished && !query.state ? (
             <AllFinished />
           ) : (
-            <NoMatches hidden={hidden} />
+            <NoMatches hidden={hidden} uncoloured={uncoloured} />
           )
         }
         contentContainerStyle={CONTENT}

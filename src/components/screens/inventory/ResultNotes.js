@@ -1,13 +1,23 @@
+import { styled } from 'styled-components/native';
+
 import { Shelf } from '@/components/product/Shelf';
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
+import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { changeQuery, NO_FILTERS, showOnly } from '@/services/state/inventoryQuery';
+import { space } from '@/styles/tokens';
+
+const Note = styled(Text)`
+  padding: ${space.xs}px ${space.lg}px ${space.sm}px;
+`;
 
 const clearFilters = () => changeQuery(NO_FILTERS);
 
-/** @param {{ hidden: number }} props How many products the search finds and the filters hide. */
-export function NoMatches({ hidden }) {
+/** @typedef {Pick<import('@/utils/inventory/query').Results, 'hidden' | 'uncoloured'>} Missed */
+
+/** @param {Missed} props */
+export function NoMatches({ hidden, uncoloured }) {
   const { words } = useLocale();
   return hidden > 0 ? (
     <Message title={words.inventory.hiddenTitle} message={words.inventory.hidden(hidden)}>
@@ -18,17 +28,38 @@ export function NoMatches({ hidden }) {
       />
     </Message>
   ) : (
-    <Message title={words.inventory.noMatchesTitle} message={words.inventory.noMatches}>
+    <Message
+      title={words.inventory.noMatchesTitle}
+      message={uncoloured > 0 ? words.inventory.uncoloured(uncoloured) : words.inventory.noMatches}
+    >
       <Button preset="secondary" label={words.inventory.showAll} onPress={() => showOnly({})} />
     </Message>
   );
 }
 
-/** @param {{ hidden: number }} props */
-export function MoreMatches({ hidden }) {
+/** @param {Missed} props */
+export function MoreMatches({ hidden, uncoloured }) {
   const { words } = useLocale();
   return (
-    <Button preset="plain" label={words.inventory.showHidden(hidden)} onPress={clearFilters} />
+    <>
+      {hidden > 0 && (
+        <Button preset="plain" label={words.inventory.showHidden(hidden)} onPress={clearFilters} />
+      )}
+      {uncoloured > 0 && (
+        <Note preset="small" color="muted">
+          {words.inventory.uncoloured(uncoloured)}
+        </Note>
+      )}
+    </>
+  );
+}
+
+export function SameType() {
+  const { words } = useLocale();
+  return (
+    <Note role="heading" aria-level={2} preset="label" color="muted">
+      {words.inventory.sameType}
+    </Note>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
+import { useLocale } from '@/components/ui/useLocale';
 import { markProduct, openInPlaceOf } from '@/services/products/marking';
 import { useStore } from '@/services/state/store';
 import { dismissToast } from '@/services/state/toasts';
@@ -12,12 +13,13 @@ import { fieldsFor, isActive } from '@/utils/product/states';
 
 /** Marks a product from its row. An ending offers in its toast what the product's page would. */
 export function useMark() {
+  const { words } = useLocale();
   const { navigate } = useNavigation();
   return useCallback(
     (/** @type {Product} */ product, /** @type {Mark} */ mark) => {
       if (isActive(fieldsFor(mark))) return markProduct(product.id, mark);
       const { products, today } = useStore.getState();
-      const next = nextToOpen(products, product, today);
+      const next = nextToOpen(products, product, today, words);
       if (next) {
         const onPress = () => openInPlaceOf(next.id, product);
         return markProduct(product.id, mark, { action: 'openNext', onPress });
@@ -32,6 +34,6 @@ export function useMark() {
         mark === 'usedUp' ? { action: 'buyAgain', onPress: buyAgain } : undefined,
       );
     },
-    [navigate],
+    [navigate, words],
   );
 }

@@ -12,7 +12,10 @@ export function useResults() {
   const products = useStore((state) => state.products);
   const today = useStore((state) => state.today);
   const query = useInventoryQuery();
-  const sorted = useMemo(() => sortProducts(products, query.sort), [products, query.sort]);
+  const sorted = useMemo(
+    () => sortProducts(products, query.sort, words.language),
+    [products, query.sort, words],
+  );
   return useMemo(
     () => ({ query, ...filterProducts(sorted, query, today, words) }),
     [sorted, query, today, words],

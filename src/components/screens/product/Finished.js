@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useMemo } from 'react';
 import { styled } from 'styled-components/native';
 
 import { Button } from '@/components/ui/Button';
@@ -80,7 +81,12 @@ function UsedUp({ product, next }) {
  */
 export function Finished({ product }) {
   const { words } = useLocale();
-  const next = useStore(({ products, today }) => nextToOpen(products, product, today));
+  const products = useStore((state) => state.products);
+  const today = useStore((state) => state.today);
+  const next = useMemo(
+    () => nextToOpen(products, product, today, words),
+    [products, product, today, words],
+  );
   return (
     <Stack gap="sm">
       {product.state === 'usedUp' ? (

@@ -43,7 +43,7 @@ export function Relatives({ product }) {
   const { words } = useLocale();
   const products = useStore((state) => state.products);
   const [others, similar] = useMemo(() => {
-    const same = othersOf(products, product);
+    const same = othersOf(products, product, words);
     return [same, similarShades(products, product, words).filter((other) => !same.includes(other))];
   }, [products, product, words]);
   return (

@@ -331,6 +331,10 @@ export const words = {
     noMatchesTitle: 'No matches',
     noMatches: 'Nothing that you own fits.',
     showAll: 'Show all products',
+    sameType: 'Of the same type',
+    /** @param {number} count */
+    uncoloured: (count) =>
+      `${products(count)} ${count === 1 ? 'has' : 'have'} no colour yet, and may fit too.`,
     /** @param {number} count */
     closeMatches: (count) => `No exact match. ${products(count)} spelt much like it:`,
     hiddenTitle: 'Hidden by your filters',
@@ -362,6 +366,11 @@ export const words = {
       failed: 'Could not check this barcode online',
     },
     mayOwn: 'You may already own this',
+    mayHaveOwned: 'You may have had this before',
+    /** @param {number} count */
+    inShades: (count) => `You have this in ${count === 1 ? 'one shade' : `${count} shades`}`,
+    /** @param {number} count */
+    showAll: (count) => `Show all ${count}`,
     /** @param {number} count */
     onShelf: (count) => `${grouped(count)} on your shelf`,
     /** @param {string | null} shade */
@@ -436,6 +445,7 @@ export const words = {
     /** @type {(field: string, cause: string) => string} */
     whichDay: (field, cause) => `Not saved yet. ${field}: ${cause}`,
     duplicateTitle: 'Duplicate shade',
+    duplicateProductTitle: 'Duplicate product',
     duplicate: 'You already have this product.',
     lookalikeTitle: 'Possible duplicate',
     lookalike: 'This looks like a product that you already have.',

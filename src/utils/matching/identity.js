@@ -1,0 +1,15 @@
+import { oncePerRecord } from '@/utils/oncePerRecord';
+import { nameKey } from '@/utils/text/folding';
+
+/** @import { Category, Product } from '@/utils/records/schema' */
+
+/**
+ * What tells one product from another. A scan knows less of it than the form does.
+ * @typedef {Pick<Product, 'brand' | 'name' | 'shade'>
+ *   & Partial<Pick<Product, 'barcode' | 'type' | 'swatch'>> & { category?: Category | null }} Identity
+ */
+
+/** Equal for those of one brand, name and shade, however these are spaced or punctuated. */
+export const identityKey = oncePerRecord((/** @type {Identity} */ { brand, name, shade }) =>
+  [brand, name, shade].map(nameKey).join('\n'),
+);

@@ -1,0 +1,130 @@
+// Pairs off the words of two products, forgiving spaces and typos. likeness.js judges what is left.
+import { oncePerRecord } from '@/utils/oncePerRecord';
+import { SCRIPT_EDGE, tellingWordsOf, UNSPACED } from '@/utils/text/folding';
+import { isOneTypoApart } from '@/utils/text/typos';
+
+/** @import { Identity } from './identity' */
+
+/** @typedef {{ text: string, field: 'brand' | 'name' | 'shade' }} Word */
+
+const SIZE = /(?<![\d.,])\d[\d.,]* ?(?:ml|g|gr|(?:fl\.? ?)?oz|pcs|毫升|克)(?![a-z])/gi;
+const SPF = /\b(spf|lsf|fps) (?=\d)/gi;
+
+/** @type {(text: string | null, field: Word['field']) => Word[]} */
+export const wordsIn = (text, field) =>
+  tellingWordsOf(
+    // In a shade, 5G is a code.
+    (field === 'name' ? text?.replace(SIZE, ' ').replace(SPF, '$1') : text)?.replace(
+      SCRIPT_EDGE,
+      '$& ',
+    ) ?? '',
+  ).map((word) => ({ text: word, field }));
+
+export const wordsOfProduct = oncePerRecord((/** @type {Identity} */ { brand, name, shade }) => [
+  ...wordsIn(brand, 'brand'),
+  ...wordsIn(name, 'name'),
+  ...wordsIn(shade, 'shade'),
+]);
+
+const lettersOf = oncePerRecord((/** @type {Identity} */ product) =>
+  wordsOfProduct(product)
+    .map(({ text }) => text)
+    .join(''),
+);
+
+/** One typo leaves the start or the end of a word as it was. */
+const endsOf = oncePerRecord((/** @type {Identity} */ product) =>
+  wordsOfProduct(product).flatMap(({ text, field }) => {
+    const length = Math.min(4, Math.max(2, (text.length - 1) >> 1));
+    return field === 'name' ? [[text.slice(0, length), text.slice(-length)]] : [];
+  }),
+);
+
+/** @type {(a: Identity, b: Identity) => boolean} */
+function isHalfIn(a, b) {
+  const [ends, letters] = [endsOf(a), lettersOf(b)];
+  const found = ends.filter(([start, end]) => letters.includes(start) || letters.includes(end));
+  return 2 * found.length >= ends.length;
+}
+
+/**
+ * A quick look that spares most pairs the pairing.
+ * @type {(a: Identity, b: Identity) => boolean}
+ */
+export const mayPair = (a, b) => isHalfIn(a, b) || isHalfIn(b, a);
+
+/**
+ * In a number, a code or a short word, another letter is another thing: NC20, vitamin C, AHA, 선크림.
+ * @type {(a: string, b: string) => boolean}
+ */
+const isMisspelt = (a, b) =>
+  isOneTypoApart(a, b) &&
+  !/\d/.test(a + b) &&
+  a.length + b.length >= (UNSPACED.test(a) ? 10 : a.length === b.length ? 8 : 5);
+
+/** @type {(word: Word, words: Word[]) => boolean} */
+function takeEqual({ text, field }, words) {
+  const index = words.findIndex((other) => other.text === text && other.field === field);
+  return index >= 0 && words.splice(index, 1).length > 0;
+}
+
+/** @type {(word: Word, words: Word[], isAlike: (a: string, b: string) => boolean) => boolean} */
+function takeRun(word, words, isAlike) {
+  for (let start = 0; start < words.length; start += 1) {
+    let text = '';
+    for (let end = start; end < words.length && text.length < word.text.length; end += 1) {
+      // 1 and 5 are not 15.
+      if (/\d$/.test(text) && /^\d/.test(words[end].text)) break;
+      text += words[end].text;
+      if (isAlike(text, word.text)) return words.splice(start, end - start + 1).length > 0;
+    }
+  }
+  return false;
+}
+
+/**
+ * Where a script has no spaces, one word can be part of another, whose rest is then a word of its own.
+ * @type {(part: Word, words: Word[]) => boolean}
+ */
+function takePart(part, words) {
+  if (part.text.length < 2 || !UNSPACED.test(part.text)) return false;
+  const index = words.findIndex(
+    ({ text }) =>
+      text.includes(part.text) && text.split(part.text).every((rest) => rest.length !== 1),
+  );
+  if (index < 0) return false;
+  const { text, field } = words[index];
+  words.splice(
+    index,
+    1,
+    ...text.split(part.text).flatMap((rest) => (rest ? { text: rest, field } : [])),
+  );
+  return true;
+}
+
+/**
+ * The surest first. Each takes a word's counterpart out of the other's words.
+ * @type {((word: Word, others: Word[]) => boolean)[]}
+ */
+const WAYS = [
+  // Within one field, so that a word which is in both names does not stand in for a shade.
+  takeEqual,
+  (word, others) => takeRun(word, others, (a, b) => a === b),
+  (word, others) => takeRun(word, others, isMisspelt),
+  takePart,
+];
+
+/**
+ * @param {Word[]} a
+ * @param {Word[]} b
+ * @returns {[Word[], Word[]]} What is left of each.
+ */
+export function unpaired(a, b) {
+  /** @type {[Word[], Word[]]} */
+  const sides = [[...a], [...b]];
+  for (const take of WAYS) {
+    sides[0] = sides[0].filter((word) => !take(word, sides[1]));
+    sides[1] = sides[1].filter((word) => !take(word, sides[0]));
+  }
+  return sides;
+}

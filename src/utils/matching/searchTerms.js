@@ -1,0 +1,80 @@
+import { foldLetters, SCRIPT_EDGE, tellingWordsOf, UNSPACED } from '@/utils/text/folding';
+import { asTyped, LETTERS_OR_NUMBER } from './searchText';
+
+/**
+ * One word of a search.
+ * @typedef {object} Term
+ * @property {string} word
+ * @property {RegExp} atStart It starts a word of the text.
+ * @property {RegExp} [whole] For a number: it is all of one.
+ * @property {(text: string, tags?: string) => boolean} isIn Anywhere in the text, or starting a tag.
+ */
+
+// "laroche" finds La Roche, and "romnd" finds rom&nd.
+const GAP = '(?: (?:and )?)?';
+const INITIALS = /(?<!\S)(?:[a-z][.·]){2,}[a-z]\.?(?!\S)/g;
+// In "dior999" and "999dior", but not in a code such as NC20.
+const NUMBER_EDGE = /[a-z]{3}(?=\d)|\d(?=[a-z]{3})/g;
+const SHORTEST_PIECE = 2;
+
+/** @type {(word: string, gap: string) => string} */
+const patternOf = (word, gap) =>
+  (word.match(LETTERS_OR_NUMBER) ?? [])
+    .map((piece) => (/\d/.test(piece) ? `0*${piece.replace(/\./g, '\\.')}` : [...piece].join(gap)))
+    .join(' ');
+
+/** @type {(word: string, isWhole?: boolean) => Term} */
+function spacedTerm(word, isWhole = false) {
+  const atStart = new RegExp(` ${patternOf(word, GAP)}${isWhole ? ' ' : ''}`);
+  // A number is never found inside another: 5 is not 2.5.
+  const isNumber = /^\d/.test(word);
+  const anywhere =
+    isNumber || isWhole ? atStart : new RegExp(`${atStart.source}|${patternOf(word, '')}`);
+  return {
+    word,
+    atStart,
+    whole: isNumber ? new RegExp(`${atStart.source} `) : undefined,
+    isIn: (text, tags) => anywhere.test(text) || (!!tags && atStart.test(tags)),
+  };
+}
+
+/**
+ * With no spaces to go by, it is found if it can be cut into pieces that all are: 迪奥 and 口红.
+ * @type {(run: string) => Term}
+ */
+function unspacedTerm(run) {
+  const letters = [...run].map(asTyped);
+  /** @type {(text: string, from: number, failed: Set<number>) => boolean} */
+  function isCovered(text, from, failed) {
+    if (from === letters.length) return true;
+    if (failed.has(from)) return false;
+    let piece = '';
+    for (let end = from + 1; end <= letters.length; end += 1) {
+      piece += letters[end - 1];
+      if (!text.includes(piece)) break;
+      // The last piece may still be on its way.
+      const isLongEnough = end - from >= SHORTEST_PIECE || end === letters.length;
+      if (isLongEnough && isCovered(text, end, failed)) return true;
+    }
+    failed.add(from);
+    return false;
+  }
+  const { word, atStart } = spacedTerm(letters.join(''));
+  /** @param {string} text */
+  const isIn = (text) =>
+    text.includes(letters[0]) && (atStart.test(text) || isCovered(text, 0, new Set()));
+  return { word, atStart, isIn: (text, tags = '') => isIn(text + tags) };
+}
+
+/** @type {(typed: string) => Term[]} */
+export function termsOf(typed) {
+  const text = foldLetters(typed);
+  const initials = text.match(INITIALS) ?? [];
+  const rest = text.replace(INITIALS, ' ').replace(SCRIPT_EDGE, '$& ').replace(NUMBER_EDGE, '$& ');
+  return [
+    ...initials.map((letters) => spacedTerm(letters.replace(/[.·]/g, ''), true)),
+    ...tellingWordsOf(rest).map((word) =>
+      UNSPACED.test(word) ? unspacedTerm(word) : spacedTerm(word),
+    ),
+  ];
+}

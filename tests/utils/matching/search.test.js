@@ -1,0 +1,99 @@
+import { filterProducts } from '@/utils/inventory/query';
+import { sortProducts } from '@/utils/inventory/sortOrders';
+import { words as en } from '@/utils/locale/en/words';
+import { loadWords } from '@/utils/locale/languages';
+import { product, TODAY } from '../../support/products';
+
+const search = (typed, fields, words = en) =>
+  filterProducts(
+    fields.map((one) => product({ category: 'makeup', ...one })),
+    { search: typed, state: null },
+    TODAY,
+    words,
+  );
+const names = ({ shown }) => shown.map(({ name }) => name);
+
+const DIOR = { brand: '迪奥', name: '烈艳蓝金口红', shade: '999' };
+const YSL = { brand: 'YSL', name: '小金条', shade: '21' };
+const KATE = { brand: 'ケイト', name: 'リップモンスター' };
+
+test.each([
+  ['dior999', { brand: 'Dior', name: 'Rouge', shade: '999' }],
+  ['fitme120', { name: 'Fit Me Foundation', shade: '120 Classic Ivory' }],
+  ['ysl小金条', YSL],
+  ['小金条21号', YSL],
+  ['迪奥口红', DIOR],
+  ['迪奥999', DIOR],
+  ['けいと', KATE],
+  ['ケイトリップ', KATE],
+  ...['독ㄷ', '도', '독도톤', '독도토너'].map((typed) => [typed, { name: '독도 토너' }]),
+  ['koerperoel', { name: 'Körperöl' }],
+  ['korperol', { name: 'Körperöl' }],
+  ['spf', { name: 'Anthelios', type: 'sunscreen', category: 'skincare' }],
+  ['Sephora', { channel: 'Sephora' }],
+  ['SE-88213', { orderNumber: 'SE-88213' }],
+])('%s finds %j, and not another', (typed, fields) => {
+  const others = [
+    { brand: '迪奥', name: '香水' },
+    { name: 'Fit Me', shade: '130' },
+    { name: '수분 크림' },
+  ];
+  expect(search(typed, [...others, fields])).toMatchObject({ shown: [fields], isExact: true });
+});
+
+test('an unspaced search finds by type too', async () =>
+  expect(
+    search(
+      '迪奥口红',
+      [{ brand: '迪奥', name: '烈艳蓝金', type: 'lipstick' }],
+      await loadWords('zh'),
+    ).shown,
+  ).toHaveLength(1));
+
+test.each([
+  ['M.A.C.', 'MAC'],
+  ['e.l.f.', 'e.l.f.'],
+])('%s finds only that brand', (typed, brand) => {
+  const others = ['Macadamia Oil', 'Self Tan', 'Mega Amber Cream', 'Eye Lift Fluid'];
+  const shelf = [...others.map((name) => ({ name })), { brand, name: 'Mine' }];
+  expect(names(search(typed, shelf))).toEqual(['Mine']);
+});
+
+test.each(['primer', 'lip gloss'])('%s is no foundation or lipstick', (typed) =>
+  expect(names(search(typed, [{ name: 'Foundation' }, { name: 'Lipstick' }]))).toEqual([]),
+);
+
+test('a whole number comes first', () =>
+  expect(
+    search(
+      'dior 001',
+      ['100', '001'].map((shade) => ({ brand: 'Dior', shade })),
+    ).shown[0].shade,
+  ).toBe('001'));
+
+test('those that only share the type come last', () => {
+  const found = search('mascara', [{ name: 'Sky High', type: 'mascara' }, { name: 'Big Mascara' }]);
+  expect([names(found), found.firstByType.name]).toEqual([['Big Mascara', 'Sky High'], 'Sky High']);
+});
+
+test('a search for a colour counts those that have none', () => {
+  const shelf = [
+    { name: 'Lipstick' },
+    { name: 'Stunna', type: 'lip' },
+    { name: 'Blush' },
+    { name: 'Lipstick', swatch: 'beige' },
+  ];
+  expect(search('red lipstick', shelf)).toMatchObject({ shown: [], uncoloured: 2 });
+  expect(search('lipstick', shelf).uncoloured).toBe(0);
+});
+
+test('Chinese names sort as they are read', () =>
+  expect(
+    names({
+      shown: sortProducts(
+        ['眼影', '安瓶', '唇釉'].map((name) => product({ name })),
+        'name',
+        'zh',
+      ),
+    }),
+  ).toEqual(['安瓶', '唇釉', '眼影']));
