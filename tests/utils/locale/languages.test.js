@@ -118,6 +118,31 @@ test.each([
   ]),
 );
 
+test.each([
+  ['Cuidado', 'Tirado', 'skincare', 'discarded'],
+  ['Aroma', 'Tirado', 'fragrance', 'discarded'],
+  ['Útiles', 'Tirado', 'tool', 'discarded'],
+  ['향', '보관 중', 'fragrance', 'idle'],
+  ['香り', 'お休み中', 'fragrance', 'idle'],
+])('%s and %s, as 0.2.0 exported them, still import', async (kind, status, category, state) =>
+  expect(await planOf(Buffer.from(`Name,Category,Status\nX,${kind},${status}\n`))).toMatchObject({
+    products: [{ category, state }],
+    problems: [],
+  }),
+);
+
+test.each([
+  ['de', /^1 Produkt läuft innerhalb von 30 Tagen ab/, 'Innerhalb von 30 Tagen'],
+  ['es', /^1 producto caduca en los próximos 30 días/, 'En los próximos 30 días'],
+  ['ja', /が1個、期限切れが0個/, '30日以内'],
+])('in %s, what expires tomorrow is not said to have 30 days', async (language, summary, group) => {
+  const { notifications, home } = await loadWords(language);
+  expect([notifications.summary(1, 0), home.groups.soon]).toEqual([
+    expect.stringMatching(summary),
+    group,
+  ]);
+});
+
 describe.each(LANGUAGE_CODES)('%s', (language) => {
   let words;
   beforeAll(async () => {

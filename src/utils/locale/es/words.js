@@ -33,7 +33,7 @@ const MARKED = {
   inUse: 'Has abierto',
   idle: 'Has pausado',
   usedUp: 'Has terminado',
-  discarded: 'Has tirado',
+  discarded: 'Has desechado',
   gaveAway: 'Has regalado',
 };
 const EACH = { D: 'al día', W: 'a la semana', M: 'al mes', Y: 'al año' };
@@ -67,7 +67,12 @@ export const words = {
     Insights: 'Análisis',
     Settings: 'Ajustes',
   },
-  categories: { skincare: 'Cuidado', makeup: 'Maquillaje', fragrance: 'Aroma', tool: 'Útiles' },
+  categories: {
+    skincare: 'Cuidado de la piel',
+    makeup: 'Maquillaje',
+    fragrance: 'Fragancia',
+    tool: 'Accesorios',
+  },
   ...types,
   sheetWords,
   families: {
@@ -121,14 +126,14 @@ export const words = {
     inUse: 'En uso',
     idle: 'En pausa',
     usedUp: 'Terminado',
-    discarded: 'Tirado',
+    discarded: 'Desechado',
     gaveAway: 'Regalado',
   },
   marks: {
     inUse: 'Abrir',
     idle: 'Pausar',
     usedUp: 'Terminado',
-    discarded: 'Tirar',
+    discarded: 'Desechar',
     gaveAway: 'Regalar',
   },
   tiers: {
@@ -138,7 +143,7 @@ export const words = {
     watch: 'Vigilar',
     safe: 'Bien',
     openUndated: 'Sin fecha de apertura',
-    undated: 'Cuenta al abrir',
+    undated: 'Empieza al abrirlo',
     noDate: 'Sin fecha',
   },
   units: { ml: 'ml', g: 'g', pcs: 'uds.' },
@@ -216,20 +221,20 @@ export const words = {
     restore: '¿Teléfono nuevo? Restaurar de iCloud',
   },
   home: {
-    title: 'Usa antes',
+    title: 'Qué usar primero',
     groups: {
-      soon: 'En 30 días',
+      soon: 'En los próximos 30 días',
       expired: 'Caducados',
       later: 'Más adelante',
       openUndated: 'Sin fecha de apertura',
-      undated: 'Cuentan al abrir',
+      undated: 'El plazo empieza al abrirlos',
       noDate: 'Sin fecha',
     },
     tierCount: (tier, count) => `${tier}: ${count}`,
     emptyTitle: 'Aún no hay productos',
     empty: 'Empieza por el que tengas más a mano. Son unos 15 segundos.',
     finishedTitle: 'No queda nada por terminar',
-    finished: 'Tus productos terminados están en Neceser.',
+    finished: 'Lo que has terminado o desechado está en Neceser, en Archivo.',
     unreadableTitle: (count) =>
       count === 1
         ? 'No se ha podido leer 1 registro'
@@ -259,7 +264,7 @@ export const words = {
     summary: (expiring, expired) =>
       expiring + expired === 0
         ? 'Todo en orden'
-        : `${counted(expiring, 'caduca', 'caducan')} en 30 días, ${counted(expired, 'caducado')}`,
+        : `${counted(expiring, 'producto caduca', 'productos caducan')} en los próximos 30 días y ${counted(expired, 'ya ha caducado', 'ya han caducado')}`,
     notice: {
       title: 'Sigue recibiendo tus avisos',
       body: 'Abre la app para que programe los siguientes.',
@@ -284,16 +289,16 @@ export const words = {
     count: (shown, all) => (shown === all ? products(all) : `${grouped(shown)} de ${grouped(all)}`),
     countFinished: (shown, all) =>
       shown === all
-        ? counted(all, 'terminado')
-        : `${grouped(shown)} de ${counted(all, 'terminado')}`,
+        ? counted(all, 'archivado')
+        : `${grouped(shown)} de ${counted(all, 'archivado')}`,
     owned: 'Los que tengo',
-    finished: 'Terminados',
+    finished: 'Archivo',
     allFinishedTitle: 'Tu neceser está vacío',
-    allFinished: 'Lo has terminado o tirado todo. Toca Terminados para verlo.',
-    select: 'Elegir',
+    allFinished: 'Lo has terminado o desechado todo. Toca Archivo para verlo.',
+    select: 'Seleccionar',
     selectAll: 'Todos',
     selectNone: 'Ninguno',
-    selected: (count) => counted(count, 'elegido'),
+    selected: (count) => counted(count, 'seleccionado'),
     outOfView: (count) => `${grouped(count)} sin mostrar`,
     someHidden: (count) => `Tu búsqueda o tus filtros ocultan ${grouped(count)}.`,
     onlyInView: (count) => `Solo lo que se ve (${grouped(count)})`,
@@ -375,13 +380,13 @@ export const words = {
     monthsSealed: (count) => `${months(count)} sin abrir`,
     today: 'Hoy',
     boughtToday: 'Comprado hoy',
-    finishedToday: 'Terminado hoy',
+    finishedToday: 'Finalizado hoy',
     priceHint: 'Por ejemplo, 12,50. Si fue un regalo, 0.',
     eachApart: 'Cada unidad se guarda como un producto, a este precio.',
     oneOpen:
       'Cada unidad se guarda como un producto, a este precio. Una queda abierta y el resto, sin abrir.',
     purchaseHint: 'Si la dejas vacía, el gasto cuenta el día en que lo añades.',
-    purchaseInNoMonth: 'Si lo dejas vacío, el precio no cuenta en ningún mes.',
+    purchaseInNoMonth: 'Si la dejas vacía, el precio no cuenta en ningún mes.',
     channelExample: 'La tienda o la web',
     madeOn: (day) => `Fabricado el ${day}`,
     isMadeOn: 'Es la fecha de fabricación',
@@ -426,7 +431,7 @@ export const words = {
       bought: 'Comprados',
       finished: 'Terminados',
       waste: 'Desperdicio',
-      discarded: 'Tirados',
+      discarded: 'Desechados',
       expired: 'Caducados que aún tienes',
       wastedEarlier: 'Caducados antes',
       recorded: 'Por estado',
@@ -542,7 +547,7 @@ export const words = {
     unsent: (count) =>
       `Cambios que no constan en iCloud y pueden perderse para siempre: ${grouped(count)}.`,
     unconfirmed: (count) =>
-      `Cambios en productos, ubicaciones o ajustes entregados a iCloud: ${grouped(count)}. La app no puede ver qué se subió, y un iCloud lleno no sube nada.`,
+      `Cambios en productos, lugares o ajustes entregados a iCloud: ${grouped(count)}. La app no puede ver qué se subió, y un iCloud lleno no sube nada.`,
     deleteCopyAction: 'Eliminar también la copia',
     keepCopyAction: 'Conservar la copia',
     about: 'Acerca de',
@@ -580,7 +585,7 @@ export const words = {
       `De una hoja de cálculo, se quita lo que la copia da por eliminado: ${products(count)}.`,
     known: (count) => `Ya los tienes: ${products(count)}.`,
     photos: (count) => `Con ${photos(count)}.`,
-    others: (count) => `Con otros registros, como ubicaciones: ${grouped(count)}.`,
+    others: (count) => `Con otros registros, como lugares: ${grouped(count)}.`,
     settings: 'También se restauran las horas de los avisos, la moneda y el idioma.',
     action: (count) => `Importar ${products(count)}`,
     photosAction: (count) => `Importar ${photos(count)}`,
@@ -630,7 +635,7 @@ export const words = {
       'Esta versión no sincroniza con iCloud. Para guardar una copia de tu colección, expórtala.',
   },
   sync: {
-    toggle: 'Copia en iCloud',
+    toggle: 'Sincronizar con iCloud',
     now: 'Sincronizar ahora',
     running: 'En curso…',
     last: 'Última sincronización',
@@ -670,7 +675,7 @@ export const words = {
     markedMany: (state, count) => `${MARKED[state]} ${products(count)}`,
     putBack: (count) => `Has recuperado ${products(count)}`,
     relocated: (count, location) => `Has movido ${products(count)} a ${location}`,
-    nothingChanged: 'Nada que cambiar: ya están así o están terminados.',
+    nothingChanged: 'Nada que cambiar: ya están así o están en el archivo.',
     partlyUndone: (count) =>
       `Deshecho, salvo ${counted(count, 'producto que ha', 'productos que han')} vuelto a cambiar.`,
     saved: (name) => `Guardado: ${name}`,
@@ -719,7 +724,7 @@ export const words = {
     openedAfterShelfLife: 'Se abrió después de su fecha de caducidad. Puedes guardarlo igualmente.',
     openedBeforeMade: 'Se abrió antes de fabricarse. Puedes guardarlo igualmente.',
     openedBeforePurchase: 'Se abrió antes de comprarse. Puedes guardarlo igualmente.',
-    openedAfterFinish: 'Se abrió después de terminarse. Puedes guardarlo igualmente.',
+    openedAfterFinish: 'Se abrió después de su fecha de fin. Puedes guardarlo igualmente.',
     checkDigit:
       'El dígito de control no coincide; quizá haya una cifra mal. Puedes guardarlo igualmente.',
     storageFull:

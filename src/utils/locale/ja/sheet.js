@@ -13,7 +13,7 @@ export const sheetWords = {
     price: '値段, 金額',
     channel: '店舗',
   },
-  categories: { makeup: 'メイクアップ, コスメ', fragrance: 'フレグランス' },
+  categories: { makeup: 'メイクアップ, コスメ', fragrance: '香り' },
   states: {
     unopened: 'ストック, 新品',
     inUse: '開封済み, 開封済',

@@ -52,7 +52,12 @@ export const words = {
   estimated: (text) => `${text}（目安）`,
 
   tabs: { Home: 'ホーム', Inventory: 'コスメ', Add: '追加', Insights: '分析', Settings: '設定' },
-  categories: { skincare: 'スキンケア', makeup: 'メイク', fragrance: '香り', tool: 'ツール' },
+  categories: {
+    skincare: 'スキンケア',
+    makeup: 'メイク',
+    fragrance: 'フレグランス',
+    tool: 'ツール',
+  },
   ...types,
   sheetWords,
   families: {
@@ -207,7 +212,7 @@ export const words = {
     tierCount: (tier, count) => `${tier}：${count}`,
     emptyTitle: 'まだコスメがありません',
     empty: '手元のひとつから始めましょう。15秒ほどで登録できます。',
-    finishedTitle: 'すべて使い切りました',
+    finishedTitle: '手持ちのコスメはありません',
     finished: '使い終えたものは「コスメ」にあります。',
     unreadableTitle: (count) => `${count}件の記録を読み取れません`,
     unreadableProduct: (name) => (name ? `コスメ：${name}` : '名前を読み取れないコスメ'),
@@ -235,7 +240,7 @@ export const words = {
     summary: (expiring, expired) =>
       expiring + expired === 0
         ? 'すべて問題なし'
-        : `30日以内に期限${expiring}点、期限切れ${expired}点`,
+        : `30日以内に期限を迎えるコスメが${expiring}個、期限切れが${expired}個あります`,
     notice: { title: 'お知らせを続けるには', body: 'アプリを開くと、次のお知らせを予約します。' },
     channel: '期限のお知らせ',
   },
@@ -276,7 +281,7 @@ export const words = {
     noMatchesTitle: '見つかりません',
     noMatches: '条件に合うコスメはありません。',
     showAll: 'すべて表示',
-    sameType: '同じ種類のアイテム',
+    sameType: '同じ種類のコスメ',
     uncoloured: (count) => `色が未設定の${count}点も当てはまるかもしれません。`,
     closeMatches: (count) => `完全一致なし。表記の近いもの${products(count)}：`,
     hiddenTitle: '絞り込みで隠れています',
@@ -305,7 +310,7 @@ export const words = {
     },
     mayOwn: 'すでに持っているかもしれません',
     mayHaveOwned: '以前持っていたかもしれません',
-    inShades: (count) => `このアイテムは${count}色持っています`,
+    inShades: (count) => `このコスメは${count}色持っています`,
     showAll: (count) => `${count}点すべて表示`,
     onShelf: (count) => `手持ち${products(count)}`,
     owned: (shade) => withShade('すでに持っています', shade),
@@ -354,20 +359,20 @@ export const words = {
     channelExample: 'お店やサイト',
     madeOn: (day) => `製造日 ${day}`,
     isMadeOn: 'これは製造日です',
-    keepsFor: '未開封で持つ期間',
+    keepsFor: '未開封でもつ期間',
     locationExample: '例：洗面所',
     calendar: {
       shelfLifeDate: '使用期限を選ぶ',
       openedDate: '開封日を選ぶ',
       purchaseDate: '購入日を選ぶ',
-      finishedDate: '終了日のカレンダー',
+      finishedDate: '終了日を選ぶ',
     },
     startsWhenOpened: '開封した日からカウントします。',
     needsOpenedDate: '開封済みですが、開封日がないと期限を数えられません。',
     check: (fields) => `まだ保存されていません。確認：${fields.join('、')}`,
     whichDay: (field, cause) => `まだ保存されていません。${field}：${cause}`,
     duplicateTitle: '同じ色があります',
-    duplicateProductTitle: '同じアイテムがあります',
+    duplicateProductTitle: '同じコスメがあります',
     duplicate: 'このコスメはすでに持っています。',
     lookalikeTitle: '重複かもしれません',
     lookalike: '手持ちのコスメとよく似ています。',
@@ -427,9 +432,9 @@ export const words = {
     byCategory: '内訳',
     share: (share, count) => `${Math.round(share * 100)}% · ${products(count)}`,
     noWaste: 'ロスなし',
-    noNewWaste: '新しいムダはなし',
+    noNewWaste: '新しいロスはなし',
     wastedEarlier: (count) =>
-      `以前に期限が切れた${products(count)}を処分しました。ムダには期限切れの時点で数えています`,
+      `以前に期限が切れた${products(count)}を処分しました。ロスには期限切れの時点で数えています`,
     flow: '出入り',
     times: (count) => `× ${grouped(count)}`,
     noDuplicates: '重複している色はありません。',
@@ -514,9 +519,9 @@ export const words = {
     privacy:
       'アプリが送信するのは、スキャンまたは入力したバーコードだけで、送信先はOpen Beauty Factsです。AndroidではGoogleのML Kitがバーコードを読み取ります。コスメと写真は、この端末と端末のバックアップにのみ保存されます（Androidのクラウドバックアップに写真は含まれません）。写真は位置情報を除いて保存します。',
     privacyWithPro:
-      'スキャンまたは入力したバーコードはOpen Beauty Factsに送信されます。購読を確認するRevenueCatには、ランダムなID、購入履歴、IPアドレス、端末の種類が送られ、コスメの内容は送られません。同期がオンの時は、コスメ、履歴、場所、写真をあなたのiCloudにコピーします。私たちは読めません。オフの時は、この端末と端末のバックアップにのみ保存されます。写真は位置情報を除いて保存します。',
+      'スキャンまたは入力したバーコードはOpen Beauty Factsに送信されます。サブスクリプションを確認するRevenueCatには、ランダムなID、購入履歴、IPアドレス、端末の種類が送られ、コスメの内容は送られません。同期がオンの時は、コスメ、履歴、場所、写真をあなたのiCloudにコピーします。私たちは読めません。オフの時は、この端末と端末のバックアップにのみ保存されます。写真は位置情報を除いて保存します。',
     terms:
-      '期限とリマインダーは入力内容から計算した目安で、安全性を保証するものではありません。パッケージの表示とご自身の判断を優先してください。',
+      '期限とお知らせは入力内容から計算した目安で、安全性を保証するものではありません。パッケージの表示とご自身の判断を優先してください。',
     credit:
       '商品名はOpen Beauty Factsのデータを、Open Database License（ODbL）に基づき利用しています。',
     creditLink: 'Open Beauty Facts',
@@ -538,7 +543,7 @@ export const words = {
     revived: (count) => `その後に削除した${products(count)}が戻ります。`,
     updated: (count) => `ファイルの方が新しい${products(count)}を更新します。`,
     removed: (count) =>
-      `表から取り込んだ${products(count)}は、バックアップでは削除済みのため削除します。`,
+      `表から読み込んだ${products(count)}は、バックアップでは削除済みのため削除します。`,
     known: (count) => `${products(count)}は登録済みです。`,
     photos: (count) => `写真${grouped(count)}枚を含みます。`,
     others: (count) => `保管場所など、ほかの記録${grouped(count)}件を含みます。`,
@@ -696,7 +701,7 @@ export const words = {
     languageFailed: '言語を読み込めませんでした。もう一度お試しください。',
     imported: (count) => `${products(count)}を読み込みました`,
     importedPhotos: (count) => `写真${grouped(count)}枚を読み込みました`,
-    importDone: '取り込みが完了しました',
+    importDone: '読み込みが完了しました',
     importPartlyUndone: (count) =>
       `元に戻しました。iCloudにもある、またはその後に変更された${products(count)}はそのままです。`,
     importFailed: '読み込みが中断されました。やり直しても重複はしません。',
@@ -747,7 +752,7 @@ export const words = {
       'このiCloudには、この端末が同期していたものとは別のコピーがあります。統合すると両方のコスメが残ります。選ぶまで何も送信しません。',
     cloudLooking: 'iCloudでデータを探しています。新しい端末では数分かかることがあります。',
     cloudNoCopy:
-      'このiCloudにコピーは見つかりませんでした。同じApple Accountか確認するか、書き出したファイルを取り込んでください。後から見つかれば復元します。',
+      'このiCloudにコピーは見つかりませんでした。同じApple Accountか確認するか、書き出したファイルを読み込んでください。後から見つかれば復元します。',
     cloudWaiting: (count) => `iCloudを待っています。残り${grouped(count)}件。`,
     cloudUnreadable: (count) =>
       `iCloudのファイル${grouped(count)}件が不完全か、新しいバージョンのものです。ほかは同期済みです。`,

@@ -14,8 +14,14 @@ export const sheetWords = {
     purchaseDate: '구입일, 구매일자',
     channel: '구입처',
   },
-  categories: { skincare: '기초', makeup: '색조', tool: '소품' },
-  states: { unopened: '새 제품', inUse: '개봉', usedUp: '다 씀, 사용 완료', discarded: '버림' },
+  categories: { skincare: '기초', makeup: '색조', fragrance: '향', tool: '소품' },
+  states: {
+    unopened: '새 제품',
+    inUse: '개봉',
+    idle: '보관 중',
+    usedUp: '다 씀, 사용 완료',
+    discarded: '버림',
+  },
   nothing: '없음',
   total: '합계, 총계',
 };
