@@ -92,6 +92,17 @@ test.describe('in Japanese', () => {
   });
 });
 
+test.describe('with a language and no region', () => {
+  test.use({ locale: 'ja' });
+
+  test('a price is in that language’s currency', async ({ app, page }) => {
+    await app.openWith();
+    await app.tap('手入力で追加');
+    await page.getByRole('button', { name: /^購入情報/ }).click();
+    await expect(app.button('通貨：JPY')).toBeVisible();
+  });
+});
+
 for (const locale of ['de-DE', 'es-ES', 'ko-KR']) {
   test.describe(`in ${locale} at 320 points`, () => {
     test.use({ locale, viewport: { width: 320, height: 568 } });

@@ -2,13 +2,14 @@ import currencies from 'country-to-currency';
 import { getLocales } from 'expo-localization';
 
 /**
- * A browser tells only its region, and only where its language names one.
+ * A browser tells only its region. Where no language names one, the first language's likeliest stands in.
  * @type {typeof import('./region').deviceCurrency}
  */
 export const deviceCurrency = () =>
   currencies[
     /** @type {keyof typeof currencies} */ (
-      getLocales().find(({ regionCode }) => regionCode)?.regionCode
+      getLocales().find(({ regionCode }) => regionCode)?.regionCode ??
+        new Intl.Locale(navigator.language).maximize().region
     )
   ] ?? null;
 

@@ -1,5 +1,6 @@
 import { readVolume } from '@/utils/input/numbers';
 import { inCurrency, readPrice } from '@/utils/input/price';
+import { readRelativeDate } from '@/utils/input/relativeDate';
 import { LIMITS } from '@/utils/limits';
 import { shelfMonthsOf, USUAL_SHELF_MONTHS } from '@/utils/product/expiry';
 import { FIELDS, fieldsWith } from '@/utils/product/fields';
@@ -7,7 +8,8 @@ import { finishDayOf } from '@/utils/product/finish';
 import { proposalFor, typeIn } from '@/utils/product/naming';
 import { isActive, openingAfter } from '@/utils/product/states';
 import { knownType, TYPES } from '@/utils/product/types';
-import { oneLine } from '@/utils/text/cleaning';
+import { oneLine, plainForm } from '@/utils/text/cleaning';
+import { foldLetters } from '@/utils/text/folding';
 
 /** @import { FieldWith } from '@/utils/product/fields' */
 /** @import { Day } from '@/utils/calendar/days' */
@@ -102,6 +104,22 @@ export function withChange(edits, change, shown) {
   if (change.locationId) next.newLocation = '';
   return next;
 }
+
+/**
+ * Settles text such as "yesterday" as what it meant on that day.
+ * @type {(edits: Edits, day: Day) => Edits}
+ */
+export const withDaysKept = (edits, day) => ({
+  ...edits,
+  ...Object.fromEntries(
+    fieldsWith('source').flatMap((field) => {
+      const entry = edits[field];
+      const meant =
+        typeof entry === 'string' && readRelativeDate(foldLetters(plainForm(entry)), day);
+      return meant ? [[field, { day: meant }]] : [];
+    }),
+  ),
+});
 
 /**
  * The name proposes the type and the category, where neither the user nor a stored product has set them.

@@ -53,13 +53,16 @@ function judge(stamp, source, today, order) {
   const [earliest, latest] = likelyDays(isPast, today);
 
   /** @param {Reading} reading */
-  const dayIn = ({ first, last }) => (isPast ? first : last);
+  const dayIn = ({ first, last }) => {
+    if (!isPast) return last;
+    return stamp.saysMonthEnd && first <= today ? (last < today ? last : today) : first;
+  };
   /** @param {Reading} reading */
   const isLikely = ({ first, last }) => last >= earliest && first <= latest;
   /** @type {(reading: Reading) => KnownDate} */
   const known = (reading) => ({
-    day: dayIn(reading),
-    ...(isMadeOn && { isMadeOn }),
+    day: plusMonths(dayIn(reading), stamp.keepsMonths ?? 0),
+    ...(isMadeOn && !stamp.keepsMonths && { isMadeOn }),
     ...(!isPast && !stamp.mark && reading.last < today && { ifMadeOn: reading.first }),
   });
   /** @param {Reading[]} readings */
@@ -89,6 +92,8 @@ function judge(stamp, source, today, order) {
     return YEAR_ALONE.test(digits) ? fail('monthMissing') : notADate(source);
   }
   if (mayBeBatchCode) return { ...fail('dateOrBatchCode'), choices };
+  if (stamp.mayBeLot)
+    return choices.length > 0 ? { ...fail('dateOrLot'), choices } : notADate(source);
   if (candidates.some(({ isUsual }) => isUsual)) {
     return choices.length === 1 ? ok(choices[0] ?? null) : { ...fail('dateAmbiguous'), choices };
   }

@@ -95,7 +95,9 @@ export function yearlessReadingsOf({ parts, isAsian }, today) {
       [year, year - 1]
         .map((candidate) => makeDay(candidate, found.month, found.date ?? 1))
         .find((candidate) => isDay(candidate) && candidate <= today);
-    return day ? { first: day, last: day, order, isUsual: true } : [];
+    if (!day) return [];
+    const end = makeDay(partsOf(day).year, found.month, lastDateOf(partsOf(day).year, found.month));
+    return { first: day, last: found.date ? day : end, order, isUsual: true };
   });
 }
 

@@ -18,6 +18,9 @@ import { monthNamed, patternFor } from './words';
  * @property {Mark | null} mark
  * @property {boolean} isAsian
  * @property {boolean} saysYearFirst
+ * @property {boolean} saysMonthEnd
+ * @property {boolean} mayBeLot It has the shape of a date, but is announced as a lot number.
+ * @property {number} [keepsMonths] How long after a made-on date the pack says that it keeps.
  */
 
 /** @type {Record<string, Role>} */
@@ -29,13 +32,20 @@ const ASIAN_SCRIPT = /[\u3040-\u30ff\u4e00-\u9fff\uac00-\ud7af]/;
 
 /** A lot number with the words that announce it. */
 const LOTS = new RegExp(
-  `${patternFor('lot')}(?:[ .:#°]|n[or]?(?![a-z])|number|code)*[a-z-]*\\d[a-z\\d-]*`,
+  `${patternFor('lot')}(?:[ .:#°]|n[or]?(?![a-z])|number|code)*[a-z-]*\\d[a-z\\d-]*((?:[/.]\\d+)*)`,
   'g',
 );
+const ORIGIN = new RegExp(patternFor('origin'), 'g');
+const MONTH_END = new RegExp(patternFor('monthEnd'));
+const SPAN = `(\\d{1,2}) ?(?:(${patternFor('year')})|${patternFor('month')}|${patternFor('periodMonths')})(?![a-z]| ?\\d{1,2}[月월])`;
+const MADE = new RegExp(patternFor('made'));
+const KEEPS = new RegExp(`(?:${patternFor('expiry')}[ :]*)+${SPAN}`);
+// The open jar's number, beside the date.
+const PERIOD = /(?<![^ ])\d{1,2}m(?![^ ])/;
 const FILLERS = new RegExp(patternFor('filler'), 'g');
 // Split by this, a stamp repeats: some text, an expiry mark or nothing, a made-on mark or nothing.
 const MARKS = new RegExp(`(${patternFor('expiry')})|(${patternFor('made')})`);
-const TOKEN = /(\d+)(?: ?([年月日년월일])|(st|nd|rd|th|er)(?![a-z]))?|[a-z]+|\S/g;
+const TOKEN = /(\d+)(?: ?([年月日号號년월일])|(st|nd|rd|th|er)(?![a-z]))?|[a-z]+|\S/g;
 const SEPARATOR = /[-/.,:;'’()_·・。、‐-―−年月日년월일]/;
 // "A83" and "38U60", but not a typo such as "15x".
 const CODE = /(?<!\S)(?=[a-z]*\d)(?!\d{1,2}[a-z](?!\S))[a-z\d]{3,}(?!\S)/g;
@@ -72,6 +82,9 @@ function datesIn(text) {
   const dates = [];
   /** @type {Mark | null} */
   let waiting = null;
+  // As in "03/28 EXP 03/26 MFG".
+  const allTrail =
+    /\d/.test(pieces[0]) && pieces.length > 4 && !/\d/.test(pieces[pieces.length - 1]);
   for (let index = 0; index < pieces.length; index += 3) {
     const [between = '', expiry, made] = pieces.slice(index, index + 3);
     const parts = partsIn(withoutCodes(between.replace(FILLERS, ' ')));
@@ -80,7 +93,8 @@ function datesIn(text) {
     const isDate = parts?.length !== 0;
     const isLast = !/\d/.test(pieces.slice(index + 3).join(''));
     /** @type {boolean} */
-    const trails = isDate && !waiting && (isLast || ASIAN_SCRIPT.test(expiry ?? made ?? ''));
+    const trails =
+      isDate && !waiting && (allTrail || isLast || ASIAN_SCRIPT.test(expiry ?? made ?? ''));
     if (isDate) dates.push({ parts, mark: trails ? next : waiting });
     waiting = trails ? null : next;
   }
@@ -93,7 +107,17 @@ function datesIn(text) {
  * @returns {Stamp | null} Null when no one date stands out.
  */
 export function readStamp(text) {
-  const stamp = text.replace(LOTS, ' ');
+  const bare = text.replace(ORIGIN, ' ').replace(PERIOD, ' ');
+  const lot = [...bare.matchAll(LOTS)].find(([, more]) => more)?.[0];
+  const rest = bare.replace(LOTS, ' ');
+  const mayBeLot = Boolean(lot) && !/\d/.test(rest);
+  const [keeps, amount, years] = (MADE.test(rest) && KEEPS.exec(rest)) || [];
+  const stamp = mayBeLot
+    ? String(lot).replace(/^\D+/, '')
+    : keeps
+      ? rest.replace(keeps, ' ')
+      : rest;
+
   const dates = datesIn(stamp);
   const [date, other] = dates.length > 1 ? dates.filter(({ mark }) => mark === 'expiry') : dates;
   if (!date?.parts || other) return null;
@@ -102,5 +126,8 @@ export function readStamp(text) {
     mark: date.mark,
     isAsian: ASIAN_SCRIPT.test(stamp),
     saysYearFirst: YEAR_FIRST_WORD.test(stamp),
+    saysMonthEnd: MONTH_END.test(stamp),
+    mayBeLot,
+    ...(keeps && date.mark === 'made' && { keepsMonths: Number(amount) * (years ? 12 : 1) }),
   };
 }

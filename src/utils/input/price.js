@@ -1,7 +1,8 @@
 import { LIMITS } from '@/utils/limits';
-import { decimalsOf, isCurrency } from '@/utils/money/currencies';
+import { decimalsOf, groupsWithPoint, isCurrency } from '@/utils/money/currencies';
 import { fail, ok } from '@/utils/result';
 import { plainForm } from '@/utils/text/cleaning';
+import { CURRENCY_WORDS, MULTIPLIERS, patternFor } from './words';
 
 /** @import { Failure, Result } from '@/utils/result' */
 
@@ -12,53 +13,78 @@ import { plainForm } from '@/utils/text/cleaning';
  * the first few.
  */
 const MARKS = new Map(
-  Object.entries({
-    '$ dollar dollars': 'USD CAD AUD NZD SGD HKD TWD MXN ARS CLP COP UYU BRL',
-    '¥': 'JPY CNY',
-    '元 块': 'CNY TWD HKD',
-    kr: 'SEK NOK DKK ISK',
-    rs: 'INR PKR LKR NPR',
-    '€ euro euros': 'EUR',
-    '£ £gb pound pounds': 'GBP',
-    '₩ 원 won': 'KRW',
-    '円 yen jp¥': 'JPY',
-    'rmb yuan cn¥': 'CNY',
-    'us$ $us': 'USD',
-    'c$ ca$ $ca': 'CAD',
-    'a$ au$': 'AUD',
-    nz$: 'NZD',
-    's$ sg$': 'SGD',
-    hk$: 'HKD',
-    nt$: 'TWD',
-    mx$: 'MXN',
-    r$: 'BRL',
-    'fr sfr': 'CHF',
-    '₹': 'INR',
-    '₽ руб': 'RUB',
-    '₺ tl': 'TRY',
-    '₴ грн': 'UAH',
-    '₪': 'ILS',
-    '₱': 'PHP',
-    '฿': 'THB',
-    '₫ đ': 'VND',
-    'zł zl': 'PLN',
-    'kč kc': 'CZK',
-    ft: 'HUF',
-    lei: 'RON',
-    rp: 'IDR',
-    rm: 'MYR',
-  }).flatMap(([marks, codes]) => marks.split(' ').map((mark) => [mark, codes.split(' ')])),
+  [
+    ...CURRENCY_WORDS,
+    ...Object.entries({
+      $: 'USD CAD AUD NZD SGD HKD TWD MXN ARS CLP COP UYU BRL',
+      '¥': 'JPY CNY',
+      kr: 'SEK NOK DKK ISK',
+      rs: 'INR PKR LKR NPR',
+      '€': 'EUR',
+      '£ £gb': 'GBP',
+      '₩': 'KRW',
+      'jp¥': 'JPY',
+      'cn¥': 'CNY',
+      'us$ $us': 'USD',
+      'c$ ca$ $ca': 'CAD',
+      'a$ au$': 'AUD',
+      nz$: 'NZD',
+      's$ sg$': 'SGD',
+      hk$: 'HKD',
+      nt$: 'TWD',
+      mx$: 'MXN',
+      r$: 'BRL',
+      'fr sfr': 'CHF',
+      '₹': 'INR',
+      '₽ руб': 'RUB',
+      '₺ tl': 'TRY',
+      '₴ грн': 'UAH',
+      '₪': 'ILS',
+      '₱': 'PHP',
+      '฿': 'THB',
+      '₫ đ': 'VND',
+      'zł zl': 'PLN',
+      'kč kc': 'CZK',
+      ft: 'HUF',
+      lei: 'RON',
+      rp: 'IDR',
+      rm: 'MYR',
+    }),
+  ].flatMap(([marks, codes]) => marks.split(' ').map((mark) => [mark, codes.split(' ')])),
 );
 const MOST_OFFERED = 8;
 
 // A mark, the number, the ",-" of a round price, and a mark.
-const PRICE = /^([a-z]+\.|[^\d\s.,]+)? ?([.,]?\d[\d.,'’ ]*?)(?:[.,][-–]?)? ?([^\d\s.,][^\d\s]*)?$/;
+const PRICE =
+  /^([a-z]+\/?\.|[^\d\s.,]+)? ?([.,]?\d[\d.,'’ ]*?)(?:[.,][-–]?)? ?([^\d\s.,][^\d\s]*)?$/;
 // India groups by two before the last three.
 const GROUPED = /^[1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\1)*\d{3}$/;
 
+const TAX = new RegExp(`\\(?${patternFor('tax')}\\)?`);
+const SIGNS = [...MULTIPLIERS.keys()].join('');
+const MULTIPLIED = new RegExp(`(?:\\d+(?:\\.\\d+)?[${SIGNS}] ?)+[\\d,]*`);
+const TERM = new RegExp(`([\\d.,]+)([${SIGNS}])?`, 'g');
+
+/** @param {string} text Such as 1만8천, or 1万8, in which a last digit counts in the next place down. */
+function multipliedOut(text) {
+  let [sum, place] = [0, 1];
+  for (const [, digits, sign] of text.matchAll(TERM)) {
+    place = MULTIPLIERS.get(sign) ?? (digits.length === 1 ? place / 10 : 1);
+    sum += Number(digits.replace(/,/g, '')) * place;
+  }
+  return String(Number(sum.toFixed(2)));
+}
+
 /** @param {string} typed */
 function split(typed) {
-  const text = plainForm(typed);
+  const text = plainForm(typed.slice(0, LIMITS.notes))
+    .replace(TAX, '')
+    .replace(/^(¥[\d, ]+)[-–]$/, '$1')
+    .replace(MULTIPLIED, multipliedOut)
+    // 99块9, 12€50 and 12'50 have their cents after the sign.
+    .replace(/^(\d+)([块元€])(\d\d?)毛?$/, '$1.$3$2')
+    .replace(/(\d)['’](\d\d?)(?!\d)/, '$1.$2')
+    .trim();
   const [, before, digits, after] = (text.length <= LIMITS.shortText && PRICE.exec(text)) || [];
   const marks = [before, after].flatMap((mark) => mark?.replace(/\.$/, '') ?? []);
   return { text, digits, marks };
@@ -71,7 +97,9 @@ const meaningsOf = (mark) => MARKS.get(mark) ?? [mark.toUpperCase()].filter(isCu
 function readAmount(digits, currency) {
   const decimals = decimalsOf(currency);
   const isGrouped = GROUPED.test(digits);
-  if (isGrouped && decimals === 3 && /^\d+[.,]\d+$/.test(digits))
+  // In dinars either mark may be a decimal one, and in dollars 12.999 is as likely a typo for 12.99.
+  const doubtful = decimals === 3 ? '.,' : groupsWithPoint(currency) ? '' : '.';
+  if (isGrouped && [...doubtful].includes(digits.replace(/\d/g, '')))
     return fail('priceAmbiguous', digits);
 
   const [, units = digits, mark = '', fraction = ''] =
@@ -95,7 +123,7 @@ function readAmount(digits, currency) {
  */
 export function readPrice(typed, usualCurrency) {
   const { text, digits, marks } = split(typed);
-  if (!text) return ok(null);
+  if (!plainForm(typed)) return ok(null);
   if (/^\D*[-−–]\D*\d/.test(text)) return fail('priceNegative');
   if (!digits) return fail('notAPrice');
 

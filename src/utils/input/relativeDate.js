@@ -3,8 +3,20 @@ import { NUMBER_WORDS, patternFor } from './words';
 
 /** @import { Day } from '@/utils/calendar/days' */
 
-const TODAY = new RegExp(`^${patternFor('today')}$`);
-const YESTERDAY = new RegExp(`^${patternFor('yesterday')}$`);
+/** Each with how many days and months ago it is. */
+const NAMED = /** @type {const} */ ([
+  ['today', 0, 0],
+  ['yesterday', 1, 0],
+  ['dayBeforeYesterday', 2, 0],
+  ['lastWeek', 7, 0],
+  ['lastMonth', 0, 1],
+  ['lastYear', 0, 12],
+]).map(([meaning, days, months]) => ({
+  pattern: new RegExp(`^${patternFor(meaning)}$`),
+  days,
+  months,
+}));
+const HALF_YEAR = new RegExp(patternFor('halfYear'));
 
 const UNITS = /** @type {const} */ (['day', 'week', 'month', 'year']).map(
   (unit) => `(${patternFor(unit)})`,
@@ -21,10 +33,11 @@ const AGO = [
  * @returns {Day | null}
  */
 export function readRelativeDate(text, today) {
-  if (TODAY.test(text)) return today;
-  if (YESTERDAY.test(text)) return plusDays(today, -1);
+  const named = NAMED.find(({ pattern }) => pattern.test(text));
+  if (named) return plusMonths(plusDays(today, -named.days), -named.months);
+  const span = text.replace(HALF_YEAR, '6 months');
   const [, amount, days, weeks, months] =
-    AGO.map((pattern) => pattern.exec(text)).find(Boolean) ?? [];
+    AGO.map((pattern) => pattern.exec(span)).find(Boolean) ?? [];
   if (!amount) return null;
   const count =
     Math.max(...NUMBER_WORDS.map((words) => words.indexOf(amount))) + 1 || Number(amount);

@@ -42,14 +42,21 @@ const PACKS_ONLY = [
 
 const ALL = [...Object.values(LANGUAGES).map(({ input }) => input), ...PACKS_ONLY];
 
-/** @param {keyof InputWords} meaning */
+/** @typedef {'currencies' | 'multipliers'} Table */
+
+/** @param {Exclude<keyof InputWords, Table>} meaning */
 const entriesFor = (meaning) => ALL.flatMap((words) => words[meaning] ?? []);
 
 /**
  * A pattern for this meaning in any language.
- * @param {Exclude<keyof InputWords, 'monthNames' | 'numbers'>} meaning
+ * @param {Exclude<keyof InputWords, 'monthNames' | 'numbers' | Table>} meaning
  */
 export const patternFor = (meaning) => `(?:${entriesFor(meaning).join('|')})`;
+
+export const CURRENCY_WORDS = ALL.flatMap(({ currencies = {} }) => Object.entries(currencies));
+export const MULTIPLIERS = new Map(
+  ALL.flatMap(({ multipliers = {} }) => Object.entries(multipliers)),
+);
 
 export const NUMBER_WORDS = entriesFor('numbers').map((words) => words.split(' '));
 

@@ -18,8 +18,8 @@ import { zh } from './zh';
  */
 
 /**
- * How dates and amounts are typed or printed. All but `monthNames` and `numbers` are regular expressions,
- * for text in lower case. Dates are matched without their accents.
+ * How dates and amounts are typed or printed. All but `monthNames`, `numbers` and the two tables are regular
+ * expressions, for text in lower case. Dates are matched without their accents.
  * @typedef {object} InputWords
  * @property {string} [monthNames] Twelve, with "/" between the spellings of one.
  * @property {string[]} [numbers] Each counts up from one.
@@ -29,6 +29,13 @@ import { zh } from './zh';
  * @property {string[]} [lot] What announces a lot number.
  * @property {string} [today]
  * @property {string} [yesterday]
+ * @property {string} [dayBeforeYesterday]
+ * @property {string} [lastWeek]
+ * @property {string} [lastMonth]
+ * @property {string} [lastYear]
+ * @property {string} [halfYear]
+ * @property {string} [monthEnd] As in "end of November". It must be a filler too.
+ * @property {string} [origin] Where it was made, which says nothing of when.
  * @property {string} [day] This and the next six make up "about 3 months ago".
  * @property {string} [week]
  * @property {string} [month]
@@ -41,6 +48,9 @@ import { zh } from './zh';
  * @property {string} [ml]
  * @property {string} [g]
  * @property {string} [pcs]
+ * @property {Record<string, string>} [currencies] The codes that each group of words can mean.
+ * @property {Record<string, number>} [multipliers] As in 3만.
+ * @property {string} [tax] What says that a price includes it.
  * @property {string} [without] In a name, before what the product lacks.
  * @property {string} [free] After it.
  * @property {string} [with] Before what it comes with.

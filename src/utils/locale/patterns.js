@@ -11,3 +11,6 @@ export const word = (...patterns) => `(?<![a-z])(?:${patterns.join('|')})(?![a-z
 
 /** "Antes de" and "jusqu'au" must take their last word along, or it would read as a Canadian month. */
 export const PREPOSITIONS = "(?:[ '’]+(?:de|del|du|di|al|au|el|il|le|la|fin|fine|finales))*";
+
+export const DOLLARS = 'USD CAD AUD NZD SGD HKD TWD';
+export const PESOS = 'MXN ARS CLP COP UYU DOP PHP CUP';

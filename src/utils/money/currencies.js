@@ -28,3 +28,10 @@ export const isCurrency = (code) => DECIMALS.has(code ?? '');
 
 /** @param {string} currency */
 export const decimalsOf = (currency) => DECIMALS.get(currency) ?? 2;
+
+const GROUPED_WITH_POINT =
+  'ARS BAM BOB BRL COP CRC CZK DKK EUR HUF IDR NOK PLN RON RSD RUB SEK TRY UAH UYU VES';
+
+/** @param {string} currency Whether 1.299 of it can only be thousands. */
+export const groupsWithPoint = (currency) =>
+  decimalsOf(currency) === 0 || GROUPED_WITH_POINT.includes(currency);

@@ -9,6 +9,7 @@ import {
   restart,
   tap,
   type,
+  wait,
 } from '../../support/app';
 import { productReminders } from '../../support/device';
 import { disk } from '../../support/fakeStorage';
@@ -62,4 +63,13 @@ test('a printed date replaces the estimate', async () => {
   await tap('Save');
   expect(stored()).toMatchObject({ madeDate: null, shelfLifeDate: '2029-03-01' });
   expect(screen.queryByText(/estimated/)).toBeNull();
+});
+
+test('“today”, typed before midnight and saved after it, is the day that was shown', async () => {
+  jest.setSystemTime(new Date(2027, 0, 5, 23, 58));
+  await launchWith();
+  await fillForm({ Name: 'Balm', 'Period after opening': '6', 'Opened date': 'today' });
+  await wait(3 * 60_000);
+  await tap('Save');
+  expect(disk.all('product')).toMatchObject([{ openedDate: '2027-01-05' }]);
 });

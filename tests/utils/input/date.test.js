@@ -103,7 +103,7 @@ describe('a shelf-life date', () => {
       'no such day': ['2028-02-30', '20270229', '31 April 2028', '13/2028', '00/2028'],
       'not a date, perhaps a batch code': [
         ...['A83', '38U60', 'soon', 'EXP', '12345', '7', '2208-03-15', '<b>', '🙂', '5002', '9510'],
-        ...['B150328', 'LOT 150328', 'jui 2028', '2028 03 15x', '03/28 12M', '150328 MFG 03/26'],
+        ...['B150328', 'LOT 150328', 'jui 2028', '2028 03 15x', '150328 MFG 03/26'],
       ],
       'Add the month': ['2028', 'EXP 2028'],
       'Add the year': ['15 Mar', '3月28日', 'December'],
@@ -286,4 +286,44 @@ describe('the user’s own date', () => {
     expect(opened('2021')).toMatchObject({ ok: false, choices: ['2021-01-01'] });
     expect(opened('2028').choices).toBeUndefined();
   });
+});
+
+describe('as natives and their packs write it', () => {
+  test.each(
+    rows({
+      '2028-03-31': [
+        '03/28 EXP 03/26 MFG',
+        'EXP 03/28 12M',
+        '03/2028 Made in France',
+        'Made in South Korea EXP 03/28',
+        '2028年3月末',
+      ],
+      '2028-03-01': ['MFG 03/26 best before 24 months', 'Mfd 03/26 shelf life: 2 years'],
+      '2029-03-15': ['生产日期20260315 保质期3年', '保质期：36个月 生产日期：2026年3月15日'],
+      '2028-03-15': ['2028年3月15号', '生产日期26年3月15日 有效期28年3月15日'],
+    }),
+  )('a pack’s %j is %s, and no estimate', (text, day) =>
+    expect(readDate(text, 'printed', TODAY).value).toEqual({ day }),
+  );
+
+  test('a lot number that looks like a date is asked about', () =>
+    expect(shelfLife('LOT 15/03/2028')).toMatchObject({ ok: false, choices: ['2028-03-15'] }));
+
+  test.each(
+    rows({
+      '2026-12-15': ['12月15号', 'el 15 de diciembre'],
+      '2027-01-03': ['前天', '一昨日', '그저께', 'vorgestern', 'anteayer'],
+      '2026-12-05': ['last month', '上个月', '先月', '지난달', 'el mes pasado', 'letzten Monat'],
+      '2026-07-05': ['半年前', 'hace medio año', 'vor einem halben Jahr', '반년 전'],
+      '2026-12-29': ['last week', 'letzte Woche', '일주일 전'],
+      '2026-11-30': [
+        'end of November',
+        'Ende November',
+        'a finales de noviembre',
+        '11月底',
+        '11월 말',
+      ],
+      '2027-01-05': ['end of January'],
+    }),
+  )('an opened %j is %s', (text, value) => expect(opened(text)).toEqual({ ok: true, value }));
 });

@@ -102,3 +102,25 @@ test.each([
   { price: '1e3', currency: 'EUR' },
   { price: '12.50', currency: null },
 ])('a stored price of %j reads as none', (fields) => expect(priceOf(fields)).toBeNull());
+
+test.each([
+  ['3만원', 'EUR', '30000 KRW'],
+  ['1만8천원', 'EUR', '18000 KRW'],
+  ['1만 8,500원', 'EUR', '18500 KRW'],
+  ['1.5만원', 'EUR', '15000 KRW'],
+  ['1万円', 'EUR', '10000 JPY'],
+  ['1万2', 'CNY', '12000.00 CNY'],
+  ['1,980円(税込)', 'EUR', '1980 JPY'],
+  ['¥1,980-', 'JPY', '1980 JPY'],
+  ['99块9', 'CNY', '99.90 CNY'],
+  ['人民币128', 'EUR', '128.00 CNY'],
+  ['350 pesos', 'MXN', '350.00 MXN'],
+  ['S/ 45.90', 'EUR', '45.90 PEN'],
+  ['S/. 45.90', 'EUR', '45.90 PEN'],
+  ["12'50", 'EUR', '12.50 EUR'],
+  ['12.999', 'USD', undefined],
+  ['12,999', 'USD', '12999.00 USD'],
+])('%s, where %s is usual, is %s', (typed, usual, expected) => {
+  const { value } = readPrice(typed, usual);
+  expect(value && `${value.price} ${value.currency}`).toBe(expected);
+});

@@ -3,7 +3,14 @@ import { useState } from 'react';
 import { useDefaultCurrency } from '@/components/product/hooks';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
-import { asShown, composeDraft, differingFields, draftOf, withChange } from '@/utils/form/draft';
+import {
+  asShown,
+  composeDraft,
+  differingFields,
+  draftOf,
+  withChange,
+  withDaysKept,
+} from '@/utils/form/draft';
 import { readDraft } from '@/utils/form/reading';
 import { creditsOf, filledIn, isStillNamed, sourcesOf, withSource } from '@/utils/form/sources';
 import { useBarcodeLookup } from './useBarcodeLookup';
@@ -22,6 +29,12 @@ export function useDraft({ id, saved, params, resumed, isTypingBarcode }) {
   const locations = useStore((state) => state.locations);
   const usualCurrency = useDefaultCurrency();
   const [edits, setEdits] = useState(resumed?.edits ?? {});
+  // "Today", typed before midnight and saved after it, stays the day that the form showed.
+  const [editedOn, setEditedOn] = useState(today);
+  if (editedOn !== today) {
+    setEditedOn(today);
+    setEdits((current) => withDaysKept(current, editedOn));
+  }
   const [sourceIds, setSourceIds] = useState(
     resumed?.sourceIds ?? { again: params.againId, haul: params.haulId },
   );

@@ -687,6 +687,7 @@ export const words = {
     dateAmbiguous: 'Das lässt sich verschieden lesen. Welcher Tag ist gemeint?',
     dateUnsure: 'Ist es dieser Tag? Tippe ihn an oder schreib das Jahr aus.',
     dateOrBatchCode: 'Vier Ziffern können eine Chargennummer sein. Ist es das Datum, tippe es an.',
+    dateOrLot: 'Das ist als Charge bezeichnet. Ist es das Datum, tippe es an.',
     dateFarOff: 'Das liegt über 10 Jahre entfernt. Wenn es stimmt, tippe es an.',
     dateInFuture: 'Dieser Tag liegt in der Zukunft.',
     pao: (most) => `Gib 1 bis ${most} ganze Monate ein.`,

@@ -1,4 +1,4 @@
-import { word } from '@/utils/locale/patterns';
+import { DOLLARS, word } from '@/utils/locale/patterns';
 import { words } from './words';
 
 /** @type {import('@/utils/locale/languages').Language} */
@@ -14,11 +14,28 @@ export const en = {
         'use (?:by|before)',
         'best (?:by|before)',
         'until',
+        'shelf life',
         'b\\.? ?b\\.?(?: ?[ed])?',
       ),
     ],
     made: [word('mf[gd]', 'manufactur(?:ed?|ing)', 'made', 'prod(?:uced|uction)?', 'pd', 'dom')],
-    filler: [word('date(?: d[ei])?', 'dt', 'end', 'of', 'on', 'opened', 'lot')],
+    filler: [
+      word(
+        'date(?: d[ei])?',
+        'dt',
+        'end',
+        'late',
+        'early',
+        'start',
+        'beginning',
+        'the',
+        'in',
+        'of',
+        'on',
+        'opened',
+        'lot',
+      ),
+    ],
     lot: [word('lot', 'batch')],
     today: 'today',
     yesterday: 'yesterday',
@@ -37,5 +54,22 @@ export const en = {
     without: 'no|non|without|sans',
     free: 'free',
     with: 'with|avec',
+    dayBeforeYesterday: '(?:the )?day before yesterday',
+    lastWeek: 'last week',
+    lastMonth: 'last month',
+    lastYear: 'last year',
+    halfYear: 'half a year',
+    monthEnd: word('end', 'late'),
+    origin:
+      'made in (?!jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z](?:[a-z.]| (?!exp|mf|lot|b.?b|use|best)(?=[a-z]))*',
+    currencies: {
+      'dollar dollars': DOLLARS,
+      'euro euros': 'EUR',
+      'pound pounds': 'GBP',
+      won: 'KRW',
+      yen: 'JPY',
+      'rmb yuan': 'CNY',
+    },
+    tax: 'incl?\\.? (?:vat|tax)',
   },
 };

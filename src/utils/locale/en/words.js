@@ -804,6 +804,7 @@ export const words = {
     dateAmbiguous: 'This can be read in more than one way. Which is it?',
     dateUnsure: 'Is this the day? Tap it, or write the year in full.',
     dateOrBatchCode: 'Four digits can be a batch code. If this is the date, tap it.',
+    dateOrLot: 'This is marked as a lot number. If it is the date, tap it.',
     dateFarOff: 'That is more than 10 years from today. If it is right, tap it.',
     dateInFuture: 'That day is in the future.',
     /** @param {number} most */

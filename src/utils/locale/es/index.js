@@ -1,4 +1,4 @@
-import { PREPOSITIONS, word } from '@/utils/locale/patterns';
+import { DOLLARS, PESOS, PREPOSITIONS, word } from '@/utils/locale/patterns';
 
 /** @type {import('@/utils/locale/languages').Language} */
 export const es = {
@@ -12,7 +12,15 @@ export const es = {
     ],
     made: [word('fab(?:ricado|ricacion)?', 'elab(?:orado)?') + PREPOSITIONS],
     filler: [
-      word('fecha(?: d[ei])?', 'del', '(?:usar|utilizar|consumir)(?:e|si)?', 'preferentemente'),
+      word(
+        'fecha(?: d[ei])?',
+        'del',
+        'el',
+        'en',
+        '(?:a )?(?:fin(?:al)?es|principios)(?: de)?',
+        '(?:usar|utilizar|consumir)(?:e|si)?',
+        'preferentemente',
+      ),
     ],
     lot: [word('lote')],
     today: 'hoy',
@@ -28,5 +36,18 @@ export const es = {
     pcs: 'uds?|unidades',
     without: 'sin',
     with: 'con',
+    dayBeforeYesterday: 'anteayer|antes de ayer|antier',
+    lastWeek: '(?:la )?semana pasada',
+    lastMonth: '(?:el )?mes pasado',
+    lastYear: '(?:el )?ano pasado',
+    halfYear: 'medio ano',
+    monthEnd: word('fin(?:al)?es'),
+    origin: '(?:hecho|fabricado) en (?!ene|feb|mar|abr|may|jun|jul|ago|sep|oct|nov|dic)[a-z]+',
+    currencies: {
+      'peso pesos': PESOS,
+      'dólar dólares dolar dolares': DOLLARS,
+      's/ sol soles': 'PEN',
+    },
+    tax: 'iva incl(?:uido|\\.)?',
   },
 };

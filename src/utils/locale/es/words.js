@@ -699,6 +699,7 @@ export const words = {
     dateAmbiguous: 'Se puede leer de varias formas. ¿Cuál es?',
     dateUnsure: '¿Es este día? Tócalo o escribe el año completo.',
     dateOrBatchCode: 'Cuatro cifras pueden ser un lote. Si es la fecha, tócala.',
+    dateOrLot: 'Figura como número de lote. Si es la fecha, tócala.',
     dateFarOff: 'Está a más de 10 años de hoy. Si es correcta, tócala.',
     dateInFuture: 'Ese día aún no ha llegado.',
     pao: (most) => `Escribe de 1 a ${most} meses enteros.`,

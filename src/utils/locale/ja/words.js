@@ -658,6 +658,7 @@ export const words = {
     dateAmbiguous: '読み方が複数あります。どれですか？',
     dateUnsure: 'この日ですか？ タップするか、年を4桁で入力してください。',
     dateOrBatchCode: '4桁はロット番号かもしれません。日付ならタップしてください。',
+    dateOrLot: 'ロット番号と書かれています。日付ならタップしてください。',
     dateFarOff: '今日から10年以上離れています。正しければタップしてください。',
     dateInFuture: '未来の日付です。',
     pao: (most) => `1〜${most}の月数を入力してください。`,

@@ -654,6 +654,7 @@ export const words = {
     dateAmbiguous: '여러 가지로 읽혀요. 어느 날인가요?',
     dateUnsure: '이 날이 맞나요? 누르거나 연도를 네 자리로 적어 주세요.',
     dateOrBatchCode: '네 자리 숫자는 제조번호일 수 있어요. 날짜가 맞으면 누르세요.',
+    dateOrLot: '제조번호라고 적혀 있어요. 날짜가 맞으면 누르세요.',
     dateFarOff: '오늘과 10년 넘게 차이 나요. 맞으면 누르세요.',
     dateInFuture: '아직 오지 않은 날이에요.',
     pao: (most) => `1~${most} 사이의 개월 수를 입력해 주세요.`,

@@ -628,6 +628,7 @@ export const words = {
     dateAmbiguous: '有多种读法，是哪一天？',
     dateUnsure: '是这一天吗？请点选，或写出完整年份。',
     dateOrBatchCode: '四位数字可能是批号。如果是日期，请点选。',
+    dateOrLot: '这被标为批号。如果是日期，请点选。',
     dateFarOff: '与今天相差超过10年。如果没错，请点选。',
     dateInFuture: '这一天还没到。',
     pao: (most) => `请输入1到${most}之间的整月数。`,
