@@ -5,7 +5,7 @@ import { knownType, mayBeOneType } from '@/utils/product/types';
 import { mentionsIn } from '@/utils/product/typeWords';
 import { nameKey } from '@/utils/text/folding';
 import { identityKey } from './identity';
-import { mayPair, unpaired, wordsIn, wordsOfProduct } from './pairing';
+import { mayPairWith, unpaired, wordsIn, wordsOfProduct } from './pairing';
 
 /** @import { Vocabulary } from '@/utils/product/typeWords' */
 /** @import { Type } from '@/utils/product/types' */
@@ -166,7 +166,6 @@ function compareWords(a, b, vocabulary) {
  * @returns {Likeness | null}
  */
 function likenessOf(a, b, vocabulary) {
-  if (!mayPair(a, b)) return null;
   const isEqual = identityKey(a) === identityKey(b);
   const likeness = isEqual ? null : compareWords(a, b, vocabulary);
   if (!likeness && !isEqual) return null;
@@ -182,7 +181,7 @@ function likenessOf(a, b, vocabulary) {
  * @type {(products: Product[], wanted: Identity, vocabulary: Vocabulary) => Match[]}
  */
 export function matchesOf(products, wanted, vocabulary) {
-  /** @type {Map<string, boolean>} Most of a shelf is told apart by its brand alone. */
+  /** @type {Map<string, boolean>} */
   const brands = new Map();
   /** @param {Product} product */
   function mayShareBrand({ brand }) {
@@ -194,13 +193,14 @@ export function matchesOf(products, wanted, vocabulary) {
       );
     return brands.get(brand);
   }
+  const mayPair = mayPairWith(wanted);
   /** @type {Match[]} */
   const matches = [];
   for (const product of products) {
     /** @type {Likeness | null | false | undefined} */
     const likeness = isSameBarcode(product.barcode, wanted.barcode)
       ? { grade: 'same', distance: 0 }
-      : mayShareBrand(product) && likenessOf(product, wanted, vocabulary);
+      : mayPair(product) && mayShareBrand(product) && likenessOf(product, wanted, vocabulary);
     if (likeness) matches.push({ product, ...likeness });
   }
   return matches.sort(

@@ -1,6 +1,6 @@
 // Pairs off the words of two products, forgiving spaces and typos. likeness.js judges what is left.
 import { oncePerRecord } from '@/utils/oncePerRecord';
-import { SCRIPT_EDGE, tellingWordsOf, UNSPACED } from '@/utils/text/folding';
+import { foldLetters, SCRIPT_EDGE, tellingWordsOf, UNSPACED } from '@/utils/text/folding';
 import { isOneTypoApart } from '@/utils/text/typos';
 
 /** @import { Identity } from './identity' */
@@ -26,32 +26,28 @@ export const wordsOfProduct = oncePerRecord((/** @type {Identity} */ { brand, na
   ...wordsIn(shade, 'shade'),
 ]);
 
-const lettersOf = oncePerRecord((/** @type {Identity} */ product) =>
-  wordsOfProduct(product)
-    .map(({ text }) => text)
-    .join(''),
+const lettersOf = oncePerRecord((/** @type {Identity} */ { brand, name, shade }) =>
+  foldLetters(`${brand ?? ''}${name}${shade ?? ''}`).replace(/[ -/'’·]/g, ''),
 );
-
-/** One typo leaves the start or the end of a word as it was. */
-const endsOf = oncePerRecord((/** @type {Identity} */ product) =>
-  wordsOfProduct(product).flatMap(({ text, field }) => {
-    const length = Math.min(4, Math.max(2, (text.length - 1) >> 1));
-    return field === 'name' ? [[text.slice(0, length), text.slice(-length)]] : [];
-  }),
-);
-
-/** @type {(a: Identity, b: Identity) => boolean} */
-function isHalfIn(a, b) {
-  const [ends, letters] = [endsOf(a), lettersOf(b)];
-  const found = ends.filter(([start, end]) => letters.includes(start) || letters.includes(end));
-  return 2 * found.length >= ends.length;
-}
 
 /**
- * A quick look that spares most pairs the pairing.
- * @type {(a: Identity, b: Identity) => boolean}
+ * A quick look that spares most of a shelf the pairing: about half of the shorter name must be in the other.
+ * @type {(wanted: Identity) => (product: Identity) => boolean}
  */
-export const mayPair = (a, b) => isHalfIn(a, b) || isHalfIn(b, a);
+export function mayPairWith(wanted) {
+  // One typo leaves the start or the end of a word as it was.
+  const ends = wordsIn(wanted.name, 'name').map(({ text }) => {
+    const length = Math.min(4, Math.max(2, (text.length - 1) >> 1));
+    return [text.slice(0, length), text.slice(-length)];
+  });
+  return (product) => {
+    const letters = lettersOf(product);
+    let found = 0;
+    for (const [start, end] of ends)
+      if (letters.includes(start) || letters.includes(end)) found += 1;
+    return 2 * found >= ends.length || (found > 0 && 2 * found > product.name.split(' ').length);
+  };
+}
 
 /**
  * In a number, a code or a short word, another letter is another thing: NC20, vitamin C, AHA, 선크림.
