@@ -48,6 +48,8 @@ export function Tabs() {
         tabBarLabelStyle: { ...type.tag, fontFamily: 'System' },
         tabBarAllowFontScaling: false,
         tabBarButton: TabButton,
+        // A long name, such as Einstellungen, takes room from the short ones.
+        tabBarItemStyle: { flexBasis: 'auto' },
         tabBarStyle: {
           height: size.tabBar + bottom,
           paddingTop: space.xs,

@@ -132,7 +132,7 @@ export const words = {
   },
   tiers: {
     expired: 'Abgelaufen',
-    nearExpiry: 'Läuft bald ab',
+    nearExpiry: 'Läuft ab',
     urgent: 'Dringend',
     watch: 'Beobachten',
     safe: 'Gut',
@@ -177,7 +177,7 @@ export const words = {
     enterManually: 'Von Hand eingeben',
     openSettings: 'Einstellungen öffnen',
     save: 'Speichern',
-    saveAndAdd: 'Speichern und weiteres hinzufügen',
+    saveAndAdd: 'Speichern und neues anlegen',
     buyAgain: 'Nachkaufen',
     openNext: 'Nächstes öffnen',
     saveAnyway: 'Trotzdem speichern',

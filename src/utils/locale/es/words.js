@@ -221,7 +221,7 @@ export const words = {
     restore: '¿Teléfono nuevo? Restaurar de iCloud',
   },
   home: {
-    title: 'Qué usar primero',
+    title: 'Usar primero',
     groups: {
       soon: 'En los próximos 30 días',
       expired: 'Caducados',
