@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import * as fc from 'fast-check';
+import { zipSync } from 'fflate';
 
 import { deleteAllData } from '@/services/app/deleteAll';
 import { finishOnboarding } from '@/services/app/settings';
@@ -17,6 +18,7 @@ import {
   launchWith,
   openTab,
   pickImport,
+  press,
   restart,
   rowNames,
   startPress,
@@ -73,7 +75,7 @@ test('nothing is stored until the questions are answered, and a match can be cha
   await tap('Import 3 products');
   expect(screen.getByText('Answer the question above first.')).toBeVisible();
   expect(live()).toEqual([]);
-  await choose('Makeup');
+  await press(screen.getAllByRole('radio', { name: 'Makeup' })[0]);
   await tap('Color: Notes');
   await choose('Shade');
   await tap('Import 3 products');
@@ -105,6 +107,7 @@ test.each(['another try', 'a restart'])(
     await tap('Import 6 products');
     expect(screen.getByText(/too full to finish/)).toBeVisible();
     expect(live()).toHaveLength(3);
+    expect(screen.getByText('Only 3 of 6 products were imported')).toBeVisible();
     disk.fails = () => false;
     if (after === 'a restart') {
       await restart();
@@ -116,6 +119,89 @@ test.each(['another try', 'a restart'])(
     expect(screen.getByText('Nothing new')).toBeVisible();
   },
 );
+
+test('what an import that is cut off has stored can be undone', async () => {
+  await launchWith();
+  const before = new Map(disk.items);
+  await pickImport(TIDY);
+  disk.fails = (call) => call === 'write' && disk.writes >= 7;
+  await tap('Import 6 products');
+  disk.fails = () => false;
+  await tap('Undo');
+  expect(disk.items).toEqual(before);
+});
+
+test('one damaged photo costs a backup only that photo, which is named', async () => {
+  const products = ['Toner', 'Balm'].map((name) =>
+    productRecord({ name, photoPath: `${name}.jpg` }),
+  );
+  const contents = {
+    'a.json': exportOf({ products }),
+    'photos/Toner.jpg': 'first',
+    'photos/Balm.jpg': 'second',
+  };
+  const archive = Buffer.from(
+    zipSync(
+      Object.fromEntries(Object.entries(contents).map(([name, text]) => [name, Buffer.from(text)])),
+      { level: 0 },
+    ),
+  );
+  archive[archive.indexOf('first')] += 1;
+  await launchWith();
+  await pickImport(archive);
+  await tap('Import 2 products');
+  expect([live().length, photoNames()]).toEqual([2, ['Balm.jpg']]);
+  expect(screen.getByText('Imported 2 products, without 1 damaged photo: Toner')).toBeVisible();
+});
+
+test('the preview counts outcomes, groups problems, and takes a currency and a row left out', async () => {
+  await launchWith();
+  await pickImport(
+    'Name,Expiry,PAO,Price,Status\nToner,2026-01-31,long,5,\nSerum,,ages,6,\nMascara,,,7,Empty\nBlush,,,8,\n',
+  );
+  expect(screen.getByText(/^Expired: 1 · Finished: 1 · No countdown: 2/)).toBeVisible();
+  expect(screen.getByTestId('problem')).toHaveTextContent(/^2 rows · PAO · long, ages/);
+  await tap('Currency: EUR');
+  await choose('GBP');
+  await tap(/^Serum/, 'checkbox');
+  await tap('Import 3 products');
+  expect(live().map(({ name, currency }) => name + currency)).toEqual([
+    'TonerGBP',
+    'MascaraGBP',
+    'BlushGBP',
+  ]);
+});
+
+test('words in a Type column are answered one by one', async () => {
+  await launchWith();
+  await pickImport('Name,Type\nRuby Woo,Pout\nChance,Smellies\nDiva,pout\n');
+  expect(screen.getAllByRole('radio', { name: 'Skincare' })).toHaveLength(2);
+  await choose('Pout: Makeup');
+  await tap('Import 3 products');
+  expect(live()).toEqual([]);
+  await choose('Smellies: Fragrance');
+  await tap('Import 3 products');
+  expect(live().map(({ category }) => category)).toEqual(['makeup', 'fragrance', 'makeup']);
+});
+
+test('the sheet again, with one date filled in, updates that product, and Undo takes it back', async () => {
+  await launchWith();
+  await pickImport(TIDY);
+  await tap('Import 6 products');
+  const before = new Map(disk.items);
+  await importFromSettings(
+    TIDY.replace('Skincare,,12', 'Skincare,2027-01-02,12').replace('Unopened', ''),
+  );
+  expect(screen.queryByText('Nothing new')).toBeNull();
+  await choose('Update them');
+  await tap('Import 1 product');
+  expect(live()).toHaveLength(6);
+  expect(live().filter(({ openedDate }) => openedDate === '2027-01-02')).toMatchObject([
+    { state: 'inUse' },
+  ]);
+  await tap('Undo');
+  expect(disk.items).toEqual(before);
+});
 
 test('from an export the newer wins, histories join, the deleted come back, and nothing is deleted', async () => {
   const at = (day) => `2026-12-0${day}T09:00:00.000Z`;
@@ -143,7 +229,7 @@ test('from an export the newer wins, histories join, the deleted come back, and 
       ],
     }),
   );
-  expect(screen.getByText(/1 product that you deleted since will come back/)).toBeVisible();
+  expect(screen.getByRole('heading', { name: '1 product will come back' })).toBeVisible();
   await tap('Import 3 products');
   expect(live()).toMatchObject([
     { name: 'Mine', history: [{ id: '1' }, { id: '2' }] },

@@ -31,7 +31,7 @@ export async function restart() {
 
 export const startPress = (element) => fireEvent.press(element, { nativeEvent: {} });
 
-async function press(element) {
+export async function press(element) {
   startPress(element);
   await wait();
 }

@@ -10,10 +10,12 @@ import { useStore } from '@/services/state/store';
 import { dismissToast, showUndo } from '@/services/state/toasts';
 import { logged, photosBefore, undoing } from '@/utils/importing/undo';
 import { chunked } from '@/utils/lists';
+import { fullName } from '@/utils/locale/display';
 import { photosOf } from '@/utils/product/photos';
 import { isProvisional } from '@/utils/records/changeTimes';
 import { decode } from '@/utils/records/decoding';
 import { keyOf, kindOf } from '@/utils/records/kinds';
+import { versionIn } from '@/utils/records/versions';
 import { fail, message, Refusal } from '@/utils/result';
 
 /** @import { Plan } from '@/utils/importing/plan' */
@@ -23,6 +25,7 @@ import { fail, message, Refusal } from '@/utils/result';
 /** @typedef {Source & { keys: Set<string>, storedPhotos: Set<string> }} OpenedImport */
 
 const RECORDS_AT_ONCE = 1000;
+const MOST_NAMED = 3;
 
 /** @type {Record<string, import('@/utils/result').Failure>} */
 const CUT_OFF = { writeFailed: fail('importFailed'), storageFull: fail('noRoomToImport') };
@@ -81,22 +84,50 @@ async function undoImport(log, photos) {
   const result = await write(changes);
   await endImport(log, photos);
   const count = [...kept].filter(isProduct).length;
-  if (!result.ok || count === 0) return result;
   const isInCloud = [...kept].some((key) => log.records.get(key)?.isInCloud);
+  // Another try at the same file starts afresh.
+  if (result.ok) log.records.clear();
+  if (!result.ok || count === 0) return result;
   return fail(isInCloud ? 'importPartlyUndone' : 'partlyUndone', count);
 }
 
-/** @type {(log: ImportLog, photos: string[]) => import('@/utils/result').Message} */
-function summaryOf({ records }, photos) {
-  const count = [...records].filter(
-    ([key, { after }]) => isProduct(key) && !after.deletedAt,
-  ).length;
+/** @param {ImportLog} log */
+const countImported = ({ records }) =>
+  [...records].filter(([key, { after }]) => isProduct(key) && !after.deletedAt).length;
+
+/** @type {(log: ImportLog, photos: string[], damaged: string[]) => import('@/utils/result').Message} */
+function summaryOf(log, photos, damaged) {
+  const count = countImported(log);
+  if (damaged.length > 0) {
+    const owners = useStore
+      .getState()
+      .products.filter((product) => photosOf(product).some((name) => damaged.includes(name)));
+    return message(
+      'importedButPhotos',
+      count,
+      damaged.length,
+      owners.slice(0, MOST_NAMED).map(fullName),
+    );
+  }
   if (count > 0) return message('imported', count);
   return photos.length > 0 ? message('importedPhotos', photos.length) : message('importDone');
 }
 
 /**
- * Photos first, and then the records, a part at a time. If it is cut off, it can be run again.
+ * A batch is noted before it is stored, and one that fails is taken back as far as that works.
+ * @type {(log: ImportLog, keys: string[]) => Promise<void>}
+ */
+async function forgetUnstored({ records }, keys) {
+  for (const entry of await storage.readMany(keys)) {
+    const stored = entry[1] === null ? null : versionIn(decode(entry));
+    if (!stored || stored.updatedAt !== records.get(entry[0])?.after.updatedAt)
+      records.delete(entry[0]);
+  }
+}
+
+/**
+ * Photos first, and then the records, a part at a time. If it is cut off, the user is told how much
+ * arrived, and can undo that or run it again.
  * @param {OpenedImport} opened
  * @param {Plan} plan
  * @param {{ records: ImportLog['records'], onProgress: (share: number) => void }} run `records` is shared by
@@ -115,26 +146,42 @@ export async function storeImport(opened, plan, { records, onProgress }) {
     await pause();
   }
 
+  /** @type {string[]} */
+  const damaged = [];
   photos.forEach((name) => incoming.add(name));
   const result = await attempt(async () => {
     for (const name of photos) {
       await advance();
-      const bytes = await opened.photos.get(name)?.bytes();
+      const bytes = await opened.photos
+        .get(name)
+        ?.bytes()
+        .catch((cause) => {
+          if (!(cause instanceof Refusal)) throw cause;
+          damaged.push(name);
+        });
       if (bytes) await photoFiles.write(name, bytes);
     }
     for (const part of parts) {
       await advance();
       const written = await write(part.map((change) => logged(change, log)));
-      if (!written.ok) throw new Refusal(CUT_OFF[written.message.code] ?? written);
+      if (written.ok) continue;
+      await forgetUnstored(
+        log,
+        part.map(({ key }) => key),
+      );
+      throw new Refusal(CUT_OFF[written.message.code] ?? written);
     }
   }, 'importFailed');
   incoming.clear();
   if (photos.length > 0) announcePhotos();
 
-  if (!result.ok) await endImport(log, photos);
+  const said = result.ok
+    ? summaryOf(log, photos, damaged)
+    : message('importedPartly', countImported(log), plan.products.length);
+  if (!result.ok && records.size === 0) await endImport(log, photos);
   else
-    showUndo(summaryOf(log, photos), () => undoImport(log, photos), {
-      isSuccess: true,
+    showUndo(said, () => undoImport(log, photos), {
+      isSuccess: result.ok && damaged.length === 0,
       isLong: true,
       onExpire: () => endImport(log, photos),
     });

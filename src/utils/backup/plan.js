@@ -1,4 +1,4 @@
-import { NO_COUNTS } from '@/utils/importing/plan';
+import { emptyPlan } from '@/utils/importing/plan';
 import { joinsByName } from '@/utils/inventory/locations';
 import { isUntouchedRow, revived } from '@/utils/records/changeTimes';
 import { findById, recordsOf } from '@/utils/records/collection';
@@ -77,16 +77,8 @@ export function planBackup({ records, problems }, shelf) {
       recordsOf(shelf, kind).map((record) => [keyOfRecord(kind, record), record]),
     ),
   );
-  const counts = { ...NO_COUNTS };
-  /** @type {Plan} */
-  const plan = {
-    products: [],
-    locations: [...shelf.locations],
-    counts,
-    changes: [],
-    problems,
-    questions: [],
-  };
+  const plan = { ...emptyPlan(), locations: [...shelf.locations], problems };
+  const { counts } = plan;
 
   for (const [key, record] of fittedTo(records, shelf)) {
     const kind = kindOf(key);

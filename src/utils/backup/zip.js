@@ -3,7 +3,6 @@ import { Inflate, strFromU8, strToU8, Zip, ZipDeflate, ZipPassThrough } from 'ff
 
 import { chunked } from '@/utils/lists';
 import { fail, Refusal } from '@/utils/result';
-import { readXlsx } from '@/utils/spreadsheet/workbook';
 import { hashOf } from '@/utils/text/hash';
 
 // fflate's own readers need the whole archive in memory, or else find an entry's end by looking for
@@ -18,6 +17,9 @@ import { hashOf } from '@/utils/text/hash';
 
 const END_MARK = 0x06054b50;
 const ENTRY_MARK = 0x02014b50;
+const HEADER_MARK = 0x04034b50;
+const TRAILER_MARK = 0x08074b50;
+const SEARCHED_AT_ONCE = 262_144;
 const LONGEST_END = 22 + 0xffff;
 const LONGEST_DIRECTORY = 8 * 1024 * 1024;
 const IN_ZIP64_FIELD = 0xffffffff;
@@ -40,6 +42,29 @@ function inflated(packed, size) {
   return bytes;
 }
 
+/**
+ * @param {Readable} file
+ * @param {{ name: string, offset: number, isPacked: boolean, checksum: number, packedSize: number, size: number }} entry
+ * @returns {ZipEntry}
+ */
+const entryAt = (file, { name, offset, isPacked, checksum, packedSize, size }) => ({
+  name,
+  size: Math.max(size, packedSize),
+  async bytes() {
+    const header = await file.read(offset, 30);
+    if (header.length < 30) throw new Refusal(fail('fileDamaged'));
+    const packed = await file.read(offset + headerLength(viewOf(header)), packedSize);
+    return orDamaged(() => {
+      const bytes = isPacked ? inflated(packed, size) : packed;
+      if (parseInt(hashOf(bytes), 16) !== checksum) throw new Error('Wrong checksum');
+      return bytes;
+    });
+  },
+});
+
+/** @param {DataView} header */
+const headerLength = (header) => 30 + header.getUint16(26, true) + header.getUint16(28, true);
+
 /** @type {(file: Readable, record: Uint8Array) => ZipEntry} */
 function entryOf(file, record) {
   const view = viewOf(record);
@@ -49,23 +74,62 @@ function entryOf(file, record) {
     const value = view.getUint32(at, true);
     return value === IN_ZIP64_FIELD ? view.getUint32((wide += 8), true) : value;
   });
-  return {
-    name: strFromU8(record.subarray(46, nameEnd)),
-    size: Math.max(size, packedSize),
-    async bytes() {
-      const header = await file.read(offset, 30);
-      if (header.length < 30) throw new Refusal(fail('fileDamaged'));
-      const start =
-        offset + 30 + viewOf(header).getUint16(26, true) + viewOf(header).getUint16(28, true);
-      const packed = await file.read(start, packedSize);
-      return orDamaged(() => {
-        const bytes = view.getUint16(10, true) === 0 ? packed : inflated(packed, size);
-        if (parseInt(hashOf(bytes), 16) !== view.getUint32(16, true))
-          throw new Error('Wrong checksum');
-        return bytes;
-      });
-    },
-  };
+  const name = strFromU8(record.subarray(46, nameEnd));
+  const [isPacked, checksum] = [view.getUint16(10, true) !== 0, view.getUint32(16, true)];
+  return entryAt(file, { name, offset, isPacked, checksum, packedSize, size });
+}
+
+/**
+ * The checksum and sizes that follow an entry which was written as a stream.
+ * @type {(file: Readable, start: number) => Promise<DataView | null>}
+ */
+async function trailerOf(file, start) {
+  for (let from = start; from < file.size; from += SEARCHED_AT_ONCE) {
+    const bytes = await file.read(from, SEARCHED_AT_ONCE + 16);
+    const view = viewOf(bytes);
+    for (
+      let at = bytes.indexOf(0x50);
+      at >= 0 && at + 16 <= bytes.length;
+      at = bytes.indexOf(0x50, at + 1)
+    ) {
+      if (
+        view.getUint32(at, true) === TRAILER_MARK &&
+        view.getUint32(at + 8, true) === from + at - start
+      )
+        return viewOf(bytes.subarray(at + 4));
+    }
+  }
+  return null;
+}
+
+/**
+ * Walks an archive from its start, as far as it is whole. For one whose directory is cut off or damaged.
+ * @param {Readable} file
+ */
+export async function salvageZip(file) {
+  const entries = [];
+  for (let offset = 0; ;) {
+    const bytes = await file.read(offset, 1024);
+    const header = viewOf(bytes);
+    if (bytes.length < 30 || header.getUint32(0, true) !== HEADER_MARK) return entries;
+    const start = offset + headerLength(header);
+    const isStreamed = (header.getUint16(6, true) & 8) !== 0;
+    const sizes = isStreamed ? await trailerOf(file, start) : viewOf(bytes.subarray(14));
+    if (!sizes || start + sizes.getUint32(4, true) > file.size) return entries;
+    const [checksum, packedSize, size] = [0, 4, 8].map((at) => sizes.getUint32(at, true));
+    const name = strFromU8(bytes.subarray(30, 30 + header.getUint16(26, true)));
+    entries.push(
+      entryAt(file, {
+        name,
+        offset,
+        isPacked: header.getUint16(8, true) !== 0,
+        checksum,
+        packedSize,
+        size,
+      }),
+    );
+    offset = start + packedSize + (isStreamed ? 16 : 0);
+  }
 }
 
 /** @type {<T>(read: () => T) => T} */
@@ -82,7 +146,7 @@ function orDamaged(read) {
  * @param {Readable} file
  * @returns {Promise<ZipEntry[]>}
  */
-async function zipEntries(file) {
+export async function listZip(file) {
   const tail = viewOf(await file.read(Math.max(0, file.size - LONGEST_END), LONGEST_END));
   let end = tail.byteLength - 22;
   while (end >= 0 && tail.getUint32(end, true) !== END_MARK) end -= 1;
@@ -105,18 +169,6 @@ async function zipEntries(file) {
     }
     return entries;
   });
-}
-
-const MAC_EXTRAS = /(^|\/)(__MACOSX\/|\._)/;
-
-/**
- * A ZIP is a backup or a workbook, and only the latter has `readSheets`.
- * @param {Readable} file
- */
-export async function openZip(file) {
-  const entries = (await zipEntries(file)).filter(({ name }) => !MAC_EXTRAS.test(name));
-  const isWorkbook = entries.some(({ name }) => name === 'xl/workbook.xml');
-  return { entries, readSheets: isWorkbook ? () => readXlsx(entries) : null };
 }
 
 const PHOTOS_AT_ONCE = 20;

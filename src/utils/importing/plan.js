@@ -2,7 +2,8 @@
 /** @import { Collection } from '@/utils/records/collection' */
 /** @import { Location, Product } from '@/utils/records/schema' */
 /** @import { Question } from '@/utils/spreadsheet/cells' */
-/** @import { Column, Problem } from '@/utils/spreadsheet/table' */
+/** @import { Column } from '@/utils/spreadsheet/columns' */
+/** @import { Problem } from '@/utils/spreadsheet/table' */
 
 /**
  * What an import would do. Nothing is stored until the user has seen it.
@@ -15,7 +16,9 @@
  * @property {Question[]} questions
  * @property {boolean} [needsName] No column is matched to the name.
  * @property {boolean} [restoresSettings]
- * @property {(Column & { index: number, sample: string })[]} [columns]
+ * @property {{ number: number, product: Product, isLeftOut: boolean }[]} [rows] With those that the user has left out.
+ * @property {string} [currency] That of the prices which name none, if there are any.
+ * @property {Column[]} [columns]
  * @property {import('@/utils/spreadsheet/vocabulary').Target[]} [targets] What a column can be matched to.
  * @property {{ names: string[], chosen: number }} [sheets]
  */
@@ -27,3 +30,18 @@
 
 /** Of products, but for `others`, which counts the records of other synced kinds that a backup brings. */
 export const NO_COUNTS = { added: 0, revived: 0, updated: 0, known: 0, removed: 0, others: 0 };
+
+/** @returns {Plan} */
+export const emptyPlan = () => ({
+  products: [],
+  locations: [],
+  counts: { ...NO_COUNTS },
+  changes: [],
+  problems: [],
+  questions: [],
+});
+
+/** @type {(question: Question, answers: import('@/utils/spreadsheet/cells').Answers) => boolean} */
+export const isAnswered = (question, answers) =>
+  Boolean(answers[question.key]) ||
+  (question.kind === 'category' && question.items.every(({ key }) => answers[key]));

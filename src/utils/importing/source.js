@@ -5,9 +5,11 @@ import { readBackup } from '@/utils/backup/reading';
 import { LIMITS, MEGABYTE } from '@/utils/limits';
 import { loadCatalogs, withTypesOf } from '@/utils/locale/languages';
 import { photosOf } from '@/utils/product/photos';
-import { fail, Refusal } from '@/utils/result';
-import { readCsv, textIn } from '@/utils/spreadsheet/csv';
+import { fail, message, Refusal } from '@/utils/result';
+import { readCsv } from '@/utils/spreadsheet/csv';
+import { decoded, readingsOfFile } from '@/utils/spreadsheet/encodings';
 import { planSheet, usableSheets } from '@/utils/spreadsheet/plan';
+import { emptyPlan } from './plan';
 
 /** @import { Words } from '@/utils/locale/en/words' */
 /** @import { Plan, Shelf } from './plan' */
@@ -22,6 +24,12 @@ import { planSheet, usableSheets } from '@/utils/spreadsheet/plan';
  */
 
 const ZIP_START = /^PK[\x03\x05]/;
+const OLD_EXCEL_START = /^\xd0\xcf\x11\xe0/;
+const WORKBOOK_PART =
+  /^(xl\/workbook\.(xml|bin)|META-INF\/manifest\.xml|Index\/Document\.iwa|Index\.zip)$/;
+const MAC_EXTRAS = /(^|\/)(__MACOSX\/|\._)/;
+/** @type {Record<string, string | undefined>} */
+const BACKSLASH_IN = { shift_jis: 'JPY', 'euc-kr': 'KRW' };
 const JSON_START = /^(ï»¿)?\s*(\{\s*("|\}|$)|\[\s*[{\]])/;
 
 /** @type {(size: number, megabytes: number) => void} */
@@ -29,50 +37,109 @@ function ensureWithin(size, megabytes) {
   if (size > megabytes * MEGABYTE) throw new Refusal(fail('fileTooLarge', megabytes));
 }
 
-/**
- * A sheet may be in any of the app's languages, whichever is in use.
- * @type {(readSheets: (words: Words) => Sheet[] | Promise<Sheet[]>, inUse: Words) => Promise<Source>}
- */
-async function sheetSource(readSheets, inUse) {
+/** @param {Words} inUse A sheet may be in any of the app's languages, whichever is in use. */
+async function allWords(inUse) {
   const catalogs = await loadCatalogs();
-  const words = { ...withTypesOf(inUse, catalogs), catalogs };
-  const usable = usableSheets(await readSheets(words), words);
+  return { ...withTypesOf(inUse, catalogs), catalogs };
+}
+
+/** @type {(sheets: Sheet[], words: Words) => Source} */
+function sheetSource(sheets, words) {
+  const usable = usableSheets(sheets, words);
   return {
     plan: (shelf, context) => planSheet(usable, shelf, { ...context, words }),
     photos: new Map(),
   };
 }
 
-/** @type {(bytes: Uint8Array, folder?: Map<string, ZipEntry>) => Source} */
-function backupSource(bytes, folder = new Map()) {
+/** @type {(bytes: Uint8Array, words: Words) => Source} */
+function textSource(bytes, words) {
+  /** @type {(text: string, encoding?: string) => Source} */
+  const sourceOf = (text, encoding = '') =>
+    sheetSource(
+      [{ name: '', rows: readCsv(text, words), currency: BACKSLASH_IN[encoding] }],
+      words,
+    );
+  const text = decoded(bytes);
+  if (text !== null) return sourceOf(text);
+
+  // Refuses what is no sheet in any encoding.
+  sourceOf(legacyHookDecode(bytes, 'windows-1252'));
+  const readings = readingsOfFile(bytes, words.sheetWords.encoding);
+  const question = /** @type {const} */ ({ key: 'encoding', kind: 'encoding', text: '', readings });
+  /** @type {{ encoding?: string, source?: Source }} */
+  let last = {};
+  return {
+    photos: new Map(),
+    plan(shelf, context) {
+      const encoding = readings.length === 1 ? readings[0].encoding : context.answers.encoding;
+      const plan = emptyPlan();
+      try {
+        if (encoding !== last.encoding)
+          last = { encoding, source: sourceOf(decoded(bytes, encoding) ?? '', encoding) };
+        Object.assign(plan, last.source?.plan(shelf, context));
+      } catch (cause) {
+        if (!(cause instanceof Refusal)) throw cause;
+        plan.problems.push({ text: '', cause: cause.failure.message });
+      }
+      return readings.length === 1 ? plan : { ...plan, questions: [question, ...plan.questions] };
+    },
+  };
+}
+
+/** @type {(file: Readable, words: Words, entries?: ZipEntry[]) => Promise<Source>} */
+async function workbookSource(file, words, entries = []) {
+  ensureWithin(file.size, LIMITS.sheetMegabytes);
+  const unpacked = entries.reduce((sum, { size }) => sum + size, 0);
+  if (unpacked > LIMITS.unpackedMegabytes * MEGABYTE)
+    throw new Refusal(fail('sheetTooLargeUnpacked', LIMITS.unpackedMegabytes));
+  // The library checks no checksum, and would unpack an entry that lies about its size without end.
+  for (const entry of entries) await entry.bytes();
+  const { readWorkbook } = await import('@/utils/spreadsheet/workbook');
+  // Only an XLSX file spells out every cell, so that a small one has few.
+  const isSmall =
+    entries.some(({ name }) => name.startsWith('xl/')) &&
+    unpacked < LIMITS.sheetMegabytes * MEGABYTE;
+  return sheetSource(readWorkbook(await file.read(0, file.size), !isSmall), await allWords(words));
+}
+
+/** @type {(bytes: Uint8Array, folder?: Map<string, ZipEntry>, isCutOff?: boolean) => Source} */
+function backupSource(bytes, folder = new Map(), isCutOff = false) {
   const backup = readBackup(legacyHookDecode(bytes));
   const photos = new Map();
   // Looked up by what the records name, so no name in the archive ever becomes a path.
-  for (const name of [...backup.records.values()].flatMap(photosOf)) {
-    const entry = folder.get(`photos/${name}`);
-    if (entry && entry.size > LIMITS.photoMegabytes * MEGABYTE)
-      throw new Refusal(fail('photoTooLarge', LIMITS.photoMegabytes));
-    if (entry) photos.set(name, entry);
+  for (const record of backup.records.values()) {
+    for (const name of photosOf(record)) {
+      const entry = folder.get(`photos/${name}`);
+      if (entry && entry.size > LIMITS.photoMegabytes * MEGABYTE)
+        throw new Refusal(fail('photoTooLarge', LIMITS.photoMegabytes));
+      if (entry) photos.set(name, entry);
+      else if (isCutOff && 'name' in record)
+        backup.problems.push({ text: String(record.name), cause: message('photoCutOff') });
+    }
   }
   return { plan: (shelf) => planBackup(backup, shelf), photos };
 }
 
 /** @type {(file: Readable, words: Words) => Promise<Source>} */
 async function zipSource(file, words) {
-  const { entries, readSheets } = await (await import('@/utils/backup/zip')).openZip(file);
-  if (readSheets) {
-    ensureWithin(file.size, LIMITS.sheetMegabytes);
-    return sheetSource(readSheets, words);
-  }
+  const { listZip, salvageZip } = await import('@/utils/backup/zip');
+  /** @type {unknown} */
+  let damage;
+  const listed = await listZip(file).catch((cause) => {
+    damage = cause;
+    return salvageZip(file);
+  });
+  const entries = listed.filter(({ name }) => !MAC_EXTRAS.test(name));
+  if (!damage && entries.some(({ name }) => WORKBOOK_PART.test(name)))
+    return workbookSource(file, words, entries);
   const records = entries.find(({ name }) => name.endsWith('.json'));
-  if (!records) throw new Refusal(fail('notImportable'));
+  if (!records) throw damage ?? new Refusal(fail('notImportable'));
   ensureWithin(records.size, LIMITS.jsonMegabytes);
   // One that the user has unpacked and packed again has everything in a folder.
   const depth = records.name.lastIndexOf('/') + 1;
-  return backupSource(
-    await records.bytes(),
-    new Map(entries.map((entry) => [entry.name.slice(depth), entry])),
-  );
+  const folder = new Map(entries.map((entry) => [entry.name.slice(depth), entry]));
+  return backupSource(await records.bytes(), folder, Boolean(damage));
 }
 
 /**
@@ -85,10 +152,9 @@ export async function readSource(file, words) {
   if (file.size === 0) throw new Refusal(fail('fileEmpty'));
   const start = String.fromCharCode(...(await file.read(0, 64)));
   if (ZIP_START.test(start)) return zipSource(file, words);
+  if (OLD_EXCEL_START.test(start)) return workbookSource(file, words);
   const isJson = JSON_START.test(start);
   ensureWithin(file.size, isJson ? LIMITS.jsonMegabytes : LIMITS.sheetMegabytes);
   const bytes = await file.read(0, file.size);
-  return isJson
-    ? backupSource(bytes)
-    : sheetSource((all) => [{ name: '', rows: readCsv(textIn(bytes), all) }], words);
+  return isJson ? backupSource(bytes) : textSource(bytes, await allWords(words));
 }

@@ -18,6 +18,8 @@ const MARKS = new Map(
     ...Object.entries({
       $: 'USD CAD AUD NZD SGD HKD TWD MXN ARS CLP COP UYU BRL',
       '¥': 'JPY CNY',
+      // What old Japanese and Korean files have for their sign.
+      '\\': 'JPY KRW',
       kr: 'SEK NOK DKK ISK',
       rs: 'INR PKR LKR NPR',
       '€': 'EUR',

@@ -59,11 +59,20 @@ import { zh } from './zh';
 /**
  * How people write a spreadsheet, besides the app's own labels. Each text is a list of phrases, the surest first.
  * @typedef {object} SheetWords
- * @property {Partial<Record<import('@/utils/spreadsheet/vocabulary').SheetField, string>>} headings
+ * @property {Partial<Record<import('@/utils/spreadsheet/vocabulary').Target, string>>} headings
  * @property {Partial<Record<Category, string>>} categories
  * @property {Partial<Record<import('@/utils/product/states').Status, string>>} states
  * @property {string} nothing What stands for an empty cell.
- * @property {string} total What begins a row of totals.
+ * @property {string} encoding That in which its users' old files most likely are.
+ * @property {object} words
+ * @property {string} words.yes
+ * @property {string} words.no
+ * @property {string} words.gift In place of a price.
+ * @property {string} words.total What begins a row of totals.
+ * @property {string} words.aside The title of rows that are no products.
+ * @property {string} [words.paid] In a heading, it marks the price that counts.
+ * @property {string} [words.derived] In a heading, it marks a figure that is worked out from others.
+ * @property {string} [words.filler] In a heading, it says nothing.
  */
 
 /** In the order of the picker. */

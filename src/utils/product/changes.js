@@ -83,7 +83,7 @@ function endingAfter(product, change, now) {
  * Applies the fields that differ, and records a change of state as an event.
  * @type {(product: Product, change: Partial<ProductFields>, eventId: string, now: Date) => Product}
  */
-function recorded(product, change, eventId, now) {
+export function recorded(product, change, eventId, now) {
   const fields = changedFields(product, { ...change, ...endingAfter(product, change, now) });
   if (Object.keys(fields).length === 0) return product;
 

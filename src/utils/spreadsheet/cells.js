@@ -1,47 +1,75 @@
-import { isDay } from '@/utils/calendar/days';
-import { readVolume } from '@/utils/input/numbers';
+import { readCount, readVolume } from '@/utils/input/numbers';
 import { readPrice } from '@/utils/input/price';
 import { readLocationName } from '@/utils/inventory/locations';
 import { LIMITS } from '@/utils/limits';
 import { FIELDS, isDateField } from '@/utils/product/fields';
 import { proposalFor } from '@/utils/product/naming';
-import { fieldsFor } from '@/utils/product/states';
+import { STATUSES } from '@/utils/product/states';
 import { TYPES } from '@/utils/product/types';
 import { fail, ok } from '@/utils/result';
-import { orderOfColumn, readDateCell } from './dateColumn';
+import { dateReader } from './dateColumn';
+import { readPeriod } from './periods';
+import { priceReader } from './priceColumn';
 import { vocabularyOf } from './vocabulary';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { Words } from '@/utils/locale/en/words' */
+/** @import { Status } from '@/utils/product/states' */
 /** @import { ProductFields } from '@/utils/records/schema' */
-/** @import { Result } from '@/utils/result' */
-/** @import { Order } from './dateColumn' */
-/** @import { Column } from './table' */
+/** @import { Message, Result } from '@/utils/result' */
+/** @import { Column } from './columns' */
+/** @import { Target } from './vocabulary' */
 
 /**
- * What the user must decide before anything is imported. `key` is that of the answer.
- * @typedef {{ key: string } & (
- *   | { kind: 'order', heading: string, text: string, readings: { order: Order, day: Day }[] }
- *   | { kind: 'currency', heading: string, text: string, currencies: string[] }
- *   | { kind: 'category', count: number, text: string }
- *   | { kind: 'headings', text: string }
+ * What the user must decide before anything is imported. `key` is that of the answer, and `text` what is asked about.
+ * @typedef {{ key: string, text: string } & (
+ *   | { kind: 'day', heading: string, days: { value: string, day: Day }[] }
+ *   | { kind: 'currency', heading: string, currencies: string[] }
+ *   | { kind: 'status', heading: string }
+ *   | { kind: 'column', heading: string, targets: Target[] }
+ *   | { kind: 'category', count: number, items: { key: string, text: string }[], isByWord: boolean }
+ *   | { kind: 'encoding', readings: { encoding: string, sample: string }[] }
+ *   | { kind: 'known', count: number, examples: { name: string, fields: (keyof ProductFields)[] }[] }
+ *   | { kind: 'headings' }
  * )} Question
  */
 
 /** @typedef {Record<string, string | undefined>} Answers */
-/** @typedef {{ words: Words, today: Day, currency: string, answers: Answers }} Context */
-/** @typedef {Partial<ProductFields> & { location?: string }} Values */
+/** @typedef {{ words: Words, today: Day, currency: string, answers: Answers, signCurrency?: string }} Context */
+
+/**
+ * What cells say besides a field's value.
+ * @typedef {object} Findings
+ * @property {string} [location]
+ * @property {number} [count]
+ * @property {import('./periods').Period} [keepsFor]
+ * @property {Status | 'skip'} [status] From the status column.
+ * @property {Status} [opening] From a tick under Opened.
+ * @property {Status} [ending] From one under Finished.
+ * @property {string} [kindWord] A type that the app does not know.
+ * @property {boolean} [isBarePrice] Nothing in the sheet says its currency.
+ * @property {boolean} [isForNotes] The cell is no fault, but fits no field.
+ * @property {Message} [remark] How the cell was read, where the user should know.
+ */
+
+/** @typedef {Partial<ProductFields> & Findings} Values */
 
 /**
  * @typedef {(cell: string, row: Values, isOwn: boolean) => Result<Values>} CellReader
  *   `row` has what was read before it. `isOwn`: the app wrote this row.
  */
 
+/** @typedef {(column: Column, cells: string[], key: string, context: Context) => { read: CellReader, questions?: Question[] }} ColumnReader */
+
+// With more, the column holds remarks and not states.
+const MOST_WORDS_ASKED = 8;
+const METRIC_PART = /\d[\d.,]* ?(?:ml|g)\b/i;
+
 /** @type {<T>(read: Result<T>, values: (value: T) => Values) => Result<Values>} */
 const giving = (read, values) => (read.ok ? ok(values(read.value)) : read);
 
-/** @type {(field: keyof Values, found: { value: string } | undefined) => Result<Values>} */
-const known = (field, found) => (found ? ok({ [field]: found.value }) : fail('cellUnknownWord'));
+/** @type {(field: keyof Values, value: string | undefined) => Result<Values>} */
+const known = (field, value) => (value ? ok({ [field]: value }) : fail('cellUnknownWord'));
 
 /**
  * A list's "Type" may hold categories, and its "Category" types.
@@ -49,146 +77,119 @@ const known = (field, found) => (found ? ok({ [field]: found.value }) : fail('ce
  */
 const kindReader = (words) => (cell, row) => {
   const vocabulary = vocabularyOf(words);
-  const category = vocabulary.category(cell)?.value;
-  if (category) return ok({ category: row.category ?? category });
-  const type =
-    vocabulary.type(cell)?.value ??
-    proposalFor(cell.slice(0, LIMITS.shortText), words, row.category).type;
-  return type && (!row.category || TYPES[type].category === row.category)
-    ? ok({ type, category: TYPES[type].category })
-    : fail('cellUnknownWord');
+  const named = vocabulary.category(cell);
+  if (named) return ok({ category: row.category ?? named });
+  const proposal = proposalFor(cell.slice(0, LIMITS.shortText), words, row.category);
+  const type = vocabulary.type(cell) ?? proposal.type;
+  if (type && (!row.category || TYPES[type].category === row.category))
+    return ok({ type, category: TYPES[type].category });
+  return ok({
+    isForNotes: true,
+    ...(proposal.category ? { category: proposal.category } : { kindWord: cell }),
+  });
 };
 
-/** @type {(column: Column, cells: string[], key: string, context: Context) => { read: CellReader, question?: Question }} */
-function dateReader({ heading, target }, cells, key, { words, today, answers }) {
-  const { source = 'remembered' } = FIELDS[/** @type {keyof typeof FIELDS} */ (target)];
-  const { order: shown, doubt } = orderOfColumn(cells, source, today);
-  const order = shown ?? doubt?.readings.find((one) => one.order === answers[key])?.order;
+/** @type {ColumnReader} */
+function statusReader({ heading }, cells, key, { words, answers }) {
+  const { state, meansNothing } = vocabularyOf(words);
+  const unknown = [...new Set(cells.filter((cell) => cell && !meansNothing(cell)))].filter(
+    (cell) => !state(cell),
+  );
+  const asked = new Map(unknown.map((text) => [`${key} ${text.toLowerCase()}`, text]));
+  const asks = asked.size <= MOST_WORDS_ASKED;
   return {
-    question: doubt && { key, kind: 'order', heading, ...doubt },
-    read(cell, row, isOwn) {
-      if (isOwn && isDay(cell)) return ok({ [target]: cell });
-      // Some only tick off what is open.
-      const state =
-        target === 'openedDate' && !/\d/.test(cell) && vocabularyOf(words).state(cell)?.value;
-      if (state) return ok(fieldsFor(state));
-      const read = readDateCell(cell, { source, order, today });
-      if (!read.ok && doubt && !order && read.message.code === 'cellDateUnclear') return ok({});
-      return giving(read, (date) => ({
-        [date?.isMadeOn ? 'madeDate' : target]: date?.day ?? null,
-      }));
+    questions: asks
+      ? [...asked].map(([wordKey, text]) => ({ key: wordKey, kind: 'status', heading, text }))
+      : [],
+    read(cell, row) {
+      const status = state(cell);
+      if (status === 'unopened' && row.openedDate) return fail('cellSealedButOpened');
+      if (status || !asks) return known('status', status);
+      const answer = answers[`${key} ${cell.toLowerCase()}`];
+      return ok({
+        isForNotes: true,
+        status: answer === 'skip' ? answer : STATUSES.find((one) => one === answer),
+      });
     },
   };
 }
 
-const DECIMAL_MARK = /([.,])\d{1,2}\D*$/;
-const ONE_GROUP = /^\D*[1-9]\d{0,2}([.,])\d{3}\D*$/;
+/** @type {(unit: string, words: Words) => CellReader} */
+const volumeReader = (unit, words) => (cell, row) => {
+  const metric = METRIC_PART.exec(cell.slice(0, LIMITS.shortText))?.[0];
+  // An ounce may be one of weight or of volume, and Mini is neither.
+  if (!/\d/.test(cell) || (!metric && /oz|ounce/i.test(cell + unit)))
+    return ok({ isForNotes: true });
+  return giving(readVolume(/oz/i.test(cell) && metric ? metric : cell), (volume) => ({
+    volume: volume?.amount,
+    volumeUnit: volume?.unit ?? row.volumeUnit ?? vocabularyOf(words).unit(unit),
+  }));
+};
 
-/** @type {(column: Column, cells: string[], key: string, context: Context) => { read: CellReader, question?: Question }} */
-function priceReader({ heading, unit }, cells, key, { currency: usualCurrency, answers }) {
-  const sign = readPrice(`${unit} 1`, usualCurrency);
-  const isUnitMoney = unit !== '' && (sign.ok || 'currencies' in sign);
-  /** @param {string} cell */
-  const marked = (cell) => (isUnitMoney && /^[\d.,\s]+$/.test(cell) ? `${unit} ${cell}` : cell);
-  const distinct = [...new Set(cells)];
-  const decimalMarks = new Set(distinct.map((cell) => DECIMAL_MARK.exec(cell)?.[1]));
-  const [doubt] = distinct.flatMap((text) => {
-    const read = /[^\d.,]/.test(marked(text)) ? readPrice(marked(text), usualCurrency) : {};
-    return 'currencies' in read
-      ? { text, currencies: /** @type {string[]} */ (read.currencies) }
-      : [];
-  });
-  const answer = doubt?.currencies.find((code) => code === answers[key]);
-  // Beside several signs, a bare number is no more of the one that was asked about than of another.
-  const signs = new Set(distinct.flatMap((cell) => /[^\d.,\s]+/.exec(marked(cell))?.[0] ?? []));
-  /** @param {string} cell */
-  const assumedFor = (cell) =>
-    (signs.size === 1 || /[^\d.,\s]/.test(marked(cell)) ? answer : null) ?? usualCurrency;
-  return {
-    question: doubt && { key, kind: 'currency', heading, ...doubt },
-    read(cell, row) {
-      // Below 24.50, the point in 12.345 is no thousands separator.
-      const group = ONE_GROUP.exec(cell)?.[1];
-      if (group && decimalMarks.has(group)) return fail('priceAmbiguous', cell);
-      const read = readPrice(marked(cell), row.currency ?? assumedFor(cell));
-      if ('currencies' in read) return answer ? fail('unknownCurrency') : ok({});
-      return giving(read, (paid) => paid ?? {});
-    },
-  };
+/** @type {(column: Column, context: Context) => CellReader} */
+function cellReader({ target, unit }, { words, currency }) {
+  const vocabulary = vocabularyOf(words);
+  switch (target) {
+    case 'category':
+    case 'type':
+      return kindReader(words);
+    case 'swatch':
+      return (cell) => known(target, vocabulary.swatch(cell));
+    case 'volumeUnit':
+      return (cell) => known(target, vocabulary.unit(cell));
+    case 'currency':
+      return (cell) => {
+        const read = readPrice(`${cell} 1`, currency);
+        return known(target, read.ok ? read.value?.currency : undefined);
+      };
+    case 'volume':
+      return volumeReader(unit, words);
+    case 'paoMonths':
+      return (cell) => {
+        const months = readPeriod(cell, unit)?.months ?? 0;
+        return months >= 1 && months <= LIMITS.paoMonths
+          ? ok({ paoMonths: months })
+          : fail('pao', LIMITS.paoMonths);
+      };
+    case 'keepsFor':
+      return (cell, row) => {
+        const keepsFor = readPeriod(cell, unit);
+        // A bare 3 is as likely years.
+        const isClear = keepsFor && (unit || /\D/.test(cell) || keepsFor.months > 5);
+        return isClear && row.madeDate ? ok({ keepsFor }) : fail('cellShelfLife');
+      };
+    case 'count':
+      return (cell) =>
+        /^0+$/.test(cell) ? ok({ count: 0 }) : giving(readCount(cell), (count) => ({ count }));
+    case 'locationId':
+      return (cell) => giving(readLocationName(cell), (name) => ({ location: name ?? undefined }));
+    case 'id':
+    case 'skip':
+    case 'notes':
+      return () => ok({});
+    default:
+      return (cell) =>
+        target === 'barcode' && /\de\+?\d+$/i.test(cell)
+          ? fail('cellBarcodeRounded')
+          : giving(
+              FIELDS[/** @type {keyof typeof FIELDS} */ (target)].read?.(cell, {
+                currency: null,
+              }) ?? ok(null),
+              (value) => ({ [target]: value }),
+            );
+  }
 }
 
 /**
  * How a column's cells are read, with the form's own readers. What one cell cannot settle is settled
  * for the whole column, or asked.
- * @param {Column} column
- * @param {string[]} cells
- * @param {string} key
- * @param {Context} context
- * @returns {{ read: CellReader, question?: Question }}
+ * @type {ColumnReader}
  */
 export function readerOf(column, cells, key, context) {
-  const { target, unit } = column;
-  const vocabulary = vocabularyOf(context.words);
-  if (isDateField(target)) return dateReader(column, cells, key, context);
-  switch (target) {
-    case 'price':
-      return priceReader(column, cells, key, context);
-    case 'category':
-    case 'type':
-      return { read: kindReader(context.words) };
-    case 'swatch':
-      return { read: (cell) => known(target, vocabulary.swatch(cell)) };
-    case 'volumeUnit':
-      return { read: (cell) => known(target, vocabulary.unit(cell)) };
-    case 'state':
-      return {
-        read(cell, row) {
-          const state = vocabulary.state(cell);
-          if (!state) return fail('cellUnknownWord');
-          return state.value === 'unopened' && row.openedDate
-            ? fail('cellSealedButOpened')
-            : ok(fieldsFor(state.value));
-        },
-      };
-    case 'currency':
-      return {
-        read(cell) {
-          const read = readPrice(`${cell} 1`, context.currency);
-          return read.ok && read.value
-            ? ok({ currency: read.value.currency })
-            : fail('cellUnknownWord');
-        },
-      };
-    case 'volume':
-      return {
-        read: (cell, row) =>
-          giving(readVolume(cell), (volume) => ({
-            volume: volume?.amount ?? null,
-            volumeUnit: volume?.unit ?? row.volumeUnit ?? vocabulary.unit(unit)?.value ?? null,
-          })),
-      };
-    case 'locationId':
-      return {
-        read: (cell) => giving(readLocationName(cell), (name) => ({ location: name ?? undefined })),
-      };
-    case 'barcode':
-      return {
-        read: (cell, row) =>
-          /\de\+?\d+$/i.test(cell)
-            ? fail('cellBarcodeRounded')
-            : formReader(target)(cell, row, false),
-      };
-    case 'id':
-    case 'skip':
-    case 'notes':
-      return { read: () => ok({}) };
-    default:
-      return { read: formReader(target) };
-  }
+  const { target } = column;
+  if (isDateField(target) || target === 'discardedDate')
+    return dateReader(column, cells, key, context);
+  if (target === 'price') return priceReader(column, cells, key, context);
+  if (target === 'state') return statusReader(column, cells, key, context);
+  return { read: cellReader(column, context) };
 }
-
-/** @type {(field: keyof typeof FIELDS) => CellReader} */
-const formReader = (field) => (cell) =>
-  giving(FIELDS[field].read?.(cell, { currency: null }) ?? ok(null), (value) => ({
-    [field]: value,
-  }));

@@ -1,34 +1,13 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { analyse } from 'chardet';
 import Papa from 'papaparse';
 
 import { LIMITS } from '@/utils/limits';
 import { fail, Refusal } from '@/utils/result';
-import { findHeadings, ROWS_SEARCHED } from './table';
+import { findHeadings, ROWS_SEARCHED } from './headings';
 
 /** @import { Words } from '@/utils/locale/en/words' */
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const SAMPLE_BYTES = 16_384;
-// By a few accents, chardet takes Crème for Czech. All the app's Latin languages use Windows-1252.
-const OTHER_LATIN = /^(ISO-8859-[29]|windows-125[0478])$/;
 const NOT_A_SHEET = /^\s*(<[!?a-z]|%PDF|\{\\rtf)|[\0-\x08]/i;
-
-/**
- * chardet takes seconds over a whole file, so it is shown the part where plain ASCII ends.
- * @param {Uint8Array} bytes
- */
-export function textIn(bytes) {
-  const from = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - 1024) & ~1;
-  const likely = analyse(bytes.subarray(from, from + SAMPLE_BYTES)).find(
-    ({ name }) => !OTHER_LATIN.test(name),
-  );
-  try {
-    return legacyHookDecode(bytes, likely?.name);
-  } catch {
-    throw new Refusal(fail('notImportable'));
-  }
-}
 
 /**
  * @param {string} text
@@ -53,7 +32,8 @@ export function readCsv(text, words) {
   if (data.length > LIMITS.sheetRows && data[data.length - 1]?.join('').trim())
     throw new Refusal(fail('sheetTooWide', LIMITS.sheetRows, LIMITS.sheetColumns));
   const [first, second, last] = data.slice(-3).map((row) => row.length);
-  if (!lines.endsWith('\n') && data.length > 3 && first === second && last < second && last > 1)
+  // People leave out an empty last cell, but seldom more in the last row alone.
+  if (!lines.endsWith('\n') && data.length > 3 && first === second && last < second - 1 && last > 1)
     throw new Refusal(fail('rowCutOff', data.length));
   return data;
 }

@@ -1,10 +1,14 @@
-import { isDay, makeDay } from '@/utils/calendar/days';
+import { isDay, makeDay, plusDays } from '@/utils/calendar/days';
 import { likelyDays, readDate } from '@/utils/input/date';
-import { fail, ok } from '@/utils/result';
+import { FIELDS } from '@/utils/product/fields';
+import { fail, message, ok } from '@/utils/result';
 import { plainForm } from '@/utils/text/cleaning';
+import { vocabularyOf } from './vocabulary';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { DateSource, KnownDate } from '@/utils/input/date' */
+/** @import { Status } from '@/utils/product/states' */
+/** @import { ColumnReader, Question } from './cells' */
 /** @import { Result } from '@/utils/result' */
 
 const ORDERS = /** @type {const} */ (['dmy', 'mdy', 'ymd']);
@@ -15,11 +19,35 @@ const ORDERS = /** @type {const} */ (['dmy', 'mdy', 'ymd']);
 const EARLIEST = '1950-01-01';
 const TIME_OF_DAY = /[t ,]+\d{1,2}:\d\d(:\d\d(\.\d+)?)? ?([ap]m|z|utc|[+-]\d\d:?\d\d)?$/;
 const THREE_NUMBERS = /^(\d{1,2}) ?[-/. ] ?(\d{1,2}) ?[-/. ] ?(\d\d|\d{4})\.?$/;
+const TWO_PARTS = /^([a-z]{3,10}\.?|\d{1,2})[-/. ](\d\d)$/;
+const SERIAL = /^[45]\d{4}(\.\d+)?$/;
+const YEAR = /^(19[5-9]|20\d)\d$/;
 // "15 Dec" and "yesterday" mean something only on the day that they are written.
 const HAS_YEAR = /\d{4}|\d\D+\d\d|^\D+\d\d$/;
 
 /** @param {string} cell */
 const bare = (cell) => plainForm(cell.slice(0, 200)).replace(TIME_OF_DAY, '');
+
+/** @param {string} cell Whichever day it may be. */
+export const looksLikeDate = (cell) =>
+  SERIAL.test(cell) ||
+  YEAR.test(cell) ||
+  [readDate(bare(cell), 'printed', '2025-01-01')].some(
+    (read) =>
+      (read.ok || 'choices' in read) &&
+      HAS_YEAR.test(bare(cell)) &&
+      !/^\d{4}$|^\d+[.,]\d\d$/.test(cell),
+  );
+
+/**
+ * A date that has lost its format is a count of days.
+ * @type {(text: string, today: Day) => Day | undefined}
+ */
+function serialDay(text, today) {
+  const day = SERIAL.test(text) ? plusDays('1899-12-30', parseInt(text, 10)) : undefined;
+  const [earliest, latest] = likelyDays(false, today);
+  return day && day >= earliest && day <= latest ? day : undefined;
+}
 
 /** @type {(text: string, order: Order) => Day | undefined} */
 function dayInOrder(text, order) {
@@ -36,7 +64,7 @@ function dayInOrder(text, order) {
  * @param {Day} today
  * @returns {{ order?: Order, doubt?: { text: string, readings: { order: Order, day: Day }[] } }}
  */
-export function orderOfColumn(cells, source, today) {
+function orderOfColumn(cells, source, today) {
   const [earliest, latest] = likelyDays(source === 'remembered', today);
   const read = [...new Set(cells)].flatMap((cell) => {
     const text = bare(cell);
@@ -61,6 +89,7 @@ export function orderOfColumn(cells, source, today) {
         new Set(readings.map(({ day }) => day)).size > 1 || readings[0].order === 'ymd',
     )
     .sort((a, b) => b.readings.length - a.readings.length)[0];
+  if (doubt?.readings.length === 1) return { order: doubt.readings[0].order };
   return doubt ? { doubt } : { order: fitting[0] };
 }
 
@@ -69,9 +98,9 @@ export function orderOfColumn(cells, source, today) {
  * @param {{ source: DateSource, order: Order | undefined, today: Day }} column
  * @returns {Result<KnownDate | null>}
  */
-export function readDateCell(cell, { source, order, today }) {
+function readDateCell(cell, { source, order, today }) {
   const text = bare(cell);
-  const day = isDay(text) ? text : order && dayInOrder(text, order);
+  const day = isDay(text) ? text : (serialDay(text, today) ?? (order && dayInOrder(text, order)));
   // A day long past is likely enough in an old list, where on the form it would be a typo.
   if (day && day <= today && day >= EARLIEST && (day === text || /\d{4}\.?$/.test(text)))
     return ok({ day });
@@ -79,6 +108,82 @@ export function readDateCell(cell, { source, order, today }) {
   const read = readDate(day ?? text, source, today);
   if (read.ok || ['dateInFuture', 'noSuchDay', 'monthMissing'].includes(read.message.code))
     return read;
-  if (read.message.code === 'yearAlone') return fail('monthMissing');
   return fail('choices' in read ? 'cellDateUnclear' : 'cellNoDate');
+}
+
+/**
+ * "Mar-26" is March 2026, or the last 26 March.
+ * @type {(cell: string, today: Day) => { month?: Day, day?: Day }}
+ */
+function monthOrDay(cell, today) {
+  const [text, first, second] = TWO_PARTS.exec(bare(cell)) ?? [];
+  if (!text) return {};
+  const asMonth = readDate(`${first} 20${second}`, 'remembered', today);
+  const month = asMonth.ok ? asMonth.value?.day : undefined;
+  const read = readDate(text, 'remembered', today);
+  const days = 'choices' in read ? read.choices.map(({ day }) => day) : [];
+  return { month, day: days.find((day) => day !== month && day.endsWith(second)) };
+}
+
+/**
+ * What a date or a tick in these columns says of the product.
+ * @type {Record<string, { yes: Status, no?: Status } | undefined>}
+ */
+const TICKS = {
+  openedDate: { yes: 'inUse', no: 'unopened' },
+  finishedDate: { yes: 'usedUp' },
+  discardedDate: { yes: 'discarded' },
+};
+
+/** @type {ColumnReader} */
+export function dateReader({ heading, target }, cells, key, { words, today, answers }) {
+  const vocabulary = vocabularyOf(words);
+  const field =
+    target === 'discardedDate' ? 'finishedDate' : /** @type {keyof typeof FIELDS} */ (target);
+  const { source = 'remembered' } = FIELDS[field];
+  const { order: shown, doubt } = orderOfColumn(cells, source, today);
+  const order = shown ?? doubt?.readings.find((one) => one.order === answers[key])?.order;
+  const isOwn = source === 'remembered';
+  const short = (isOwn ? [...new Set(cells)] : [])
+    .map((text) => ({ text, ...monthOrDay(text, today) }))
+    .find(({ month, day }) => month && day);
+  const part = /** @type {'month' | 'day' | undefined} */ (answers[`${key} part`]);
+
+  /** @type {Question[]} */
+  const questions = [];
+  if (doubt) {
+    const days = doubt.readings.map(({ order: value, day }) => ({ value, day }));
+    questions.push({ key, kind: 'day', heading, text: doubt.text, days });
+  }
+  if (short?.month && short.day) {
+    const days = [
+      { value: 'month', day: short.month },
+      { value: 'day', day: short.day },
+    ];
+    questions.push({ key: `${key} part`, kind: 'day', heading, text: short.text, days });
+  }
+
+  const ticks = TICKS[target];
+  const implied = target === 'discardedDate' ? { ending: ticks?.yes } : {};
+  return {
+    questions,
+    read(cell, _, isOwnRow) {
+      if (isOwnRow && isDay(cell)) return ok({ [field]: cell });
+      const tick = ticks && vocabulary.word(cell);
+      const status =
+        tick === 'yes' || tick === 'no'
+          ? ticks?.[tick]
+          : ticks && !/\d/.test(cell) && vocabulary.state(cell);
+      if (status) return ok({ [target === 'openedDate' ? 'opening' : 'ending']: status });
+      if (tick === 'no') return ok({});
+      if (isOwn && YEAR.test(cell) && `${cell}-01-01` <= today)
+        return ok({ ...implied, [field]: `${cell}-01-01`, remark: message('cellYearAlone') });
+      const meant = short && monthOrDay(cell, today);
+      if (meant?.month) return ok({ ...implied, [field]: part && (meant[part] ?? meant.month) });
+      const read = readDateCell(cell, { source, order, today });
+      if (!read.ok)
+        return doubt && !order && read.message.code === 'cellDateUnclear' ? ok({}) : read;
+      return ok({ ...implied, [read.value?.isMadeOn ? 'madeDate' : field]: read.value?.day });
+    },
+  };
 }

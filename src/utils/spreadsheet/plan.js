@@ -3,66 +3,32 @@ import { v5 as idFrom } from 'uuid';
 import { NO_COUNTS } from '@/utils/importing/plan';
 import { findLocationNamed, locationKey, newLocation } from '@/utils/inventory/locations';
 import { LIMITS } from '@/utils/limits';
-import { groupBy } from '@/utils/lists';
+import { isCurrency } from '@/utils/money/currencies';
 import { oncePerRecord } from '@/utils/oncePerRecord';
+import { recorded } from '@/utils/product/changes';
 import { changeOf } from '@/utils/records/batch';
 import { hasRowId, revived, rowInstant } from '@/utils/records/changeTimes';
 import { keyOf } from '@/utils/records/kinds';
-import { CATEGORIES, FORMAT_VERSION, withoutUnused } from '@/utils/records/schema';
+import { FORMAT_VERSION, withoutUnused } from '@/utils/records/schema';
 import { fail, message, Refusal } from '@/utils/result';
+import { findHeadings } from './headings';
+import { createRowIds, findKnown, ID_SPACE } from './knownRows';
+import { itemsOf, newFieldsOf } from './meaning';
+import { categoryOf, categoryQuestion, knownQuestion } from './questions';
 import { readRows } from './rows';
-import { findHeadings, tableOf } from './table';
+import { tableOf } from './table';
 import { SHEET_FIELDS } from './vocabulary';
 
 /** @import { Location, Product } from '@/utils/records/schema' */
 /** @import { Plan, Shelf } from '@/utils/importing/plan' */
-/** @import { Context } from './cells' */
+/** @import { Context, Question } from './cells' */
+/** @import { Entry } from './knownRows' */
 /** @import { ReadRow } from './rows' */
-/** @import { Sheet } from './table' */
+/** @import { Problem, Sheet } from './table' */
 /** @import { Target } from './vocabulary' */
 
-const ID_SPACE = '6f1d2c3a-8b47-4e0a-9c55-2d7e91a4b6f8';
-
 /** @type {Target[]} */
-const TARGETS = [...SHEET_FIELDS, 'skip'];
-
-/** The same row gives the same id, in any order of columns and whatever the user answers. */
-const contentOf = oncePerRecord((/** @type {string[]} */ cells) =>
-  JSON.stringify(
-    cells
-      .map((cell) => cell.trim().slice(0, LIMITS.notes))
-      .filter(Boolean)
-      .sort(),
-  ),
-);
-
-/** @param {ReadRow['fields'] | Product} product */
-const likenessOf = ({ brand, name, shade, shelfLifeDate, openedDate, purchaseDate }) =>
-  [brand, name, shade, shelfLifeDate, openedDate, purchaseDate].join('\n').toLowerCase();
-
-/**
- * Gives each row its id, and leaves out those that the user has: by that id, or else as a product with the
- * same names and dates that no other row stands for.
- * @type {(read: ReadRow[], products: Product[]) => (ReadRow & { id: string })[]}
- */
-function newRows(read, products) {
-  /** @type {Map<string, number>} */
-  const seen = new Map();
-  const unclaimed = new Map(products.map((product) => [product.id, product]));
-  const unknown = read
-    .map((one) => {
-      const content = one.ownId ?? contentOf(one.row.cells);
-      const earlier = seen.get(content) ?? 0;
-      seen.set(content, earlier + 1);
-      return {
-        ...one,
-        id: one.ownId && earlier === 0 ? one.ownId : idFrom(`${earlier} ${content}`, ID_SPACE),
-      };
-    })
-    .filter(({ id }) => !unclaimed.delete(id));
-  const alike = groupBy(unclaimed.values(), likenessOf);
-  return unknown.filter(({ fields }) => !alike.get(likenessOf(fields))?.pop());
-}
+const TARGETS = [...SHEET_FIELDS, 'count', 'keepsFor', 'discardedDate', 'skip'];
 
 /**
  * The locations that the rows name and the shelf lacks, as far as there is room for them.
@@ -92,10 +58,77 @@ const adding = (kind, record) => ({
   replacesUnreadable: true,
 });
 
+/** Found once, since the user's answers do not move it. */
+const tablesWith = oncePerRecord((/** @type {Context['words']} */ words) =>
+  oncePerRecord((/** @type {Sheet} */ sheet) => tableOf(sheet, words, false)),
+);
+
 /** @type {(sheets: Sheet[], context: Context) => number} */
 function chosenSheet(sheets, { words, answers }) {
+  if (sheets[Number(answers.sheet)]) return Number(answers.sheet);
+  if (sheets.length === 1) return 0;
   const known = sheets.map(({ rows }) => findHeadings(rows, words)?.known ?? 0);
-  return sheets[Number(answers.sheet)] ? Number(answers.sheet) : known.indexOf(Math.max(...known));
+  return known.indexOf(Math.max(...known));
+}
+
+/**
+ * Reads a sheet's rows, with its columns as the user has matched them.
+ * @param {Sheet} sheet
+ * @param {Context} context
+ */
+function readSheet(sheet, context) {
+  const { words, answers } = context;
+  const table = answers.headings === 'yes' ? tableOf(sheet, words, true) : tablesWith(words)(sheet);
+  const columns = table.columns.map((column) => {
+    const chosen = TARGETS.find((target) => target === answers[`column ${column.index}`]);
+    return chosen ? { ...column, target: chosen, warning: undefined } : column;
+  });
+  const needsName = !columns.some(({ target }) => target === 'name');
+  const currency = isCurrency(answers.currency) ? answers.currency : context.currency;
+  const { read, problems, questions } = readRows(
+    { ...table, columns, rows: needsName ? [] : table.rows },
+    { ...context, currency, signCurrency: sheet.currency },
+  );
+
+  /** @type {Question[]} */
+  const first = columns.flatMap(({ index, heading, sample, choices }) =>
+    choices
+      ? { key: `column ${index}`, kind: 'column', heading, text: sample, targets: choices }
+      : [],
+  );
+  if (!table.hasHeadings) {
+    const text = sheet.rows.find((cells) => cells.join('').trim())?.join(' · ') ?? '';
+    first.unshift({ key: 'headings', kind: 'headings', text });
+  }
+  /** @type {Problem[]} */
+  const warnings = columns.flatMap(({ heading, sample, warning }) =>
+    warning && !needsName ? { heading, text: sample, cause: warning } : [],
+  );
+  return {
+    read,
+    needsName,
+    columns: columns.filter(({ heading, sample }) => heading || sample),
+    currency: read.some(({ values }) => values.isBarePrice) ? currency : undefined,
+    questions: [...first, ...questions],
+    problems: [...warnings, ...table.passedOver, ...problems],
+  };
+}
+
+/** @type {(read: ReadRow[], sheet: Sheet, context: Context) => Entry[]} */
+function entriesOf(read, { plainRows }, { words }) {
+  const idsOf = createRowIds();
+  /** @type {Entry[]} */
+  const entries = [];
+  for (const one of read) {
+    const idOf = idsOf(plainRows?.[one.row.number - 1] ?? one.row.cells, one.ownId);
+    // Quantities could make a million, which is refused long before.
+    const most = entries.length < LIMITS.sheetRows ? LIMITS.copies : 1;
+    if (one.values.status === 'skip') continue;
+    itemsOf(one, words)
+      .slice(0, most)
+      .forEach((item, copy) => entries.push({ ...item, id: idOf(copy), read: one }));
+  }
+  return entries;
 }
 
 /**
@@ -107,87 +140,103 @@ function chosenSheet(sheets, { words, answers }) {
 export function planSheet(sheets, shelf, context) {
   const { words, answers, now } = context;
   const chosen = chosenSheet(sheets, context);
-  const sheet = sheets[chosen];
-  const table = tableOf(sheet, words, answers.headings === 'yes');
-  const columns = table.columns.map((column, index) => ({
-    ...column,
-    index,
-    target: TARGETS.find((target) => target === answers[`column ${index}`]) ?? column.target,
-    sample: table.rows.find(({ cells }) => cells[index]?.trim())?.cells[index] ?? '',
-  }));
-  const needsName = !columns.some(({ target }) => target === 'name');
-  const { read, problems, questions } = readRows(
-    { ...table, columns, rows: needsName ? [] : table.rows },
-    context,
+  const { read, problems, questions, ...layout } = readSheet(sheets[chosen], context);
+  const entries = entriesOf(read, sheets[chosen], context);
+  const known = findKnown(entries, shelf, words);
+  const differing = new Map([...known].filter(([, { patch }]) => Object.keys(patch).length > 0));
+  const actsOnKnown = answers.known === 'update' || answers.known === 'add';
+  const listed = entries.filter(
+    (entry) => !known.has(entry) || (actsOnKnown && differing.has(entry)),
   );
-  const rows = newRows(read, shelf.products);
+  const wanted = new Set(listed.filter((entry) => !answers[`without ${entry.read.row.number}`]));
 
-  if (!findHeadings(sheet.rows, words)) {
-    const text = sheet.rows.find((cells) => cells.join('').trim())?.join(' · ') ?? '';
-    questions.unshift({ key: 'headings', kind: 'headings', text });
-  }
-  const unsorted = rows.filter(({ fields }) => !fields.category);
-  if (unsorted.length > 0)
-    questions.push({
-      key: 'category',
-      kind: 'category',
-      count: unsorted.length,
-      text: unsorted[0].fields.name,
-    });
-  const category = CATEGORIES.find((one) => one === answers.category) ?? CATEGORIES[0];
-
-  const named = [...new Set(rows.flatMap(({ location }) => location ?? []))];
+  const named = [...new Set([...wanted].flatMap(({ location }) => location ?? []))];
   const locations = missingLocations(named, shelf, now);
-  const idsByName = new Map(
+  const idsByKey = new Map(
     [...shelf.locations, ...locations].map(({ id, name }) => [locationKey(name), id]),
   );
-  const locationIds = new Map(named.map((name) => [name, idsByName.get(locationKey(name))]));
-  const products = rows.map(({ id, row, location, fields }) => {
+  const locationIds = new Map(named.map((name) => [name, idsByKey.get(locationKey(name))]));
+  const counts = { ...NO_COUNTS, known: entries.length - listed.length };
+  const changes = locations.map((location) => adding('location', location));
+
+  /** @type {(entry: Entry) => Product} */
+  function added(entry) {
+    const {
+      given,
+      location,
+      read: { row },
+    } = entry;
+    const id =
+      known.get(entry)?.product.id === entry.id
+        ? idFrom(`${entry.id} ${row.cells}`, ID_SPACE)
+        : entry.id;
     const locationId = locationIds.get(location ?? '') ?? null;
-    const isPlaced = !location || locationId !== null;
-    if (!isPlaced)
+    const fields = { ...newFieldsOf(given), category: categoryOf(entry, answers), locationId };
+    if (location && !locationId && wanted.has(entry)) {
       problems.push({
         row: row.number,
         text: location,
         cause: message('tooManyLocations', LIMITS.locations),
       });
-    const notes = isPlaced
-      ? fields.notes
-      : [fields.notes, words.sheet.note(words.fields.locationId, location)]
-          .filter(Boolean)
-          .join('\n');
-    return /** @type {Product} */ ({
+      fields.notes = [fields.notes ?? [], words.sheet.note(words.fields.locationId, location)]
+        .flat()
+        .join('\n');
+    }
+    const product = /** @type {Product} */ ({
       v: FORMAT_VERSION,
       id,
-      ...withoutUnused({ ...fields, category: fields.category ?? category }),
-      locationId,
-      notes,
+      ...withoutUnused(fields),
       // The app's own spreadsheet keeps the ids, which then cannot tell.
       ...(!hasRowId({ id }) && { isImported: true }),
       createdAt: now.toISOString(),
       updatedAt: rowInstant(now.getTime()),
       history: [],
     });
-  });
+    if (!wanted.has(entry)) return product;
+    counts[shelf.keys.has(keyOf('product', id)) ? 'revived' : 'added'] += 1;
+    changes.push(adding('product', product));
+    return product;
+  }
 
-  const deleted = products.filter(({ id }) => shelf.keys.has(keyOf('product', id))).length;
+  /** @type {(entry: Entry, known: import('./knownRows').Known) => Product} */
+  function updated(entry, { product, patch }) {
+    const change = { ...patch };
+    if ('locationId' in patch)
+      change.locationId = locationIds.get(entry.location ?? '') ?? product.locationId;
+    const eventId = idFrom(`${product.id} ${now.getTime()}`, ID_SPACE);
+    if (wanted.has(entry)) {
+      counts.updated += 1;
+      changes.push(
+        changeOf(
+          'product',
+          product.id,
+          (current, at) => current && recorded(current, change, eventId, at),
+        ),
+      );
+    }
+    return recorded(product, change, eventId, now);
+  }
+
+  const rows = listed.map((entry) => {
+    const match = answers.known === 'update' && differing.get(entry);
+    const product = match ? updated(entry, match) : added(entry);
+    return { number: entry.read.row.number, product, isLeftOut: !wanted.has(entry) };
+  });
   return {
-    products,
+    ...layout,
+    rows,
+    products: rows.flatMap(({ product, isLeftOut }) => (isLeftOut ? [] : product)),
     locations,
-    counts: {
-      ...NO_COUNTS,
-      added: products.length - deleted,
-      revived: deleted,
-      known: read.length - rows.length,
-    },
-    changes: [
-      ...locations.map((location) => adding('location', location)),
-      ...products.map((product) => adding('product', product)),
+    counts,
+    changes,
+    problems: problems.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
+    questions: [
+      ...questions,
+      ...knownQuestion([...differing.values()]),
+      ...categoryQuestion(
+        [...wanted].filter((entry) => answers.known !== 'update' || !known.has(entry)),
+      ),
     ],
-    problems: [...table.passedOver, ...problems].sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
-    questions,
-    needsName,
-    columns: columns.filter(({ heading, sample }) => heading || sample),
     targets: TARGETS,
     sheets: { names: sheets.map(({ name }) => name), chosen },
   };
@@ -200,7 +249,7 @@ export function planSheet(sheets, shelf, context) {
 export function usableSheets(sheets, words) {
   const used = sheets.filter(({ rows }) => rows.some((cells) => cells.some((cell) => cell.trim())));
   if (used.length === 0) throw new Refusal(fail('fileEmpty'));
-  const counts = used.map((sheet) => tableOf(sheet, words, false).rows.length);
-  if (Math.max(...counts) === 0) throw new Refusal(fail('noRows'));
-  return used;
+  const withRows = used.filter((sheet) => tablesWith(words)(sheet).rows.length > 0);
+  if (withRows.length === 0) throw new Refusal(fail('noRows'));
+  return withRows;
 }

@@ -1,37 +1,29 @@
-import { plusMonths } from '@/utils/calendar/days';
 import { LIMITS } from '@/utils/limits';
-import { USUAL_SHELF_MONTHS } from '@/utils/product/expiry';
-import { FIELD_NAMES } from '@/utils/product/fields';
-import { proposalFor } from '@/utils/product/naming';
-import { NO_TYPE } from '@/utils/product/types';
 import { message } from '@/utils/result';
 import { cutToShortText, readNotes } from '@/utils/text/cleaning';
 import { readerOf } from './cells';
 import { unguarded } from './escaping';
 import { vocabularyOf } from './vocabulary';
 
-/** @import { Category, ProductFields } from '@/utils/records/schema' */
 /** @import { CellReader, Context, Question, Values } from './cells' */
-/** @import { Column, Problem, Row } from './table' */
+/** @import { Column } from './columns' */
+/** @import { Problem, Row } from './table' */
 /** @import { Target } from './vocabulary' */
 
 /**
  * @typedef {object} ReadRow
  * @property {Row} row
  * @property {string} [ownId] The product that the app exported it from.
- * @property {string} [location]
- * @property {Omit<ProductFields, 'category'> & { category: Category | null }} fields
+ * @property {Values} values What its cells say, and no more.
  */
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
-/** @type {object} */
-const BLANK = Object.fromEntries(FIELD_NAMES.map((field) => [field, null]));
 
 /**
  * Others are read in their light.
  * @type {Target[]}
  */
-const READ_FIRST = ['category', 'currency', 'volumeUnit', 'openedDate'];
+const READ_FIRST = ['category', 'currency', 'volumeUnit', 'openedDate', 'madeDate'];
 
 /**
  * A column says "In use" or "12" a thousand times, and each text is read once.
@@ -41,27 +33,10 @@ function remembering(read) {
   const known = new Map();
   return (cell, row, isOwn) => {
     // All that a reader looks at besides its cell.
-    const key = `${isOwn} ${row.category} ${row.currency} ${row.volumeUnit} ${!row.openedDate} ${cell}`;
+    const key = `${isOwn} ${row.category} ${row.currency} ${row.volumeUnit} ${!row.openedDate} ${!row.madeDate} ${cell}`;
     if (!known.has(key)) known.set(key, read(cell, row, isOwn));
     return known.get(key);
   };
-}
-
-/** @type {(values: Values, isOwn: boolean, context: Context) => ReadRow['fields']} */
-function completed({ location, ...values }, isOwn, { words }) {
-  const fields = /** @type {ReadRow['fields']} */ ({ ...BLANK, ...values });
-  const named =
-    fields.type || (fields.category && !isOwn)
-      ? null
-      : proposalFor(fields.name, words, fields.category);
-  fields.category ??= named?.category ?? null;
-  if (named?.type && isOwn) fields.type = NO_TYPE;
-  if (fields.madeDate) fields.shelfLifeDate ??= plusMonths(fields.madeDate, USUAL_SHELF_MONTHS);
-  // An open one with no day given gets no opened date: today would be a guess.
-  fields.state ??= fields.finishedDate ? 'usedUp' : fields.openedDate ? 'inUse' : 'unopened';
-  if (fields.volume === null) fields.volumeUnit = null;
-  if (fields.price === null) fields.currency = null;
-  return fields;
 }
 
 /**
@@ -71,13 +46,12 @@ function completed({ location, ...values }, isOwn, { words }) {
  * @returns {{ read: ReadRow[], problems: Problem[], questions: Question[] }}
  */
 export function readRows({ columns, rows, width }, context) {
-  const readers = columns.map((column, index) => ({
+  const readers = columns.map((column) => ({
     ...column,
-    index,
     ...readerOf(
       column,
-      rows.map(({ cells }) => cells[index]?.trim() ?? ''),
-      `${column.target} ${index}`,
+      rows.map(({ cells }) => cells[column.index]?.trim() ?? ''),
+      `${column.target} ${column.index}`,
       context,
     ),
   }));
@@ -101,12 +75,18 @@ export function readRows({ columns, rows, width }, context) {
       const cell = unguarded(row.cells[index] ?? '').trim();
       if (!cell || (!ownId && meansNothing(cell))) continue;
       const result = readCell(cell, values, Boolean(ownId));
-      if (result.ok) Object.assign(values, result.value);
-      else own.push({ row: row.number, heading, text: cell, cause: result.message });
+      const {
+        isForNotes = !result.ok,
+        remark,
+        ...found
+      } = result.ok ? result.value : /** @type {Values} */ ({});
+      Object.assign(values, found);
+      const cause = result.ok ? remark : result.message;
+      if (cause) own.push({ row: row.number, heading, text: cell, cause });
       if (target === 'name' && !result.ok)
         values.name = cutToShortText(cell.slice(0, 1000)) ?? undefined;
       if (target === 'notes' && columns[index].isNotesColumn) notes.unshift(cell);
-      else if (target === 'notes' || !result.ok)
+      else if (target === 'notes' || isForNotes)
         notes.push(heading ? context.words.sheet.note(heading, cell) : cell);
     }
     const text = () => row.cells.join(' ').trim();
@@ -126,12 +106,7 @@ export function readRows({ columns, rows, width }, context) {
       own.push({ row: row.number, text: values.name, cause: message('notesCut', LIMITS.notes) });
     values.notes = kept.ok ? kept.value : null;
     problems.push(...own);
-    return {
-      row,
-      ownId,
-      location: values.location,
-      fields: completed(values, Boolean(ownId), context),
-    };
+    return { row, ownId, values };
   });
-  return { read, problems, questions: readers.flatMap(({ question }) => question ?? []) };
+  return { read, problems, questions: readers.flatMap(({ questions = [] }) => questions) };
 }

@@ -9,21 +9,34 @@ import { nameKey } from '@/utils/text/folding';
 /** @import { Words } from '@/utils/locale/en/words' */
 
 /** @typedef {Exclude<FieldName, import('@/utils/product/photos').PhotoField | 'gaveAway'>} SheetField */
-/** @typedef {SheetField | 'id' | 'skip'} Target What a column is taken as. */
+/**
+ * What a column is taken as. `keepsFor` is a shelf life that is given as a span of time.
+ * @typedef {SheetField | 'count' | 'keepsFor' | 'discardedDate' | 'id' | 'skip'} Target
+ */
 
 /** Every field that has a column. Gave away is a word in the status column. */
 export const SHEET_FIELDS = /** @type {SheetField[]} */ (
   FIELD_NAMES.filter((field) => !(field in LONGEST_EDGE) && field !== 'gaveAway')
 );
 
+// A word stays what it is beside an emoji or a tick.
+const DECORATION = /[\u2190-\u2bff\ud800-\udfff\ufe0f]/g;
+
+/** @param {string} text */
+const keyOf = (text) => {
+  const short = text.slice(0, LIMITS.shortText);
+  return nameKey(short.replace(DECORATION, '').trim() || short.replace(/\ufe0f/g, ''));
+};
+
 /**
- * Looks a text up whatever its case, accents and punctuation.
+ * Looks a text up whatever its case, accents and punctuation, and gives its meanings, the surest first.
  * @template {string} K
  * @param {Partial<Record<K, string>>[]} labels The app's own words in each language, which rank first.
  * @param {Partial<Record<K, string>>[]} [phrases]
- * @returns {(text: string) => { value: K, rank: number } | undefined}
+ * @returns {(text: string) => { value: K, rank: number }[]}
  */
-function lookupIn(labels, phrases = []) {
+function meaningsIn(labels, phrases = []) {
+  /** @type {Map<string, { value: any, rank: number }[]>} */
   const known = new Map();
   /** @type {(lists: Partial<Record<K, string>>[], firstRank: number) => void} */
   function add(lists, firstRank) {
@@ -31,14 +44,21 @@ function lookupIn(labels, phrases = []) {
       String(list)
         .split(', ')
         .forEach((phrase, place) => {
-          if (phrase && !known.has(nameKey(phrase)))
-            known.set(nameKey(phrase), { value, rank: firstRank + place });
+          const meanings = known.get(keyOf(phrase)) ?? [];
+          if (phrase && !meanings.some((meaning) => meaning.value === value))
+            known.set(keyOf(phrase), [...meanings, { value, rank: firstRank + place }]);
         });
     }
   }
   add(labels, 0);
   add(phrases, 1);
-  return (text) => known.get(nameKey(text.slice(0, LIMITS.shortText)));
+  return (text) => known.get(keyOf(text)) ?? [];
+}
+
+/** @type {<K extends string>(labels: Partial<Record<K, string>>[], phrases?: Partial<Record<K, string>>[]) => (text: string) => K | undefined} */
+function lookupIn(labels, phrases) {
+  const meanings = meaningsIn(labels, phrases);
+  return (text) => meanings(text)[0]?.value;
 }
 
 /** The heading of each target in the app's own spreadsheet. */
@@ -58,7 +78,7 @@ export const vocabularyOf = oncePerRecord((/** @type {AllWords} */ words) => {
   return {
     /** @param {string} cell */
     meansNothing: (cell) => cell.length <= longestNothing && nothing.has(plainForm(cell)),
-    heading: lookupIn(
+    heading: meaningsIn(
       all.map(headingsIn),
       sheetWords.map(({ headings }) => headings),
     ),
@@ -76,9 +96,10 @@ export const vocabularyOf = oncePerRecord((/** @type {AllWords} */ words) => {
     ),
     swatch: lookupIn(all.map(({ swatches }) => swatches)),
     unit: lookupIn(all.map(({ units }) => units)),
-    total: lookupIn(
+    /** What a word says, whichever column it is in. */
+    word: lookupIn(
       [],
-      sheetWords.map(({ total }) => ({ total })),
+      sheetWords.map(({ words: lists }) => lists),
     ),
   };
 });

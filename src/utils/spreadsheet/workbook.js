@@ -1,50 +1,89 @@
-import { strFromU8, zipSync } from 'fflate';
-import readWorkbook from 'read-excel-file/universal';
+// Reads XLSX, XLS, ODS and Numbers files. The library is large, so load this with import().
+import { read, SSF } from '@e965/xlsx';
 
 import { makeDay } from '@/utils/calendar/days';
-import { LIMITS, MEGABYTE } from '@/utils/limits';
+import { LIMITS } from '@/utils/limits';
 import { fail, Refusal } from '@/utils/result';
 import { unambiguous } from './escaping';
 
+/** @import { CellObject, WorkSheet } from '@e965/xlsx' */
 /** @import { Sheet } from './table' */
-/** @import { ZipEntry } from '@/utils/backup/zip' */
 
-// The library fills every cell up to the furthest one: here, one with a value past CZ19999.
-const FAR_CELL =
-  /<(?:\w+:)?(?:c [^>]*?\br=.(?:(?:[D-Z][A-Z]|[A-Z]{3,})\d|[A-Z]+(?:[2-9]\d{4}|\d{6}))[^>]*[^/]>\s*<(?!\/)|row [^>]*?\br=.\d{8})/;
+const LITERALS = /"[^"]*"|\[[^\]]*\]|\\./g;
 
-/** @param {unknown} cell */
-function textOf(cell) {
-  // Dates arrive at midnight in UTC, and numbers with the noise of binary fractions.
-  if (cell instanceof Date)
-    return makeDay(cell.getUTCFullYear(), cell.getUTCMonth() + 1, cell.getUTCDate());
-  if (typeof cell === 'number') return unambiguous(String(Number(cell.toPrecision(15))));
-  return String(cell ?? '');
+/**
+ * A cell's value, whatever its format.
+ * @type {(cell: CellObject, date1904: boolean) => string}
+ */
+function plainText({ t: kind, v: value, z: format }, date1904) {
+  if (typeof value !== 'number' || kind === 'e') return kind === 'e' ? '' : String(value ?? '');
+  const date = format && SSF.is_date(format) && SSF.parse_date_code(value, { date1904 });
+  // A number comes with the noise of binary fractions.
+  return date
+    ? makeDay(date.y, date.m, date.d)
+    : unambiguous(String(Number(value.toPrecision(15))));
 }
 
 /**
- * @param {ZipEntry[]} entries Those of an XLSX file.
- * @returns {Promise<Sheet[]>}
+ * What the cell shows, in a form that cannot be misread: a date year first, and a number ungrouped.
+ * @type {(cell: CellObject, plain: string) => string}
  */
-export async function readXlsx(entries) {
-  const parts = entries.filter(({ name }) => /\.(xml|rels)$/.test(name));
-  if (parts.reduce((sum, { size }) => sum + size, 0) > LIMITS.unpackedMegabytes * MEGABYTE)
-    throw new Refusal(fail('sheetTooLargeUnpacked', LIMITS.unpackedMegabytes));
-
-  /** @type {Record<string, Uint8Array>} */
-  const unpacked = {};
-  for (const { name, bytes } of parts) {
-    unpacked[name] = await bytes();
-    if (FAR_CELL.test(strFromU8(unpacked[name])))
-      throw new Refusal(fail('sheetTooWide', LIMITS.sheetRows, LIMITS.sheetColumns));
+function shownText({ t: kind, v: value, z: format = 'General' }, plain) {
+  if (kind !== 'n' || format === 'General' || value === 0) return plain;
+  if (SSF.is_date(format)) {
+    const parts = String(format).replace(LITERALS, '');
+    return /d/i.test(parts) || !/y/i.test(parts) ? plain : plain.slice(0, /m/i.test(parts) ? 7 : 4);
   }
-  // Packed again without compression, for which the library would want a Worker that phones lack.
-  const { buffer } = zipSync(unpacked, { level: 0 });
-  const sheets = await readWorkbook(/** @type {ArrayBuffer} */ (buffer)).catch(() => {
-    throw new Refusal(fail('fileDamaged'));
-  });
-  return sheets.map(({ sheet, data }) => ({
-    name: sheet,
-    rows: data.map((row) => row.map(textOf)),
-  }));
+  const text = SSF.format(format, value)
+    .replace(/(\d),(?=\d)/g, '$1')
+    .trim();
+  return /\dE[+-]/.test(text) ? plain : text.replace(/[\d.]+/, unambiguous);
+}
+
+/** @type {(name: string, sheet: WorkSheet, date1904: boolean) => Sheet} */
+function sheetOf(name, { '!data': data = [], '!merges': merges = [] }, date1904) {
+  /** @type {[string[][], string[][]]} */
+  const [rows, plainRows] = [[], []];
+  data.forEach((cells, row) =>
+    cells?.forEach((cell, column) => {
+      const plain = cell ? plainText(cell, date1904) : '';
+      if (!plain) return;
+      if (row >= LIMITS.sheetRows || column >= LIMITS.sheetColumns)
+        throw new Refusal(fail('sheetTooWide', LIMITS.sheetRows, LIMITS.sheetColumns));
+      (plainRows[row] ??= [])[column] = plain;
+      (rows[row] ??= [])[column] = shownText(cell, plain);
+    }),
+  );
+  // Downwards only: what is merged across is a title.
+  for (const { s: first, e: last } of merges) {
+    const text = rows[first.r]?.[first.c];
+    for (let row = first.r + 1; text && row <= last.r && rows[row] && !rows[row][first.c]; row += 1)
+      rows[row][first.c] = text;
+  }
+  /** @param {string[][]} sparse */
+  const filled = (sparse) =>
+    Array.from(sparse, (cells = []) => Array.from(cells, (text = '') => text));
+  return { name, rows: filled(rows), plainRows: filled(plainRows) };
+}
+
+/**
+ * @param {Uint8Array} bytes
+ * @param {boolean} mayBeHuge The library then stops just past the last row that is allowed.
+ * @returns {Sheet[]}
+ */
+export function readWorkbook(bytes, mayBeHuge) {
+  try {
+    const { SheetNames, Sheets, Workbook } = read(bytes, {
+      dense: true,
+      cellNF: true,
+      cellText: false,
+      cellHTML: false,
+      cellFormula: false,
+      sheetRows: mayBeHuge ? LIMITS.sheetRows + 1 : 0,
+    });
+    const date1904 = Boolean(Workbook?.WBProps?.date1904);
+    return SheetNames.map((name) => sheetOf(name, Sheets[name], date1904));
+  } catch (cause) {
+    throw cause instanceof Refusal ? cause : new Refusal(fail('fileDamaged'));
+  }
 }

@@ -48,16 +48,16 @@ test.each([
   ['with an unclosed quote', TIDY.replace('Ana"', 'Ana'), 'unclosedQuote 3'],
   ['cut off in a row', TIDY.slice(0, -40), 'rowCutOff 7'],
   ['a cut-off export', JSON_FILE.slice(0, -50), 'fileCutOff'],
-  ['a cut-off archive', ZIP_FILE.subarray(0, -30), 'fileCutOff'],
+  ['an archive cut off in its records', ZIP_FILE.subarray(0, 100), 'fileCutOff'],
   ['a newer export', JSON_FILE.replace('"version": 1', '"version": 2'), 'fileFromNewerVersion'],
   ['another app’s JSON', '{"items": []}', 'notImportable'],
   ['another archive', zipOf({ 'content.xml': '<a/>' }), 'notImportable'],
   ['a PDF', '%PDF-1.7\nName,Brand\na,b', 'notImportable'],
   ['a web page', '<!doctype html><table>', 'notImportable'],
   [
-    'an old Excel file',
+    'a broken old Excel file',
     Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1, 0x1a, 0xe1, 0, 0, 0, 0),
-    'notImportable',
+    'fileDamaged',
   ],
 ])('a file that is %s is refused with its cause', async (_, file, cause) =>
   expect(await refusalOf(file)).toBe(cause),
@@ -77,6 +77,24 @@ test('a photo comes whole out of the app’s archive, whatever bytes it holds', 
   expect(Buffer.from(await photoIn(archive))).toEqual(photo);
   archive[archive.indexOf('before')] += 1;
   await expect(photoIn(archive)).rejects.toThrow('fileDamaged');
+});
+
+test('an archive that is cut off gives its products and the photos before the cut, and names the rest', async () => {
+  const products = ['a', 'b'].map((name) => productRecord({ name, photoPath: `${name}.jpg` }));
+  const pieces = [];
+  await writeArchive(
+    { name: 'a.json', text: exportOf(entriesOf({ products })) },
+    {
+      names: ['a.jpg', 'b.jpg'],
+      read: async (name) => Buffer.from(`PK\x07\x08 picture ${name}`.padEnd(50)),
+    },
+    (more) => pieces.push(...more),
+  );
+  const archive = Buffer.concat(pieces);
+  const cut = archive.subarray(0, archive.indexOf('picture b'));
+  expect(await planOf(cut)).toMatchObject({ counts: { added: 2 }, problems: [{ text: 'b' }] });
+  const { photos } = await readSource(readable(cut), en);
+  expect(String(await photos.get('a.jpg').bytes())).toContain('picture a.jpg');
 });
 
 test('no name in an archive or a record reaches outside the photo folder', async () => {

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { space } from '@/styles/tokens';
 import { LIMITS } from '@/utils/limits';
+import { labelOfTarget } from './labels';
 
 /** @import { Plan } from '@/utils/importing/plan' */
 /** @import { Answers } from '@/utils/spreadsheet/cells' */
@@ -42,12 +43,7 @@ export function Columns({ columns, targets, onMatch }) {
   const [open, setOpen] = useState(/** @type {Column | null} */ (null));
 
   /** @param {Target} target */
-  const labelOf = (target) =>
-    target === 'skip'
-      ? words.importing.skip
-      : target === 'id'
-        ? words.sheet.headings.id
-        : words.fields[target];
+  const labelOf = (target) => labelOfTarget(target, words);
   /** @param {Column} column */
   const headingOf = ({ heading, index }) => heading || words.importing.column(lettersOf(index));
 

@@ -2,61 +2,30 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { FooterToast } from '@/components/navigation/Toasts';
-import { ProductSummary } from '@/components/product/ProductSummary';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { FooterProblem } from '@/components/ui/FormFooter';
 import { FormPage } from '@/components/ui/FormPage';
-import { Card, Stack } from '@/components/ui/layout';
-import { Section } from '@/components/ui/Page';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
 import { useBusy } from '@/components/ui/useBusy';
 import { useLocale } from '@/components/ui/useLocale';
 import { storeImport } from '@/services/transfer/importing';
 import { LIMITS } from '@/utils/limits';
-import { findById } from '@/utils/records/collection';
 import { message } from '@/utils/result';
+import { BareCurrency } from './BareCurrency';
 import { Columns } from './Columns';
 import { Problems } from './Problems';
 import { QuestionCard } from './QuestionCard';
+import { Rows } from './Rows';
+import { Summary } from './Summary';
 import { usePreview } from './usePreview';
-
-const FIRST_PRODUCTS = 3;
-
-/** @param {{ name: string, preview: ReturnType<typeof usePreview> }} props */
-function Summary({ name, preview: { plan, photoCount, hasWork } }) {
-  const { importing } = useLocale().words;
-  const { added, revived, updated, known, removed, others } = plan.counts;
-  const lines = [
-    revived > 0 && importing.revived(revived),
-    updated > 0 && importing.updated(updated),
-    removed > 0 && importing.removed(removed),
-    known > 0 && importing.known(known),
-    photoCount > 0 && importing.photos(photoCount),
-    others > 0 && plan.products.length === 0 && importing.others(others),
-    plan.restoresSettings && importing.settings,
-  ].filter(Boolean);
-  const noNewProducts = hasWork ? importing.changesOnly : importing.nothingNew;
-  return (
-    <Stack gap="xs">
-      <Text preset="small" color="muted" numberOfLines={1}>
-        {name}
-      </Text>
-      <Text role="heading" preset="title">
-        {plan.needsName ? importing.needsName : added > 0 ? importing.added(added) : noNewProducts}
-      </Text>
-      {lines.length > 0 && <Text color="muted">{lines.join('\n')}</Text>}
-    </Stack>
-  );
-}
 
 /** @param {{ name: string, opened: import('@/services/transfer/importing').OpenedImport, onDone: () => void }} props */
 export function Preview({ name, opened, onDone }) {
   const { words, format } = useLocale();
   const preview = usePreview(opened);
-  const { plan, answers, answer, photoCount, countAfter, hasWork } = preview;
+  const { plan, answers, answer, photoCount, countAfter, hasWork, isUnanswered } = preview;
   const [isStoring, run] = useBusy();
   const [progress, setProgress] = useState(0);
   const [failure, setFailure] = useState(
@@ -72,7 +41,6 @@ export function Preview({ name, opened, onDone }) {
   usePreventRemove(isStoring, ({ data }) => isDone.current && navigation.dispatch(data.action));
 
   const count = plan.products.length;
-  const isUnanswered = plan.questions.some(({ key }) => !answers[key]);
   const isTooMany = countAfter > LIMITS.products && plan.counts.added + plan.counts.revived > 0;
   let problem = failure && format.message(failure);
   if (isTooMany) problem = format.message(message('tooManyToImport', countAfter, LIMITS.products));
@@ -99,7 +67,7 @@ export function Preview({ name, opened, onDone }) {
       <FooterToast />
       <FooterProblem problem={problem} />
       {isStoring && <ProgressBar label={words.importing.storing} share={progress} />}
-      {hasWork && !isTooMany ? (
+      {(hasWork || isUnanswered) && !isTooMany ? (
         <Button
           label={isStoring ? words.importing.storing : action}
           aria-busy={isStoring}
@@ -125,27 +93,13 @@ export function Preview({ name, opened, onDone }) {
         </Field>
       )}
       {plan.questions.map((question) => (
-        <QuestionCard
-          key={question.key}
-          question={question}
-          value={answers[question.key]}
-          onAnswer={(value) => answer({ [question.key]: value })}
-        />
+        <QuestionCard key={question.key} question={question} answers={answers} onAnswer={answer} />
       ))}
-      {count > 0 && (
-        <Section title={words.importing.first}>
-          <Card gap="lg">
-            {plan.products.slice(0, FIRST_PRODUCTS).map((product) => (
-              <ProductSummary
-                key={product.id}
-                product={product}
-                location={findById(plan.locations, product.locationId)?.name}
-              />
-            ))}
-          </Card>
-        </Section>
+      {plan.currency && (
+        <BareCurrency currency={plan.currency} onPick={(currency) => answer({ currency })} />
       )}
       <Problems problems={plan.problems} />
+      <Rows plan={plan} onAnswer={answer} />
       {plan.columns && (
         <Columns columns={plan.columns} targets={plan.targets ?? []} onMatch={answer} />
       )}

@@ -1,45 +1,50 @@
-import { useState } from 'react';
-
-import { Button } from '@/components/ui/Button';
+import { Folded } from '@/components/ui/Folded';
 import { Card, Stack } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { LIMITS } from '@/utils/limits';
+import { groupBy } from '@/utils/lists';
 import { dotted } from '@/utils/locale/display';
 
-const FIRST = 5;
-const MORE = 50;
+const EXAMPLES = 3;
 
-/** @param {{ problems: import('@/utils/spreadsheet/table').Problem[] }} props */
+/**
+ * One line for each column and cause.
+ * @param {{ problems: import('@/utils/spreadsheet/table').Problem[] }} props
+ */
 export function Problems({ problems }) {
   const { words, format } = useLocale();
-  const [count, setCount] = useState(FIRST);
-  if (problems.length === 0) return null;
+  const groups = [
+    ...groupBy(problems, ({ heading, cause }) => `${heading} ${cause.code}`).values(),
+  ];
+  if (groups.length === 0) return null;
   return (
-    <Section title={words.importing.problems(problems.length)}>
+    <Section title={words.importing.problems(groups.length)}>
       <Card gap="md">
-        {problems.slice(0, count).map(({ row, heading, text, cause }, index) => (
-          <Stack key={index} testID="problem">
-            <Text preset="label" numberOfLines={2}>
-              {dotted(
-                row !== undefined && words.importing.row(row),
-                heading,
-                text.slice(0, LIMITS.shortText),
-              )}
-            </Text>
-            <Text preset="small" color="muted">
-              {format.message(cause)}
-            </Text>
-          </Stack>
-        ))}
-        {problems.length > count && (
-          <Button
-            preset="plain"
-            label={words.detail.showMore(Math.min(problems.length - count, MORE))}
-            onPress={() => setCount(count + MORE)}
-          />
-        )}
+        <Folded items={groups} first={5}>
+          {(group, index) => {
+            const [{ row, heading, cause }] = group;
+            const texts = [...new Set(group.map(({ text }) => text.slice(0, LIMITS.shortText)))];
+            return (
+              <Stack key={index} testID="problem">
+                <Text preset="label" numberOfLines={2}>
+                  {dotted(
+                    row !== undefined &&
+                      (group.length > 1
+                        ? words.importing.rows(group.length)
+                        : words.importing.row(row)),
+                    heading,
+                    texts.slice(0, EXAMPLES).join(', ') + (texts.length > EXAMPLES ? '…' : ''),
+                  )}
+                </Text>
+                <Text preset="small" color="muted">
+                  {format.message(cause)}
+                </Text>
+              </Stack>
+            );
+          }}
+        </Folded>
       </Card>
       {problems.some(({ heading }) => heading !== undefined) && (
         <Text preset="small" color="muted">

@@ -1,14 +1,17 @@
 import { styled } from 'styled-components/native';
 
 import { Chips, optionsOf } from '@/components/ui/Chips';
-import { Card } from '@/components/ui/layout';
+import { Folded } from '@/components/ui/Folded';
+import { Card, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { color } from '@/styles/themes';
+import { STATUSES } from '@/utils/product/states';
 import { CATEGORIES } from '@/utils/records/schema';
 import { cutToShortText } from '@/utils/text/cleaning';
+import { labelOfTarget } from './labels';
 
-/** @import { Question } from '@/utils/spreadsheet/cells' */
+/** @import { Answers, Question } from '@/utils/spreadsheet/cells' */
 
 const Asking = styled(Card)`
   background-color: ${color('accentSoft')};
@@ -23,10 +26,30 @@ function worded(question, { words, format }) {
   const { importing } = words;
   const text = cutToShortText(question.text.slice(0, 200)) ?? '';
   switch (question.kind) {
-    case 'order':
+    case 'day':
       return [
         importing.whichDay(question.heading, text),
-        question.readings.map(({ order, day }) => ({ value: order, label: format.day(day) })),
+        question.days.map(({ value, day }) => ({ value, label: format.day(day) })),
+      ];
+    case 'status':
+      return [
+        importing.whichStatus(question.heading, text),
+        [...optionsOf(STATUSES, words.states), { value: 'skip', label: importing.skip }],
+      ];
+    case 'column':
+      return [
+        importing.whichField(question.heading, text),
+        question.targets.map((value) => ({ value, label: labelOfTarget(value, words) })),
+      ];
+    case 'encoding':
+      return [
+        importing.whichEncoding,
+        question.readings.map(({ encoding, sample }) => ({ value: encoding, label: sample })),
+      ];
+    case 'known':
+      return [
+        importing.differing(question.count),
+        optionsOf(['update', 'leave', 'add'], importing.ifDiffering),
       ];
     case 'currency':
       return [
@@ -43,13 +66,52 @@ function worded(question, { words, format }) {
   }
 }
 
-/** @param {{ question: Question, value: string | undefined, onAnswer: (value: string) => void }} props */
-export function QuestionCard({ question, value, onAnswer }) {
-  const [text, options] = worded(question, useLocale());
+/** @typedef {{ question: Question, answers: Answers, onAnswer: (answers: Answers) => void }} Props */
+
+/** @param {Props} props */
+export function QuestionCard({ question, answers, onAnswer }) {
+  const locale = useLocale();
+  const { words } = locale;
+  const [text, options] = worded(question, locale);
+  const items = question.kind === 'category' && question.items.length > 1 ? question.items : [];
+  // Different words in a Type column are there to tell kinds apart.
+  const isOneByOne = question.kind === 'category' && question.isByWord && items.length > 0;
   return (
     <Asking gap="md">
       <Text preset="strong">{text}</Text>
-      <Chips label={text} options={options} value={value ?? null} onChange={onAnswer} />
+      {question.kind === 'known' &&
+        question.examples.map(({ name, fields }, index) => (
+          <Text key={index} preset="small">
+            {words.sheet.note(name, fields.map((field) => words.fields[field]).join(', '))}
+          </Text>
+        ))}
+      {!isOneByOne && items.length > 0 && <Text preset="small">{words.importing.allOfThem}</Text>}
+      {!isOneByOne && (
+        <Chips
+          label={text}
+          options={options}
+          value={answers[question.key] ?? null}
+          onChange={(value) => onAnswer({ [question.key]: value })}
+        />
+      )}
+      <Folded items={items} first={isOneByOne ? items.length : 3}>
+        {({ key, text: item }) => (
+          <Stack key={key} gap="xs">
+            <Text preset="label" numberOfLines={2}>
+              {item}
+            </Text>
+            <Chips
+              label={item}
+              options={options.map((option) => ({
+                ...option,
+                spokenLabel: words.sheet.note(item, option.label),
+              }))}
+              value={answers[key] ?? answers[question.key] ?? null}
+              onChange={(value) => onAnswer({ [key]: value })}
+            />
+          </Stack>
+        )}
+      </Folded>
     </Asking>
   );
 }

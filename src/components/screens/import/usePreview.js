@@ -4,6 +4,7 @@ import { useDefaultCurrency } from '@/components/product/hooks';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 import { photosToImport } from '@/services/transfer/importing';
+import { isAnswered } from '@/utils/importing/plan';
 
 /** @import { OpenedImport } from '@/services/transfer/importing' */
 /** @import { Answers } from '@/utils/spreadsheet/cells' */
@@ -31,11 +32,13 @@ export function usePreview(opened) {
   return {
     plan,
     answers,
+    isUnanswered: !plan.questions.every((question) => isAnswered(question, answers)),
     photoCount: photos.length,
     hasWork:
       plan.products.length + photos.length + removed + others > 0 || Boolean(plan.restoresSettings),
     countAfter: shelf.products.length + added + revived - removed,
     /** @param {Answers} more */
-    answer: (more) => setAnswers({ ...('sheet' in more ? {} : answers), ...more }),
+    answer: (more) =>
+      setAnswers({ ...('sheet' in more || 'encoding' in more ? {} : answers), ...more }),
   };
 }

@@ -1,8 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { useOpenProduct } from '@/components/product/hooks';
 import { ProductRow } from '@/components/product/ProductRow';
-import { Button } from '@/components/ui/Button';
+import { Folded } from '@/components/ui/Folded';
 import { Section } from '@/components/ui/Page';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
@@ -10,27 +10,15 @@ import { othersOf, similarShades } from '@/utils/matching/relatives';
 
 /** @import { Product } from '@/utils/records/schema' */
 
-const FIRST = 3;
-const MORE = 20;
-
 /** @param {{ title: string, products: Product[] }} props */
 function Rows({ title, products }) {
-  const { words } = useLocale();
   const openProduct = useOpenProduct();
-  const [count, setCount] = useState(FIRST);
   if (products.length === 0) return null;
   return (
     <Section title={title}>
-      {products.slice(0, count).map((product) => (
-        <ProductRow key={product.id} product={product} onOpen={openProduct} />
-      ))}
-      {products.length > count && (
-        <Button
-          preset="plain"
-          label={words.detail.showMore(Math.min(products.length - count, MORE))}
-          onPress={() => setCount(count + MORE)}
-        />
-      )}
+      <Folded items={products} first={3}>
+        {(product) => <ProductRow key={product.id} product={product} onOpen={openProduct} />}
+      </Folded>
     </Section>
   );
 }

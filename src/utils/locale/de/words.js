@@ -558,17 +558,21 @@ export const words = {
   },
   importing: {
     noFileTitle: 'Hol deine Sammlung dazu',
-    noFile: 'Wähle eine Tabelle (CSV, TSV oder XLSX) oder eine Datei aus „Daten exportieren“.',
+    noFile:
+      'Wähle eine Tabelle (CSV, Excel, ODS, Numbers) oder eine Datei aus „Daten exportieren“.',
     choose: 'Datei wählen',
     chooseAnother: 'Andere Datei wählen',
     refusedTitle: 'Nichts wurde importiert',
     added: (count) => counted(count, 'neues Produkt', 'neue Produkte'),
     nothingNew: 'Nichts Neues',
+    outcome: { expired: 'Abgelaufen', finished: 'Im Archiv', undated: 'Ohne Frist' },
+    toAnswer: 'Zuerst eine Frage',
+    comingBack: (count) => `${products(count)} ${count === 1 ? 'kommt' : 'kommen'} zurück`,
     changesOnly: 'Änderungen an deiner Sammlung',
     revived: (count) =>
       `${counted(count, 'inzwischen gelöschtes Produkt kommt', 'inzwischen gelöschte Produkte kommen')} zurück.`,
     updated: (count) =>
-      `${counted(count, 'Produkt wird', 'Produkte werden')} aktualisiert, weil die Datei Neueres enthält.`,
+      `${counted(count, 'Produkt wird', 'Produkte werden')} aus der Datei aktualisiert.`,
     removed: (count) =>
       `${products(count)} aus einer Tabelle ${count === 1 ? 'ist' : 'sind'} im Backup gelöscht und ${count === 1 ? 'wird' : 'werden'} entfernt.`,
     known: (count) => `Schon in deinem Regal: ${products(count)}.`,
@@ -581,22 +585,32 @@ export const words = {
     sheet: 'Tabellenblatt',
     whichDay: (heading, text) => `Welcher Tag ist ${text} in „${heading}“?`,
     whichCurrency: (heading, text) => `Welche Währung ist ${text} in „${heading}“?`,
+    differing: (count) => `${products(count)} hast du schon, aber die Tabelle weicht ab.`,
+    ifDiffering: { update: 'Aktualisieren', leave: 'So lassen', add: 'Neu hinzufügen' },
+    whichEncoding: 'Die Datei hat ein altes Format. Was davon ist richtig geschrieben?',
+    whichField: (heading, text) => `Was ist ${text} in „${heading}“?`,
+    whichStatus: (heading, text) => `Was bedeutet „${text}“ in „${heading}“?`,
     whichCategory: (count, name) =>
       count === 1
         ? `Zu welcher Kategorie gehört ${name}?`
         : `Zu welcher Kategorie gehören ${name} und ${counted(count - 1, 'weiteres', 'weitere')}?`,
+    allOfThem: 'Alle zusammen oder unten einzeln',
     whatIsFirstRow: (text) => `Was steht in der ersten Zeile? ${text}`,
     firstRow: { yes: 'Überschriften', no: 'Ein Produkt' },
     unanswered: 'Beantworte zuerst die Frage oben.',
     needsName: 'Wähle unter „Spalten“ die mit den Namen.',
     first: 'So sehen sie aus',
+    tapToLeaveOut: 'Entferne den Haken, um eine Zeile auszulassen.',
+    bareCurrency: 'Währung der Preise ohne Zeichen',
     columns: 'Spalten',
     column: (letter) => `Spalte ${letter}`,
     match: (heading, field) => `${heading}: ${field}`,
     skip: 'Auslassen',
+    targets: { keepsFor: 'Haltbarkeit ab Herstellung', discardedDate: 'Entsorgt am' },
     problems: (count) => `${grouped(count)} zu prüfen`,
     keptInNotes: 'Eine unlesbare Zelle bleibt in den Notizen ihres Produkts erhalten.',
     row: (row) => `Zeile ${row}`,
+    rows: (count) => `${grouped(count)} Zeilen`,
   },
   pro: {
     title: 'Pro',
@@ -742,6 +756,10 @@ export const words = {
     imported: (count) => `${products(count)} importiert`,
     importedPhotos: (count) => `${photos(count)} importiert`,
     importDone: 'Import abgeschlossen',
+    importedButPhotos: (count, lost, names) =>
+      `${products(count)} importiert, ohne ${counted(lost, 'beschädigtes Foto', 'beschädigte Fotos')}: ${names.join(', ')}${lost > names.length ? '…' : ''}`,
+    importedPartly: (count, all) =>
+      `Nur ${grouped(count)} von ${grouped(all)} Produkten importiert`,
     importPartlyUndone: (count) =>
       `Rückgängig gemacht, bis auf das, was auch in deiner iCloud liegt oder inzwischen geändert wurde: ${products(count)}.`,
     importFailed: 'Der Import wurde unterbrochen. Versuch es erneut: Nichts wird doppelt angelegt.',
@@ -755,8 +773,7 @@ export const words = {
     fileDamaged: 'Diese Datei ist beschädigt oder mit einem Passwort geschützt. Speichere sie neu.',
     fileFromNewerVersion:
       'Diese Datei stammt aus einer neueren Version. Aktualisiere zuerst die App.',
-    notImportable:
-      'Das ist weder eine Tabelle noch ein Export dieser App. Speichere Numbers- und alte Excel-Dateien erst als XLSX oder CSV.',
+    notImportable: 'Das ist weder eine Tabelle noch ein Export dieser App.',
     fileTooLarge: (megabytes) =>
       `Diese Datei ist zu groß: Für ihre Art sind es höchstens ${megabytes} MB.`,
     sheetTooLargeUnpacked: (megabytes) =>
@@ -775,6 +792,15 @@ export const words = {
     rowTooLong: 'Hat mehr Zellen als Überschriften, die Werte könnten verrutscht sein.',
     notesCut: (limit) => `Die Notizen werden auf ${grouped(limit)} Zeichen gekürzt.`,
     cellNoDate: 'Das ist kein Datum mit Jahr.',
+    cellShelfLife: 'Eine Haltbarkeit braucht ein Herstelldatum und eine Einheit wie Monate.',
+    cellYearAlone: 'Ein Jahr allein gilt als dessen 1. Januar.',
+    columnOfPrices:
+      'Das sieht nach Preisen aus, kommt aber in die Notizen. Ordne die Spalte unten zu, um sie zu nutzen.',
+    columnOfDates:
+      'Das sieht nach Datumsangaben aus, kommt aber in die Notizen. Ordne die Spalte unten zu, um sie zu nutzen.',
+    rowAside: 'Außerhalb der Tabelle, also kein Produkt.',
+    rowOfSection: 'Eine Überschrift für die Zeilen darunter, also kein Produkt.',
+    photoCutOff: 'Die Datei bricht vor dem Foto ab. Das Produkt kommt ohne Foto.',
     cellDateUnclear: 'Dieses Datum ist unwahrscheinlich oder mehrdeutig.',
     cellUnknownWord: 'Dieses Wort kennt die App hier nicht.',
     cellSealedButOpened: 'Es hat ein Öffnungsdatum und gilt daher als in Gebrauch.',

@@ -8,24 +8,30 @@ export const sheetWords = {
     category: 'product category, group, department',
     type: 'product type, kind, subcategory',
     shelfLifeDate:
-      'expiry date, expiration date, expiry, expiration, expires, expires on, exp date, exp, best before, best by, use by, bbe, shelf life',
+      'expiry date, expiration date, expiry, expiration, expires, expires on, exp date, exp, best before, best by, use by, bbe, shelf life, expire, expired, use before, good until',
     madeDate:
       'made, manufactured, manufacture date, manufacturing date, production date, mfg date, mfg',
-    paoMonths: 'pao, pao months, months after opening, use within, months',
-    openedDate: 'date opened, opened on, opened, open date, opening date, first used, started',
+    paoMonths: 'pao, pao months, months after opening, use within, months, after opening, period',
+    openedDate:
+      'date opened, opened on, opened, open date, opening date, first used, started, open, start date, date started',
     state: 'state, condition',
     texture: 'finish, formula',
-    volume: 'size, net weight, weight, contents',
+    volume: 'size, net weight, weight, contents, amount, ml',
     volumeUnit: 'units',
     locationId: 'where, stored, stored in, storage, kept in, place',
     barcode: 'ean, upc, gtin',
     notes: 'note, comments, comment, remarks, review',
     price: 'price paid, purchase price, paid, cost, amount',
     purchaseDate:
-      'date purchased, date of purchase, purchased on, purchased, date bought, bought on, bought, order date',
+      'date purchased, date of purchase, purchased on, purchased, date bought, bought on, bought, order date, purchase, buy date',
     channel:
       'shop, store, retailer, bought at, bought from, purchased from, purchased at, where bought, source',
     orderNumber: 'order no, order id, order',
+    finishedDate:
+      'date finished, finish date, finished, empty, emptied, used up, panned, end date, ended',
+    discardedDate: 'discarded, decluttered, thrown away, binned',
+    count: 'quantity, qty, count, how many, stock, number owned, amount',
+    keepsFor: 'shelf life',
   },
   categories: {
     skincare: 'skin, face care, body care, hair care, suncare',
@@ -34,13 +40,28 @@ export const sheetWords = {
     tool: 'tools, accessory, accessories',
   },
   states: {
-    unopened: 'sealed, new, unused, not opened, closed, backup, no, false',
-    inUse: 'open, opened, using, active, current, in progress, yes, true',
+    unopened:
+      'sealed, new, unused, not opened, closed, backup, no, false, backups, back up, brand new, spare, spares, in stock, never used, not started, unopen',
+    inUse:
+      'open, opened, using, active, current, in progress, yes, true, currently using, almost empty, almost gone, nearly empty, running low, in rotation, started, half used',
     idle: 'paused, on hold, not using',
-    usedUp: 'empty, empties, finished, done, panned',
-    discarded: 'binned, thrown out, thrown away, tossed, trashed, decluttered',
-    gaveAway: 'given away',
+    usedUp: 'empty, empties, finished, done, panned, gone, all gone, completed, used it up',
+    discarded:
+      'binned, thrown out, thrown away, tossed, trashed, decluttered, declutter, trash, thrown, dumped',
+    gaveAway: 'given away, sold, donated, gifted away, given, swapped, passed on, returned',
   },
   nothing: 'n/a, n.a., na, #n/a, none, nil, null, unknown, tbd, ?, -, --, –, —',
-  total: 'total, totals, grand total, subtotal, sum, average, count',
+  encoding: 'windows-1252',
+  words: {
+    yes: 'yes, y, true, x, 1, ✓, ✔, ☑, ✅',
+    no: 'no, n, false, 0, ✗, ✘, ☐, ❌',
+    gift: 'gift, free, gwp, sample, freebie, present',
+    total:
+      'total, totals, grand total, subtotal, sum, average, count, total spent, total value, total cost, total price, total items, total products',
+    aside:
+      'tips, tip, notes, note, key, legend, instructions, how to use, summary, wishlist, wish list, to buy',
+    paid: 'paid, purchase',
+    derived: 'per, total, average, avg, days, left, remaining',
+    filler: 'date, of, the, my, on, at, in, by, name, no, info',
+  },
 };

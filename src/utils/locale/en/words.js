@@ -640,18 +640,22 @@ export const words = {
 
   importing: {
     noFileTitle: 'Bring your collection in',
-    noFile: 'Choose a spreadsheet (CSV, TSV or XLSX), or a file from Export data.',
+    noFile: 'Choose a spreadsheet (CSV, Excel, ODS, Numbers), or a file from Export data.',
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
     refusedTitle: 'Nothing was imported',
     /** @param {number} count */
     added: (count) => `${grouped(count)} new ${count === 1 ? 'product' : 'products'}`,
     nothingNew: 'Nothing new',
+    outcome: { expired: 'Expired', finished: 'Finished', undated: 'No countdown' },
+    toAnswer: 'One thing first',
+    /** @param {number} count */
+    comingBack: (count) => `${products(count)} will come back`,
     changesOnly: 'Updates to your shelf',
     /** @param {number} count */
     revived: (count) => `${products(count)} that you deleted since will come back.`,
     /** @param {number} count */
-    updated: (count) => `${products(count)} will be updated, since the file has something newer.`,
+    updated: (count) => `${products(count)} will be updated from the file.`,
     /** @param {number} count */
     removed: (count) =>
       `${products(count)} from a spreadsheet will go: the backup has ${count === 1 ? 'it' : 'them'} as deleted.`,
@@ -672,28 +676,42 @@ export const words = {
     whichDay: (heading, text) => `In “${heading}”, which day is ${text}?`,
     /** @type {(heading: string, text: string) => string} */
     whichCurrency: (heading, text) => `In “${heading}”, which currency is ${text}?`,
+    /** @param {number} count */
+    differing: (count) => `You have ${products(count)} already, and the sheet differs.`,
+    ifDiffering: { update: 'Update them', leave: 'Leave them', add: 'Add as new' },
+    whichEncoding: 'This file is in an old format. Which of these is spelt right?',
+    /** @type {(heading: string, text: string) => string} */
+    whichField: (heading, text) => `In “${heading}”, what is ${text}?`,
+    /** @type {(heading: string, text: string) => string} */
+    whichStatus: (heading, text) => `In “${heading}”, what does “${text}” mean?`,
     /** @type {(count: number, name: string) => string} */
     whichCategory: (count, name) =>
       count === 1
         ? `Which category is ${name}?`
         : `Which category are ${name} and ${grouped(count - 1)} more?`,
+    allOfThem: 'All of them, or each below',
     /** @param {string} text */
     whatIsFirstRow: (text) => `What is the first row? ${text}`,
     firstRow: { yes: 'Headings', no: 'A product' },
     unanswered: 'Answer the question above first.',
     needsName: 'Under Columns, choose the one that has the names.',
     first: 'How they will look',
+    tapToLeaveOut: 'Untick a row to leave it out.',
+    bareCurrency: 'Prices with no sign are in',
     columns: 'Columns',
     /** @param {string} letter */
     column: (letter) => `Column ${letter}`,
     /** @type {(heading: string, field: string) => string} */
     match: (heading, field) => `${heading}: ${field}`,
     skip: 'Leave out',
+    targets: { keepsFor: 'Shelf life from making', discardedDate: 'Discarded on' },
     /** @param {number} count */
     problems: (count) => `${grouped(count)} to check`,
     keptInNotes: 'A cell that cannot be read is kept in its product’s notes.',
     /** @param {number} row */
     row: (row) => `Row ${row}`,
+    /** @param {number} count */
+    rows: (count) => `${grouped(count)} rows`,
   },
 
   pro: {
@@ -864,6 +882,11 @@ export const words = {
     /** @param {number} count */
     importedPhotos: (count) => `Imported ${counted(count, 'photo')}`,
     importDone: 'Import finished',
+    /** @type {(count: number, lost: number, names: string[]) => string} */
+    importedButPhotos: (count, lost, names) =>
+      `Imported ${products(count)}, without ${counted(lost, 'damaged photo')}: ${names.join(', ')}${lost > names.length ? '…' : ''}`,
+    /** @type {(count: number, all: number) => string} */
+    importedPartly: (count, all) => `Only ${grouped(count)} of ${products(all)} were imported`,
     /** @param {number} count */
     importPartlyUndone: (count) =>
       `Undone, but for ${products(count)} that your iCloud has too, or that changed since.`,
@@ -876,8 +899,7 @@ export const words = {
     fileCutOff: 'This file is cut off or damaged. Export or download it again.',
     fileDamaged: 'This file is damaged, or locked with a password. Save or export it again.',
     fileFromNewerVersion: 'This file is from a newer version of the app. Update the app first.',
-    notImportable:
-      'This is not a spreadsheet or an export of this app. From Numbers or an old Excel file, save it as XLSX or CSV first.',
+    notImportable: 'This is not a spreadsheet or an export of this app.',
     /** @param {number} megabytes */
     fileTooLarge: (megabytes) =>
       `This file is too large: the limit for its kind is ${megabytes} MB.`,
@@ -903,6 +925,15 @@ export const words = {
     /** @param {number} limit */
     notesCut: (limit) => `Its notes are cut to ${grouped(limit)} characters.`,
     cellNoDate: 'That is not a date with a year.',
+    cellShelfLife: 'A shelf life needs a made-on date, and a unit such as months.',
+    cellYearAlone: 'A year alone is taken as its 1 January.',
+    columnOfPrices:
+      'These look like prices, but go to the notes. To use them, match the column below.',
+    columnOfDates:
+      'These look like dates, but go to the notes. To use them, match the column below.',
+    rowAside: 'Outside the table, so not a product.',
+    rowOfSection: 'A title for the rows below it, so not a product.',
+    photoCutOff: 'The file is cut off before its photo. The product is imported without it.',
     cellDateUnclear: 'This date is unlikely, or can be read in more than one way.',
     cellUnknownWord: 'The app does not know this word here.',
     cellSealedButOpened: 'It has an opened date, so it counts as in use.',

@@ -568,19 +568,22 @@ export const words = {
   },
   importing: {
     noFileTitle: 'Trae tu colección',
-    noFile: 'Elige una hoja de cálculo (CSV, TSV o XLSX) o un archivo de Exportar datos.',
+    noFile: 'Elige una hoja de cálculo (CSV, Excel, ODS, Numbers) o un archivo de Exportar datos.',
     choose: 'Elegir un archivo',
     chooseAnother: 'Elegir otro archivo',
     refusedTitle: 'No se ha importado nada',
     added: (count) => counted(count, 'producto nuevo', 'productos nuevos'),
     nothingNew: 'Nada nuevo',
+    outcome: { expired: 'Caducados', finished: 'Archivados', undated: 'Sin cuenta atrás' },
+    toAnswer: 'Antes, una pregunta',
+    comingBack: (count) => `${count === 1 ? 'Volverá' : 'Volverán'} ${products(count)}`,
     changesOnly: 'Cambios en tu colección',
     revived: (count) =>
       count === 1
         ? 'Volverá 1 producto que eliminaste.'
         : `Volverán ${products(count)} que eliminaste.`,
     updated: (count) =>
-      `El archivo tiene datos más recientes de ${products(count)}, que se aplicarán.`,
+      `${count === 1 ? 'Se actualizará' : 'Se actualizarán'} ${products(count)} con los datos del archivo.`,
     removed: (count) =>
       `De una hoja de cálculo, se quita lo que la copia da por eliminado: ${products(count)}.`,
     known: (count) => `Ya los tienes: ${products(count)}.`,
@@ -593,22 +596,32 @@ export const words = {
     sheet: 'Hoja',
     whichDay: (heading, text) => `En «${heading}», ¿qué día es ${text}?`,
     whichCurrency: (heading, text) => `En «${heading}», ¿qué moneda es ${text}?`,
+    differing: (count) => `Ya tienes ${products(count)} con datos distintos de los de la hoja.`,
+    ifDiffering: { update: 'Actualizarlos', leave: 'Dejarlos', add: 'Añadir como nuevos' },
+    whichEncoding: 'Este archivo tiene un formato antiguo. ¿Cuál está bien escrito?',
+    whichField: (heading, text) => `En «${heading}», ¿qué es ${text}?`,
+    whichStatus: (heading, text) => `En «${heading}», ¿qué significa «${text}»?`,
     whichCategory: (count, name) =>
       count === 1
         ? `¿De qué categoría es ${name}?`
         : `¿De qué categoría son ${name} y ${grouped(count - 1)} más?`,
+    allOfThem: 'Todos a la vez, o uno a uno abajo',
     whatIsFirstRow: (text) => `¿Qué es la primera fila? ${text}`,
     firstRow: { yes: 'Encabezados', no: 'Un producto' },
     unanswered: 'Responde antes a la pregunta de arriba.',
     needsName: 'En Columnas, elige la que tiene los nombres.',
     first: 'Así se verán',
+    tapToLeaveOut: 'Desmarca una fila para omitirla.',
+    bareCurrency: 'Moneda de los precios sin símbolo',
     columns: 'Columnas',
     column: (letter) => `Columna ${letter}`,
     match: (heading, field) => `${heading}: ${field}`,
     skip: 'Omitir',
+    targets: { keepsFor: 'Vida útil desde la fabricación', discardedDate: 'Fecha de desecho' },
     problems: (count) => `${grouped(count)} por revisar`,
     keptInNotes: 'Una celda que no se puede leer se guarda en las notas de su producto.',
     row: (row) => `Fila ${row}`,
+    rows: (count) => `${grouped(count)} filas`,
   },
   pro: {
     title: 'Pro',
@@ -749,6 +762,9 @@ export const words = {
     imported: (count) => `Has importado ${products(count)}`,
     importedPhotos: (count) => `Has importado ${photos(count)}`,
     importDone: 'Importación terminada',
+    importedButPhotos: (count, lost, names) =>
+      `Has importado ${products(count)}, sin ${counted(lost, 'foto dañada', 'fotos dañadas')}: ${names.join(', ')}${lost > names.length ? '…' : ''}`,
+    importedPartly: (count, all) => `Solo se han importado ${grouped(count)} de ${products(all)}`,
     importPartlyUndone: (count) =>
       `Deshecho, salvo lo que también está en tu iCloud o ha cambiado después: ${products(count)}.`,
     importFailed: 'La importación se ha cortado. Vuelve a intentarlo: nada se añadirá dos veces.',
@@ -761,8 +777,7 @@ export const words = {
     fileCutOff: 'Este archivo está incompleto o dañado. Expórtalo o descárgalo otra vez.',
     fileDamaged: 'Este archivo está dañado o protegido con contraseña. Guárdalo otra vez.',
     fileFromNewerVersion: 'Este archivo es de una versión más reciente. Actualiza antes la app.',
-    notImportable:
-      'No es una hoja de cálculo ni una exportación de esta app. Si es de Numbers o de un Excel antiguo, guárdalo como XLSX o CSV.',
+    notImportable: 'Esto no es una hoja de cálculo ni una exportación de esta app.',
     fileTooLarge: (megabytes) =>
       `Este archivo es demasiado grande: el límite para su tipo es de ${megabytes} MB.`,
     sheetTooLargeUnpacked: (megabytes) =>
@@ -781,6 +796,13 @@ export const words = {
     rowTooLong: 'Tiene más celdas que encabezados; sus valores pueden estar desplazados.',
     notesCut: (limit) => `Sus notas se recortan a ${grouped(limit)} caracteres.`,
     cellNoDate: 'No es una fecha con año.',
+    cellShelfLife: 'Una vida útil necesita la fecha de fabricación y una unidad, como meses.',
+    cellYearAlone: 'Un año solo se toma como su 1 de enero.',
+    columnOfPrices: 'Parecen precios, pero van a las notas. Para usarlos, asigna la columna abajo.',
+    columnOfDates: 'Parecen fechas, pero van a las notas. Para usarlas, asigna la columna abajo.',
+    rowAside: 'Está fuera de la tabla, así que no es un producto.',
+    rowOfSection: 'Es el título de las filas de debajo, no un producto.',
+    photoCutOff: 'El archivo se corta antes de su foto. El producto se importa sin ella.',
     cellDateUnclear: 'Esta fecha es improbable o se puede leer de varias formas.',
     cellUnknownWord: 'La app no conoce esta palabra aquí.',
     cellSealedButOpened: 'Tiene fecha de apertura, así que cuenta como en uso.',

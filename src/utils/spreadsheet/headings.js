@@ -1,0 +1,137 @@
+// Which row has the headings, and what each of them may mean. columns.js holds that against the cells.
+import { LIMITS } from '@/utils/limits';
+import { oneLine } from '@/utils/text/cleaning';
+import { UNSPACED, wordsOf } from '@/utils/text/folding';
+import { vocabularyOf } from './vocabulary';
+
+/** @import { Words } from '@/utils/locale/en/words' */
+/** @import { Target } from './vocabulary' */
+
+/**
+ * @typedef {object} Heading
+ * @property {string} heading
+ * @property {string} unit What it has in brackets or ends in: "€", "ml", "weeks".
+ * @property {{ value: Target, rank: number }[]} meanings The surest first. A lower rank is surer.
+ * @property {boolean} isExact It is a known phrase, and does not only hold one.
+ * @property {boolean} isDerived As a price per ml is.
+ */
+
+export const ROWS_SEARCHED = 30;
+
+const BRACKETED = /^(.+?)\s*(?:[([（](.+)[)\]）]|([€$£¥₩]))[\s:*?]*$/;
+const UNIT = /^(ml|g|oz|days?|weeks?|months?|years?|usd|eur|gbp|jpy|cny|krw|cad|aud|chf|mxn)$/;
+const LONGEST_HEADING = 6;
+const LOOSE_RANK = 100;
+
+/**
+ * The longest known phrase that says what the column is: one that ends the heading, or stands
+ * among words that say nothing.
+ * @type {(parts: string[], words: Words) => Heading['meanings']}
+ */
+function meaningsAmong(parts, words) {
+  const { heading, word } = vocabularyOf(words);
+  /** @type {Heading['meanings'][]} */
+  const found = [];
+  for (let length = parts.length; length > 0; length -= 1) {
+    for (let start = parts.length - length; start >= 0; start -= 1) {
+      const isHead = parts.slice(start + length).every((part) => word(part) === 'filler');
+      if (isHead) found.push(heading(parts.slice(start, start + length).join(' ')));
+    }
+  }
+  // "Store name" is a store.
+  const meanings = found.flat();
+  return [
+    ...meanings.filter(({ value }) => value !== 'name'),
+    ...meanings.filter(({ value }) => value === 'name'),
+  ];
+}
+
+/** @type {(cell: string, words: Words) => Heading} */
+export function readHeading(cell, words) {
+  const vocabulary = vocabularyOf(words);
+  const heading = oneLine(cell.slice(0, LIMITS.shortText));
+  const [, name = heading, inBrackets, sign] = BRACKETED.exec(heading) ?? [];
+  const parts = wordsOf(name.replace(/([a-z])([A-Z])/g, '$1 $2'));
+  const unit =
+    inBrackets ??
+    sign ??
+    (parts.length > 1 && UNIT.test(parts[parts.length - 1]) ? parts.pop() : '') ??
+    '';
+  const roles = [...parts, ...wordsOf(unit).filter((part) => !UNIT.test(part))].map(
+    vocabulary.word,
+  );
+  const whole = vocabulary.heading(heading);
+  const isDerived =
+    whole.length === 0 &&
+    (unit.includes('/') || roles.some((role) => role === 'derived' || role === 'total'));
+
+  const exact = whole.length > 0 ? whole : vocabulary.heading(parts.join(' '));
+  const pieces = parts.length === 1 && UNSPACED.test(name) ? [...parts[0]] : parts;
+  const isLoose =
+    exact.length === 0 && pieces.length <= LONGEST_HEADING * (pieces === parts ? 1 : 2);
+  const meanings = (isLoose ? meaningsAmong(pieces, words) : exact).map(({ value, rank }) => ({
+    value,
+    rank: value === 'price' && roles.includes('paid') ? -1 : rank + (isLoose ? LOOSE_RANK : 0),
+  }));
+  return { heading, unit, meanings: isDerived ? [] : meanings, isExact: !isLoose, isDerived };
+}
+
+/** @type {(cells: string[], words: Words) => number} Two that only hold a known word count as one. */
+function countHeadings(cells, words) {
+  const scores = new Map();
+  for (const cell of cells.slice(0, LIMITS.sheetColumns)) {
+    if (!cell) continue;
+    const {
+      meanings: [first],
+      isExact,
+    } = readHeading(cell, words);
+    if (first) scores.set(first.value, Math.max(scores.get(first.value) ?? 0, isExact ? 1 : 0.5));
+  }
+  return [...scores.values()].reduce((sum, score) => sum + score, 0);
+}
+
+/**
+ * Headings in two rows, the lower of which parts the upper: Dates over Opened and Expires.
+ * @type {(upper: string[], lower: string[], words: Words) => string[] | null}
+ */
+function joined(upper, lower, words) {
+  const filled = lower.filter((cell) => cell.trim());
+  const areHeadings =
+    filled.every((cell) => !/\d/.test(cell)) && 2 * countHeadings(lower, words) >= filled.length;
+  const areApart = upper.some(
+    (cell, index) =>
+      cell.trim() &&
+      [cell, ''].includes(lower[index]?.trim() ?? '') &&
+      readHeading(cell, words).meanings.length > 0,
+  );
+  if (filled.length < 2 || !areHeadings || !areApart) return null;
+  return Array.from(
+    { length: Math.max(upper.length, lower.length) },
+    (_, index) => lower[index]?.trim() || upper[index] || '',
+  );
+}
+
+/**
+ * The row with most headings that the app knows. A single one counts only in the first row, since a
+ * product's cell can say "Store" too.
+ * @type {(rows: string[][], words: Words) => { first: number, last: number, cells: string[], known: number } | undefined}
+ */
+export function findHeadings(rows, words) {
+  const top = rows.findIndex((cells) => cells.some((cell) => cell.trim()));
+  const searched = rows.slice(0, ROWS_SEARCHED);
+  const [best] = searched
+    .map((cells, index) => ({
+      first: index,
+      last: index,
+      cells,
+      known: countHeadings(cells, words),
+    }))
+    .filter(({ first, known }) => known >= (first === top ? 1 : 2))
+    .sort((a, b) => b.known - a.known);
+  for (const first of best ? [best.first - 1, best.first] : []) {
+    const cells = rows[first] && rows[first + 1] && joined(rows[first], rows[first + 1], words);
+    const known = cells ? countHeadings(cells, words) : 0;
+    if (cells && known > best.known) return { first, last: first + 1, cells, known };
+  }
+  return best;
+}

@@ -1,0 +1,80 @@
+// From what a row's cells say to the products that it stands for.
+import { plusMonths } from '@/utils/calendar/days';
+import { spareOf } from '@/utils/product/changes';
+import { shelfMonthsOf, USUAL_SHELF_MONTHS } from '@/utils/product/expiry';
+import { FIELD_NAMES } from '@/utils/product/fields';
+import { proposalFor } from '@/utils/product/naming';
+import { fieldsFor, isActive } from '@/utils/product/states';
+import { NO_TYPE, TYPES } from '@/utils/product/types';
+import { plusPeriod } from './periods';
+
+/** @import { Words } from '@/utils/locale/en/words' */
+/** @import { Status } from '@/utils/product/states' */
+/** @import { ProductFields } from '@/utils/records/schema' */
+/** @import { ReadRow } from './rows' */
+
+/**
+ * One product of a row. `given` has only what the sheet says, so that an empty cell erases nothing.
+ * @typedef {{ given: Partial<ProductFields> & { name: string }, location?: string }} Item
+ */
+
+/** @type {(read: ReadRow) => Status | undefined} Any sign that it has ended outranks the rest. */
+function statusOfRow({ values, row }) {
+  const { status, ending, opening, finishedDate, count } = values;
+  const said = status === 'skip' ? undefined : status;
+  const ended = [said, ending, opening].find((one) => one && !isActive(fieldsFor(one)));
+  const under = row.section?.status;
+  if (ended || finishedDate || count === 0)
+    return ended ?? (under && !isActive(fieldsFor(under)) ? under : 'usedUp');
+  const found = said ?? (under && !isActive(fieldsFor(under)) ? under : (opening ?? under));
+  return found === 'unopened' && values.openedDate ? undefined : found;
+}
+
+/** @type {(read: ReadRow, words: Words) => Pick<Partial<ProductFields>, 'category' | 'type'>} */
+function kindOfRow({ values: { name = '', category, type }, row: { section }, ownId }, words) {
+  if (type) return { category, type };
+  const known = category ?? section?.category;
+  const named = known && !ownId && !section?.type ? undefined : proposalFor(name, words, known);
+  // The app writes every type that shows, so an empty cell means that the user took it back.
+  if (named?.type && ownId) return { category: known, type: NO_TYPE };
+  const fits = section?.type && !named?.type && TYPES[section.type].category === known;
+  return { category: known ?? named?.category ?? undefined, type: fits ? section.type : undefined };
+}
+
+/** @type {(read: ReadRow, words: Words) => Item[]} Several for a quantity, of which at most one is open. */
+export function itemsOf(read, words) {
+  const { values } = read;
+  const status = statusOfRow(read);
+  const all = { ...values, ...kindOfRow(read, words), ...(status && fieldsFor(status)) };
+  if (all.madeDate && all.keepsFor && !all.shelfLifeDate) {
+    all.shelfLifeDate = plusPeriod(all.madeDate, all.keepsFor);
+    // The pair would read as an estimate.
+    if (shelfMonthsOf(all)) delete all.madeDate;
+  }
+  if (!all.volume) delete all.volumeUnit;
+  if (!all.price) delete all.currency;
+  /** @param {Partial<ProductFields>} fields */
+  const itemOf = (fields) => {
+    /** @type {any} */
+    const given = {};
+    for (const field of FIELD_NAMES)
+      if ((fields[field] ?? null) !== null) given[field] = fields[field];
+    return { given, location: values.location };
+  };
+  const isFinished = status && !isActive(fieldsFor(status));
+  return Array.from({ length: values.count || 1 }, (_, copy) =>
+    itemOf(copy === 0 || isFinished ? all : spareOf(/** @type {ProductFields} */ (all))),
+  );
+}
+
+const BLANK = Object.fromEntries(FIELD_NAMES.map((field) => [field, null]));
+
+/** @type {(given: Item['given']) => Omit<ProductFields, 'category'>} */
+export const newFieldsOf = (given) =>
+  /** @type {any} */ ({
+    ...BLANK,
+    // An open one with no day given gets no opened date: today would be a guess.
+    state: given.openedDate ? 'inUse' : 'unopened',
+    shelfLifeDate: given.madeDate ? plusMonths(given.madeDate, USUAL_SHELF_MONTHS) : null,
+    ...given,
+  });

@@ -1,0 +1,39 @@
+import { plusDays, plusMonths } from '@/utils/calendar/days';
+import { patternFor } from '@/utils/input/words';
+import { plainForm } from '@/utils/text/cleaning';
+import { foldLetters } from '@/utils/text/folding';
+
+/** @import { Day } from '@/utils/calendar/days' */
+
+/** @typedef {{ days: number, months: number }} Period `days` is 0 for one in months or years. */
+
+/** Each with its length in days, and how many of it make a month. */
+const UNITS = /** @type {const} */ ([
+  [`${patternFor('day')}|d|tage`, 1, 30],
+  [`${patternFor('week')}|w|wks?|週`, 7, 4],
+  [`${patternFor('month')}|${patternFor('periodMonths')}|月|`, 0, 1],
+  [`${patternFor('year')}|${patternFor('periodYears')}`, 0, 1 / 12],
+]).map(([words, days, inMonth]) => ({
+  pattern: new RegExp(`^(?:in )?(?:${words})\\.?$`),
+  days,
+  inMonth,
+}));
+
+/** @param {string} text */
+const unitNamed = (text) => UNITS.find(({ pattern }) => pattern.test(foldLetters(plainForm(text))));
+
+/**
+ * Days and weeks are rounded down to months of 30 days or 4 weeks.
+ * @type {(cell: string, headingUnit: string) => Period | null}
+ */
+export function readPeriod(cell, headingUnit) {
+  const [, digits, name] = /^(\d{1,4}(?:[.,]\d)?) ?(\D*)$/.exec(plainForm(cell.slice(0, 40))) ?? [];
+  const unit = digits && (name ? unitNamed(name) : (unitNamed(headingUnit) ?? unitNamed('')));
+  if (!unit) return null;
+  const amount = Number(digits.replace(',', '.'));
+  return { days: Math.floor(amount * unit.days), months: Math.floor(amount / unit.inMonth + 1e-9) };
+}
+
+/** @type {(day: Day, period: Period) => Day} */
+export const plusPeriod = (day, { days, months }) =>
+  days ? plusDays(day, days) : plusMonths(day, months);

@@ -1,0 +1,63 @@
+import { readPrice } from '@/utils/input/price';
+import { fail, ok } from '@/utils/result';
+import { unambiguous } from './escaping';
+import { vocabularyOf } from './vocabulary';
+
+const DECIMAL_MARK = /([.,])\d{1,2}\D*$/;
+const EXPONENT = /^\d\.\d+e[+-]?\d\d?$/i;
+const ONE_GROUP = /^\D*[1-9]\d{0,2}([.,])\d{3}\D*$/;
+
+/** @type {import('./cells').ColumnReader} */
+export function priceReader(
+  { heading, unit },
+  cells,
+  key,
+  { words, currency: usualCurrency, answers, signCurrency },
+) {
+  const sign = readPrice(`${unit} 1`, usualCurrency);
+  const isUnitMoney = unit !== '' && (sign.ok || 'currencies' in sign);
+  /** @param {string} cell */
+  const marked = (cell) => (isUnitMoney && /^[\d.,\s]+$/.test(cell) ? `${unit} ${cell}` : cell);
+  const distinct = [...new Set(cells)];
+  const decimalMarks = new Set(distinct.map((cell) => DECIMAL_MARK.exec(cell)?.[1]));
+  const [doubt] = distinct.flatMap((text) => {
+    const read = /[^\d.,]/.test(marked(text)) ? readPrice(marked(text), usualCurrency) : {};
+    return 'currencies' in read
+      ? { text, currencies: /** @type {string[]} */ (read.currencies) }
+      : [];
+  });
+  const given = doubt?.currencies.find((code) => code === signCurrency);
+  const answer = given ?? doubt?.currencies.find((code) => code === answers[key]);
+  // Beside several signs, a bare number is no more of the one that was asked about than of another.
+  const signs = new Set(
+    distinct.flatMap((cell) => (/\d/.test(cell) && /[^\d.,\s]+/.exec(marked(cell))?.[0]) || []),
+  );
+  /** @param {string} cell */
+  const assumedFor = (cell) =>
+    (signs.size === 1 || /[^\d.,\s]/.test(marked(cell)) ? answer : null) ?? usualCurrency;
+  return {
+    questions: doubt && !given ? [{ key, kind: 'currency', heading, ...doubt }] : [],
+    read(text, row) {
+      const cell =
+        vocabularyOf(words).word(text) === 'gift'
+          ? '0'
+          : EXPONENT.test(text)
+            ? unambiguous(String(Number(text)))
+            : text;
+      // Below 24.50, the point in 12.345 is no thousands separator.
+      const group = ONE_GROUP.exec(cell)?.[1];
+      if (group && decimalMarks.has(group)) return fail('priceAmbiguous', cell);
+      const read = readPrice(marked(cell), row.currency ?? assumedFor(cell));
+      if ('currencies' in read) return answer ? fail('unknownCurrency') : ok({});
+      return read.ok
+        ? ok({
+            ...read.value,
+            isBarePrice:
+              !row.currency &&
+              !/[^\d.,\s]/.test(marked(cell)) &&
+              read.value?.currency === usualCurrency,
+          })
+        : read;
+    },
+  };
+}

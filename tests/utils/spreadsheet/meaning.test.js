@@ -1,0 +1,192 @@
+import { collect } from '@/utils/inventory/collect';
+import { planOf } from '../../support/importer';
+import { entriesOf, productRecord } from '../../support/records';
+import { xlsxOf } from '../../support/sheets';
+
+/** " / " separates rows. */
+const read = (text, options) => planOf(Buffer.from(text.replace(/ \/ /g, '\n')), options);
+const codesOf = ({ problems }) => problems.map(({ cause }) => cause.code);
+
+test.each([
+  ['Name,Opened,Use within (weeks) / Serum,2026-11-01,8', { paoMonths: 2 }],
+  ['Name,PAO (days) / Serum,30', { paoMonths: 1 }],
+  ['Name,PAO (years) / Serum,3', { paoMonths: 36 }],
+  ['Name,PAO / Serum,6 weeks', { paoMonths: 1 }],
+  [
+    '名称,生产日期,保质期 / 面膜,2025-06-01,12个月',
+    { shelfLifeDate: '2026-06-01', paoMonths: null },
+  ],
+  ['Name,Manufactured,Shelf life (months) / Mask,2025-06-01,12', { shelfLifeDate: '2026-06-01' }],
+  [
+    'Name,Manufactured,Shelf life / Mask,2025-06-01,3 years',
+    { shelfLifeDate: '2028-06-01', madeDate: null },
+  ],
+  ['Name,Shelf Life / Serum,12 months', { paoMonths: 12, shelfLifeDate: null }],
+  ['Name,Shelf Life / Serum,03/2028', { paoMonths: null, shelfLifeDate: '2028-03-31' }],
+  ['Name,Date finished / Serum,2026-04-02', { state: 'usedUp', finishedDate: '2026-04-02' }],
+  ['Name,Date discarded / Serum,2026-04-02', { state: 'discarded', finishedDate: '2026-04-02' }],
+  ['Name,Finished?,Opened? / Serum,Yes,Yes', { state: 'usedUp' }],
+  ['Name,Empty / Serum,TRUE', { state: 'usedUp' }],
+  ['Name,Empty / Serum,FALSE', { state: 'unopened' }],
+  ...['Y', 'x', '✓', '1'].map((tick) => [
+    `Name,Open? / Serum,${tick}`,
+    { state: 'inUse', openedDate: null },
+  ]),
+  ...['In Use ✨', 'Currently using', 'Almost empty'].map((word) => [
+    `Name,Status / Serum,${word}`,
+    { state: 'inUse' },
+  ]),
+  ...['Gave away', 'Sold'].map((word) => [
+    `Name,Status / Serum,${word}`,
+    { state: 'discarded', gaveAway: true },
+  ]),
+  ['Product,Qty / Sunscreen,0', { state: 'usedUp' }],
+  ['Name,Price,Price paid / Serum,80,20', { price: '20.00', notes: 'Price: 80' }],
+  ['Name,Price (per ml),Cost / Serum,0.67,20', { price: '20.00' }],
+  ['Name,Amount / Serum,€3', { price: '3.00' }],
+  ['Name,Price / Serum,2.45E+01', { price: '24.50' }],
+  ['Name,Price / Serum,gift', { price: '0.00' }],
+  ...['Best Before Date', 'Use By Date', 'Date of expiry'].map((heading) => [
+    `Name,${heading} / Serum,2028-03-15`,
+    { shelfLifeDate: '2028-03-15' },
+  ]),
+  [
+    '物品名称,Date Open,retail_price,size_ml / Serum,2026-11-01,9,30',
+    { openedDate: '2026-11-01', price: '9.00', volume: 30, volumeUnit: 'ml' },
+  ],
+  [
+    'Name,HB.purchase_price,Store name / Serum,9,Boots',
+    { name: 'Serum', price: '9.00', channel: 'Boots' },
+  ],
+  [
+    'Name,Days until expiry,Skin type,Brand country / Serum,30,Dry,France',
+    { shelfLifeDate: null, brand: null, category: 'skincare' },
+  ],
+  [
+    'Name,Dates, / ,Opened,Expires / Serum,2026-11-01,2028-03-15',
+    { name: 'Serum', openedDate: '2026-11-01', shelfLifeDate: '2028-03-15' },
+  ],
+  ['Name,Opened / Serum,46265', { openedDate: '2026-08-31' }],
+  ['Name,Size / Serum,1.7 oz', { volume: null, notes: 'Size: 1.7 oz' }],
+  ['Name,Size (oz) / Serum,1.7', { volume: null, notes: 'Size (oz): 1.7' }],
+  ['Name,Size / Serum,50 ml/1.7 fl oz', { volume: 50, volumeUnit: 'ml' }],
+  ['Name,Size / Serum,Mini', { volume: null, notes: 'Size: Mini' }],
+])('%s gives %j, with nothing to ask or check', async (text, fields) =>
+  expect(await read(text)).toMatchObject({ products: [fields], questions: [], problems: [] }),
+);
+
+test('a quantity makes that many, of which one is open', async () => {
+  const { products } = await read('Product,Qty,Opened / Sunscreen,3,2026-11-01');
+  expect(products.map(({ state }) => state)).toEqual(['inUse', 'unopened', 'unopened']);
+  expect(new Set(products.map(({ id }) => id)).size).toBe(3);
+  expect(codesOf(await read('Product,Qty / Sunscreen,51'))).toEqual(['count']);
+});
+
+test.each([
+  ['Product,Amount / Sheet Mask,3', 'count', Array(3).fill({ price: null })],
+  ['Product,Amount / Sheet Mask,3', 'price', [{ price: '3.00' }]],
+  ['Name,Status / Serum,Meh / Toner,meh', 'idle', [{ state: 'idle' }, { state: 'idle' }]],
+  ['Name,Status / Serum,Wishlist / Toner,open', 'skip', [{ name: 'Toner' }]],
+  [
+    'Name,Opened / Serum,Mar-26 / Toner,10/26',
+    'month',
+    [{ openedDate: '2026-03-01' }, { openedDate: '2026-10-01' }],
+  ],
+  [
+    'Name,Opened / Serum,Mar-26 / Toner,10/26',
+    'day',
+    [{ openedDate: '2026-03-26' }, { openedDate: '2026-10-26' }],
+  ],
+])('%s is asked about once, and %s gives %j', async (text, answer, products) => {
+  const { questions } = await read(text);
+  expect(questions).toHaveLength(1);
+  expect((await read(text, { answers: { [questions[0].key]: answer } })).products).toMatchObject(
+    products,
+  );
+});
+
+test('a question with one answer is not asked', async () =>
+  expect(await read('Name,Opened / Serum,26.12.15')).toMatchObject({
+    products: [{ openedDate: '2026-12-15' }],
+    questions: [],
+  }));
+
+test('a year alone is its first day, and the preview says so', async () => {
+  const plan = await read('Name,Opened / Serum,2018');
+  expect([plan.products[0].openedDate, codesOf(plan)]).toEqual(['2018-01-01', ['cellYearAlone']]);
+});
+
+test('dates and prices that match no field are pointed out', async () =>
+  expect(codesOf(await read('Name,Toss,Worth,Rating / Serum,2028-03-15,€9.50,5'))).toEqual([
+    'columnOfDates',
+    'columnOfPrices',
+  ]));
+
+test('a section row or a tab’s name speaks for the rows under it', async () => {
+  const { products } = await read(
+    'Name,Brand / LIPSTICKS, / Ruby,Acme / EMPTIES, / Old Serum,Acme',
+  );
+  expect(products).toMatchObject([
+    { name: 'Ruby', type: 'lipstick', category: 'makeup', state: 'unopened' },
+    { name: 'Old Serum', category: 'skincare', state: 'usedUp' },
+  ]);
+  const tabbed = (name) => xlsxOf({ [name]: [['Name'], ['Chance']] }).then(planOf);
+  expect((await tabbed('Fragrances')).products).toMatchObject([{ category: 'fragrance' }]);
+  expect((await tabbed('Empties 2026')).products).toMatchObject([{ state: 'usedUp' }]);
+});
+
+test.each([
+  [',,\nTIPS,,\nKeep it cool,,\nMascara,3 months,', ['Toner', 'Serum']],
+  [',,\nAlways store your products away from the sun.,,\nThank you,,', ['Toner', 'Serum']],
+  [',,\nTotal spent,,9', ['Toner', 'Serum']],
+  [',,\nMascara,,\nBlush,,', ['Toner', 'Serum', 'Mascara', 'Blush']],
+])('with %j below the table, the products are %j', async (below, names) => {
+  const { products } = await read(`Name,Brand,Price / Toner,Acme,4 / Serum,Acme,5 / ${below}`);
+  expect(products.map(({ name }) => name)).toEqual(names);
+});
+
+test('a last row with no final cell and no newline is read', async () =>
+  expect(
+    (await read('Name,Brand,Notes / Toner,A,x / Serum,B,y / Mask,C,z / Blush,D')).products,
+  ).toHaveLength(4));
+
+describe('a row is a product that the user has', () => {
+  const OWNED = {
+    brand: 'Acme',
+    name: 'Serum',
+    shade: '01',
+    volume: 30,
+    volumeUnit: 'ml',
+    paoMonths: 6,
+    notes: 'Mine',
+  };
+  const over = (row, known) =>
+    read(`Brand,Name,Shade,Size,Opened,PAO,Notes / ${row}`, {
+      shelf: collect(entriesOf({ products: [productRecord({ id: 'own', ...OWNED })] })),
+      answers: { known },
+    });
+
+  test.each([
+    ['ACME,serum,1,30 ml,,,', 0],
+    ['Acme,Serum,02,30 ml,,,', 1],
+    ['Acme,Serum,01,60 ml,,,', 1],
+    ['Acme,Serum,01,,,, / Acme,Serum,01,,,,', 1],
+  ])('%s adds %d, unasked', async (row, added) =>
+    expect(await over(row)).toMatchObject({ counts: { added }, questions: [] }),
+  );
+
+  test.each([
+    [undefined, []],
+    ['leave', []],
+    ['add', [{ id: expect.not.stringMatching('own'), paoMonths: null }]],
+    [
+      'update',
+      [{ id: 'own', state: 'inUse', openedDate: '2026-12-01', paoMonths: 6, notes: 'Mine\nNice' }],
+    ],
+  ])('with other cells, the answer %s gives %j', async (answer, products) =>
+    expect(await over('Acme,Serum,01,,2026-12-01,,Nice', answer)).toMatchObject({
+      products,
+      questions: [{ kind: 'known' }],
+    }),
+  );
+});
