@@ -54,7 +54,7 @@ function judge(stamp, source, today, order) {
 
   /** @param {Reading} reading */
   const dayIn = ({ first, last }) => {
-    if (!isPast) return last;
+    if (!isPast) return stamp.saysMonthStart ? first : last;
     return stamp.saysMonthEnd && first <= today ? (last < today ? last : today) : first;
   };
   /** @param {Reading} reading */

@@ -1,4 +1,4 @@
-import { monthNamed, patternFor } from './words';
+import { monthNamed, NUMBER_WORDS, numberIn, patternFor } from './words';
 
 /** @typedef {'d' | 'm' | 'y'} Role */
 /** @typedef {'expiry' | 'made'} Mark */
@@ -19,6 +19,7 @@ import { monthNamed, patternFor } from './words';
  * @property {boolean} isAsian
  * @property {boolean} saysYearFirst
  * @property {boolean} saysMonthEnd
+ * @property {boolean} saysMonthStart
  * @property {boolean} mayBeLot It has the shape of a date, but is announced as a lot number.
  * @property {number} [keepsMonths] How long after a made-on date the pack says that it keeps.
  */
@@ -37,11 +38,14 @@ const LOTS = new RegExp(
 );
 const ORIGIN = new RegExp(patternFor('origin'), 'g');
 const MONTH_END = new RegExp(patternFor('monthEnd'));
-const SPAN = `(\\d{1,2}) ?(?:(${patternFor('year')})|${patternFor('month')}|${patternFor('periodMonths')})(?![a-z]| ?\\d{1,2}[月월])`;
+const MONTH_START = new RegExp(patternFor('monthStart'));
+const SPAN = `(\\d{1,2}|${NUMBER_WORDS.flat().join('|')}) ?(?:(${patternFor('year')})|${patternFor('month')}|${patternFor('periodMonths')})(?![a-z]| ?\\d{1,2}[月월])`;
 const MADE = new RegExp(patternFor('made'));
-const KEEPS = new RegExp(`(?:${patternFor('expiry')}[ :]*)+${SPAN}`);
+const KEEPS = new RegExp(
+  `(?:(?:${patternFor('keeps')}|${patternFor('expiry')})[ :]*)+${SPAN}|${SPAN} from`,
+);
 // The open jar's number, beside the date.
-const PERIOD = /(?<![^ ])\d{1,2}m(?![^ ])/;
+const PERIOD = new RegExp(`${patternFor('afterOpening')}|(?<![^ ])\\d{1,2}m(?![^ ])`);
 const FILLERS = new RegExp(patternFor('filler'), 'g');
 // Split by this, a stamp repeats: some text, an expiry mark or nothing, a made-on mark or nothing.
 const MARKS = new RegExp(`(${patternFor('expiry')})|(${patternFor('made')})`);
@@ -111,7 +115,8 @@ export function readStamp(text) {
   const lot = [...bare.matchAll(LOTS)].find(([, more]) => more)?.[0];
   const rest = bare.replace(LOTS, ' ');
   const mayBeLot = Boolean(lot) && !/\d/.test(rest);
-  const [keeps, amount, years] = (MADE.test(rest) && KEEPS.exec(rest)) || [];
+  const [keeps, ...span] = (MADE.test(rest) && KEEPS.exec(rest)) || [];
+  const [amount = '', years] = span[0] ? span : span.slice(2);
   const stamp = mayBeLot
     ? String(lot).replace(/^\D+/, '')
     : keeps
@@ -127,7 +132,8 @@ export function readStamp(text) {
     isAsian: ASIAN_SCRIPT.test(stamp),
     saysYearFirst: YEAR_FIRST_WORD.test(stamp),
     saysMonthEnd: MONTH_END.test(stamp),
+    saysMonthStart: MONTH_START.test(stamp),
     mayBeLot,
-    ...(keeps && date.mark === 'made' && { keepsMonths: Number(amount) * (years ? 12 : 1) }),
+    ...(keeps && date.mark === 'made' && { keepsMonths: numberIn(amount) * (years ? 12 : 1) }),
   };
 }

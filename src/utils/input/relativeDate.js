@@ -1,5 +1,5 @@
 import { plusDays, plusMonths } from '@/utils/calendar/days';
-import { NUMBER_WORDS, patternFor } from './words';
+import { NUMBER_WORDS, numberIn, patternFor } from './words';
 
 /** @import { Day } from '@/utils/calendar/days' */
 
@@ -39,8 +39,7 @@ export function readRelativeDate(text, today) {
   const [, amount, days, weeks, months] =
     AGO.map((pattern) => pattern.exec(span)).find(Boolean) ?? [];
   if (!amount) return null;
-  const count =
-    Math.max(...NUMBER_WORDS.map((words) => words.indexOf(amount))) + 1 || Number(amount);
+  const count = numberIn(amount);
   if (days || weeks) return plusDays(today, -count * (days ? 1 : 7));
   return plusMonths(today, -count * (months ? 1 : 12));
 }

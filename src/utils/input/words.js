@@ -60,6 +60,10 @@ export const MULTIPLIERS = new Map(
 
 export const NUMBER_WORDS = entriesFor('numbers').map((words) => words.split(' '));
 
+/** @param {string} text Digits, or one of NUMBER_WORDS. */
+export const numberIn = (text) =>
+  Math.max(...NUMBER_WORDS.map((words) => words.indexOf(text))) + 1 || Number(text);
+
 const MONTH_NAMES = entriesFor('monthNames').flatMap((names) =>
   names
     .split(' ')

@@ -35,6 +35,9 @@ import { zh } from './zh';
  * @property {string} [lastYear]
  * @property {string} [halfYear]
  * @property {string} [monthEnd] As in "end of November". It must be a filler too.
+ * @property {string} [monthStart]
+ * @property {string} [afterOpening] The period after opening, spelt out beside a date.
+ * @property {string} [keeps] Besides an expiry mark, what comes before a shelf life such as 3 years.
  * @property {string} [origin] Where it was made, which says nothing of when.
  * @property {string} [day] This and the next six make up "about 3 months ago".
  * @property {string} [week]

@@ -298,12 +298,31 @@ describe('as natives and their packs write it', () => {
         'Made in South Korea EXP 03/28',
         '2028年3月末',
       ],
-      '2028-03-01': ['MFG 03/26 best before 24 months', 'Mfd 03/26 shelf life: 2 years'],
-      '2029-03-15': ['生产日期20260315 保质期3年', '保质期：36个月 生产日期：2026年3月15日'],
+      '2028-03-01': [
+        'MFG 03/26 best before 24 months',
+        'Mfd 03/26 shelf life: 2 years',
+        '24 months from mfg 03/26',
+        'Anfang März 2028',
+        '製造 2026.03 未開封2年',
+      ],
+      '2029-03-15': [
+        '生产日期20260315 保质期3年',
+        '有效期三年 生产日期2026.03.15',
+        '제조 2026.03.15 제조일로부터 36개월',
+        '保质期：36个月 生产日期：2026年3月15日',
+      ],
       '2028-03-15': ['2028年3月15号', '生产日期26年3月15日 有效期28年3月15日'],
     }),
   )('a pack’s %j is %s, and no estimate', (text, day) =>
     expect(readDate(text, 'printed', TODAY).value).toEqual({ day }),
+  );
+
+  test.each([
+    'Mfd 03/26 use within 12 months of opening',
+    '제조일자 2026.03 개봉 후 12개월',
+    '生产日期2026.03 开封后12个月',
+  ])('in %j the period is no shelf life', (text) =>
+    expect(readDate(text, 'printed', TODAY).value).toEqual({ day: '2026-03-01', isMadeOn: true }),
   );
 
   test('a lot number that looks like a date is asked about', () =>

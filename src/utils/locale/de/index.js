@@ -10,7 +10,7 @@ export const de = {
     expiry: [
       word('mhd', 'haltbar', 'verwendbar', 'verw', 'verfall(?:sdatum)?', 'ablauf(?:datum)?'),
     ],
-    made: [word('hergestellt', 'herstell(?:ungs)?datum')],
+    made: [word('hergestellt', 'herst', 'herstell(?:ungs)?datum')],
     filler: [word('datum', 'mindestens', 'bis', 'ende', 'anfang', 'am', 'im')],
     lot: [word('charge', 'ch\\.?-? ?b')],
     today: 'heute',
@@ -36,5 +36,6 @@ export const de = {
     origin: 'hergestellt in [a-z]+',
     currencies: { franken: 'CHF' },
     tax: 'inkl\\.? mwst\\.?',
+    monthStart: word('anfang'),
   },
 };

@@ -18,7 +18,7 @@ export const en = {
         'b\\.? ?b\\.?(?: ?[ed])?',
       ),
     ],
-    made: [word('mf[gd]', 'manufactur(?:ed?|ing)', 'made', 'prod(?:uced|uction)?', 'pd', 'dom')],
+    made: [word('mf[gd]', 'manufactur(?:ed?|ing)', 'made', 'prod(?:uced|uction)?', 'pk?d', 'dom')],
     filler: [
       word(
         'date(?: d[ei])?',
@@ -71,5 +71,7 @@ export const en = {
       'rmb yuan': 'CNY',
     },
     tax: 'incl?\\.? (?:vat|tax)',
+    afterOpening: '(?:use within )?\\d{1,2} ?(?:m|months?) (?:of|after) opening',
+    monthStart: word('early', 'start', 'beginning'),
   },
 };

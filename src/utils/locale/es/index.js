@@ -8,7 +8,8 @@ export const es = {
     monthNames:
       'enero febrero marzo abril mayo junio julio agosto septiembre/setiembre octubre noviembre diciembre',
     expiry: [
-      word('cad(?:uca|ucidad)?', 'ven(?:ce|cimiento)', 'vto', 'antes', 'hasta') + PREPOSITIONS,
+      word('cad(?:uca|ucidad)?', 'ven(?:ce|cimiento)', 'vto', 'val', 'antes', 'hasta') +
+        PREPOSITIONS,
     ],
     made: [word('fab(?:ricado|ricacion)?', 'elab(?:orado)?') + PREPOSITIONS],
     filler: [
@@ -49,5 +50,6 @@ export const es = {
       's/ sol soles': 'PEN',
     },
     tax: 'iva incl(?:uido|\\.)?',
+    monthStart: word('principios'),
   },
 };

@@ -29,5 +29,7 @@ export const ja = {
     currencies: { 円: 'JPY' },
     multipliers: { 万: 10_000, 千: 1000 },
     tax: '税込み?',
+    afterOpening: '開封後\\d{1,2}[ヶケかカ]月',
+    keeps: '未開封で?',
   },
 };

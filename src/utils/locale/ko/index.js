@@ -30,5 +30,7 @@ export const ko = {
     filler: ['말일?|초|쯤'],
     currencies: { 원: 'KRW', 달러: DOLLARS, 엔: 'JPY' },
     multipliers: { 만: 10_000, 천: 1000, 백: 100 },
+    afterOpening: '개봉 ?후 ?\\d{1,2} ?개월',
+    keeps: '제조일로 ?부터',
   },
 };

@@ -39,5 +39,7 @@ export const zh = {
       '港币 港元': 'HKD',
     },
     multipliers: { 万: 10_000, 萬: 10_000, 千: 1000 },
+    afterOpening: '开[封盖]后[^\\d]{0,4}\\d{1,2}个?月',
+    monthStart: '初',
   },
 };
