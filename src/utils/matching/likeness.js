@@ -3,7 +3,7 @@ import { isSameBarcode } from '@/utils/product/barcodes';
 import { proposalFor } from '@/utils/product/naming';
 import { knownType, mayBeOneType } from '@/utils/product/types';
 import { mentionsIn } from '@/utils/product/typeWords';
-import { nameKey } from '@/utils/text/folding';
+import { nameKey, UNSPACED } from '@/utils/text/folding';
 import { identityKey } from './identity';
 import { mayPairWith, unpaired, wordsIn, wordsOfProduct } from './pairing';
 
@@ -23,6 +23,7 @@ const GRADES = /** @type {const} */ (['same', 'likely', 'line']);
 
 // Where there are shades, they tell products apart, so the names may be looser.
 const MOST_BESIDE_A_SHADE = 2;
+const MOST_BESIDE_A_NUMBER = 7;
 const LONGEST_SHADE = 4;
 
 /** @type {(words: Word[], field: Word['field']) => Word[]} */
@@ -67,8 +68,12 @@ function compareShades(both, left) {
   const lacking = left.map((words) => ofField(words, 'shade'));
   const shaded = [0, 1].filter((side) => shades[side].length > 0);
   if (shaded.length === 0) return 'none';
-  if (shaded.some((side) => lacking[side].length === 0)) return 'agree';
-  if (shaded.length === 2) return 'differ';
+  if (shaded.length === 2) {
+    // 120 is 120 Classic Ivory, and so is Classic Ivory. But Black is not Brownish Black.
+    const isWithin = (/** @type {number} */ side) =>
+      lacking[side].length === 0 && (shades[side].some(isCode) || lacking[1 - side].every(isCode));
+    return shaded.some(isWithin) ? 'agree' : 'differ';
+  }
   // The other has its shade in its name, if anywhere: a number is enough to go by.
   const [side] = shaded;
   const [codes, lackedCodes] = [shades[side], lacking[side]].map((words) => words.filter(isCode));
@@ -76,8 +81,12 @@ function compareShades(both, left) {
   const isNameKnown =
     lacking[side].every(isCode) &&
     shades[side].length > codes.length &&
-    !left[1 - side].some(isCode);
-  return isNumberKnown || isNameKnown ? 'agree' : 'unknown';
+    (codes.length === 0 || !left[1 - side].some(isCode));
+  // As in Pillow Talk Medium.
+  const goesOn =
+    left[1 - side].includes(wordsOfProduct(both[1 - side]).slice(-1)[0]) &&
+    !left[side].some(({ field }) => field === 'name');
+  return isNumberKnown || (isNameKnown && !goesOn) ? 'agree' : 'unknown';
 }
 
 /** @type {(words: Word[], vocabulary: Vocabulary) => { types: Type[], telling: number }} */
@@ -110,7 +119,7 @@ const typesOf = ({ name, type }, vocabulary) => [
 function areForgiven(both, extras, most, vocabulary) {
   const isShaded = both.some(({ shade }) => shade);
   const lengths = extras.map(({ length }) => length);
-  if (Math.min(...lengths) > (isShaded ? 1 : 0) || Math.max(...lengths) > most + 1) return false;
+  if (Math.min(...lengths) > (isShaded ? 1 : 0) || Math.max(...lengths) > most + 2) return false;
 
   const types = both.map((product) => typesOf(product, vocabulary));
   /** @type {(some: Type[], others: Type[]) => boolean} */
@@ -121,6 +130,13 @@ function areForgiven(both, extras, most, vocabulary) {
   const read = extras.map((extra) => readWords(extra, vocabulary));
   if (differ(types[0], types[1]) || read.some((one, side) => differ(one.types, types[1 - side])))
     return false;
+
+  // A perfume's name is also that of its body lotion.
+  const isOtherCategory = read.some(
+    (one, side) =>
+      both[1 - side].category === 'fragrance' && one.types.some((type) => type !== 'perfume'),
+  );
+  if (isOtherCategory) return false;
 
   const telling = read.map((one) => one.telling);
   if (isShaded) return Math.min(...telling) === 0 && Math.max(...telling) <= most;
@@ -152,7 +168,13 @@ function compareWords(a, b, vocabulary) {
   const mayEndInShade =
     shades === 'unknown' && sharedIn('name') > 1 && extras[a.shade ? 0 : 1].length === 0;
   const unsure = isBrandInDoubt ? 0 : mayEndInShade ? LONGEST_SHADE : 1;
-  const most = shades === 'agree' ? MOST_BESIDE_A_SHADE : unsure;
+  const isNumbered =
+    ofField([...words[0], ...words[1]], 'shade').some(isCode) && sharedIn('name') > 1;
+  const beside =
+    isNumbered && extras.some(({ length }) => length === 0)
+      ? MOST_BESIDE_A_NUMBER
+      : MOST_BESIDE_A_SHADE;
+  const most = shades === 'agree' ? beside : unsure;
   if (extras.some(({ length }) => length > 0) && !areForgiven(both, extras, most, vocabulary))
     return null;
   const grade = shades === 'none' || shades === 'agree' ? 'likely' : 'line';
@@ -185,7 +207,9 @@ export function matchesOf(products, wanted, vocabulary) {
   const brands = new Map();
   /** @param {Product} product */
   function mayShareBrand({ brand }) {
-    if (!brand || !wanted.brand) return true;
+    // In two scripts, one brand cannot be told from two.
+    if (!brand || !wanted.brand || UNSPACED.test(brand) !== UNSPACED.test(wanted.brand))
+      return true;
     if (!brands.has(brand))
       brands.set(
         brand,

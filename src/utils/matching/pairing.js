@@ -8,16 +8,17 @@ import { isOneTypoApart } from '@/utils/text/typos';
 /** @typedef {{ text: string, field: 'brand' | 'name' | 'shade' }} Word */
 
 const SIZE = /(?<![\d.,])\d[\d.,]* ?(?:ml|g|gr|(?:fl\.? ?)?oz|pcs|毫升|克)(?![a-z])/gi;
+const EAU = /\beau de (?:(t)oilette|(p)arfum)\b/gi;
 const SPF = /\b(spf|lsf|fps) (?=\d)/gi;
 
 /** @type {(text: string | null, field: Word['field']) => Word[]} */
 export const wordsIn = (text, field) =>
   tellingWordsOf(
     // In a shade, 5G is a code.
-    (field === 'name' ? text?.replace(SIZE, ' ').replace(SPF, '$1') : text)?.replace(
-      SCRIPT_EDGE,
-      '$& ',
-    ) ?? '',
+    (field === 'name'
+      ? text?.replace(SIZE, ' ').replace(SPF, '$1').replace(EAU, 'ed$1$2')
+      : text
+    )?.replace(SCRIPT_EDGE, '$& ') ?? '',
   ).map((word) => ({ text: word, field }));
 
 export const wordsOfProduct = oncePerRecord((/** @type {Identity} */ { brand, name, shade }) => [
@@ -50,12 +51,12 @@ export function mayPairWith(wanted) {
 }
 
 /**
- * In a number, a code or a short word, another letter is another thing: NC20, vitamin C, AHA, 선크림.
+ * In a number, a code, a short word or Chinese, another letter is another thing: NC20, vitamin C, AHA, 선크림.
  * @type {(a: string, b: string) => boolean}
  */
 const isMisspelt = (a, b) =>
   isOneTypoApart(a, b) &&
-  !/\d/.test(a + b) &&
+  !/[\d\u3400-\u9fff]/.test(a + b) &&
   a.length + b.length >= (UNSPACED.test(a) ? 10 : a.length === b.length ? 8 : 5);
 
 /** @type {(word: Word, words: Word[]) => boolean} */
@@ -98,6 +99,16 @@ function takePart(part, words) {
   return true;
 }
 
+/** @type {(word: Word, words: Word[]) => boolean} YSL is Yves Saint Laurent. */
+function takeInitials({ text, field }, words) {
+  const spelt = field === 'brand' ? words.slice(0, text.length) : [];
+  const areInitials =
+    spelt.length > 1 &&
+    spelt.every((word) => word.field === 'brand') &&
+    spelt.map((word) => word.text[0]).join('') === text;
+  return areInitials && words.splice(0, text.length).length > 0;
+}
+
 /**
  * The surest first. Each takes a word's counterpart out of the other's words.
  * @type {((word: Word, others: Word[]) => boolean)[]}
@@ -108,6 +119,7 @@ const WAYS = [
   (word, others) => takeRun(word, others, (a, b) => a === b),
   (word, others) => takeRun(word, others, isMisspelt),
   takePart,
+  takeInitials,
 ];
 
 /**

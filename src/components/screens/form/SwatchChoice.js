@@ -38,14 +38,17 @@ const Beside = styled(Fill)`
 `;
 
 /** @param {Props} props */
-function SimilarShades({ form: { id, reading } }) {
+function SimilarShades({ form: { id, reading, sourceIds } }) {
   const { words } = useLocale();
   const { dispatch } = useNavigation();
   const products = useStore((state) => state.products);
   const { type, name, category, swatch } = reading.values;
   const similar = useMemo(
-    () => similarShades(products, { id, type, name: name ?? '', category, swatch }, words),
-    [products, id, type, name, category, swatch, words],
+    () =>
+      similarShades(products, { id, type, name: name ?? '', category, swatch }, words).filter(
+        (other) => other.id !== sourceIds.barcode,
+      ),
+    [sourceIds.barcode, products, id, type, name, category, swatch, words],
   );
   return (
     similar.length > 0 && (
