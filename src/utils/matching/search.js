@@ -50,8 +50,10 @@ const withOneTypo = (products, terms, words) =>
     return text.split(' ').some((known) => isTypoOf(word, known));
   });
 
-const colourWordsOf = oncePerRecord((/** @type {Words} */ { families, swatches }) =>
-  searchable([...Object.values(families), ...Object.values(swatches)]).split(/[ |]+/),
+const colourWordsOf = oncePerRecord((/** @type {Words} */ { families, swatches, typeWords }) =>
+  searchable(
+    [families, swatches, ...typeWords.map(({ colours = {} }) => colours)].flatMap(Object.values),
+  ).split(/[ |]+/),
 );
 
 /** @type {(products: Product[], terms: Term[], words: Words) => Product[]} */

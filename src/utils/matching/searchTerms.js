@@ -15,6 +15,9 @@ const GAP = '(?: (?:and )?)?';
 const INITIALS = /(?<!\S)(?:[a-z][.·]){2,}[a-z]\.?(?!\S)/g;
 // In "dior999" and "999dior", but not in a code such as NC20.
 const NUMBER_EDGE = /[a-z]{3}(?=\d)|\d(?=[a-z]{3})/g;
+const PLURAL = /^([a-z]{4,}?)(?:es|s|e|n)$/;
+// Each is a word alone.
+const COLOUR_SIGN = /^[赤黒]$/;
 const SHORTEST_PIECE = 2;
 
 /** @type {(word: string, gap: string) => string} */
@@ -30,11 +33,13 @@ function spacedTerm(word, isWhole = false) {
   const isNumber = /^\d/.test(word);
   const anywhere =
     isNumber || isWhole ? atStart : new RegExp(`${atStart.source}|${patternOf(word, '')}`);
+  const singular = word.replace(PLURAL, '$1');
+  const asTag = singular === word ? atStart : new RegExp(`${atStart.source}| ${singular}e? `);
   return {
     word,
     atStart,
     whole: isNumber ? new RegExp(`${atStart.source} `) : undefined,
-    isIn: (text, tags) => anywhere.test(text) || (!!tags && atStart.test(tags)),
+    isIn: (text, tags) => anywhere.test(text) || (!!tags && asTag.test(tags)),
   };
 }
 
@@ -53,7 +58,8 @@ function unspacedTerm(run) {
       piece += letters[end - 1];
       if (!text.includes(piece)) break;
       // The last piece may still be on its way.
-      const isLongEnough = end - from >= SHORTEST_PIECE || end === letters.length;
+      const isLongEnough =
+        end - from >= SHORTEST_PIECE || end === letters.length || COLOUR_SIGN.test(piece);
       if (isLongEnough && isCovered(text, end, failed)) return true;
     }
     failed.add(from);

@@ -66,10 +66,11 @@ export const tagsWith = oncePerRecord((/** @type {Words} */ words) => {
       .flatMap(({ names, searched }) => [names[type], searched?.[type]])
       .flatMap((list) => list?.split(',') ?? []),
   ]);
-  const ofSwatch = sharedBy((/** @type {import('@/utils/product/swatches').Swatch} */ swatch) => [
-    words.swatches[swatch],
-    words.families[/** @type {import('@/utils/product/swatches').Family} */ (familyOf({ swatch }))],
-  ]);
+  const ofSwatch = sharedBy((/** @type {import('@/utils/product/swatches').Swatch} */ swatch) => {
+    const family = /** @type {import('@/utils/product/swatches').Family} */ (familyOf({ swatch }));
+    const forms = words.typeWords.flatMap(({ colours }) => colours?.[family]?.split(',') ?? []);
+    return [words.swatches[swatch], words.families[family], ...forms];
+  });
   return oncePerRecord((/** @type {Product} */ product) => {
     const [type, colour] = [ofType(typeOf(product)), ofSwatch(swatchOf(product))];
     return { type, colour, both: type + colour };

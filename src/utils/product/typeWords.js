@@ -15,6 +15,7 @@ import { UNSPACED, wordsOf } from '@/utils/text/folding';
  * @property {Partial<Record<Type, string>>} [mixed] Half make-up and half care, so any other type's word is a doubt.
  * @property {Partial<Record<Type, string>>} [searched] Only for a search.
  * @property {Partial<Record<Category, string>>} [categories] These give a category and no type.
+ * @property {Partial<Record<import('./swatches').Family, string>>} [colours] A family's other forms, for a search.
  * @property {string} [eye] It makes a cream or a serum an eye cream.
  * @property {string} [neutral] Phrases in which a type's word means something else.
  * @property {boolean} [isHeadFirst] What a thing is comes first in its name, and not last.

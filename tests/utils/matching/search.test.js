@@ -97,3 +97,20 @@ test('Chinese names sort as they are read', () =>
       ),
     }),
   ).toEqual(['安瓶', '唇釉', '眼影']));
+
+test.each([
+  ['en', 'red lipsticks'],
+  ['de', 'roter lippenstift'],
+  ['de', 'rote lippenstifte'],
+  ['es', 'labiales rojos'],
+  ['es', 'barra de labios roja'],
+  ['ja', '赤い口紅'],
+  ['ja', '赤リップ'],
+  ['ko', '빨간 립스틱'],
+])('in %s, %s finds a red lipstick', async (language, typed) => {
+  const shelf = ['ruby', 'beige'].map((swatch) => ({ name: 'Stunna', type: 'lipstick', swatch }));
+  expect(search(typed, shelf, await loadWords(language))).toMatchObject({
+    shown: [{ swatch: 'ruby' }],
+    isExact: true,
+  });
+});

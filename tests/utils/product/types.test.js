@@ -32,6 +32,8 @@ test.each([
   ['Eye Contour Cream', 'eyeCream'],
   ['Studio Fix Fluid SPF 15', null],
   ['Perfume-free Day Cream', 'moisturiser'],
+  ['After Sun Lotion', 'body'],
+  ['Mascara Remover', 'cleanser'],
   ['Eclipse', null],
   ['Good Genes', null],
   ['constructor', null],

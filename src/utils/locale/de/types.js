@@ -30,7 +30,7 @@ const typeWords = {
   },
   kinds: {
     cleanser: '-abschmink, waschschaum, waschcreme',
-    body: '-fußcreme, handbalsam, hand und nagelcreme',
+    body: '-cremedusche, -fußcreme, handbalsam, hand und nagelcreme',
     lipGloss: 'lippenöl',
     foundation: 'getönte tagescreme, getönte tagespflege',
     blush: 'flüssiges rouge, rouge stick, creme rouge, rouge puder, puder rouge',
@@ -43,15 +43,18 @@ const typeWords = {
     sunscreen: 'lsf 30, lsf 50',
     perfume: 'duft',
   },
-  searched: {
-    sunscreen: 'lsf',
-    lip: 'lippenstift',
-  },
+  searched: { perfume: 'duft', sunscreen: 'lsf', lip: 'lippenstift' },
   categories: {
     skincare: '-pflege, -falten, -pickel',
   },
   eye: '-augen',
-  neutral: '-enthaarung',
+  neutral: '-zahncreme, -enthaarungscreme, -pinselreiniger, creme seife, -enthaarung',
+  colours: {
+    black: 'schwarzer, schwarzes, schwarzen',
+    brown: 'brauner, braunes, braunen',
+    pink: 'pinker, pinkes, pinken, rosa',
+    red: 'roter, rotes, roten',
+  },
 };
 
 export const types = {

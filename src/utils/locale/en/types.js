@@ -32,13 +32,14 @@ const typeWords = {
     sponge: 'sponge, beautyblender, beauty blender',
   },
   kinds: {
-    cleanser: `make up remover, cleanse, face polish, facial polish, face scrub, facial scrub,
+    perfume: 'eau de parfum, eau de cologne',
+    cleanser: `micellar water, mascara remover, make up remover, cleanse, face polish, facial polish, face scrub, facial scrub,
       powder wash, enzyme powder, exfoliating powder, milk powder`,
     toner: 'clarifying lotion, toning lotion, facial mist, facial spray',
     moisturiser: 'emulsion, water cream, gel cream',
     sunscreen: 'sun serum, sun fluid, sun protection',
     mask: 'máscara facial, sleeping pack',
-    body: 'hand, foot, body mist, hand and nail, body wash, body cleanser, body polish, antiperspirant, self tan',
+    body: 'after sun lotion, apres sun lotion, shaving cream, body lotion, hand, foot, body mist, hand and nail, body wash, body cleanser, body polish, antiperspirant, self tan',
     hair: 'scalp, hair perfume',
     lipstick: 'lip colour, lip color, lipcolor, lip cream, lip crayon, lip lacquer, liquid lip',
     lipGloss: 'lip plumper, lip glaze',
@@ -75,6 +76,7 @@ const typeWords = {
   },
   mixed: { foundation: 'bb, cc, bb cream, cc cream, tinted moisturiser, tinted moisturizer' },
   searched: {
+    perfume: 'fragrance, scent',
     sunscreen: 'spf',
     lip: 'lipstick',
     hair: 'conditioner',
@@ -88,7 +90,7 @@ const typeWords = {
     makeup: 'face palette, contour, pencil, setting spray, fixing spray, glitter, pigment',
   },
   eye: 'eye, eye and lip',
-  neutral: `eye makeup, de puff, anti puff, puff off, brush tip, brush on, air brush, cream to powder,
+  neutral: `root cover up powder, hair clip, brush cleaner, eyeliner sharpener, sharpener eyeliner, exfoliant powder, microfoliant powder, eye makeup, de puff, anti puff, puff off, brush tip, brush on, air brush, cream to powder,
       second hand, hand made, full body, baby powder, sun kissed, sun damage, after sun,
       lash line, no makeup`,
 };

@@ -30,6 +30,7 @@ const typeWords = {
     sponge: 'esponja, borla',
   },
   kinds: {
+    hair: 'crema para peinar',
     cleanser: 'espuma limpiadora, gel limpiador, limpieza',
     body: 'manos, pies, manos y uñas',
     lipstick: 'labial líquido, labial mate, tinte de labios',
@@ -49,16 +50,25 @@ const typeWords = {
     perfume: 'fragancia',
   },
   searched: {
+    perfume: 'fragancia',
+    nail: 'esmalte de uñas',
     sunscreen: 'fps',
     lipstick: 'labial',
-    lip: 'pintalabios',
+    lip: 'lápiz labial, barra de labios, pintalabios',
   },
   categories: {
     skincare: 'tratamiento, antiarrugas, antimanchas, exfoliante, manchas',
   },
   eye: 'ojos',
-  neutral: 'spot corrector, tone corrector, wrinkle corrector, base coat',
+  neutral:
+    'a base de, crema dental, polvo decolorante, bronceador fps, bronceador spf, spot corrector, tone corrector, wrinkle corrector, base coat',
   isHeadFirst: true,
+  colours: {
+    black: 'negros, negras',
+    brown: 'marrones, café',
+    pink: 'rosas, rosados, rosadas',
+    red: 'rojos, rojas',
+  },
 };
 
 export const types = {

@@ -47,10 +47,10 @@ const typeWords = {
     mascara: '속눈썹',
     eyeshadow: '팔레트',
   },
-  searched: {
-    lip: '립스틱',
-  },
-  neutral: '튤립, 필립, 클립, 그립, 슬립, 임팩트, 스네일',
+  searched: { sunscreen: '자외선 차단제', toner: '스킨', lip: '립스틱' },
+  neutral:
+    '헤어 클립, 헤어클립, 속눈썹 영양제, 베이비 파우더, 튤립, 필립, 클립, 그립, 슬립, 임팩트, 스네일',
+  colours: { black: '검은색, 검정', brown: '갈색', pink: '분홍색', red: '빨간색, 빨강' },
 };
 
 export const types = {

@@ -42,9 +42,7 @@ const typeWords = {
     toner: '喷雾',
     moisturiser: '霜',
   },
-  searched: {
-    lip: '口红',
-  },
+  searched: { cleanser: '卸妆水, 卸妆油', hair: '洗发水, 护发素', lip: '唇膏, 口红' },
   categories: {
     makeup: '定妆喷雾',
   },
