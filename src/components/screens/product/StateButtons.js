@@ -20,7 +20,6 @@ export function StateButtons({ product }) {
   const { words } = useLocale();
   return (
     <Stack>
-      {' '}
       <Tiles gap="sm">
         {TILE_MARKS.map((mark) => (
           <MarkTile
