@@ -2,7 +2,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radius = { sm: 8, md: 14, lg: 20, pill: 999 };
 
-export const size = { touch: 44, control: 50, icon: 20, tabBar: 60 };
+export const size = { touch: 44, control: 50, icon: 20, tabBar: 60, hero: 168 };
 
 export const DISPLAY_FONT = 'DMSerifDisplay';
 

@@ -44,6 +44,13 @@ for (const [colorScheme, viewport] of [
 
       await app.openWith(SHELF);
       await see('Home', app.heading('Expired'));
+      await app.tap('Review');
+      await see('Review', app.button('Still good'));
+      await app.tap('Skip');
+      await see('Review of a sealed one', app.button('Needs no date'));
+      await app.tap('Skip');
+      await see('End of Review', app.button('Done'));
+      await app.tap('Done');
       await app.openProduct('Jar 1');
       await app.tap('View receipt photo');
       await see('Photo', app.button('Share'));

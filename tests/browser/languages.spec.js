@@ -32,7 +32,7 @@ const SHELF = {
   ],
 };
 const SCREENS =
-  'inventory add insights settings form form?id=1 product/1 product/3 product/gone scan locations upcoming pro import photo/1/receiptPhotoPath figure/waste?period=2027'.split(
+  'inventory review add insights settings form form?id=1 product/1 product/3 product/gone scan locations upcoming pro import photo/1/receiptPhotoPath figure/waste?period=2027'.split(
     ' ',
   );
 

@@ -73,7 +73,7 @@ export async function probe(entries) {
     drafts: TYPED.map((edits) =>
       readDraft(composeDraft(draftOf(first), edits, TODAY, en), first, TODAY),
     ),
-    home: groupForHome(products, TODAY).groups.map(({ data }) => ids(data)),
+    home: groupForHome(products, TODAY, en).groups.map(({ data }) => ids(data)),
     byName: ids(sortProducts(products, 'name')),
     searches: ['loreal', 'CRÈME', '설화', '설ㅎ', 'ぱっく', 'lipstik', 'sunblock', '06'].map(
       (text) => ids(searchProducts(products, text, en).matches),

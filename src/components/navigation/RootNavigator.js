@@ -16,7 +16,9 @@ import { takeInterruptedForm } from '@/services/photos/picking';
 import { onReminderTapped } from '@/services/reminders/scheduling';
 import { useStore } from '@/services/state/store';
 import { faceFor, type } from '@/styles/tokens';
+import { dayOf } from '@/utils/calendar/days';
 import { findById } from '@/utils/records/collection';
+import { hasExpired } from '@/utils/review/questions';
 import { linking } from './browserHistory';
 import { preloadScreens } from './deferred';
 import { ALL_ROUTES, needsToasts, STACK_ROUTES } from './routes';
@@ -57,9 +59,13 @@ export function RootNavigator() {
 
   useEffect(() => {
     if (!isReady || !isOnboarded) return;
-    return onReminderTapped((id) => {
-      const product = findById(useStore.getState().products, id);
+    return onReminderTapped(({ id, productId }) => {
+      const { products } = useStore.getState();
+      const product = findById(products, productId);
       if (product) navigation.navigate('Product', { id: product.id });
+      // The store's day may not have been refreshed yet.
+      else if (id.startsWith('summary:') && hasExpired(products, dayOf(new Date())))
+        navigation.navigate('Review');
       else navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     });
   }, [isReady, isOnboarded, navigation]);

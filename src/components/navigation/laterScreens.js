@@ -6,6 +6,7 @@ export { InventoryScreen } from '@/components/screens/inventory/InventoryScreen'
 export { PhotoScreen } from '@/components/screens/photo/PhotoScreen';
 export { ProScreen } from '@/components/screens/pro/ProScreen';
 export { ProductScreen } from '@/components/screens/product/ProductScreen';
+export { ReviewScreen } from '@/components/screens/review/ReviewScreen';
 export { ScanScreen } from '@/components/screens/scan/ScanScreen';
 export { LocationsScreen } from '@/components/screens/settings/LocationsScreen';
 export { SettingsScreen } from '@/components/screens/settings/SettingsScreen';

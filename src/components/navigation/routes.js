@@ -21,6 +21,7 @@ import { deferred } from './deferred';
  *   Photo: { id: string, field: import('@/utils/product/photos').PhotoField },
  *   Figure: import('@/utils/insights/figures').Figure,
  *   Scan: Pick<FormParams, 'haulId' | 'currency'> | undefined,
+ *   Review: undefined,
  *   Locations: undefined,
  *   Upcoming: undefined,
  *   Pro: undefined,
@@ -109,6 +110,12 @@ const ROUTES = {
     glyph: Settings,
     title: (words) => words.tabs.Settings,
     screen: later('SettingsScreen'),
+  },
+  Review: {
+    path: 'review',
+    placesToasts: true,
+    title: (words) => words.review.title,
+    screen: later('ReviewScreen'),
   },
   Photo: {
     path: 'photo/:id/:field',

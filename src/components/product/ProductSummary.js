@@ -46,10 +46,12 @@ export function ProductSummary({ product, aside, note, location: given }) {
         {/* Never cut: the end of a shade may be all that tells it from the next. */}
         {byline ? <Text preset="small">{byline}</Text> : null}
         <View style={styles.status}>
-          {tier && tier !== 'noDate' && <TierBadge tier={tier} />}
+          {tier && tier !== 'noDate' && <TierBadge tier={tier} product={product} />}
           {expiry && (
             <Text preset="small" color={tier === 'expired' ? 'red' : 'text'}>
-              {format.ifEstimated(format.span(expiry, today), product)}
+              {tier === 'kept'
+                ? format.expiry(product, today)
+                : format.ifEstimated(format.span(expiry, today), product)}
             </Text>
           )}
           <Text preset="small" color="muted">

@@ -1,5 +1,6 @@
 import { Badge } from '@/components/ui/Badge';
 import { useLocale } from '@/components/ui/useLocale';
+import { mustReplace } from '@/utils/product/keeping';
 
 /** @import { Tier } from '@/utils/product/expiry' */
 
@@ -10,13 +11,16 @@ export const TIER_TONES = {
   urgent: 'caution',
   watch: 'notice',
   safe: 'good',
+  kept: 'neutral',
   openUndated: 'neutral',
   undated: 'neutral',
   noDate: 'neutral',
 };
 
-/** @param {{ tier: Tier }} props */
-export function TierBadge({ tier }) {
+/** @param {{ tier: Tier, product: import('@/utils/records/schema').Product }} props */
+export function TierBadge({ tier, product }) {
   const { words } = useLocale();
-  return <Badge label={words.tiers[tier]} tone={TIER_TONES[tier]} />;
+  const label =
+    tier === 'expired' && mustReplace(product, words) ? words.review.replace : words.tiers[tier];
+  return <Badge label={label} tone={TIER_TONES[tier]} />;
 }

@@ -108,13 +108,14 @@ export async function clearAll() {
 
 /**
  * Also reports the tap that started the app.
- * @param {(productId: string | null) => void} listener
+ * @param {(tapped: { id: string, productId: string | null }) => void} listener
  */
 export function onTapped(listener) {
   /** @param {Notifications.NotificationResponse} response */
   function report(response) {
     Notifications.clearLastNotificationResponse();
-    listener(productIdOf(response.notification.request.content));
+    const { identifier, content } = response.notification.request;
+    listener({ id: identifier, productId: productIdOf(content) });
   }
   const launch = Notifications.getLastNotificationResponse();
   if (launch) report(launch);

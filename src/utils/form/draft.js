@@ -2,7 +2,7 @@ import { readVolume } from '@/utils/input/numbers';
 import { inCurrency, readPrice } from '@/utils/input/price';
 import { readRelativeDate } from '@/utils/input/relativeDate';
 import { LIMITS } from '@/utils/limits';
-import { shelfMonthsOf, USUAL_SHELF_MONTHS } from '@/utils/product/expiry';
+import { isEstimatedFromPurchase, shelfMonthsOf, USUAL_SHELF_MONTHS } from '@/utils/product/expiry';
 import { FIELDS, fieldsWith } from '@/utils/product/fields';
 import { finishDayOf } from '@/utils/product/finish';
 import { proposalFor, typeIn } from '@/utils/product/naming';
@@ -63,6 +63,9 @@ export function draftOf(product) {
       ...fieldsWith('source').map((field) => [field, entryOf(product[field])]),
       ...fieldsWith('blank').map((field) => [field, product[field] ?? FIELDS[field].blank]),
     ]),
+    ...(isEstimatedFromPurchase(product) && {
+      shelfLifeDate: { day: product.shelfLifeDate, estimatedFrom: product.estimatedFrom },
+    }),
     ...(shelfMonths && { shelfLifeDate: { day: product.madeDate, isMadeOn: true } }),
     shelfMonths: shelfMonths ?? USUAL_SHELF_MONTHS,
     hasNoDate: (product.hasNoDate ?? 'createdAt' in product) && lacksDates(product),

@@ -4,6 +4,7 @@ import { readCount } from '@/utils/input/numbers';
 import { readPrice } from '@/utils/input/price';
 import { readLocationName } from '@/utils/inventory/locations';
 import { hasValidCheckDigit } from '@/utils/product/barcodes';
+import { codeIn, monthsOfMaking } from '@/utils/product/batchCodes';
 import { changedFields } from '@/utils/product/changes';
 import { shelfMonthsOf } from '@/utils/product/expiry';
 import { FIELDS, fieldsWith } from '@/utils/product/fields';
@@ -26,6 +27,7 @@ import { asShown, draftOf, isSameEntry } from './draft';
  * @property {ProductFields | null} fields Null while there is any error.
  * @property {ProductFields} values What can be read so far, and null for the rest.
  * @property {number} count How many to save.
+ * @property {string | null} typedCode Text in the shelf-life date that is, or may be, a batch code.
  * @property {Messages} errors
  * @property {Messages} warnings These never block saving.
  * @property {Partial<Record<DateField, KnownDate>>} known
@@ -51,13 +53,27 @@ function readDateField(field, draft, stored, today, order) {
   return isTooLate ? fail('dateInFuture') : ok(entry);
 }
 
+/** @type {(draft: Draft, error: Message | undefined, today: Day) => string | null} */
+function typedCodeOf({ shelfLifeDate: text, brand }, error, today) {
+  const code = typeof text === 'string' ? codeIn(text) : null;
+  const mayBeCode =
+    ['notADate', 'dateOrBatchCode', 'monthMissing'].includes(error?.code ?? '') ||
+    (error && !/[ -]/.test(code ?? ''));
+  return mayBeCode || monthsOfMaking(brand, code, today).length > 0 ? code : null;
+}
+
 /** @type {(values: ProductFields, errors: Messages, draft: Draft) => Messages} */
-const missingIn = ({ name, category, shelfLifeDate, paoMonths }, errors, { hasNoDate }) => ({
+const missingIn = (
+  { name, category, shelfLifeDate, paoMonths, batchCode },
+  errors,
+  { hasNoDate },
+) => ({
   ...(name ? {} : { name: message('nameMissing') }),
   ...(category ? {} : { category: message('categoryMissing') }),
   ...(!shelfLifeDate &&
     !paoMonths &&
     !hasNoDate &&
+    !batchCode &&
     !errors.paoMonths && { shelfLifeDate: message('expiryMissing') }),
 });
 
@@ -115,6 +131,15 @@ export function readDraft(draft, given, today, order) {
     known[field] = valueOf(field, result) ?? undefined;
     read[field] = known[field]?.day ?? null;
   }
+  const typedCode = typedCodeOf(draft, unread.shelfLifeDate, today);
+  if (typedCode && unread.shelfLifeDate?.code === 'notADate' && !read.batchCode) {
+    read.batchCode = typedCode;
+    delete unread.shelfLifeDate;
+  } else if (typedCode && known.shelfLifeDate) {
+    choices.shelfLifeDate = [{ field: 'shelfLifeDate', entry: known.shelfLifeDate }];
+    unread.shelfLifeDate = message('dateOrCode');
+    [known.shelfLifeDate, read.shelfLifeDate] = [undefined, null];
+  }
   const paid = readPrice(draft.price, draft.currency ?? '');
   if ('currencies' in paid)
     choices.price = paid.currencies.map((entry) => ({ field: 'currency', entry }));
@@ -129,12 +154,16 @@ export function readDraft(draft, given, today, order) {
     // An import can give one beside a printed date. One that made an estimate goes with it.
     values.madeDate = shelfMonthsOf(given) ? null : (given.madeDate ?? null);
   }
+  values.estimatedFrom = known.shelfLifeDate?.estimatedFrom ?? null;
+  // A stored product with no dates shows as having none, which the user has not said.
+  const hasSaidNoDate = 'createdAt' in given ? given.needsNoDate : draft.hasNoDate;
+  values.needsNoDate = (hasSaidNoDate && !values.shelfLifeDate) || null;
   if (values.volume === null) values.volumeUnit = null;
   if (values.price === null) values.currency = null;
 
   const errors = { ...missingIn(values, unread, draft), ...unread };
   const fields = Object.keys(errors).length === 0 ? values : null;
-  return { fields, values, count, errors, warnings: warningsOf(values), known, choices };
+  return { fields, values, count, typedCode, errors, warnings: warningsOf(values), known, choices };
 }
 
 /**

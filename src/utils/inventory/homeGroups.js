@@ -1,17 +1,19 @@
 import { tiersOn } from '@/utils/product/expiry';
+import { byNeed, questionFor } from '@/utils/review/questions';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { Tier } from '@/utils/product/expiry' */
 /** @import { Product } from '@/utils/records/schema' */
 
-/** @typedef {'soon' | 'expired' | 'later' | 'openUndated' | 'undated' | 'noDate'} Group */
+/** @typedef {'soon' | 'expired' | 'later' | 'kept' | 'openUndated' | 'undated' | 'noDate'} Group */
 
 /**
  * Home's tier counts and its groups, in the order shown.
  * @param {Product[]} products In use-first order.
  * @param {Day} today
+ * @param {import('@/utils/product/typeWords').Vocabulary} vocabulary
  */
-export function groupForHome(products, today) {
+export function groupForHome(products, today, vocabulary) {
   const tierOf = tiersOn(today);
   /** @type {Record<Tier, Product[]>} */
   const byTier = {
@@ -20,22 +22,26 @@ export function groupForHome(products, today) {
     urgent: [],
     watch: [],
     safe: [],
+    kept: [],
     openUndated: [],
     undated: [],
     noDate: [],
   };
+  let toReview = 0;
   for (const product of products) {
     const tier = tierOf(product);
     if (tier) byTier[tier].push(product);
+    if (questionFor(product, tier)) toReview += 1;
   }
   /** @type {{ key: Group, data: Product[] }[]} */
   const groups = [
     { key: 'soon', data: byTier.nearExpiry.concat(byTier.urgent) },
-    { key: 'expired', data: byTier.expired },
+    { key: 'expired', data: byNeed(byTier.expired, vocabulary) },
     { key: 'later', data: byTier.watch.concat(byTier.safe) },
+    { key: 'kept', data: byTier.kept },
     { key: 'openUndated', data: byTier.openUndated },
     { key: 'undated', data: byTier.undated },
     { key: 'noDate', data: byTier.noDate },
   ];
-  return { byTier, groups: groups.filter((group) => group.data.length > 0) };
+  return { byTier, toReview, groups: groups.filter((group) => group.data.length > 0) };
 }

@@ -1,6 +1,6 @@
 import { groupBy } from '@/utils/lists';
 import { oncePerRecord } from '@/utils/oncePerRecord';
-import { expiryOf } from '@/utils/product/expiry';
+import { lastGoodDayOf } from '@/utils/product/expiry';
 import { isActive } from '@/utils/product/states';
 import { alphabetical, padNumbers, sortedBy } from '@/utils/text/sorting';
 
@@ -12,7 +12,9 @@ export const SORTS = /** @type {const} */ (['expiry', 'name', 'purchaseDate']);
 
 /** Sorts the soonest expiry first, then products with none yet, those with no date, and finished ones. */
 export const rankOf = oncePerRecord((/** @type {Product} */ product) => {
-  const place = isActive(product) ? (expiryOf(product) ?? (product.paoMonths ? 'A' : 'B')) : 'C';
+  const place = isActive(product)
+    ? (lastGoodDayOf(product) ?? (product.paoMonths ? 'A' : 'B'))
+    : 'C';
   return `${place}${alphabetical(product.name)} ${product.id}`;
 });
 

@@ -1,7 +1,12 @@
 import { dayOf, daysBetween, monthsBetween, partsOf, timeOf } from '@/utils/calendar/days';
 import { decimalsOf } from '@/utils/money/currencies';
 import { majorOf } from '@/utils/money/price';
-import { expiryOf, isExpiryEstimated, shelfMonthsOf, whyNoExpiry } from '@/utils/product/expiry';
+import {
+  expiryOf,
+  isExpiryEstimated,
+  isShelfLifeEstimated,
+  whyNoExpiry,
+} from '@/utils/product/expiry';
 import { dateOrderIn } from './dateOrder';
 
 /** @import { Day } from '@/utils/calendar/days' */
@@ -188,7 +193,7 @@ function formatsIn(words, tag) {
     /** @param {Dates} dates */
     shelfLife(dates) {
       const text = dates.shelfLifeDate && day(dates.shelfLifeDate);
-      return text && shelfMonthsOf(dates) ? words.estimated(text) : text;
+      return text && isShelfLifeEstimated(dates) ? words.estimated(text) : text;
     },
 
     /** @type {(planned: Planned) => Reminder} */

@@ -54,6 +54,7 @@ import { zh } from './zh';
  * @property {Record<string, string>} [currencies] The codes that each group of words can mean.
  * @property {Record<string, number>} [multipliers] As in 3만.
  * @property {string} [tax] What says that a price includes it.
+ * @property {string} [moist] In a name or a texture, it says that a blush or the like is no powder.
  * @property {string} [without] In a name, before what the product lacks.
  * @property {string} [free] After it.
  * @property {string} [with] Before what it comes with.

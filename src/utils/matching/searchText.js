@@ -34,8 +34,16 @@ const spaced = (field) =>
 export const searchable = (fields) => fields.map((field) => ` ${spaced(field)} |`).join('');
 
 /** @param {Product} product */
-export const searchedFields = ({ name, brand, shade, notes, channel, orderNumber }) =>
-  [name, brand, shade, notes, channel, orderNumber].filter((field) => field !== null);
+export const searchedFields = ({
+  name,
+  brand,
+  shade,
+  notes,
+  channel,
+  orderNumber,
+  batchCode = null,
+}) =>
+  [name, brand, shade, notes, channel, orderNumber, batchCode].filter((field) => field !== null);
 
 export const textOf = oncePerRecord((/** @type {Product} */ product) =>
   searchable(

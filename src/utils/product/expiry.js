@@ -5,14 +5,14 @@ import { isActive } from './states';
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { Product } from '@/utils/records/schema' */
 
-/** @typedef {Pick<Product, 'shelfLifeDate' | 'madeDate' | 'paoMonths' | 'openedDate'>} Dates */
+/** @typedef {Pick<Product, 'shelfLifeDate' | 'madeDate' | 'paoMonths' | 'openedDate' | 'estimatedFrom'>} Dates */
 
 export const TIERS = /** @type {const} */ (['expired', 'nearExpiry', 'urgent', 'watch', 'safe']);
 
 /** For a product with no expiry: until its opened date is given, until it is opened, or for good. */
 export const NO_TIERS = /** @type {const} */ (['openUndated', 'undated', 'noDate']);
 
-/** @typedef {typeof TIERS[number] | typeof NO_TIERS[number]} Tier */
+/** @typedef {typeof TIERS[number] | typeof NO_TIERS[number] | 'kept'} Tier */
 
 /** The most days left that each tier holds. Beyond the last, a product is safe. */
 export const TIER_LIMITS = { nearExpiry: 7, urgent: 30, watch: 90 };
@@ -51,9 +51,29 @@ export const shelfMonthsOf = ({ madeDate, shelfLifeDate }) =>
     ? SHELF_MONTHS.find((months) => plusMonths(madeDate, months) === shelfLifeDate)
     : undefined;
 
+/** How long a sealed product with no date is taken to keep from its purchase. */
+export const MONTHS_FROM_PURCHASE = 24;
+
+/** @param {Partial<Dates>} dates A date that the user has replaced since no longer fits. */
+export const isEstimatedFromPurchase = ({ estimatedFrom, shelfLifeDate }) =>
+  !!estimatedFrom && plusMonths(estimatedFrom, MONTHS_FROM_PURCHASE) === shelfLifeDate;
+
+/** @param {Partial<Dates>} dates */
+export const isShelfLifeEstimated = (dates) =>
+  shelfMonthsOf(dates) !== undefined || isEstimatedFromPurchase(dates);
+
+/**
+ * The last day before it counts as expired, which Still good puts off.
+ * @param {Product} product
+ */
+export function lastGoodDayOf(product) {
+  const [expiry, { keptUntil }] = [expiryOf(product), product];
+  return expiry && keptUntil && keptUntil > expiry ? keptUntil : expiry;
+}
+
 /** @param {Dates} dates */
 export const isExpiryEstimated = (dates) =>
-  shelfMonthsOf(dates) !== undefined && decidingField(dates) === 'shelfLifeDate';
+  isShelfLifeEstimated(dates) && decidingField(dates) === 'shelfLifeDate';
 
 /** @param {Dates & Partial<Pick<Product, 'state'>>} product Its period runs, from a day that is not known. */
 export const lacksOpenedDate = ({ state, paoMonths, openedDate }) =>
@@ -78,7 +98,7 @@ export function tiersOn(today) {
     if (!isActive(product)) return null;
     const expiry = expiryOf(product);
     if (!expiry) return whyNoExpiry(product);
-    if (expiry < today) return 'expired';
+    if (expiry < today) return (product.keptUntil ?? '') >= today ? 'kept' : 'expired';
     if (expiry <= nearExpiryEnd) return 'nearExpiry';
     if (expiry <= urgentEnd) return 'urgent';
     return expiry <= watchEnd ? 'watch' : 'safe';

@@ -22,7 +22,8 @@ import { swatchOf } from './swatches';
 /**
  * A field is typed text (`read`), a date (`source`), or picked (`blank`).
  * @typedef {object} Field
- * @property {Section} section Its part of the form.
+ * @property {Section} [section] Its part of the form. One with none is set by a tap elsewhere.
+ * @property {'day' | 'tick'} [cell] What it is in a spreadsheet, where the form does not tell.
  * @property {(text: string, picked: Pick<ProductFields, 'currency'>) => Result<unknown>} [read]
  * @property {DateSource} [source]
  * @property {unknown} [blank] What is picked in an empty form.
@@ -92,7 +93,10 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
     show: (product, { format }) => format.shelfLife(product),
   },
   // Entered through the shelf-life date.
-  madeDate: { section: 'quick', card: 'dates' },
+  madeDate: { section: 'quick', cell: 'day', card: 'dates' },
+  estimatedFrom: { cell: 'day' },
+  needsNoDate: { cell: 'tick' },
+  keptUntil: { cell: 'day', card: 'dates' },
   paoMonths: {
     section: 'quick',
     read: readPaoMonths,
@@ -137,6 +141,7 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
   },
   volumeUnit: { section: 'details', blank: 'ml', isOnBarcode: true },
   barcode: { section: 'details', read: readBarcode, keyboard: 'digits', card: 'details' },
+  batchCode: { section: 'details', read: readShortText, keyboard: 'code', card: 'details' },
   notes: { section: 'details', read: readNotes, keyboard: 'prose', card: 'details' },
 
   price: {
@@ -172,7 +177,11 @@ export const FIELD_NAMES = /** @type {FieldName[]} */ (Object.keys(FIELDS));
 export const fieldsWith = (property) =>
   /** @type {any[]} */ (FIELD_NAMES.filter((field) => property in FIELDS[field]));
 
-const DATE_FIELDS = new Set([...fieldsWith('source'), 'madeDate']);
+const DATE_FIELDS = new Set(
+  /** @type {string[]} */ (
+    FIELD_NAMES.filter((field) => FIELDS[field].source || FIELDS[field].cell === 'day')
+  ),
+);
 
 /** @param {string} name */
 export const isDateField = (name) => DATE_FIELDS.has(name);

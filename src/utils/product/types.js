@@ -7,6 +7,7 @@
  * @property {number} [weight] Of two types of one category in a name, the heavier is meant: a powder
  *   blush is a blush, and a hair mask is for hair. Without one it is 0.
  * @property {boolean} [isTrait] Products of other categories are made so too: a serum foundation is no serum.
+ * @property {'replace' | 'dry'} [ageing] Past its date, it is never offered Still good, or is kept for longer.
  * @property {string} [general] The type that includes it.
  */
 
@@ -16,7 +17,13 @@ const TABLE = /** @type {const} @satisfies {Record<string, ProductType>} */ ({
   serum: { category: 'skincare', typicalMonths: 6, weight: -2, isTrait: true },
   moisturiser: { category: 'skincare', weight: -2, isTrait: true },
   eyeCream: { category: 'skincare' },
-  sunscreen: { category: 'skincare', typicalMonths: 12, weight: 2, isTrait: true },
+  sunscreen: {
+    category: 'skincare',
+    typicalMonths: 12,
+    weight: 2,
+    isTrait: true,
+    ageing: 'replace',
+  },
   mask: { category: 'skincare' },
   body: { category: 'skincare', weight: 1 },
   hair: { category: 'skincare', weight: 1 },
@@ -25,16 +32,16 @@ const TABLE = /** @type {const} @satisfies {Record<string, ProductType>} */ ({
   lipBalm: { category: 'makeup', general: 'lip' },
   lipLiner: { category: 'makeup', general: 'lip' },
   lip: { category: 'makeup', typicalMonths: 12 },
-  mascara: { category: 'makeup', typicalMonths: 3 },
+  mascara: { category: 'makeup', typicalMonths: 3, ageing: 'replace' },
   foundation: { category: 'makeup', typicalMonths: 12 },
   concealer: { category: 'makeup' },
   primer: { category: 'makeup' },
-  powder: { category: 'makeup', typicalMonths: 24, weight: -2, isTrait: true },
-  blush: { category: 'makeup' },
-  bronzer: { category: 'makeup' },
-  highlighter: { category: 'makeup' },
-  eyeshadow: { category: 'makeup' },
-  eyeliner: { category: 'makeup', typicalMonths: 3 },
+  powder: { category: 'makeup', typicalMonths: 24, weight: -2, isTrait: true, ageing: 'dry' },
+  blush: { category: 'makeup', ageing: 'dry' },
+  bronzer: { category: 'makeup', ageing: 'dry' },
+  highlighter: { category: 'makeup', ageing: 'dry' },
+  eyeshadow: { category: 'makeup', ageing: 'dry' },
+  eyeliner: { category: 'makeup', typicalMonths: 3, ageing: 'replace' },
   brow: { category: 'makeup', weight: 1 },
   nail: { category: 'makeup' },
   perfume: { category: 'fragrance', typicalMonths: 36 },

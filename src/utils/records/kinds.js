@@ -58,7 +58,7 @@ const TABLE = /** @type {const} @satisfies {Record<string, RecordKind>} */ ({
     travels: 'sync',
     fieldGroups: [
       ['state', 'openedDate', 'finishedDate', 'gaveAway'],
-      ['shelfLifeDate', 'madeDate'],
+      ['shelfLifeDate', 'madeDate', 'estimatedFrom'],
       ['price', 'currency'],
       ['volume', 'volumeUnit'],
       ['locationId', 'refilings'],

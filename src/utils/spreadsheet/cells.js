@@ -129,6 +129,14 @@ const volumeReader = (unit, words) => (cell, row) => {
 /** @type {(column: Column, context: Context) => CellReader} */
 function cellReader({ target, unit }, { words, currency }) {
   const vocabulary = vocabularyOf(words);
+  if (FIELDS[/** @type {keyof typeof FIELDS} */ (target)]?.cell === 'tick') {
+    return (cell) => {
+      const tick = vocabulary.word(cell);
+      return ok(
+        tick === 'yes' || tick === 'no' ? { [target]: tick === 'yes' } : { isForNotes: true },
+      );
+    };
+  }
   switch (target) {
     case 'category':
     case 'type':

@@ -67,7 +67,8 @@ function fits(target, cell, words) {
         !looksLikeDate(cell) ||
         target === 'shade' ||
         target === 'barcode' ||
-        target === 'orderNumber'
+        target === 'orderNumber' ||
+        target === 'batchCode'
       );
   }
 }

@@ -140,7 +140,7 @@ export function dateReader({ heading, target }, cells, key, { words, today, answ
   const vocabulary = vocabularyOf(words);
   const field =
     target === 'discardedDate' ? 'finishedDate' : /** @type {keyof typeof FIELDS} */ (target);
-  const { source = 'remembered' } = FIELDS[field];
+  const { source = field === 'keptUntil' ? 'printed' : 'remembered' } = FIELDS[field];
   const { order: shown, doubt } = orderOfColumn(cells, source, today);
   const order = shown ?? doubt?.readings.find((one) => one.order === answers[key])?.order;
   const isOwn = source === 'remembered';

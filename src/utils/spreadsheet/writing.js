@@ -56,7 +56,9 @@ export function spreadsheetOf({ products, locations }, { words, decimalMark, now
     };
     return COLUMNS.map((target) => {
       if (target in worded) return worded[target];
-      const text = String(product[/** @type {keyof Product} */ (target)] ?? '');
+      const value = product[/** @type {keyof Product} */ (target)];
+      if (typeof value === 'boolean') return value ? words.actions.yes : words.actions.no;
+      const text = String(value ?? '');
       return isDateField(target) ? text : guarded(text);
     });
   });

@@ -110,6 +110,7 @@ function readScreen() {
     type: keyOf(words.types, kind),
     shelfLifeDate: textIn('Shelf-life date'),
     madeDate: null,
+    needsNoDate: field('Shelf-life date').props.placeholder === 'No date' || undefined,
     paoMonths: parseInt(period?.props.accessibilityLabel ?? textIn('Period after opening')) || null,
     openedDate: dayIn('Opened date'),
     state: textIn('Opened date') ? 'inUse' : 'unopened',

@@ -1,5 +1,6 @@
 import { collect } from '@/utils/inventory/collect';
 import { groupForHome } from '@/utils/inventory/homeGroups';
+import { words as en } from '@/utils/locale/en/words';
 import { collectionOf, TODAY } from '../../support/products';
 import { dayAt } from '../../support/property';
 import { entriesOf, productRecord } from '../../support/records';
@@ -17,7 +18,7 @@ test('Home groups active products only, soonest first', () => {
       { name: 'Binned', shelfLifeDate: dayAt(-9), state: 'discarded' },
     ].map(productRecord),
   });
-  const { groups } = groupForHome(products, TODAY);
+  const { groups } = groupForHome(products, TODAY, en);
   expect(groups.map(({ key, data }) => [key, ...data.map(({ name }) => name)])).toEqual([
     ['soon', 'Near', 'Urgent'],
     ['expired', 'Old'],

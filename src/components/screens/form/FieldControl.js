@@ -2,10 +2,9 @@ import { Chips, optionsOf } from '@/components/ui/Chips';
 import { Stack } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
 import { useLocale } from '@/components/ui/useLocale';
-import { spendingOf } from '@/utils/insights/dating';
-import { newProduct } from '@/utils/product/changes';
 import { fieldsWith } from '@/utils/product/fields';
 import { VOLUME_UNITS } from '@/utils/records/schema';
+import { StoredCodeChoices } from './CodeChoices';
 import { DateField } from './DateField';
 import { LookupBanner } from './LookupBanner';
 import { PhotoControl } from './PhotoControl';
@@ -52,13 +51,19 @@ function BarcodeControl({ form }) {
 function PurchaseDateControl({ form }) {
   const { words } = useLocale();
   const { values } = form.reading;
-  const { day } = spendingOf({
-    ...(form.saved ?? newProduct(form.id, values, new Date())),
-    ...values,
-  });
-  const ifEmpty = day ? words.form.purchaseHint : words.form.purchaseInNoMonth;
+  const ifEmpty = form.boughtOn ? words.form.purchaseHint : words.form.purchaseInNoMonth;
   return (
     <DateField form={form} field="purchaseDate" hint={values.purchaseDate ? undefined : ifEmpty} />
+  );
+}
+
+/** @param {ControlProps} props */
+function BatchCodeControl({ form }) {
+  return (
+    <Stack gap="sm">
+      <TextField {...form.textProps('batchCode')} />
+      {form.lastFocused === 'batchCode' && <StoredCodeChoices form={form} />}
+    </Stack>
   );
 }
 
@@ -99,6 +104,7 @@ const CONTROLS = {
   ),
   purchaseDate: PurchaseDateControl,
   channel: ChannelControl,
+  batchCode: BatchCodeControl,
   photoPath: ({ form }) => <PhotoControl form={form} field="photoPath" />,
   receiptPhotoPath: ({ form }) => <PhotoControl form={form} field="receiptPhotoPath" />,
 };

@@ -8,6 +8,7 @@ import { Strip } from '@/components/ui/Strip';
 import { useLocale } from '@/components/ui/useLocale';
 import { plusMonths } from '@/utils/calendar/days';
 import { expiryOf } from '@/utils/product/expiry';
+import { CodeChoices, StoredCodeChoices } from './CodeChoices';
 import { DateField } from './DateField';
 import { FilledFrom } from './FilledFrom';
 import { KindFields } from './KindFields';
@@ -30,6 +31,12 @@ export function QuickFields({ form }) {
   );
   const isSealed = draft.state === 'unopened';
   const hasNoDate = isUndated && draft.hasNoDate;
+  const { typedCode, errors, values } = reading;
+  const dateHint =
+    (hasNoDate && !values.batchCode && words.form.neverExpires) ||
+    (typedCode && !errors.shelfLifeDate && words.form.keptAsCode) ||
+    (values.estimatedFrom && format.shelfLife(values)) ||
+    undefined;
   return (
     <Stack gap="lg">
       <NameFields form={form} />
@@ -39,10 +46,12 @@ export function QuickFields({ form }) {
         form={form}
         field="shelfLifeDate"
         placeholder={hasNoDate ? words.form.noDate : words.form.shelfLifeHint}
-        hint={hasNoDate ? words.form.neverExpires : undefined}
+        hint={dateHint}
         shortcut={noDate}
       >
         <MadeOnChoices form={form} />
+        {typedCode && <CodeChoices form={form} code={typedCode} />}
+        {form.lastFocused !== 'batchCode' && <StoredCodeChoices form={form} />}
       </DateField>
       <PeriodField form={form} />
       <DateField

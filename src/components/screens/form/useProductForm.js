@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 
 import { useLocale } from '@/components/ui/useLocale';
+import { spendingOf } from '@/utils/insights/dating';
+import { newProduct } from '@/utils/product/changes';
 import { FIELDS, inFormOrder } from '@/utils/product/fields';
 import { useDraft } from './useDraft';
 import { usePhotoPicker } from './usePhotoPicker';
@@ -93,6 +95,11 @@ export function useProductForm(opening) {
     invalid: inFormOrder(/** @type {(TypedField | 'category')[]} */ (Object.keys(reading.errors))),
     id,
     saved,
+    /** The day on which its price counts, if that is known. */
+    boughtOn: spendingOf({
+      ...(saved ?? newProduct(id, reading.values, new Date())),
+      ...reading.values,
+    }).day,
     isEditing: Boolean(saved),
     isScanned: draft.barcode === params.barcode,
     photos,

@@ -1,13 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { SectionList } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { useOpenProduct } from '@/components/product/hooks';
 import { NoProducts } from '@/components/product/NoProducts';
 import { ProductRow, RowSlot } from '@/components/product/ProductRow';
-import { IconButton } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Inset, Spread } from '@/components/ui/layout';
 import { renderListScroll } from '@/components/ui/listScroll';
 import { PageTitle } from '@/components/ui/Page';
@@ -18,18 +18,20 @@ import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
 import { groupForHome } from '@/utils/inventory/homeGroups';
 import { Notices } from './Notices';
+import { ReviewRow } from './ReviewRow';
 import { TierCounts } from './TierCounts';
 
 /** @import { Product } from '@/utils/records/schema' */
 
 const FIRST_SCREEN_ROWS = 5;
+const EXPIRED_SHOWN = 5;
 
 /**
  * How much the first frame draws. SectionList counts each group's title and footer as cells too.
  * @param {{ data: Product[] }[]} groups
  */
 function firstScreenCells(groups) {
-  let cells = FIRST_SCREEN_ROWS + 1;
+  let cells = FIRST_SCREEN_ROWS + 2;
   let rows = 0;
   for (const { data } of groups) {
     rows += data.length;
@@ -72,7 +74,16 @@ export function HomeScreen({ navigation: { navigate } }) {
   const { words } = useLocale();
   const products = useStore((state) => state.products);
   const today = useStore((state) => state.today);
-  const { byTier, groups } = useMemo(() => groupForHome(products, today), [products, today]);
+  const { byTier, groups, toReview } = useMemo(
+    () => groupForHome(products, today, words),
+    [products, today, words],
+  );
+  const [isUnfolded, setUnfolded] = useState(false);
+  const sections = groups.map(({ key, data }) => ({
+    key,
+    count: data.length,
+    data: key === 'expired' && !isUnfolded ? data.slice(0, EXPIRED_SHOWN) : data,
+  }));
   const isEmpty = groups.length === 0;
 
   const openProduct = useOpenProduct();
@@ -105,13 +116,14 @@ export function HomeScreen({ navigation: { navigate } }) {
           navigate('Inventory');
         }}
       />
+      {toReview > 0 && <ReviewRow count={toReview} onPress={() => navigate('Review')} />}
       <Notices />
     </Inset>
   );
 
   return (
     <SectionList
-      sections={groups}
+      sections={sections}
       renderItem={({ item }) => (
         <RowSlot>
           <ProductRow product={item} onOpen={openProduct} />
@@ -119,8 +131,17 @@ export function HomeScreen({ navigation: { navigate } }) {
       )}
       renderScrollComponent={renderListScroll}
       renderSectionHeader={({ section }) => (
-        <GroupHeading group={section.key} count={section.data.length} />
+        <GroupHeading group={section.key} count={section.count} />
       )}
+      renderSectionFooter={({ section: { count, data } }) =>
+        count > data.length ? (
+          <Button
+            preset="plain"
+            label={words.detail.showMore(count - data.length)}
+            onPress={() => setUnfolded(true)}
+          />
+        ) : null
+      }
       ListHeaderComponent={header}
       ListEmptyComponent={
         products.length === 0 ? (
@@ -131,7 +152,7 @@ export function HomeScreen({ navigation: { navigate } }) {
       }
       contentContainerStyle={isEmpty ? CONTENT.empty : CONTENT.filled}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={firstScreenCells(groups)}
+      initialNumToRender={firstScreenCells(sections)}
       windowSize={5}
     />
   );

@@ -59,7 +59,7 @@ function useFilterOptions() {
       })),
     },
     { filter: 'state', options: optionsOf(STATES, words.states) },
-    { filter: 'tier', options: optionsOf([...TIERS, ...NO_TIERS], words.tiers) },
+    { filter: 'tier', options: optionsOf([...TIERS, 'kept', ...NO_TIERS], words.tiers) },
     {
       filter: 'locationId',
       options: locations.map(({ id, name }) => ({ value: id, label: name })),

@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useCallback, useState } from 'react';
@@ -12,6 +13,7 @@ import { Footer } from '@/components/ui/FormFooter';
 import { Wrap } from '@/components/ui/layout';
 import { NameEditor } from '@/components/ui/NameEditor';
 import { useLocale } from '@/components/ui/useLocale';
+import { keepProducts } from '@/services/products/keeping';
 import { locationNamed } from '@/services/products/locations';
 import { markProducts, putProductsBack, relocateProducts } from '@/services/products/marking';
 import { changeQuery } from '@/services/state/inventoryQuery';
@@ -19,6 +21,8 @@ import { stopSelecting, useSelection } from '@/services/state/selection';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
 import { dotted } from '@/utils/locale/display';
+import { tiersOn } from '@/utils/product/expiry';
+import { mustReplace } from '@/utils/product/keeping';
 import { isActive } from '@/utils/product/states';
 import { useResults } from './useResults';
 import { useTicked } from './useTicked';
@@ -112,6 +116,12 @@ function Actions() {
   const [asked, setAsked] = useState(/** @type {Mark | 'move' | null} */ (null));
   const owned = ticked.filter(isActive);
   const finished = ticked.filter((product) => !isActive(product));
+  const tierOf = tiersOn(useStore((state) => state.today));
+  // The user vouches only for those in view.
+  const keepable = owned.filter(
+    (product) =>
+      tierOf(product) === 'expired' && !hidden.has(product) && !mustReplace(product, words),
+  );
   const ids = idsOf(owned);
   const inView = idsOf(owned.filter((product) => !hidden.has(product)));
   const close = () => setAsked(null);
@@ -129,6 +139,14 @@ function Actions() {
     <Tiles>
       {owned.length > 0 && (
         <>
+          {keepable.length > 0 && (
+            <Tile
+              glyph={Check}
+              tone="neutral"
+              label={words.actions.keep}
+              onPress={() => thenStop(keepProducts(idsOf(keepable)))}
+            />
+          )}
           {ENDINGS.map((mark) => (
             <MarkTile key={mark} mark={mark} onPress={() => end(mark)} />
           ))}

@@ -12,8 +12,10 @@ import { useStore } from '@/services/state/store';
 import { TONES } from '@/styles/themes';
 import { dotted } from '@/utils/locale/display';
 import { lacksOpenedDate, sharePassed, tiersOn } from '@/utils/product/expiry';
+import { mustReplace } from '@/utils/product/keeping';
 import { photoIn } from '@/utils/product/photos';
 import { statusOf } from '@/utils/product/states';
+import { Keeping } from './Keeping';
 import { PhotoLink } from './PhotoLinks';
 
 /** @param {{ product: import('@/utils/records/schema').Product }} props */
@@ -56,7 +58,9 @@ export function ProductHero({ product }) {
               <Text preset="title" color={ink}>
                 {format.timeLeft(product, today)}
               </Text>
-              {share !== null && tier !== 'expired' && <TierBadge tier={tier} />}
+              {share !== null && (tier !== 'expired' || mustReplace(product, words)) && (
+                <TierBadge tier={tier} product={product} />
+              )}
             </Spread>
             {share !== null && (
               <ProgressBar
@@ -68,6 +72,7 @@ export function ProductHero({ product }) {
             <Text preset="small" color="muted">
               {format.expiry(product, today)}
             </Text>
+            <Keeping product={product} tier={tier} />
             {lacksOpenedDate(product) && (
               <Button
                 preset="secondary"

@@ -37,5 +37,6 @@ export const de = {
     currencies: { franken: 'CHF' },
     tax: 'inkl\\.? mwst\\.?',
     monthStart: word('anfang'),
+    moist: 'flussig|stift',
   },
 };

@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    batchCode: 'charge, chargennummer',
     name: 'produktname, produkt, artikel, bezeichnung',
     brand: 'hersteller, firma',
     shade: 'nuance, farbnummer, farbe',

@@ -139,6 +139,7 @@ export const words = {
     openUndated: 'Öffnungsdatum fehlt',
     undated: 'Frist ab Öffnen',
     noDate: 'Kein Datum',
+    kept: 'Noch gut',
   },
   units: { ml: 'ml', g: 'g', pcs: 'Stk.' },
   fields: {
@@ -170,6 +171,10 @@ export const words = {
     orderNumber: 'Bestellnummer',
     photoPath: 'Foto',
     receiptPhotoPath: 'Kassenbon',
+    estimatedFrom: 'Geschätzt ab',
+    needsNoDate: 'Braucht kein Datum',
+    keptUntil: 'Noch gut bis',
+    batchCode: 'Chargencode',
   },
   actions: {
     scan: 'Scannen',
@@ -194,6 +199,10 @@ export const words = {
     exportSpreadsheet: 'Tabelle exportieren',
     import: 'Importieren',
     deleteAll: 'Alle Daten löschen',
+    yes: 'Ja',
+    no: 'Nein',
+    keep: 'Noch gut',
+    skip: 'Überspringen',
   },
   app: {
     loading: 'Lädt',
@@ -220,6 +229,7 @@ export const words = {
       soon: 'Innerhalb von 30 Tagen',
       expired: 'Abgelaufen',
       later: 'Später',
+      kept: 'Noch gut',
       openUndated: 'Öffnungsdatum fehlt',
       undated: 'Frist ab Öffnen',
       noDate: 'Kein Datum',
@@ -236,6 +246,30 @@ export const words = {
     andMore: (count) => `Und ${counted(count, 'weiterer', 'weitere')}.`,
     unreadable:
       'Beschädigt oder von einer neueren Version gespeichert. Der Text bleibt erhalten und ist im Export.',
+  },
+  review: {
+    title: 'Durchsehen',
+    toAsk: (count) => `${grouped(count)} offen`,
+    left: (count) => `Noch ${grouped(count)}`,
+    replace: 'Ersetzen',
+    check:
+      'Sind Farbe, Geruch und Konsistenz wie vorher? Das ist dein eigener Eindruck, keine Sicherheitsprüfung.',
+    whyReplace: 'Mascara, Eyeliner und Sonnenschutz ersetzt du nach Ablauf am besten.',
+    keptUntil: (day) => `Von dir geprüft. Nach dem ${day} kommt es wieder.`,
+    period: 'Wie lange hält es geöffnet?',
+    sealed: 'Es ist ungeöffnet und hat kein Datum.',
+    typical: (period) => `${period} (üblich)`,
+    sameFor: (count, type, answer) => `${type}: „${answer}“ für ${grouped(count)} weitere`,
+    doneTitle: 'Alles durchgesehen',
+    endTitle: 'Das war’s fürs Erste',
+    nothing: 'Gerade gibt es nichts durchzusehen.',
+    outcomes: {
+      kept: 'Noch gut',
+      usedUp: 'Aufgebraucht',
+      discarded: 'Entsorgt',
+      dated: 'Frist geklärt',
+      skipped: 'Übersprungen',
+    },
   },
   reminders: {
     offTitle: 'Erinnerungen aus',
@@ -362,7 +396,9 @@ export const words = {
       perfume: 'Parfum',
     },
     monthsAgo: (count) =>
-      count === 12 ? 'vor 1 Jahr' : `vor ${counted(count, 'Monat', 'Monaten')}`,
+      count % 12 === 0
+        ? `vor ${counted(count / 12, 'Jahr', 'Jahren')}`
+        : `vor ${counted(count, 'Monat', 'Monaten')}`,
     noDate: 'Kein Datum',
     neverExpires: 'Es läuft nicht ab und bekommt keine Erinnerungen.',
     suggestions: 'Aus deinem Regal',
@@ -405,6 +441,9 @@ export const words = {
     leave: 'Deine Eingaben gehen verloren.',
     leaveAction: 'Verlassen',
     keepEditing: 'Weiter bearbeiten',
+    keptAsCode: 'Das ist kein Datum und wird als Chargencode gespeichert.',
+    isBatchCode: 'Das ist ein Chargencode',
+    estimate: (months) => `Schätzen: ${months} Monate ab Kauf`,
   },
   currencies: {
     chosen: (code) => `Währung: ${code}`,
@@ -843,11 +882,14 @@ export const words = {
     unreadable: 'Der gespeicherte Eintrag ist nicht lesbar und bleibt, wie er ist.',
     gone: 'Nicht gespeichert: Es wurde gelöscht.',
     finished: 'Dieses Produkt ist im Archiv. Korrigiere den Status unter „Ändern“.',
-    movedSince: 'Es wurde inzwischen erneut umgeräumt.',
     staleUndo: 'Es hat sich inzwischen geändert. Korrigiere den Status unter „Ändern“.',
     tooManyProducts: (limit) =>
       `Möglich sind ${products(limit)}. Lösche einige, um weitere einzutragen.`,
     tooManyLocations: (limit) =>
       `Möglich sind ${limit} Orte. Lösche einen, um einen neuen anzulegen.`,
+    kept: (name) => `Noch gut: ${name}`,
+    keptMany: (count) => `Noch gut: ${products(count)}`,
+    dateOrCode: 'Das kann ein Datum oder ein Chargencode dieser Marke sein. Was ist es?',
+    changedSince: 'Es wurde inzwischen wieder geändert.',
   },
 };

@@ -73,5 +73,6 @@ export const en = {
     tax: 'incl?\\.? (?:vat|tax)',
     afterOpening: '(?:use within )?\\d{1,2} ?(?:m|months?) (?:of|after) opening',
     monthStart: word('early', 'start', 'beginning'),
+    moist: 'cream|creme|liquid|stick|stix|balm|gel(?:ly)?\\b|jelly|tint|drops|serum',
   },
 };

@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    batchCode: 'batch, batch number, batch no, lot, lot number, lot no',
     name: 'product name, item name, product, item, title, description',
     brand: 'brand name, company, make, maker, manufacturer, house',
     shade: 'shade name, colour name, color name, shade number, number, colour, color',

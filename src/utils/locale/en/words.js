@@ -146,6 +146,7 @@ export const words = {
     openUndated: 'No opened date',
     undated: 'Set when opened',
     noDate: 'No date',
+    kept: 'Still good',
   },
   units: { ml: 'ml', g: 'g', pcs: 'pcs' },
   fields: {
@@ -177,6 +178,10 @@ export const words = {
     orderNumber: 'Order number',
     photoPath: 'Photo',
     receiptPhotoPath: 'Receipt photo',
+    estimatedFrom: 'Estimated from',
+    needsNoDate: 'Needs no date',
+    keptUntil: 'Still good until',
+    batchCode: 'Batch code',
   },
 
   actions: {
@@ -202,6 +207,10 @@ export const words = {
     exportSpreadsheet: 'Export spreadsheet',
     import: 'Import',
     deleteAll: 'Delete all data',
+    yes: 'Yes',
+    no: 'No',
+    keep: 'Still good',
+    skip: 'Skip',
   },
 
   app: {
@@ -231,6 +240,7 @@ export const words = {
       soon: 'Within 30 days',
       expired: 'Expired',
       later: 'Later',
+      kept: 'Still good',
       openUndated: 'No opened date',
       undated: 'Set when opened',
       noDate: 'No date',
@@ -252,6 +262,36 @@ export const words = {
     andMore: (count) => `And ${count} more.`,
     unreadable:
       'Damaged, or saved by a newer version. The stored text is kept, and is in an export.',
+  },
+
+  review: {
+    title: 'Review',
+    /** @type {(count: number) => string} */
+    toAsk: (count) => `${grouped(count)} to look at`,
+    /** @type {(count: number) => string} */
+    left: (count) => `${grouped(count)} left`,
+    replace: 'Replace',
+    check:
+      'Do its colour, smell and feel seem as they were? That is your own check, not a test of safety.',
+    whyReplace: 'Mascara, eyeliner and sunscreen are best replaced once they are past their date.',
+    /** @type {(day: string) => string} */
+    keptUntil: (day) => `You checked it. It comes back after ${day}.`,
+    period: 'How long does it keep once open?',
+    sealed: 'It is sealed, and has no date.',
+    /** @type {(period: string) => string} */
+    typical: (period) => `${period} (typical)`,
+    /** @type {(count: number, type: string, answer: string) => string} */
+    sameFor: (count, type, answer) => `${type}: “${answer}” for ${grouped(count)} more`,
+    doneTitle: 'All caught up',
+    endTitle: 'That’s all for now',
+    nothing: 'Nothing needs a look just now.',
+    outcomes: {
+      kept: 'Still good',
+      usedUp: 'Used up',
+      discarded: 'Discarded',
+      dated: 'Dates settled',
+      skipped: 'Skipped',
+    },
   },
 
   reminders: {
@@ -405,7 +445,8 @@ export const words = {
       perfume: 'perfume',
     },
     /** @param {number} months */
-    monthsAgo: (months) => (months === 12 ? '1 year ago' : `${counted(months, 'month')} ago`),
+    monthsAgo: (months) =>
+      `${months % 12 ? counted(months, 'month') : counted(months / 12, 'year')} ago`,
     noDate: 'No date',
     neverExpires: 'It has no expiry, and gets no reminders.',
     suggestions: 'From your shelf',
@@ -455,6 +496,10 @@ export const words = {
     leave: 'What you entered will be lost.',
     leaveAction: 'Leave',
     keepEditing: 'Keep editing',
+    keptAsCode: 'That is no date, so it is kept as the batch code.',
+    isBatchCode: 'It’s a batch code',
+    /** @type {(months: number) => string} */
+    estimate: (months) => `Estimate: ${months} months from purchase`,
   },
 
   currencies: {
@@ -976,11 +1021,16 @@ export const words = {
     unreadable: 'The stored record cannot be read, so it is left as it is.',
     gone: 'Not saved: it has been deleted.',
     finished: 'This product is finished. Correct its status under Edit.',
-    movedSince: 'It has been moved again since.',
     staleUndo: 'It has changed again since. Correct its status under Edit.',
     /** @param {number} limit */
     tooManyProducts: (limit) => `The limit is ${products(limit)}. Delete some to add more.`,
     /** @param {number} limit */
     tooManyLocations: (limit) => `The limit is ${limit} locations. Delete one to add another.`,
+    /** @type {(name: string) => string} */
+    kept: (name) => `Still good: ${name}`,
+    /** @type {(count: number) => string} */
+    keptMany: (count) => `Still good: ${products(count)}`,
+    dateOrCode: 'This reads as a date, and as this brand’s batch code. Which is it?',
+    changedSince: 'It has changed again since.',
   },
 };

@@ -51,5 +51,6 @@ export const es = {
     },
     tax: 'iva incl(?:uido|\\.)?',
     monthStart: word('principios'),
+    moist: 'crema|liquid[oa]|barra',
   },
 };

@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    batchCode: 'lote, número de lote',
     name: 'nombre del producto, producto, artículo',
     shade: 'número',
     shelfLifeDate: 'caducidad, vencimiento, fecha de vencimiento, caduca',

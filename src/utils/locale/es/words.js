@@ -145,6 +145,7 @@ export const words = {
     openUndated: 'Sin fecha de apertura',
     undated: 'Empieza al abrirlo',
     noDate: 'Sin fecha',
+    kept: 'Sigue bien',
   },
   units: { ml: 'ml', g: 'g', pcs: 'uds.' },
   fields: {
@@ -176,6 +177,10 @@ export const words = {
     orderNumber: 'Número de pedido',
     photoPath: 'Foto',
     receiptPhotoPath: 'Foto del recibo',
+    estimatedFrom: 'Estimado desde',
+    needsNoDate: 'No necesita fecha',
+    keptUntil: 'Sigue bien hasta',
+    batchCode: 'Código de lote',
   },
   actions: {
     scan: 'Escanear',
@@ -200,6 +205,10 @@ export const words = {
     exportSpreadsheet: 'Exportar hoja de cálculo',
     import: 'Importar',
     deleteAll: 'Eliminar todos los datos',
+    yes: 'Sí',
+    no: 'No',
+    keep: 'Sigue bien',
+    skip: 'Saltar',
   },
   app: {
     loading: 'Cargando',
@@ -226,6 +235,7 @@ export const words = {
       soon: 'En los próximos 30 días',
       expired: 'Caducados',
       later: 'Más adelante',
+      kept: 'Siguen bien',
       openUndated: 'Sin fecha de apertura',
       undated: 'El plazo empieza al abrirlos',
       noDate: 'Sin fecha',
@@ -245,6 +255,30 @@ export const words = {
     andMore: (count) => `Y ${count} más.`,
     unreadable:
       'Dañado o guardado por una versión más reciente. El texto se conserva y se incluye al exportar.',
+  },
+  review: {
+    title: 'Repaso',
+    toAsk: (count) => `${grouped(count)} por revisar`,
+    left: (count) => `${count === 1 ? 'Queda' : 'Quedan'} ${grouped(count)}`,
+    replace: 'Reemplazar',
+    check:
+      '¿El color, el olor y la textura siguen igual? Es tu propia revisión, no una prueba de seguridad.',
+    whyReplace: 'La máscara, el delineador y el protector solar es mejor reemplazarlos al caducar.',
+    keptUntil: (day) => `Lo has revisado. Volverá después del ${day}.`,
+    period: '¿Cuánto dura una vez abierto?',
+    sealed: 'Está sin abrir y no tiene fecha.',
+    typical: (period) => `${period} (lo habitual)`,
+    sameFor: (count, type, answer) => `${type}: «${answer}» para ${grouped(count)} más`,
+    doneTitle: 'Todo al día',
+    endTitle: 'Eso es todo por ahora',
+    nothing: 'Ahora mismo no hay nada que revisar.',
+    outcomes: {
+      kept: 'Siguen bien',
+      usedUp: 'Terminados',
+      discarded: 'Desechados',
+      dated: 'Fechas resueltas',
+      skipped: 'Saltados',
+    },
   },
   reminders: {
     offTitle: 'Avisos desactivados',
@@ -369,7 +403,8 @@ export const words = {
       eyeliner: 'delineadores líquidos',
       perfume: 'perfumes',
     },
-    monthsAgo: (count) => (count === 12 ? 'Hace 1 año' : `Hace ${months(count)}`),
+    monthsAgo: (count) =>
+      count % 12 === 0 ? `Hace ${counted(count / 12, 'año')}` : `Hace ${months(count)}`,
     noDate: 'Sin fecha',
     neverExpires: 'No caduca y no tiene avisos.',
     suggestions: 'De tu colección',
@@ -412,6 +447,9 @@ export const words = {
     leave: 'Se perderá lo que has escrito.',
     leaveAction: 'Salir',
     keepEditing: 'Seguir editando',
+    keptAsCode: 'No es una fecha, así que se guarda como código de lote.',
+    isBatchCode: 'Es un código de lote',
+    estimate: (months) => `Estimar: ${months} meses desde la compra`,
   },
   currencies: {
     chosen: (code) => `Moneda: ${code}`,
@@ -846,10 +884,13 @@ export const words = {
     unreadable: 'El registro guardado no se puede leer, así que se deja como está.',
     gone: 'No se ha guardado: se ha eliminado.',
     finished: 'Este producto está terminado. Corrige su estado en Editar.',
-    movedSince: 'Se ha vuelto a mover desde entonces.',
     staleUndo: 'Ha vuelto a cambiar. Corrige su estado en Editar.',
     tooManyProducts: (limit) =>
       `El límite es de ${products(limit)}. Elimina algunos para añadir más.`,
     tooManyLocations: (limit) => `El límite es de ${limit} lugares. Elimina uno para añadir otro.`,
+    kept: (name) => `Sigue bien: ${name}`,
+    keptMany: (count) => `Siguen bien: ${products(count)}`,
+    dateOrCode: 'Puede ser una fecha o un lote de esta marca. ¿Cuál es?',
+    changedSince: 'Ha vuelto a cambiar desde entonces.',
   },
 };

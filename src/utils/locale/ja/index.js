@@ -31,5 +31,6 @@ export const ja = {
     tax: '税込み?',
     afterOpening: '開封後\\d{1,2}[ヶケかカ]月',
     keeps: '未開封で?',
+    moist: 'クリーム|リキッド|スティック|バーム',
   },
 };

@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    batchCode: 'ロット, 製造番号',
     name: '製品名, アイテム, 名前',
     brand: 'メーカー',
     shade: '色番号, 色, カラー',

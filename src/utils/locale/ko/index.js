@@ -32,5 +32,6 @@ export const ko = {
     multipliers: { 만: 10_000, 천: 1000, 백: 100 },
     afterOpening: '개봉 ?후 ?\\d{1,2} ?개월',
     keeps: '제조일로 ?부터',
+    moist: '크림|리퀴드|스틱|밤',
   },
 };

@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    batchCode: '로트 번호',
     name: '상품명, 제품, 이름',
     shade: '색상, 컬러',
     category: '분류',

@@ -41,5 +41,6 @@ export const zh = {
     multipliers: { 万: 10_000, 萬: 10_000, 千: 1000 },
     afterOpening: '开[封盖]后[^\\d]{0,4}\\d{1,2}个?月',
     monthStart: '初',
+    moist: '液|膏|霜|棒',
   },
 };

@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    batchCode: '生产批号',
     name: '产品名称, 产品, 商品名称, 品名',
     shade: '颜色',
     category: '类别',

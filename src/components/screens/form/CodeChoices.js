@@ -1,0 +1,50 @@
+import { Chip } from '@/components/ui/Chips';
+import { Wrap } from '@/components/ui/layout';
+import { useLocale } from '@/components/ui/useLocale';
+import { monthsOfMaking } from '@/utils/product/batchCodes';
+import { fromPurchase } from '@/utils/product/estimates';
+import { MONTHS_FROM_PURCHASE } from '@/utils/product/expiry';
+
+/**
+ * The ways from a batch code to a countdown: the month of making that it gives, or an estimate.
+ * @param {{ form: import('./useProductForm').Form, code: string }} props
+ */
+export function CodeChoices({ form, code }) {
+  const { words, format } = useLocale();
+  const { values, errors } = form.reading;
+  const bought = form.boughtOn;
+  /** @param {import('@/utils/form/draft').DateEntry} shelfLifeDate */
+  const settle = (shelfLifeDate) => form.change({ batchCode: code, shelfLifeDate });
+  return (
+    <Wrap gap="sm">
+      {monthsOfMaking(values.brand, code, form.today).map((day) => (
+        <Chip
+          key={day}
+          label={words.form.madeOn(format.period(day.slice(0, 7)))}
+          onPress={() => settle({ day, isMadeOn: true })}
+        />
+      ))}
+      {errors.shelfLifeDate ? (
+        <Chip label={words.form.isBatchCode} onPress={() => settle('')} />
+      ) : (
+        bought &&
+        !values.openedDate && (
+          <Chip
+            label={words.form.estimate(MONTHS_FROM_PURCHASE)}
+            onPress={() =>
+              settle({ day: fromPurchase(bought).shelfLifeDate, estimatedFrom: bought })
+            }
+          />
+        )
+      )}
+    </Wrap>
+  );
+}
+
+/** @param {{ form: import('./useProductForm').Form }} props For the code in its own field, while there is no date. */
+export function StoredCodeChoices({ form }) {
+  const { batchCode } = form.reading.values;
+  return batchCode && !form.draft.shelfLifeDate ? (
+    <CodeChoices form={form} code={batchCode} />
+  ) : null;
+}

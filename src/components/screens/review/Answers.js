@@ -1,0 +1,76 @@
+import Check from 'lucide-react-native/icons/check';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+
+import { MarkTile, Tile } from '@/components/product/MarkTile';
+import { Chip } from '@/components/ui/Chips';
+import { Wrap } from '@/components/ui/layout';
+import { useLocale } from '@/components/ui/useLocale';
+import { MONTHS_FROM_PURCHASE } from '@/utils/product/expiry';
+import { typesWith } from '@/utils/product/naming';
+import { TYPES } from '@/utils/product/types';
+
+/** @import { Product } from '@/utils/records/schema' */
+/** @import { Answer } from '@/utils/review/cards' */
+
+const GROWING = { flexGrow: 1 };
+const STRETCHED = /** @type {const} */ ({ alignItems: 'stretch' });
+
+/** @type {(answer: Answer, product: Product, locale: import('@/utils/locale/display').Locale) => string} */
+export function labelOf(answer, product, { words, format }) {
+  switch (answer.kind) {
+    case 'keep':
+      return words.actions.keep;
+    case 'estimate':
+      return words.form.estimate(MONTHS_FROM_PURCHASE);
+    case 'noDate':
+      return words.fields.needsNoDate;
+    case 'period': {
+      const [type, period] = [typesWith(words)(product), words.form.months(answer.months)];
+      return type && TYPES[type].typicalMonths === answer.months
+        ? words.review.typical(period)
+        : period;
+    }
+    case 'opened':
+      return words.form.monthsAgo(answer.months);
+    case 'made':
+      return words.form.madeOn(format.period(answer.day.slice(0, 7)));
+  }
+}
+
+/**
+ * @param {{
+ *   isExpired: boolean, product: Product, answers: Answer[],
+ *   onAnswer: (answer: Answer) => void, onMark: (mark: 'usedUp' | 'discarded') => void,
+ * }} props
+ */
+export function Answers({ isExpired, product, answers, onAnswer, onMark }) {
+  const locale = useLocale();
+  const labels = answers.map((answer) => labelOf(answer, product, locale));
+  if (!isExpired) {
+    return (
+      <Wrap gap="sm">
+        {answers.map((answer, index) => (
+          <Chip
+            key={labels[index]}
+            label={labels[index]}
+            style={GROWING}
+            onPress={() => onAnswer(answer)}
+          />
+        ))}
+      </Wrap>
+    );
+  }
+  // Each keeps its place from card to card, so that a thumb can stay where it is.
+  return (
+    <Wrap gap="sm" style={STRETCHED}>
+      <Tile
+        glyph={answers[0] ? Check : RefreshCw}
+        tone="accent"
+        label={labels[0] ?? locale.words.review.replace}
+        onPress={answers[0] && (() => onAnswer(answers[0]))}
+      />
+      <MarkTile mark="usedUp" onPress={() => onMark('usedUp')} />
+      <MarkTile mark="discarded" onPress={() => onMark('discarded')} />
+    </Wrap>
+  );
+}

@@ -1,0 +1,71 @@
+import { useWindowDimensions } from 'react-native';
+import { styled } from 'styled-components/native';
+
+import { useLocationName, useOpenProduct } from '@/components/product/hooks';
+import { ProductPicture } from '@/components/product/ProductPicture';
+import { Card, Stack } from '@/components/ui/layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
+import { useStore } from '@/services/state/store';
+import { size, space } from '@/styles/tokens';
+import { dotted, fullName } from '@/utils/locale/display';
+import { mustReplace } from '@/utils/product/keeping';
+
+const Face = styled(Card)`
+  flex-grow: 1;
+  align-items: center;
+  justify-content: center;
+  gap: ${space.lg}px;
+`;
+
+/** @param {{ card: import('@/utils/review/cards').Card }} props */
+export function CardFace({ card: { question, products } }) {
+  const { words, format } = useLocale();
+  const { height } = useWindowDimensions();
+  const today = useStore((state) => state.today);
+  const openProduct = useOpenProduct();
+  const [product] = products;
+  const location = useLocationName(product);
+  const { openedDate, purchaseDate } = product;
+  const { review, detail, insights } = words;
+  const asked = {
+    expired: mustReplace(product, words) ? review.whyReplace : review.check,
+    period: review.period,
+    opened: detail.whenOpened,
+    sealed: review.sealed,
+  };
+  const since = openedDate
+    ? words.sheet.note(detail.opened, format.day(openedDate))
+    : purchaseDate && words.sheet.note(insights.causes.bought, format.day(purchaseDate));
+  return (
+    <Face testID="review-card">
+      <Tappable aria-label={fullName(product)} onPress={() => openProduct(product.id)}>
+        <ProductPicture product={product} size={Math.min(size.hero, height / 5)} />
+      </Tappable>
+      <Stack gap="xs" aria-live="polite">
+        <Text role="heading" preset="title" align="center">
+          {product.name}
+        </Text>
+        <Text color="muted" align="center">
+          {dotted(
+            product.brand,
+            product.shade,
+            products.length > 1 && insights.times(products.length),
+          )}
+        </Text>
+        {question === 'expired' && (
+          <Text preset="strong" color="red" align="center">
+            {format.expiry(product, today)}
+          </Text>
+        )}
+        <Text preset="small" color="muted" align="center">
+          {dotted(since ?? words.states[product.state], location)}
+        </Text>
+      </Stack>
+      <Text preset={question === 'expired' ? 'small' : 'strong'} align="center">
+        {asked[question]}
+      </Text>
+    </Face>
+  );
+}

@@ -1,0 +1,83 @@
+import { useMemo, useRef, useState } from 'react';
+
+import { useLocale } from '@/components/ui/useLocale';
+import { answerReview } from '@/services/products/keeping';
+import { markProducts } from '@/services/products/marking';
+import { useStore } from '@/services/state/store';
+import { reportFailure } from '@/services/state/toasts';
+import { cardsFor, othersLike } from '@/utils/review/cards';
+
+/** @import { Announce } from '@/services/products/undoable' */
+/** @import { Product } from '@/utils/records/schema' */
+/** @import { Answer, Card } from '@/utils/review/cards' */
+
+/**
+ * One thing that the user did.
+ * @typedef {object} Step
+ * @property {'kept' | 'usedUp' | 'discarded' | 'dated' | 'skipped'} outcome
+ * @property {Card} card
+ * @property {Answer} [answer]
+ * @property {Parameters<Announce>[1]} [undo]
+ */
+
+/** @param {Card} card */
+const idsOf = ({ products }) => products.map(({ id }) => id);
+
+/** The cards still to come, and the steps so far, which Undo takes back one by one. */
+export function useReview() {
+  const { words } = useLocale();
+  const products = useStore((state) => state.products);
+  const today = useStore((state) => state.today);
+  const [steps, setSteps] = useState(/** @type {Step[]} */ ([]));
+  // A ref, because a second tap can come before the next card.
+  const isBusy = useRef(false);
+
+  const context = useMemo(() => ({ today, vocabulary: words }), [today, words]);
+  const all = useMemo(() => cardsFor(products, context), [products, context]);
+  const skipped = new Set(
+    steps.flatMap(({ outcome, card }) => (outcome === 'skipped' ? idsOf(card) : [])),
+  );
+  const cards = all.filter((card) => !skipped.has(card.products[0].id));
+  const last = /** @type {Step | undefined} */ (steps[steps.length - 1]);
+
+  /** @type {(step: Step, act: (announce: Announce) => Promise<unknown>) => Promise<void>} */
+  async function take(step, act) {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    await act((_, undo) => setSteps((before) => [...before, { ...step, undo }]));
+    isBusy.current = false;
+  }
+
+  /** @type {(card: Card, answer: Answer, typed?: Pick<Product, 'batchCode'>) => Promise<void>} */
+  const answer = (card, given, typed) =>
+    take({ outcome: given.kind === 'keep' ? 'kept' : 'dated', card, answer: given }, (announce) =>
+      answerReview(idsOf(card), given, { ...typed, announce }),
+    );
+
+  const alike = last?.answer ? othersLike(cards, last.card, last.answer, context) : [];
+  return {
+    cards,
+    steps,
+    context,
+    answer,
+    /** The last answer, for the others of that type. */
+    repeat:
+      last?.answer && alike.length > 0
+        ? { answer: last.answer, card: { ...last.card, products: alike } }
+        : null,
+    /** @type {(card: Card, mark: 'usedUp' | 'discarded') => Promise<void>} */
+    mark: (card, mark) =>
+      take({ outcome: mark, card }, (announce) => markProducts(idsOf(card), mark, { announce })),
+    /** @type {(card: Card, typed?: Pick<Product, 'batchCode'>) => void} */
+    skip(card, typed) {
+      /** @type {Step} */
+      const step = { outcome: 'skipped', card };
+      if (typed) take(step, (announce) => answerReview(idsOf(card), null, { ...typed, announce }));
+      else setSteps([...steps, step]);
+    },
+    undo() {
+      setSteps(steps.slice(0, -1));
+      last?.undo?.().then(reportFailure);
+    },
+  };
+}

@@ -1,0 +1,39 @@
+// What may be done with a product that is past its date.
+import { plusMonths } from '@/utils/calendar/days';
+import { patternFor } from '@/utils/input/words';
+import { foldLetters } from '@/utils/text/folding';
+import { proposalFor, typesWith } from './naming';
+import { TYPES } from './types';
+
+/** @import { Day } from '@/utils/calendar/days' */
+/** @import { Product } from '@/utils/records/schema' */
+/** @import { Vocabulary } from './typeWords' */
+
+const MOIST = new RegExp(patternFor('moist'));
+
+/** @type {(product: Product, vocabulary: Vocabulary) => boolean} Where its name leaves the type open, any that it may be counts. */
+export function mustReplace(product, vocabulary) {
+  const type = typesWith(vocabulary)(product);
+  const types = type
+    ? [type]
+    : product.type
+      ? []
+      : proposalFor(product.name, vocabulary, product.category).candidates;
+  return types.some((one) => TYPES[one].ageing === 'replace');
+}
+
+/**
+ * The day until which Still good keeps it: for a year if it is a powder, nail polish, perfume or a tool, and otherwise for three months.
+ * @type {(product: Product, today: Day, vocabulary: Vocabulary) => Day | null} Null where it is to be replaced.
+ */
+export function keepingDayFor(product, today, vocabulary) {
+  if (mustReplace(product, vocabulary)) return null;
+  const type = typesWith(vocabulary)(product);
+  const isPowder =
+    type &&
+    TYPES[type].ageing === 'dry' &&
+    !MOIST.test(foldLetters(`${product.name} ${product.texture ?? ''}`));
+  const lasts =
+    isPowder || type === 'nail' || product.category === 'fragrance' || product.category === 'tool';
+  return plusMonths(today, lasts ? 12 : 3);
+}

@@ -1,0 +1,126 @@
+// What Review deals, and what each answer does.
+import { plusMonths } from '@/utils/calendar/days';
+import { spendingOf } from '@/utils/insights/dating';
+import { groupBy } from '@/utils/lists';
+import { identityKey } from '@/utils/matching/identity';
+import { monthsOfMaking } from '@/utils/product/batchCodes';
+import { fromMaking, fromPurchase } from '@/utils/product/estimates';
+import { expiryOf, tiersOn } from '@/utils/product/expiry';
+import { keepingDayFor } from '@/utils/product/keeping';
+import { typesWith } from '@/utils/product/naming';
+import { TYPES } from '@/utils/product/types';
+import { byNeed, questionFor } from './questions';
+
+/** @import { Day } from '@/utils/calendar/days' */
+/** @import { Vocabulary } from '@/utils/product/typeWords' */
+/** @import { Product, ProductFields } from '@/utils/records/schema' */
+/** @import { Question } from './questions' */
+
+/** @typedef {{ key: string, question: Question, products: Product[] }} Card Equal sealed ones share a card. */
+/** @typedef {{ today: Day, vocabulary: Vocabulary }} Context */
+
+/**
+ * @typedef {{ kind: 'keep' | 'estimate' | 'noDate' }
+ *   | { kind: 'period' | 'opened', months: number }
+ *   | { kind: 'made', day: Day }} Answer
+ */
+
+const PERIODS = [6, 12, 24];
+const MONTHS_AGO = [1, 3, 6, 12, 24];
+
+/**
+ * What has expired comes first. The rest are by type, so that one answer can serve the next.
+ * @type {(products: Product[], context: Context) => Card[]}
+ */
+export function cardsFor(products, { today, vocabulary }) {
+  const tierOf = tiersOn(today);
+  const asked = groupBy(products, (product) => questionFor(product, tierOf(product)));
+  const undated = /** @type {const} */ (['period', 'opened', 'sealed']).flatMap(
+    (question) => asked.get(question) ?? [],
+  );
+  const typeOf = typesWith(vocabulary);
+  const ordered = [
+    ...byNeed(asked.get('expired') ?? [], vocabulary),
+    // By name, so that a product keeps its place when one answer leads to the next question.
+    ...[
+      ...groupBy(
+        undated.sort((a, b) => (a.name + a.id < b.name + b.id ? -1 : 1)),
+        typeOf,
+      ).values(),
+    ].flat(),
+  ];
+  /** @param {Product} product */
+  const keyOf = (product) =>
+    product.state === 'unopened'
+      ? [identityKey(product), expiryOf(product), product.batchCode, product.purchaseDate].join()
+      : product.id;
+  return [...groupBy(ordered, keyOf).values()].map((equal) => {
+    const question = /** @type {Question} */ (questionFor(equal[0], tierOf(equal[0])));
+    return { key: `${question} ${equal[0].id}`, question, products: equal };
+  });
+}
+
+/** @type {(answer: Answer, product: Product, context: Context) => Partial<ProductFields> | null} Null where it does not apply. */
+export function changeFor(answer, product, { today, vocabulary }) {
+  switch (answer.kind) {
+    case 'keep': {
+      const keptUntil = keepingDayFor(product, today, vocabulary);
+      return keptUntil ? { keptUntil } : null;
+    }
+    case 'estimate': {
+      const { day } = spendingOf(product);
+      return day ? fromPurchase(day) : null;
+    }
+    case 'noDate':
+      return { needsNoDate: true };
+    case 'period':
+      return { paoMonths: answer.months };
+    case 'opened': {
+      const day = plusMonths(today, -answer.months);
+      return {
+        openedDate: product.purchaseDate && product.purchaseDate > day ? product.purchaseDate : day,
+      };
+    }
+    case 'made':
+      return fromMaking(answer.day);
+  }
+}
+
+/** @type {(question: Question, product: Product, context: Context) => Answer[]} Besides Used up and Discard. */
+export function answersFor(question, product, context) {
+  const type = typesWith(context.vocabulary)(product);
+  const typical = (type && TYPES[type].typicalMonths) ?? [];
+  /** @type {Answer[]} */
+  const made = monthsOfMaking(product.brand, product.batchCode, context.today).map((day) => ({
+    kind: 'made',
+    day,
+  }));
+  /** @type {Record<Question, Answer[]>} */
+  const answers = {
+    expired: [{ kind: 'keep' }],
+    period: [
+      ...[...new Set([typical, PERIODS].flat())].map(
+        (months) => /** @type {Answer} */ ({ kind: 'period', months }),
+      ),
+      ...made,
+      { kind: 'noDate' },
+    ],
+    opened: MONTHS_AGO.map((months) => ({ kind: 'opened', months })),
+    sealed: [...made, { kind: 'estimate' }, { kind: 'noDate' }],
+  };
+  return answers[question].filter((answer) => changeFor(answer, product, context));
+}
+
+/**
+ * The products still to come that could take the same answer: those of its type, with the same question.
+ * @type {(cards: Card[], answered: Card, answer: Answer, context: Context) => Product[]}
+ */
+export function othersLike(cards, answered, answer, context) {
+  const typeOf = typesWith(context.vocabulary);
+  const type = typeOf(answered.products[0]);
+  // The user must look at each expired one, and a batch code is that of one pack.
+  if (!type || answer.kind === 'keep' || answer.kind === 'made') return [];
+  return cards
+    .flatMap(({ question, products }) => (question === answered.question ? products : []))
+    .filter((product) => typeOf(product) === type && changeFor(answer, product, context));
+}

@@ -1,0 +1,39 @@
+import { groupBy } from '@/utils/lists';
+import { lastGoodDayOf, tiersOn } from '@/utils/product/expiry';
+import { mustReplace } from '@/utils/product/keeping';
+
+/** @import { Day } from '@/utils/calendar/days' */
+/** @import { Tier } from '@/utils/product/expiry' */
+/** @import { Vocabulary } from '@/utils/product/typeWords' */
+/** @import { Product } from '@/utils/records/schema' */
+
+/** @typedef {'expired' | 'period' | 'opened' | 'sealed'} Question */
+
+/** @type {(product: Product, tier: Tier | null) => Question | null} What Review has to ask about it. */
+export function questionFor(product, tier) {
+  if (tier === 'expired') return 'expired';
+  if (tier === 'openUndated') return 'opened';
+  if (
+    (tier !== 'undated' && tier !== 'noDate') ||
+    product.needsNoDate ||
+    product.category === 'tool'
+  )
+    return null;
+  return product.state === 'inUse' || product.openedDate ? 'period' : 'sealed';
+}
+
+/** @type {(products: Product[], today: Day) => boolean} */
+export function hasExpired(products, today) {
+  const tierOf = tiersOn(today);
+  return products.some((product) => tierOf(product) === 'expired');
+}
+
+/**
+ * Those to replace first, and then the latest to expire.
+ * @type {(expired: Product[], vocabulary: Vocabulary) => Product[]} `expired` is in use-first order.
+ */
+export function byNeed(expired, vocabulary) {
+  const latestFirst = [...groupBy(expired, lastGoodDayOf).values()].reverse().flat();
+  const toReplace = new Set(latestFirst.filter((product) => mustReplace(product, vocabulary)));
+  return [...new Set([...toReplace, ...latestFirst])];
+}

@@ -1,0 +1,40 @@
+import { instantOf } from '@/utils/calendar/days';
+import { wasteOf } from '@/utils/insights/dating';
+import { groupForHome } from '@/utils/inventory/homeGroups';
+import { words as en } from '@/utils/locale/en/words';
+import { keepingDayFor } from '@/utils/product/keeping';
+import { planReminders } from '@/utils/reminders/plan';
+import { collectionOf, product, TODAY } from '../../support/products';
+import { productRecord } from '../../support/records';
+
+test.each([
+  ['Eyeshadow Palette', 'makeup', '2028-01-05'],
+  ['Nail Polish', 'makeup', '2028-01-05'],
+  ['Chance', 'fragrance', '2028-01-05'],
+  ['Curler', 'tool', '2028-01-05'],
+  ['Liquid Blush', 'makeup', '2027-04-05'],
+  ['Lipstick', 'makeup', '2027-04-05'],
+  ['Mascara', 'makeup', null],
+  ['Eyeliner and Eyeshadow', 'makeup', null],
+  ['Sunscreen', 'skincare', null],
+])('%s, of %s, is kept until %s', (name, category, day) =>
+  expect(keepingDayFor(product({ name, category }), TODAY, en)).toBe(day),
+);
+
+test('a kept product comes back on its day: on Home, in Waste and in the planned summaries', () => {
+  const fields = { shelfLifeDate: '2026-12-01', keptUntil: '2027-01-17' };
+  const collection = collectionOf({ products: [productRecord(fields)] });
+  const on = (day) => [
+    groupForHome(collection.products, day, en).groups[0].key,
+    wasteOf(collection.products[0], day)?.day,
+  ];
+  expect([on('2027-01-17'), on('2027-01-18')]).toEqual([
+    ['kept', undefined],
+    ['expired', '2027-01-17'],
+  ]);
+  expect(planReminders(collection, instantOf(TODAY)).slice(0, 3)).toMatchObject([
+    { id: 'summary:2027-01-10', expired: 0, expiring: 0 },
+    { id: 'summary:2027-01-17', expired: 0 },
+    { id: 'summary:2027-01-24', expired: 1 },
+  ]);
+});
