@@ -82,7 +82,7 @@ test('no reader loads before the user taps Import, and the preview is accessible
   );
   const loaded = async () => {
     const text = (await Promise.all(scripts)).join();
-    return ['MissingQuotes', 'shift_jis', 'SheetJS'].filter((mark) => text.includes(mark));
+    return ['MissingQuotes', 'shift_jis', 'sharedStrings'].filter((mark) => text.includes(mark));
   };
   await app.openWith();
   await page.waitForResponse(/InsightsScreen/);

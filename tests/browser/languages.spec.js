@@ -59,7 +59,7 @@ async function onEveryScreen(app, look) {
 }
 
 const NAMES =
-  /Open Beauty Facts|Open Database License|ODbL|ML Kit|Google|Android|iCloud|iPhone|Pro|CSV|TSV|XLSX|EUR|JPY|ml/g;
+  /Open Beauty Facts|Open Database License|ODbL|ML Kit|Google|Android|iCloud|iPhone|Pro|CSV|Excel|ODS|Numbers|EUR|JPY|ml/g;
 
 test.describe('in Japanese', () => {
   test.use({ locale: 'ja-JP' });

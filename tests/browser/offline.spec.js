@@ -133,7 +133,7 @@ test('a new version leaves an open tab as it is, and takes over at the next star
   await app.openTab('Settings');
   await app.tap('Language');
   await app.radio('Deutsch').click();
-  await expect(app.heading('Optionen')).toBeVisible();
+  await expect(app.heading('Einstellungen')).toBeVisible();
   await expect(nextScripts(page)).toHaveCount(0);
 
   server.stop();

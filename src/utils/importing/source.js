@@ -94,8 +94,10 @@ async function workbookSource(file, words, entries = []) {
   if (unpacked > LIMITS.unpackedMegabytes * MEGABYTE)
     throw new Refusal(fail('sheetTooLargeUnpacked', LIMITS.unpackedMegabytes));
   // The library checks no checksum, and would unpack an entry that lies about its size without end.
-  for (const entry of entries) await entry.bytes();
-  const { readWorkbook } = await import('@/utils/spreadsheet/workbook');
+  const check = async () => {
+    for (const entry of entries) await entry.bytes();
+  };
+  const [{ readWorkbook }] = await Promise.all([import('@/utils/spreadsheet/workbook'), check()]);
   // Only an XLSX file spells out every cell, so that a small one has few.
   const isSmall =
     entries.some(({ name }) => name.startsWith('xl/')) &&

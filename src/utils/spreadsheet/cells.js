@@ -42,6 +42,8 @@ import { vocabularyOf } from './vocabulary';
  * @typedef {object} Findings
  * @property {string} [location]
  * @property {number} [count]
+ * @property {number} [spares]
+ * @property {boolean} [hasOtherUnit] Such as ounces.
  * @property {import('./periods').Period} [keepsFor]
  * @property {Status | 'skip'} [status] From the status column.
  * @property {Status} [opening] From a tick under Opened.
@@ -118,7 +120,7 @@ function statusReader({ heading }, cells, key, { words, answers }) {
 const volumeReader = (unit, words) => (cell, row) => {
   const metric = METRIC_PART.exec(cell.slice(0, LIMITS.shortText))?.[0];
   // An ounce may be one of weight or of volume, and Mini is neither.
-  if (!/\d/.test(cell) || (!metric && /oz|ounce/i.test(cell + unit)))
+  if (!/\d/.test(cell) || row.hasOtherUnit || (!metric && /oz|ounce/i.test(cell + unit)))
     return ok({ isForNotes: true });
   return giving(readVolume(/oz/i.test(cell) && metric ? metric : cell), (volume) => ({
     volume: volume?.amount,
@@ -127,7 +129,7 @@ const volumeReader = (unit, words) => (cell, row) => {
 };
 
 /** @type {(column: Column, context: Context) => CellReader} */
-function cellReader({ target, unit }, { words, currency }) {
+function cellReader({ target, unit, isMeasured }, { words, currency }) {
   const vocabulary = vocabularyOf(words);
   if (FIELDS[/** @type {keyof typeof FIELDS} */ (target)]?.cell === 'tick') {
     return (cell) => {
@@ -144,7 +146,14 @@ function cellReader({ target, unit }, { words, currency }) {
     case 'swatch':
       return (cell) => known(target, vocabulary.swatch(cell));
     case 'volumeUnit':
-      return (cell) => known(target, vocabulary.unit(cell));
+      return (cell) => {
+        const volumeUnit = vocabulary.unit(cell);
+        return ok(
+          volumeUnit
+            ? { volumeUnit }
+            : { isForNotes: true, hasOtherUnit: /oz|ounce|^[cdk]?[lg]$/i.test(cell) },
+        );
+      };
     case 'currency':
       return (cell) => {
         const read = readPrice(`${cell} 1`, currency);
@@ -167,8 +176,14 @@ function cellReader({ target, unit }, { words, currency }) {
         return isClear && row.madeDate ? ok({ keepsFor }) : fail('cellShelfLife');
       };
     case 'count':
-      return (cell) =>
-        /^0+$/.test(cell) ? ok({ count: 0 }) : giving(readCount(cell), (count) => ({ count }));
+    case 'spares':
+      return (cell, row, isOwn) => {
+        if (isMeasured && (row.hasOtherUnit || (row.volumeUnit ?? 'pcs') !== 'pcs'))
+          return volumeReader('', words)(cell, row, isOwn);
+        return /^0+$/.test(cell)
+          ? ok({ [target]: 0 })
+          : giving(readCount(cell), (count) => ({ [target]: count }));
+      };
     case 'locationId':
       return (cell) => giving(readLocationName(cell), (name) => ({ location: name ?? undefined }));
     case 'id':
@@ -195,7 +210,7 @@ function cellReader({ target, unit }, { words, currency }) {
  */
 export function readerOf(column, cells, key, context) {
   const { target } = column;
-  if (isDateField(target) || target === 'discardedDate')
+  if (isDateField(target) || target === 'discardedDate' || target === 'sealed')
     return dateReader(column, cells, key, context);
   if (target === 'price') return priceReader(column, cells, key, context);
   if (target === 'state') return statusReader(column, cells, key, context);

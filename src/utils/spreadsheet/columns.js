@@ -24,6 +24,7 @@ import { vocabularyOf } from './vocabulary';
  * @property {string} sample
  * @property {Target} target
  * @property {boolean} isNotesColumn Any other column that goes to the notes is named there.
+ * @property {boolean} [isMeasured] It is the one amount beside a column of units, so 30 ml is a size and no count.
  * @property {Target[]} [choices] Its heading and cells leave it open which of these it is.
  * @property {Message} [warning] It matches no field, though it looks as if it should.
  */
@@ -46,6 +47,7 @@ function fits(target, cell, words) {
   const isTick = /yes|no/.test(vocabulary.word(cell) ?? '');
   if (target === 'openedDate' || target === 'finishedDate' || target === 'discardedDate')
     return looksLikeDate(cell) || isTick || vocabulary.state(cell);
+  if (target === 'sealed') return isTick;
   if (isDateField(target)) return looksLikeDate(cell);
   switch (target) {
     case 'paoMonths':
@@ -54,6 +56,7 @@ function fits(target, cell, words) {
     case 'price':
       return isPrice(cell) || vocabulary.word(cell) === 'gift';
     case 'count':
+    case 'spares':
       return /^[x×]? ?\d{1,3} ?[x×]?$/i.test(cell);
     case 'volume':
       return readVolume(cell).ok || SIZE.test(cell);
@@ -76,8 +79,15 @@ function fits(target, cell, words) {
 /** @type {(cells: string[], fit: (cell: string) => unknown) => boolean} */
 const mostly = (cells, fit) => 2 * cells.filter(fit).length >= cells.length;
 
+/** @type {(target: Target | undefined, cells: string[]) => boolean} How many are in a state, where a date or a tick would be. */
+const areCounts = (target, cells) =>
+  /^(openedDate|finishedDate|discardedDate|sealed)$/.test(target ?? '') &&
+  cells.every((cell) => /^\d\d?$/.test(cell)) &&
+  cells.some((cell) => Number(cell) > 1);
+
 /** @type {(heading: Heading, cells: string[], words: Words) => Partial<Heading['meanings'][number]> & { choices?: Target[] }} */
 function meaningOf({ meanings, isExact }, cells, words) {
+  if (areCounts(meanings[0]?.value, cells)) return {};
   const fitting = meanings.filter(({ value }) => mostly(cells, (cell) => fits(value, cell, words)));
   const targets = [...new Set(fitting.map(({ value }) => value))];
   if (targets.includes('price') && targets.length > 1) {
@@ -146,12 +156,16 @@ export function matchColumns(headings, rows, words) {
   );
   /** @param {Target} target */
   const columnOf = (target) => surest.find(({ value }) => value === target);
+  const counted = found.filter(({ meanings, cells }) => areCounts(meanings[0]?.value, cells));
   return found.map((column) => {
     const { index, heading, unit, cells, value, isDerived } = column;
     let target = value && columnOf(value) === column ? value : undefined;
     // With no made-on date to count from, a shelf life in months is the period after opening.
     if (target === 'keepsFor' && !columnOf('madeDate'))
       target = columnOf('paoMonths') ? undefined : 'paoMonths';
+    // Beside such counts, a 1 is a count too.
+    const isCount = counted.length > 0 && areCounts(column.meanings[0]?.value, [...cells, '2']);
+    if (isCount) target = undefined;
     const choices = column.choices?.filter((choice) => !columnOf(choice));
     const isOutranked = value === 'price' || (isDerived && columnOf('price'));
     return {
@@ -162,7 +176,12 @@ export function matchColumns(headings, rows, words) {
       target: target ?? 'notes',
       isNotesColumn: target === 'notes',
       choices: choices?.length ? [...choices, 'notes'] : undefined,
-      warning: target || choices?.length || isOutranked ? undefined : warningOf(cells),
+      isMeasured: target === 'count' && !!columnOf('volumeUnit') && !columnOf('volume'),
+      warning: isCount
+        ? message('columnOfCounts')
+        : target || choices?.length || isOutranked
+          ? undefined
+          : warningOf(cells),
     };
   });
 }

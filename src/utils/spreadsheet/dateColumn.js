@@ -17,6 +17,7 @@ const ORDERS = /** @type {const} */ (['dmy', 'mdy', 'ymd']);
 
 // Excel shows an empty cell as a day in 1899 or 1900.
 const EARLIEST = '1950-01-01';
+const ANY_RECENT_DAY = '2027-01-01';
 const TIME_OF_DAY = /[t ,]+\d{1,2}:\d\d(:\d\d(\.\d+)?)? ?([ap]m|z|utc|[+-]\d\d:?\d\d)?$/;
 const THREE_NUMBERS = /^(\d{1,2}) ?[-/. ] ?(\d{1,2}) ?[-/. ] ?(\d\d|\d{4})\.?$/;
 const TWO_PARTS = /^([a-z]{3,10}\.?|\d{1,2})[-/. ](\d\d)$/;
@@ -29,15 +30,13 @@ const HAS_YEAR = /\d{4}|\d\D+\d\d|^\D+\d\d$/;
 const bare = (cell) => plainForm(cell.slice(0, 200)).replace(TIME_OF_DAY, '');
 
 /** @param {string} cell Whichever day it may be. */
-export const looksLikeDate = (cell) =>
-  SERIAL.test(cell) ||
-  YEAR.test(cell) ||
-  [readDate(bare(cell), 'printed', '2025-01-01')].some(
-    (read) =>
-      (read.ok || 'choices' in read) &&
-      HAS_YEAR.test(bare(cell)) &&
-      !/^\d{4}$|^\d+[.,]\d\d$/.test(cell),
-  );
+export function looksLikeDate(cell) {
+  if (!/\d/.test(cell) || /^\d+[.,]\d\d$/.test(cell)) return false;
+  const text = bare(cell);
+  if (isDay(text) || [THREE_NUMBERS, SERIAL, YEAR].some((shape) => shape.test(text))) return true;
+  const read = readDate(text, 'printed', ANY_RECENT_DAY);
+  return (read.ok || 'choices' in read) && HAS_YEAR.test(text) && !/^\d{4}$/.test(text);
+}
 
 /**
  * A date that has lost its format is a count of days.
@@ -95,15 +94,16 @@ function orderOfColumn(cells, source, today) {
 
 /**
  * @param {string} cell
- * @param {{ source: DateSource, order: Order | undefined, today: Day }} column
+ * @param {{ source: DateSource, order: Order | undefined, today: Day, latest: Day }} column
  * @returns {Result<KnownDate | null>}
  */
-function readDateCell(cell, { source, order, today }) {
+function readDateCell(cell, { source, order, today, latest }) {
   const text = bare(cell);
   const day = isDay(text) ? text : (serialDay(text, today) ?? (order && dayInOrder(text, order)));
   // A day long past is likely enough in an old list, where on the form it would be a typo.
   if (day && day <= today && day >= EARLIEST && (day === text || /\d{4}\.?$/.test(text)))
     return ok({ day });
+  if (day && day > today && day <= latest) return ok({ day });
   if (!HAS_YEAR.test(text)) return fail('cellNoDate');
   const read = readDate(day ?? text, source, today);
   if (read.ok || ['dateInFuture', 'noSuchDay', 'monthMissing'].includes(read.message.code))
@@ -131,6 +131,7 @@ function monthOrDay(cell, today) {
  */
 const TICKS = {
   openedDate: { yes: 'inUse', no: 'unopened' },
+  sealed: { yes: 'unopened', no: 'inUse' },
   finishedDate: { yes: 'usedUp' },
   discardedDate: { yes: 'discarded' },
 };
@@ -139,11 +140,16 @@ const TICKS = {
 export function dateReader({ heading, target }, cells, key, { words, today, answers }) {
   const vocabulary = vocabularyOf(words);
   const field =
-    target === 'discardedDate' ? 'finishedDate' : /** @type {keyof typeof FIELDS} */ (target);
+    target === 'discardedDate'
+      ? 'finishedDate'
+      : target === 'sealed'
+        ? 'openedDate'
+        : /** @type {keyof typeof FIELDS} */ (target);
   const { source = field === 'keptUntil' ? 'printed' : 'remembered' } = FIELDS[field];
   const { order: shown, doubt } = orderOfColumn(cells, source, today);
   const order = shown ?? doubt?.readings.find((one) => one.order === answers[key])?.order;
   const isOwn = source === 'remembered';
+  const [, latest] = likelyDays(isOwn, today);
   const short = (isOwn ? [...new Set(cells)] : [])
     .map((text) => ({ text, ...monthOrDay(text, today) }))
     .find(({ month, day }) => month && day);
@@ -164,23 +170,27 @@ export function dateReader({ heading, target }, cells, key, { words, today, answ
   }
 
   const ticks = TICKS[target];
+  // Alone an x is a tick, but beside these it is a cross.
+  const hasCheckMarks = cells.some(
+    (cell) => /^[✓✔☑✅√○〇o]/i.test(cell) && vocabulary.word(cell) === 'yes',
+  );
   const implied = target === 'discardedDate' ? { ending: ticks?.yes } : {};
   return {
     questions,
     read(cell, _, isOwnRow) {
       if (isOwnRow && isDay(cell)) return ok({ [field]: cell });
-      const tick = ticks && vocabulary.word(cell);
+      const tick = ticks && (hasCheckMarks && /^x$/i.test(cell) ? 'no' : vocabulary.word(cell));
       const status =
         tick === 'yes' || tick === 'no'
           ? ticks?.[tick]
           : ticks && !/\d/.test(cell) && vocabulary.state(cell);
-      if (status) return ok({ [target === 'openedDate' ? 'opening' : 'ending']: status });
+      if (status) return ok({ [field === 'openedDate' ? 'opening' : 'ending']: status });
       if (tick === 'no') return ok({});
       if (isOwn && YEAR.test(cell) && `${cell}-01-01` <= today)
         return ok({ ...implied, [field]: `${cell}-01-01`, remark: message('cellYearAlone') });
       const meant = short && monthOrDay(cell, today);
       if (meant?.month) return ok({ ...implied, [field]: part && (meant[part] ?? meant.month) });
-      const read = readDateCell(cell, { source, order, today });
+      const read = readDateCell(cell, { source, order, today, latest });
       if (!read.ok)
         return doubt && !order && read.message.code === 'cellDateUnclear' ? ok({}) : read;
       return ok({ ...implied, [read.value?.isMadeOn ? 'madeDate' : field]: read.value?.day });

@@ -1,5 +1,6 @@
 // Which row has the headings, and what each of them may mean. columns.js holds that against the cells.
 import { LIMITS } from '@/utils/limits';
+import { oncePerRecord } from '@/utils/oncePerRecord';
 import { oneLine } from '@/utils/text/cleaning';
 import { UNSPACED, wordsOf } from '@/utils/text/folding';
 import { vocabularyOf } from './vocabulary';
@@ -47,7 +48,7 @@ function meaningsAmong(parts, words) {
 }
 
 /** @type {(cell: string, words: Words) => Heading} */
-export function readHeading(cell, words) {
+function headingOf(cell, words) {
   const vocabulary = vocabularyOf(words);
   const heading = oneLine(cell.slice(0, LIMITS.shortText));
   const [, name = heading, inBrackets, sign] = BRACKETED.exec(heading) ?? [];
@@ -76,11 +77,22 @@ export function readHeading(cell, words) {
   return { heading, unit, meanings: isDerived ? [] : meanings, isExact: !isLoose, isDerived };
 }
 
+const readBefore = oncePerRecord(() => /** @type {Map<string, Heading>} */ (new Map()));
+
+/** @type {typeof headingOf} The same rows are tried for each delimiter and each table. */
+export function readHeading(cell, words) {
+  const known = readBefore(words);
+  const heading = known.get(cell) ?? headingOf(cell, words);
+  known.set(cell, heading);
+  return heading;
+}
+
 /** @type {(cells: string[], words: Words) => number} Two that only hold a known word count as one. */
-function countHeadings(cells, words) {
+export function countHeadings(cells, words) {
   const scores = new Map();
   for (const cell of cells.slice(0, LIMITS.sheetColumns)) {
-    if (!cell) continue;
+    // This spares the reading of dates and prices, which are most cells.
+    if (!cell || /^\W?\d/.test(cell)) continue;
     const {
       meanings: [first],
       isExact,
@@ -118,11 +130,11 @@ function joined(upper, lower, words) {
  */
 export function findHeadings(rows, words) {
   const top = rows.findIndex((cells) => cells.some((cell) => cell.trim()));
-  const searched = rows.slice(0, ROWS_SEARCHED);
-  const [best] = searched
+  const [best] = rows
+    .slice(top, top + ROWS_SEARCHED)
     .map((cells, index) => ({
-      first: index,
-      last: index,
+      first: top + index,
+      last: top + index,
       cells,
       known: countHeadings(cells, words),
     }))

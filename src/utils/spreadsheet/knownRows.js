@@ -9,7 +9,7 @@ import { changedFields } from '@/utils/product/changes';
 import { finishDayOf } from '@/utils/product/finish';
 import { typesWith } from '@/utils/product/naming';
 import { isActive } from '@/utils/product/states';
-import { knownType, mayBeOneType } from '@/utils/product/types';
+import { knownType, mayBeOneType, typesIn } from '@/utils/product/types';
 
 /** @import { Shelf } from '@/utils/importing/plan' */
 /** @import { Words } from '@/utils/locale/en/words' */
@@ -66,7 +66,11 @@ function patchFor({ given, location, read }, product, { locations }, words) {
   // What a name only suggests is no reason to change what the user has set.
   if (read.values.category && category !== product.category)
     Object.assign(patch, { category, type: type ?? null });
-  else if (read.values.type && !mayBeOneType(knownType(type), typesWith(words)(product)))
+  else if (
+    read.values.type &&
+    typesIn(product.category).length > 1 &&
+    !mayBeOneType(knownType(type), typesWith(words)(product))
+  )
     patch.type = type;
 
   const added = notes?.split('\n').filter((line) => !product.notes?.includes(line)) ?? [];
@@ -79,7 +83,15 @@ function patchFor({ given, location, read }, product, { locations }, words) {
 }
 
 /** @type {(entry: Entry, product: Product) => boolean} */
-const mayBe = ({ given: { volume, volumeUnit, barcode } }, product) =>
+const mayBe = ({ given: { volume, volumeUnit, barcode, purchaseDate, openedDate } }, product) =>
+  // Bought after that one was opened, it is the next jar.
+  !(
+    purchaseDate &&
+    !openedDate &&
+    product.openedDate &&
+    purchaseDate > product.openedDate &&
+    purchaseDate !== product.purchaseDate
+  ) &&
   [
     [volume, product.volume],
     [volumeUnit, product.volumeUnit],

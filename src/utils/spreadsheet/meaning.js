@@ -62,8 +62,15 @@ export function itemsOf(read, words) {
     return { given, location: values.location };
   };
   const isFinished = status && !isActive(fieldsFor(status));
-  return Array.from({ length: values.count || 1 }, (_, copy) =>
-    itemOf(copy === 0 || isFinished ? all : spareOf(/** @type {ProductFields} */ (all))),
+  const count = values.count || 1;
+  const spare = {
+    ...spareOf(/** @type {ProductFields} */ (all)),
+    finishedDate: null,
+    gaveAway: null,
+    keptUntil: null,
+  };
+  return Array.from({ length: count + (values.spares ?? 0) }, (_, copy) =>
+    itemOf(copy === 0 || (isFinished && copy < count) ? all : spare),
   );
 }
 

@@ -16,7 +16,8 @@ import { createRowIds, findKnown, ID_SPACE } from './knownRows';
 import { itemsOf, newFieldsOf } from './meaning';
 import { categoryOf, categoryQuestion, knownQuestion } from './questions';
 import { readRows } from './rows';
-import { tableOf } from './table';
+import { tablesIn } from './splitting';
+import { sectionNamed, tableOf } from './table';
 import { SHEET_FIELDS } from './vocabulary';
 
 /** @import { Location, Product } from '@/utils/records/schema' */
@@ -28,7 +29,7 @@ import { SHEET_FIELDS } from './vocabulary';
 /** @import { Target } from './vocabulary' */
 
 /** @type {Target[]} */
-const TARGETS = [...SHEET_FIELDS, 'count', 'keepsFor', 'discardedDate', 'skip'];
+const TARGETS = [...SHEET_FIELDS, 'count', 'spares', 'keepsFor', 'sealed', 'discardedDate', 'skip'];
 
 /**
  * The locations that the rows name and the shelf lacks, as far as there is room for them.
@@ -67,7 +68,11 @@ const tablesWith = oncePerRecord((/** @type {Context['words']} */ words) =>
 function chosenSheet(sheets, { words, answers }) {
   if (sheets[Number(answers.sheet)]) return Number(answers.sheet);
   if (sheets.length === 1) return 0;
-  const known = sheets.map(({ rows }) => findHeadings(rows, words)?.known ?? 0);
+  // The shelf before its empties.
+  const known = sheets.map(
+    ({ name, rows }) =>
+      (findHeadings(rows, words)?.known ?? 0) / (sectionNamed(name, words)?.status ? 100 : 1),
+  );
   return known.indexOf(Math.max(...known));
 }
 
@@ -115,12 +120,12 @@ function readSheet(sheet, context) {
 }
 
 /** @type {(read: ReadRow[], sheet: Sheet, context: Context) => Entry[]} */
-function entriesOf(read, { plainRows }, { words }) {
+function entriesOf(read, { rows, plainRows = rows }, { words }) {
   const idsOf = createRowIds();
   /** @type {Entry[]} */
   const entries = [];
   for (const one of read) {
-    const idOf = idsOf(plainRows?.[one.row.number - 1] ?? one.row.cells, one.ownId);
+    const idOf = idsOf(plainRows[one.row.number - 1], one.ownId);
     // Quantities could make a million, which is refused long before.
     const most = entries.length < LIMITS.sheetRows ? LIMITS.copies : 1;
     if (one.values.status === 'skip') continue;
@@ -249,7 +254,9 @@ export function planSheet(sheets, shelf, context) {
 export function usableSheets(sheets, words) {
   const used = sheets.filter(({ rows }) => rows.some((cells) => cells.some((cell) => cell.trim())));
   if (used.length === 0) throw new Refusal(fail('fileEmpty'));
-  const withRows = used.filter((sheet) => tablesWith(words)(sheet).rows.length > 0);
+  const withRows = used
+    .flatMap((sheet) => tablesIn(sheet, words))
+    .filter((sheet) => tablesWith(words)(sheet).rows.length > 0);
   if (withRows.length === 0) throw new Refusal(fail('noRows'));
   return withRows;
 }

@@ -53,6 +53,7 @@ export function priceReader(
         ? ok({
             ...read.value,
             isBarePrice:
+              cell !== '0' &&
               !row.currency &&
               !/[^\d.,\s]/.test(marked(cell)) &&
               read.value?.currency === usualCurrency,

@@ -49,7 +49,11 @@ export function categoryQuestion(entries) {
 export function knownQuestion(differing) {
   const examples = differing.slice(0, EXAMPLES).map(({ product, patch }) => ({
     name: fullName(product),
-    fields: /** @type {(keyof ProductFields)[]} */ (Object.keys(patch)),
+    fields: /** @type {(keyof ProductFields)[]} */ (
+      Object.keys(patch).filter(
+        (field) => field !== 'currency' || patch.currency !== product.currency,
+      )
+    ),
   }));
   return examples.length > 0
     ? [{ key: 'known', kind: 'known', text: '', count: differing.length, examples }]

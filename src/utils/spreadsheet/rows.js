@@ -33,7 +33,7 @@ function remembering(read) {
   const known = new Map();
   return (cell, row, isOwn) => {
     // All that a reader looks at besides its cell.
-    const key = `${isOwn} ${row.category} ${row.currency} ${row.volumeUnit} ${!row.openedDate} ${!row.madeDate} ${cell}`;
+    const key = `${isOwn} ${row.category} ${row.currency} ${row.volumeUnit} ${row.hasOtherUnit} ${!row.openedDate} ${!row.madeDate} ${cell}`;
     if (!known.has(key)) known.set(key, read(cell, row, isOwn));
     return known.get(key);
   };

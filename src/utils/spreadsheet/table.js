@@ -32,15 +32,19 @@ import { vocabularyOf } from './vocabulary';
 
 /** @typedef {{ columns: Column[], rows: Row[], passedOver: Problem[], width: number, hasHeadings: boolean }} Table */
 
+const AROUND_A_TITLE =
+  /^(my |\d{4} |(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]* )+|[\s\d()]+$| products$/gi;
+const DITTO = /^("|''|〃|”|ditto|同上)$/i;
+const CAPITALS = /^[^a-z]*[A-Z]{3}[^a-z]*$/;
 const SENTENCE = /^(\S+\s+){8}|^(\S+\s+){3}.*[.!:]$|^[-•*]\s|[。！]$/;
 
 /** @param {string[]} cells */
 const filled = (cells) => cells.map((cell) => cell.trim()).filter(Boolean);
 
 /** @type {(title: string, words: Words) => Section | undefined} For a title that is nothing but such a word. */
-function sectionNamed(title, words) {
+export function sectionNamed(title, words) {
   const vocabulary = vocabularyOf(words);
-  const text = title.slice(0, LIMITS.shortText).replace(/^my |[\s\d()]+$| products$/gi, '');
+  const text = title.slice(0, LIMITS.shortText).replace(AROUND_A_TITLE, '');
   const [category, status] = [vocabulary.category(text), vocabulary.state(text)];
   if (category) return { category };
   if (status && !vocabulary.word(text)) return { status };
@@ -54,11 +58,13 @@ function sectionNamed(title, words) {
 const isSetOff = (text) =>
   (/[A-Z]{3}/.test(text) && text === text.toUpperCase()) || /[s:]$|^[^a-z\d]+ /i.test(text);
 
-/** @type {(cells: string[], nameAt: number, words: Words) => boolean} */
-function isTotal(cells, nameAt, words) {
+/** @type {(cells: string[], nameAt: number, words: Words, isSetApart: boolean) => boolean} Among the products, Total Effects is one. */
+function isTotal(cells, nameAt, words, isSetApart) {
   const [first, ...others] = filled(cells);
   return (
-    vocabularyOf(words).word(first.replace(/:.*\d.*/, '')) === 'total' &&
+    vocabularyOf(words).word(
+      first.replace(isSetApart && others.length === 1 ? /[: ].*/ : /:.*\d.*/, ''),
+    ) === 'total' &&
     others.every((cell) => /\d/.test(cell)) &&
     (cells[nameAt]?.trim() === first || !/[^\d\s.,]/.test(cells[nameAt] ?? ''))
   );
@@ -93,8 +99,13 @@ export function tableOf(sheet, words, hasHeadings) {
     .filter(({ number }) => number < (found ? found.first + 1 : headingRow))
     .forEach((row) => passOver(row, 'rowAboveHeadings'));
 
+  const isOwn = columns.some(({ target }) => target === 'id');
   const tab = sectionNamed(sheet.name, words);
-  let [section, isAside, wasTitle] = [tab, false, false];
+  const usualFill = filled(full[0]?.cells ?? []).length;
+  const areNamesInCapitals = full
+    .slice(0, 5)
+    .every(({ cells }) => CAPITALS.test(cells[nameAt] ?? ''));
+  let [section, isAside, wasTitle, isPastGap] = [tab, false, false, false];
   below.forEach((row, index) => {
     const { number, cells } = row;
     const [text, second] = filled(cells);
@@ -105,25 +116,41 @@ export function tableOf(sheet, words, hasHeadings) {
     const isTitle = named
       ? !named.type || isOutOfPlace || isSetOff(text)
       : isAlone &&
-        followsGap &&
-        /^[^a-z]*[A-Z]{4}[^a-z]*$/.test(text) &&
+        CAPITALS.test(text) &&
+        (followsGap || !areNamesInCapitals) &&
         filled(below[index + 1]?.cells ?? []).length > 1;
+    isPastGap ||= followsGap;
+    // A title of several words over rows that are far emptier than the table's.
+    const leadsNotes =
+      followsGap &&
+      / \S+ /.test(text) &&
+      usualFill > 2 &&
+      below.slice(index + 1, index + 4).some((next) => filled(next.cells).length === 2) &&
+      below.slice(index + 1, index + 4).every((next) => filled(next.cells).length < 3);
 
     if (
       isAlone &&
-      (vocabularyOf(words).word(text) === 'aside' || (followsGap && SENTENCE.test(text)))
+      (vocabularyOf(words).word(text) === 'aside' ||
+        leadsNotes ||
+        (isPastGap && SENTENCE.test(text)))
     )
       isAside = true;
     else if (isTitle || (followsGap && filled(cells).length > 2)) isAside = false;
 
     if (headingRow > 0 && cells.length > 1 && cells.every((cell, at) => cell === headings[at]))
       passOver(row, 'rowOfHeadings');
-    else if (isTotal(cells, nameAt, words)) passOver(row, 'rowOfTotals');
+    else if (isTotal(cells, nameAt, words, isPastGap)) passOver(row, 'rowOfTotals');
     else if (isAside) passOver(row, 'rowAside');
     else if (isTitle) {
       section = { ...(wasTitle ? section : tab), ...named };
       passOver(row, 'rowOfSection');
-    } else rows.push({ number, cells, section });
+    } else {
+      const above = (!isOwn && rows[rows.length - 1]?.cells) || [];
+      const meant = cells.map((cell, at) =>
+        cell.length < 6 && DITTO.test(cell.trim()) ? (above[at] ?? cell) : cell,
+      );
+      rows.push({ number, cells: meant, section });
+    }
     wasTitle = isTitle;
   });
   return {

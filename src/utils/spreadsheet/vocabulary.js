@@ -11,7 +11,7 @@ import { nameKey } from '@/utils/text/folding';
 /** @typedef {Exclude<FieldName, import('@/utils/product/photos').PhotoField | 'gaveAway'>} SheetField */
 /**
  * What a column is taken as. `keepsFor` is a shelf life that is given as a span of time.
- * @typedef {SheetField | 'count' | 'keepsFor' | 'discardedDate' | 'id' | 'skip'} Target
+ * @typedef {SheetField | 'count' | 'spares' | 'keepsFor' | 'sealed' | 'discardedDate' | 'id' | 'skip'} Target
  */
 
 /** Every field that has a column. Gave away is a word in the status column. */

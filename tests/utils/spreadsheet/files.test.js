@@ -43,7 +43,7 @@ test.each(['xlsx', 'xls'])('a cell of an %s workbook means what it shows', async
 test('an ODS file is read', async () => {
   const sheet = utils.aoa_to_sheet([
     ['Name', 'Expiry', 'Price'],
-    ['Toner', shown(46813, 'yyyy-mm-dd'), 9.5],
+    ['Toner', shown(46813, 'yyyy/mm/dd'), 9.5],
   ]);
   expect(
     (await planOf(write(utils.book_new(sheet), { bookType: 'ods', type: 'buffer' }))).products,

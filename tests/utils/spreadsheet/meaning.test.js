@@ -132,7 +132,7 @@ test('a section row or a tab’s name speaks for the rows under it', async () =>
   ]);
   const tabbed = (name) => xlsxOf({ [name]: [['Name'], ['Chance']] }).then(planOf);
   expect((await tabbed('Fragrances')).products).toMatchObject([{ category: 'fragrance' }]);
-  expect((await tabbed('Empties 2026')).products).toMatchObject([{ state: 'usedUp' }]);
+  expect((await tabbed('2026 Empties')).products).toMatchObject([{ state: 'usedUp' }]);
 });
 
 test.each([
@@ -189,4 +189,57 @@ describe('a row is a product that the user has', () => {
       questions: [{ kind: 'known' }],
     }),
   );
+});
+
+test.each([
+  ['Product,Quantity,Unit / Serum,30,ml / Mask,2,pcs', [{ volume: 30, volumeUnit: 'ml' }, {}, {}]],
+  ['Product,Size,Unit / Serum,1.7,fl oz', [{ volume: null }]],
+  [
+    'Product,Opened,Finished / Serum,✓,X / Toner,X,X / Mask,✓,✓',
+    ['inUse', 'unopened', 'usedUp'].map((state) => ({ state })),
+  ],
+  [
+    'Product,In use?,Backups / Mascara,Yes,2',
+    ['inUse', 'unopened', 'unopened'].map((state) => ({ state })),
+  ],
+  ['Product,Sealed / Serum,FALSE / Toner,TRUE', ['inUse', 'unopened'].map((state) => ({ state }))],
+  ['Product,Brand / Serum,Acme / Toner,ditto', [{ brand: 'Acme' }, { brand: 'Acme' }]],
+  [
+    'Product,Brand / LIPSTICKS, / Ruby,MAC / FACE, / Double Wear,Acme',
+    [{ type: 'lipstick' }, { type: null }],
+  ],
+  [
+    'Product,Brand,PAO / Serum,A,6 / ,, / How long things last,, / Mascara,3 months,',
+    [{ name: 'Serum' }],
+  ],
+  ['Product,Brand,PAO / Serum,A,6 / ,, / Total uses,,137', [{ name: 'Serum' }]],
+])('%s gives %j', async (text, products) =>
+  expect((await read(text)).products).toMatchObject(products),
+);
+
+test('counts under Opened and Used up are not taken for ticks', async () => {
+  const plan = await read('Product,Opened,Used up / Mask,1,2 / Toner,0,1');
+  expect(plan.products.map(({ state }) => state)).toEqual(['unopened', 'unopened']);
+  expect(codesOf(plan)).toEqual(['columnOfCounts', 'columnOfCounts']);
+});
+
+test.each([
+  'Skincare,, / Product,Brand,PAO / Toner,A,6 / ,, / Makeup,, / Brand,Product,Shade / B,Blush,Joy',
+  'Product,Brand,,Product,Brand / Toner,A,,Blush,B',
+])('each table of %s can be imported', async (text) => {
+  const plans = await Promise.all(['0', '1'].map((sheet) => read(text, { answers: { sheet } })));
+  expect(plans.map(({ products }) => products)).toMatchObject([
+    [{ name: 'Toner', brand: 'A' }],
+    [{ name: 'Blush', brand: 'B' }],
+  ]);
+});
+
+test('one that was bought after the user’s was opened is the next jar', async () => {
+  const shelf = collect(
+    entriesOf({ products: [productRecord({ name: 'Mascara', openedDate: '2026-01-15' })] }),
+  );
+  expect(await read('Product,Purchased / Mascara,2026-12-14', { shelf })).toMatchObject({
+    counts: { added: 1 },
+    questions: [],
+  });
 });

@@ -6,12 +6,16 @@ import { Card, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { color } from '@/styles/themes';
+import { space } from '@/styles/tokens';
 import { STATUSES } from '@/utils/product/states';
 import { CATEGORIES } from '@/utils/records/schema';
 import { cutToShortText } from '@/utils/text/cleaning';
 import { labelOfTarget } from './labels';
 
 /** @import { Answers, Question } from '@/utils/spreadsheet/cells' */
+
+// All four categories fit one line.
+const SNUG = { flexGrow: 1, paddingHorizontal: space.xs };
 
 const Asking = styled(Card)`
   background-color: ${color('accentSoft')};
@@ -90,6 +94,7 @@ export function QuestionCard({ question, answers, onAnswer }) {
         <Chips
           label={text}
           options={options}
+          chipStyle={question.kind === 'category' ? SNUG : undefined}
           value={answers[question.key] ?? null}
           onChange={(value) => onAnswer({ [question.key]: value })}
         />
@@ -102,6 +107,7 @@ export function QuestionCard({ question, answers, onAnswer }) {
             </Text>
             <Chips
               label={item}
+              chipStyle={SNUG}
               options={options.map((option) => ({
                 ...option,
                 spokenLabel: words.sheet.note(item, option.label),

@@ -1,6 +1,8 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    sealed: 'ungeöffnet',
+    spares: 'vorrat',
     batchCode: 'charge, chargennummer',
     name: 'produktname, produkt, artikel, bezeichnung',
     brand: 'hersteller, firma',

@@ -645,7 +645,12 @@ export const words = {
     column: (letter) => `Spalte ${letter}`,
     match: (heading, field) => `${heading}: ${field}`,
     skip: 'Auslassen',
-    targets: { keepsFor: 'Haltbarkeit ab Herstellung', discardedDate: 'Entsorgt am' },
+    targets: {
+      spares: 'Ungeöffneter Vorrat',
+      sealed: 'Ungeöffnet oder nicht',
+      keepsFor: 'Haltbarkeit ab Herstellung',
+      discardedDate: 'Entsorgt am',
+    },
     problems: (count) => `${grouped(count)} zu prüfen`,
     keptInNotes: 'Eine unlesbare Zelle bleibt in den Notizen ihres Produkts erhalten.',
     row: (row) => `Zeile ${row}`,
@@ -891,5 +896,7 @@ export const words = {
     keptMany: (count) => `Noch gut: ${products(count)}`,
     dateOrCode: 'Das kann ein Datum oder ein Chargencode dieser Marke sein. Was ist es?',
     changedSince: 'Es wurde inzwischen wieder geändert.',
+    columnOfCounts:
+      'Das zählt Produkte je Status und kommt in die Notizen. Gib jedem Status eine eigene Zeile, um es zu importieren.',
   },
 };

@@ -1,6 +1,8 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    sealed: 'sealed, unopened',
+    spares: 'backups, backup, spares',
     batchCode: 'batch, batch number, batch no, lot, lot number, lot no',
     name: 'product name, item name, product, item, title, description',
     brand: 'brand name, company, make, maker, manufacturer, house',
@@ -14,7 +16,7 @@ export const sheetWords = {
       'made, manufactured, manufacture date, manufacturing date, production date, mfg date, mfg',
     paoMonths: 'pao, pao months, months after opening, use within, months, after opening, period',
     openedDate:
-      'date opened, opened on, opened, open date, opening date, first used, started, open, start date, date started',
+      'date opened, opened on, opened, open date, opening date, first used, started, open, in use, using, start date, date started',
     state: 'state, condition',
     texture: 'finish, formula',
     volume: 'size, net weight, weight, contents, amount, ml',
@@ -55,7 +57,7 @@ export const sheetWords = {
   encoding: 'windows-1252',
   words: {
     yes: 'yes, y, true, x, 1, ✓, ✔, ☑, ✅',
-    no: 'no, n, false, 0, ✗, ✘, ☐, ❌',
+    no: 'no, n, not yet, false, 0, ✗, ✘, ☐, ❌',
     gift: 'gift, free, gwp, sample, freebie, present',
     total:
       'total, totals, grand total, subtotal, sum, average, count, total spent, total value, total cost, total price, total items, total products',

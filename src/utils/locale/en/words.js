@@ -749,7 +749,12 @@ export const words = {
     /** @type {(heading: string, field: string) => string} */
     match: (heading, field) => `${heading}: ${field}`,
     skip: 'Leave out',
-    targets: { keepsFor: 'Shelf life from making', discardedDate: 'Discarded on' },
+    targets: {
+      spares: 'Sealed spares',
+      sealed: 'Sealed or not',
+      keepsFor: 'Shelf life from making',
+      discardedDate: 'Discarded on',
+    },
     /** @param {number} count */
     problems: (count) => `${grouped(count)} to check`,
     keptInNotes: 'A cell that cannot be read is kept in its product’s notes.',
@@ -1032,5 +1037,7 @@ export const words = {
     keptMany: (count) => `Still good: ${products(count)}`,
     dateOrCode: 'This reads as a date, and as this brand’s batch code. Which is it?',
     changedSince: 'It has changed again since.',
+    columnOfCounts:
+      'This counts how many are in a state, and goes to the notes. Give each state a row of its own to import it.',
   },
 };

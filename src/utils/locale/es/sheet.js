@@ -1,6 +1,8 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    sealed: 'sin abrir, precintado',
+    spares: 'repuestos',
     batchCode: 'lote, número de lote',
     name: 'nombre del producto, producto, artículo',
     shade: 'número',

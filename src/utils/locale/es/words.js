@@ -655,7 +655,12 @@ export const words = {
     column: (letter) => `Columna ${letter}`,
     match: (heading, field) => `${heading}: ${field}`,
     skip: 'Omitir',
-    targets: { keepsFor: 'Vida útil desde la fabricación', discardedDate: 'Fecha de desecho' },
+    targets: {
+      spares: 'Repuestos sin abrir',
+      sealed: 'Sin abrir o no',
+      keepsFor: 'Vida útil desde la fabricación',
+      discardedDate: 'Fecha de desecho',
+    },
     problems: (count) => `${grouped(count)} por revisar`,
     keptInNotes: 'Una celda que no se puede leer se guarda en las notas de su producto.',
     row: (row) => `Fila ${row}`,
@@ -892,5 +897,7 @@ export const words = {
     keptMany: (count) => `Siguen bien: ${products(count)}`,
     dateOrCode: 'Puede ser una fecha o un lote de esta marca. ¿Cuál es?',
     changedSince: 'Ha vuelto a cambiar desde entonces.',
+    columnOfCounts:
+      'Cuenta cuántos hay en un estado y va a las notas. Para importarlo, pon cada estado en su propia fila.',
   },
 };

@@ -17,7 +17,7 @@ export const ja = {
     agoAfter: ' ?前',
     periodMonths: '[ヶケかカ]月',
     periodYears: '年',
-    pcs: '個|枚',
+    pcs: '個|枚|本|点',
     free: 'フリー|不使用',
     dayBeforeYesterday: '一昨日|おととい',
     lastWeek: '先週',

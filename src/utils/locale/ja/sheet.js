@@ -1,6 +1,8 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    sealed: '未開封',
+    spares: 'ストック',
     batchCode: 'ロット, 製造番号',
     name: '製品名, アイテム, 名前',
     brand: 'メーカー',

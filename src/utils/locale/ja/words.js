@@ -614,7 +614,12 @@ export const words = {
     column: (letter) => `${letter}列`,
     match: (heading, field) => `${heading}：${field}`,
     skip: '読み込まない',
-    targets: { keepsFor: '製造からの期間', discardedDate: '処分日' },
+    targets: {
+      spares: 'ストックの数',
+      sealed: '未開封かどうか',
+      keepsFor: '製造からの期間',
+      discardedDate: '処分日',
+    },
     problems: (count) => `要確認${grouped(count)}件`,
     keptInNotes: '読み取れないセルは、そのコスメのメモに残します。',
     row: (row) => `${row}行目`,
@@ -834,5 +839,7 @@ export const words = {
     keptMany: (count) => `まだ使える：${products(count)}`,
     dateOrCode: '日付とも、このブランドのロット番号とも読めます。どちらですか？',
     changedSince: 'その後にまた変更されています。',
+    columnOfCounts:
+      '状態ごとの個数のため、メモに入ります。読み込むには状態ごとに行を分けてください。',
   },
 };

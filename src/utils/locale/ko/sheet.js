@@ -1,6 +1,8 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    sealed: '미개봉',
+    spares: '여분',
     batchCode: '로트 번호',
     name: '상품명, 제품, 이름',
     shade: '색상, 컬러',

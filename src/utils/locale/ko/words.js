@@ -610,7 +610,12 @@ export const words = {
     column: (letter) => `${letter}열`,
     match: (heading, field) => `${heading}: ${field}`,
     skip: '제외',
-    targets: { keepsFor: '제조일부터의 기간', discardedDate: '폐기일' },
+    targets: {
+      spares: '여분 수량',
+      sealed: '미개봉 여부',
+      keepsFor: '제조일부터의 기간',
+      discardedDate: '폐기일',
+    },
     problems: (count) => `확인할 항목 ${grouped(count)}개`,
     keptInNotes: '읽지 못한 셀은 그 제품의 메모에 남겨요.',
     row: (row) => `${row}행`,
@@ -830,5 +835,6 @@ export const words = {
     keptMany: (count) => `아직 괜찮음: ${products(count)}`,
     dateOrCode: '날짜로도, 이 브랜드의 제조번호로도 읽혀요. 어느 쪽인가요?',
     changedSince: '그 뒤에 다시 바뀌었어요.',
+    columnOfCounts: '상태별 개수라서 메모에 들어가요. 가져오려면 상태마다 행을 나눠 주세요.',
   },
 };

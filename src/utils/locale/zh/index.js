@@ -21,7 +21,7 @@ export const zh = {
     periodYears: '年',
     ml: '毫升',
     g: '克',
-    pcs: '片',
+    pcs: '片|瓶|支|件|个|盒',
     without: '.*(?:无|不含)',
     dayBeforeYesterday: '前天',
     lastWeek: '上周|上个?星期',

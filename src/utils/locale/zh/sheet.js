@@ -1,6 +1,8 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    sealed: '未开封',
+    spares: '囤货',
     batchCode: '生产批号',
     name: '产品名称, 产品, 商品名称, 品名',
     shade: '颜色',

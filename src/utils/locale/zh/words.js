@@ -588,7 +588,12 @@ export const words = {
     column: (letter) => `${letter}列`,
     match: (heading, field) => `${heading}：${field}`,
     skip: '不导入',
-    targets: { keepsFor: '自生产起的保质期', discardedDate: '丢弃日期' },
+    targets: {
+      spares: '囤货数量',
+      sealed: '是否未开封',
+      keepsFor: '自生产起的保质期',
+      discardedDate: '丢弃日期',
+    },
     problems: (count) => `${grouped(count)}处待确认`,
     keptInNotes: '无法识别的单元格会保留在该产品的备注中。',
     row: (row) => `第${row}行`,
@@ -796,5 +801,6 @@ export const words = {
     keptMany: (count) => `还能用：${products(count)}`,
     dateOrCode: '这既像日期，也像该品牌的批号。是哪一种？',
     changedSince: '它之后又有改动。',
+    columnOfCounts: '这一列是各状态的数量，会放入备注。如需导入，请为每种状态单独写一行。',
   },
 };
