@@ -108,6 +108,17 @@ test('a sealed one gets a month from its batch code, or an estimate, and both sa
   expect(screen.getAllByText(/\(estimated\)$/)).toHaveLength(2);
 });
 
+test('one with no known purchase is estimated from when the user says it was bought', async () => {
+  await launchWith({ products: [makeup('A', { isImported: true })] });
+  await tap('Review');
+  await tap('Estimate: bought 1 year ago');
+  expect(stored('A')).toMatchObject({
+    estimatedFrom: '2026-01-05',
+    shelfLifeDate: '2028-01-05',
+    purchaseDate: null,
+  });
+});
+
 test.each([
   [3, 'Skip'],
   [-3, 'Add manually'],

@@ -47,7 +47,8 @@ export const Drawing = memo(
           art={type ? TYPE_ART[type] : CATEGORY_ART[category]}
           category={category}
           swatch={swatch}
-          strokeWidth={0.9}
+          // A large drawing would look heavy with lines in proportion.
+          strokeWidth={size > 80 ? 0.55 : 0.9}
         />
       </Svg>
     );

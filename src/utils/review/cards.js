@@ -21,7 +21,7 @@ import { byNeed, questionFor } from './questions';
 
 /**
  * @typedef {{ kind: 'keep' | 'estimate' | 'noDate' }
- *   | { kind: 'period' | 'opened', months: number }
+ *   | { kind: 'period' | 'opened' | 'bought', months: number }
  *   | { kind: 'made', day: Day }} Answer
  */
 
@@ -71,6 +71,8 @@ export function changeFor(answer, product, { today, vocabulary }) {
       const { day } = spendingOf(product);
       return day ? fromPurchase(day) : null;
     }
+    case 'bought':
+      return spendingOf(product).day ? null : fromPurchase(plusMonths(today, -answer.months));
     case 'noDate':
       return { needsNoDate: true };
     case 'period':
@@ -106,7 +108,13 @@ export function answersFor(question, product, context) {
       { kind: 'noDate' },
     ],
     opened: MONTHS_AGO.map((months) => ({ kind: 'opened', months })),
-    sealed: [...made, { kind: 'estimate' }, { kind: 'noDate' }],
+    sealed: [
+      ...made,
+      { kind: 'estimate' },
+      { kind: 'bought', months: 3 },
+      { kind: 'bought', months: 12 },
+      { kind: 'noDate' },
+    ],
   };
   return answers[question].filter((answer) => changeFor(answer, product, context));
 }

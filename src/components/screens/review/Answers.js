@@ -22,6 +22,8 @@ export function labelOf(answer, product, { words, format }) {
       return words.actions.keep;
     case 'estimate':
       return words.form.estimate(MONTHS_FROM_PURCHASE);
+    case 'bought':
+      return words.review.bought(words.form.monthsAgo(answer.months));
     case 'noDate':
       return words.fields.needsNoDate;
     case 'period': {

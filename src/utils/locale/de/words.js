@@ -270,6 +270,7 @@ export const words = {
       dated: 'Frist geklärt',
       skipped: 'Übersprungen',
     },
+    bought: (ago) => `Schätzen: ${ago} gekauft`,
   },
   reminders: {
     offTitle: 'Erinnerungen aus',

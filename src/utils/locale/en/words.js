@@ -292,6 +292,8 @@ export const words = {
       dated: 'Dates settled',
       skipped: 'Skipped',
     },
+    /** @type {(ago: string) => string} */
+    bought: (ago) => `Estimate: bought ${ago}`,
   },
 
   reminders: {

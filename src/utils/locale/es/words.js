@@ -279,6 +279,7 @@ export const words = {
       dated: 'Fechas resueltas',
       skipped: 'Saltados',
     },
+    bought: (ago) => `Estimar: comprado ${ago.toLowerCase()}`,
   },
   reminders: {
     offTitle: 'Avisos desactivados',

@@ -254,6 +254,7 @@ export const words = {
       dated: '期限を設定',
       skipped: 'スキップ',
     },
+    bought: (ago) => `目安：${ago}に購入`,
   },
   reminders: {
     offTitle: 'お知らせはオフです',

@@ -252,6 +252,7 @@ export const words = {
       dated: '기한 정리',
       skipped: '건너뜀',
     },
+    bought: (ago) => `추정: ${ago} 구매`,
   },
   reminders: {
     offTitle: '알림 꺼짐',

@@ -248,6 +248,7 @@ export const words = {
       dated: '已定日期',
       skipped: '已跳过',
     },
+    bought: (ago) => `估算：${ago}购买`,
   },
   reminders: {
     offTitle: '提醒已关闭',
