@@ -1,6 +1,7 @@
 export const LIMITS = Object.freeze({
   products: 5000,
   copies: 50,
+  rotation: 12,
   locations: 100,
   shortText: 80,
   locationName: 30,

@@ -66,6 +66,8 @@ const SAMPLES = {
     orderNumber: 'SE-1',
     receiptPhotoPath: '2-b.jpg',
     photoPath: '1-a.jpg',
+    inRotation: true,
+    uses: { '2026-11': [0, 1, 2] },
     isImported: true,
     createdAt: BEFORE,
     refilings: 1,
@@ -152,7 +154,7 @@ test('all of it comes through an export, and Undo takes all of it back', async (
 
 test('every field that a cell can hold comes through the app’s spreadsheet', async () => {
   await b.importFile(await a.exportSpreadsheet());
-  const NOT_IN_A_CELL = /Path$|At$|^(id|isImported|history|overruled|refilings|locationId)$/;
+  const NOT_IN_A_CELL = /Path$|At$|^(id|isImported|uses|history|overruled|refilings|locationId)$/;
   const fields = Object.entries(SAMPLES['product:p']).filter(
     ([field]) => !NOT_IN_A_CELL.test(field),
   );

@@ -37,11 +37,13 @@ export function loadDevice() {
     photoFiles: require('@/services/device/photoFiles'),
     ...require('@/services/products/editing'),
     ...require('@/services/products/marking'),
+    ...require('@/services/products/using'),
     ...require('@/services/products/locations'),
     ...require('@/services/app/settings'),
     ...toasts,
     sweepPhotos: require('@/services/photos/stored').sweepPhotos,
     state: () => useStore.getState(),
+    setToday: (today) => useStore.setState({ today }),
     exportData: shared(exportData),
     exportSpreadsheet: shared(exportSpreadsheet),
 

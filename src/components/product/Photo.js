@@ -46,10 +46,10 @@ export function usePhoto(name, stagedUri) {
 
 /**
  * A square thumbnail, which is decoration: the control around it carries the name.
- * @param {{ name: string, stagedUri?: string, size: number, placeholder: import('react').ReactNode }} props The
+ * @param {{ name: string, stagedUri?: string, size: number, corner?: number, placeholder: import('react').ReactNode }} props The
  *   placeholder stands in for a file that is missing or damaged.
  */
-export function Photo({ name, stagedUri, size, placeholder }) {
+export function Photo({ name, stagedUri, size, corner = size * CORNER, placeholder }) {
   const { colors } = useTheme();
   const { uri, onError } = usePhoto(name, stagedUri);
   if (uri === null) return placeholder;
@@ -60,7 +60,7 @@ export function Photo({ name, stagedUri, size, placeholder }) {
       style={{
         width: size,
         height: size,
-        borderRadius: size * CORNER,
+        borderRadius: corner,
         backgroundColor: colors[groundOf(name)],
       }}
     />

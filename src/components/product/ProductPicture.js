@@ -12,9 +12,9 @@ const CORNER = /** @type {const} */ ({ position: 'absolute', right: -2, bottom: 
 
 /**
  * The user's photo of it, or else its drawing, with its swatch.
- * @param {{ product: import('@/utils/records/schema').Product, size?: number }} props
+ * @param {{ product: import('@/utils/records/schema').Product, size?: number, isRound?: boolean }} props
  */
-export function ProductPicture({ product, size = 52 }) {
+export function ProductPicture({ product, size = 52, isRound }) {
   const { words } = useLocale();
   const name = photoIn(product, 'photoPath');
   const swatch = swatchOf(product);
@@ -28,7 +28,16 @@ export function ProductPicture({ product, size = 52 }) {
   );
   return (
     <View>
-      {name ? <Photo name={name} size={size} placeholder={drawing} /> : drawing}
+      {name ? (
+        <Photo
+          name={name}
+          size={size}
+          corner={isRound ? size / 2 : undefined}
+          placeholder={drawing}
+        />
+      ) : (
+        drawing
+      )}
       {swatch && (
         <SwatchDot
           role="img"

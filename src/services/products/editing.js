@@ -6,10 +6,12 @@ import { reportFailure, showToast } from '@/services/state/toasts';
 import { patchOf } from '@/utils/form/reading';
 import { edited, newProduct, spareOf } from '@/utils/product/changes';
 import { photosOf } from '@/utils/product/photos';
+import { isActive } from '@/utils/product/states';
 import { changeOf, existing } from '@/utils/records/batch';
 import { tombstoneOf } from '@/utils/records/changeTimes';
 import { message } from '@/utils/result';
 import { oneLine } from '@/utils/text/cleaning';
+import { handingOver } from './heirs';
 import { locationNamed } from './locations';
 
 /** @import { Change, Rule } from '@/utils/records/batch' */
@@ -53,8 +55,15 @@ export const addProduct = (id, fields, needed) =>
  * @param {Partial<ProductFields>} change Only what the user changed, so that nothing newer is undone.
  * @param {Change[]} [needed]
  */
-export const editProduct = (id, change, needed) =>
-  writeProduct(id, (current, now) => edited(existing(current), change, randomId(), now), needed);
+export function editProduct(id, change, needed = []) {
+  const heirs = handingOver(change.state && !isActive({ state: change.state }) ? [id] : []);
+  return writeProduct(id, (current, now) => edited(existing(current), change, randomId(), now), [
+    ...needed,
+    ...heirs.ids.map((heir) =>
+      changeOf('product', heir, (current, now) => current && heirs.update(current, now)),
+    ),
+  ]);
+}
 
 /** @param {string} id */
 export async function deleteProduct(id) {

@@ -1,9 +1,10 @@
 import { useStore } from '@/services/state/store';
 import { shadedName } from '@/utils/locale/display';
 import { edited, marked, putBack } from '@/utils/product/changes';
-import { canMark, isActive } from '@/utils/product/states';
+import { canMark, fieldsFor, isActive } from '@/utils/product/states';
 import { findById } from '@/utils/records/collection';
 import { fail, message, Refusal } from '@/utils/result';
+import { handingOver } from './heirs';
 import { asEvent, asFields, changeWithUndo } from './undoable';
 
 /** @import { Offer } from '@/services/state/toasts' */
@@ -27,6 +28,7 @@ export const markProducts = (ids, mark, more) =>
   changeWithUndo(ids, {
     ...asEvent((product, eventId, now) => marked(product, mark, eventId, now)),
     said: saidOf(mark),
+    along: isActive(fieldsFor(mark)) ? undefined : handingOver(ids),
     isSuccess: mark === 'usedUp',
     ...more,
   });

@@ -49,19 +49,27 @@ async function changeEach(updates, needed = []) {
  * @param {string[]} ids
  * @param {{
  *   update: Update, back: (before: Product) => Update, said: (changed: Product[]) => Message,
+ *   along?: { ids: string[], update: Update, back: (before: Product) => Update },
  *   needed?: Change[], isSuccess?: boolean, offer?: Offer, announce?: Announce,
- * }} how
+ * }} how `along` is what else changes with them, and goes unsaid.
  */
 export async function changeWithUndo(
   ids,
-  { update, back, said, needed, isSuccess, offer, announce = showUndo },
+  { update, back, said, along, needed, isSuccess, offer, announce = showUndo },
 ) {
   const wasShared = watchSharing();
-  const { result, changed, refusals } = await changeEach(
-    ids.map((id) => [id, update]),
+  /** @param {string} id */
+  const ruleFor = (id) => (along?.ids.includes(id) ? along : null);
+  const {
+    result,
+    changed: all,
+    refusals,
+  } = await changeEach(
+    [...ids, ...(along?.ids ?? [])].map((id) => [id, ruleFor(id)?.update ?? update]),
     needed,
   );
   if (!result.ok) return reportFailure(result);
+  const changed = all.filter(({ id }) => !ruleFor(id));
   if (changed.length === 0) {
     if (ids.length > 1) showToast(message('nothingChanged'));
     return ids.length > 1 ? result : reportFailure(refusals[0] ?? result);
@@ -69,12 +77,12 @@ export async function changeWithUndo(
 
   /** @type {(before: Product) => Update} */
   const takingBack = (before) => (product, now) => {
-    const next = back(before)(product, now);
+    const next = (ruleFor(before.id)?.back ?? back)(before)(product, now);
     return next === product || wasShared() ? next : asNeverChanged(next, before);
   };
 
   async function undo() {
-    const undoing = await changeEach(changed.map((before) => [before.id, takingBack(before)]));
+    const undoing = await changeEach(all.map((before) => [before.id, takingBack(before)]));
     if (!undoing.result.ok || undoing.refusals.length === 0) return undoing.result;
     return changed.length === 1
       ? undoing.refusals[0]

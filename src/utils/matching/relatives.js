@@ -1,4 +1,4 @@
-import { expiryOf } from '@/utils/product/expiry';
+import { expiryOf, lastGoodDayOf } from '@/utils/product/expiry';
 import { finishDayOf } from '@/utils/product/finish';
 import { typesWith } from '@/utils/product/naming';
 import { isActive } from '@/utils/product/states';
@@ -52,6 +52,27 @@ export function nextToOpen(products, product, today, vocabulary) {
       (expiryOf(other) ?? today) >= today,
   );
   return sealed[0]?.product;
+}
+
+/**
+ * The backups that take the places in the rotation of these products, which are about to end. One that is open comes first.
+ * @type {(products: Product[], ending: Product[], today: Day, vocabulary: Vocabulary) => Product[]}
+ */
+export function heirsOf(products, ending, today, vocabulary) {
+  /** @type {Product[]} */
+  const heirs = [];
+  for (const product of ending.filter((one) => one.inRotation && isActive(one))) {
+    const backups = relativesOf(products, product, vocabulary)
+      .filter(isOfOneShade)
+      .map((match) => match.product)
+      .filter(
+        (other) => isActive(other) && !other.inRotation && (lastGoodDayOf(other) ?? today) >= today,
+      )
+      .filter((other) => !ending.includes(other) && !heirs.includes(other));
+    const heir = backups.find(({ state }) => state === 'inUse') ?? backups[0];
+    if (heir) heirs.push(heir);
+  }
+  return heirs;
 }
 
 /**

@@ -34,7 +34,12 @@ export function newProduct(id, fields, now) {
  * What the spares of a product that was bought several times over hold: only one is ever open.
  * @type {(fields: ProductFields) => ProductFields}
  */
-export const spareOf = (fields) => ({ ...fields, state: 'unopened', openedDate: null });
+export const spareOf = (fields) => ({
+  ...fields,
+  state: 'unopened',
+  openedDate: null,
+  inRotation: null,
+});
 
 /**
  * The fields of `after` that differ from `before`.
@@ -76,6 +81,7 @@ function endingAfter(product, change, now) {
     // The event says that much.
     finishedDate: isActive(product) && finishedDate === dayOf(now) ? null : finishedDate,
     gaveAway: state === 'discarded' ? gaveAway : null,
+    ...(isActive(product) && { inRotation: null }),
   };
 }
 
@@ -146,6 +152,7 @@ export function undone(product, { eventId, before, also }, now) {
     openedDate: before.openedDate && product.openedDate,
     finishedDate: before.finishedDate,
     gaveAway: before.gaveAway,
+    ...(before.inRotation && !isActive(product) && { inRotation: true }),
     ...also,
   };
   return followingHistory({

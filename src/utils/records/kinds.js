@@ -22,6 +22,7 @@ import {
  * @property {(record: any) => string} [idOf] The id in its key, where that is not its `id` field.
  * @property {readonly (readonly string[])[]} [fieldGroups] Fields that merge as one, since they mean
  *   something only together.
+ * @property {readonly string[]} [counterFields] Lists of counters that only rise. Merging keeps the highest of each.
  * @property {readonly string[]} [deviceFields] True of this device alone, so never synced or imported.
  * @property {{ most: number, code: 'tooManyProducts' | 'tooManyLocations' }} [limit]
  */
@@ -63,6 +64,7 @@ const TABLE = /** @type {const} @satisfies {Record<string, RecordKind>} */ ({
       ['volume', 'volumeUnit'],
       ['locationId', 'refilings'],
     ],
+    counterFields: ['uses'],
     limit: { most: LIMITS.products, code: 'tooManyProducts' },
   },
   lookup: {

@@ -1,4 +1,5 @@
 import { changeTimesOf, groupOf, lastChangeOf, withChangeTimes } from './changeTimes';
+import { joinCounters } from './counters';
 import { followingHistory, withEvents } from './history';
 import { KINDS } from './kinds';
 import { defaultsOf } from './schema';
@@ -47,7 +48,9 @@ function mergeFields(kind, versions) {
         text: group.map((member) => JSON.stringify(side.values[member]) ?? '~').join('\n'),
       }))
       .sort((a, b) => b.time - a.time || (a.text < b.text ? -1 : 1));
-    if (latest.value !== undefined) values[field] = latest.value;
+    if (KINDS[kind].counterFields?.includes(field))
+      values[field] = joinCounters(sides.map((side) => side.values[field] ?? {}));
+    else if (latest.value !== undefined) values[field] = latest.value;
     times.fields[group[0]] = latest.time;
   }
 

@@ -106,6 +106,8 @@ export const ProductSchema = loose({
   orderNumber: optionalText,
   receiptPhotoPath: optionalText,
   photoPath: optionalText,
+  inRotation: orAbsent(v.boolean()),
+  uses: v.record(v.array(wholeNumber(0, Number.MAX_SAFE_INTEGER))).optional(),
   isImported: orAbsent(v.boolean()),
   createdAt: instant,
   updatedAt: instant,
@@ -185,7 +187,7 @@ export const TombstoneSchema = loose({
 /** @typedef {typeof STATES[number]} State */
 /** @typedef {typeof VOLUME_UNITS[number]} VolumeUnit */
 /** @typedef {v.Infer<typeof ProductSchema>} Product */
-/** @typedef {Omit<Product, 'v' | 'id' | 'isImported' | 'createdAt' | 'updatedAt' | 'changedAt' | 'refilings' | 'overruled' | 'history'>} ProductFields */
+/** @typedef {Omit<Product, 'v' | 'id' | 'isImported' | 'createdAt' | 'updatedAt' | 'changedAt' | 'refilings' | 'overruled' | 'history' | 'uses'>} ProductFields */
 /** @typedef {NonNullable<Product['changedAt']>} ChangedAt */
 /** @typedef {v.Infer<typeof UsageEventSchema>} UsageEvent */
 /** @typedef {v.Infer<typeof EntitlementSchema>} Entitlement */

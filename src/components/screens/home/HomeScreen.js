@@ -19,6 +19,7 @@ import { space } from '@/styles/tokens';
 import { groupForHome } from '@/utils/inventory/homeGroups';
 import { Notices } from './Notices';
 import { ReviewRow } from './ReviewRow';
+import { Rotation } from './Rotation';
 import { TierCounts } from './TierCounts';
 
 /** @import { Product } from '@/utils/records/schema' */
@@ -116,6 +117,7 @@ export function HomeScreen({ navigation: { navigate } }) {
           navigate('Inventory');
         }}
       />
+      <Rotation />
       {toReview > 0 && <ReviewRow count={toReview} onPress={() => navigate('Review')} />}
       <Notices />
     </Inset>

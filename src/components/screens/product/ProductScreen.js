@@ -19,6 +19,7 @@ import { ProductFacts } from './ProductFacts';
 import { ProductHero } from './ProductHero';
 import { Relatives } from './Relatives';
 import { StateButtons } from './StateButtons';
+import { Usage } from './Usage';
 
 /** @param {import('@/components/navigation/routes').ScreenProps<'Product'>} props */
 export function ProductScreen({ route, navigation }) {
@@ -61,6 +62,7 @@ export function ProductScreen({ route, navigation }) {
       <Stack gap="md">
         <ProductHero product={product} />
         {isActive(product) ? <StateButtons product={product} /> : <Finished product={product} />}
+        {isActive(product) && <Usage product={product} />}
       </Stack>
       <Relatives product={product} />
       <ProductFacts product={product} card="dates" />

@@ -175,6 +175,7 @@ export const words = {
     needsNoDate: 'Braucht kein Datum',
     keptUntil: 'Noch gut bis',
     batchCode: 'Chargencode',
+    inRotation: 'In Rotation',
   },
   actions: {
     scan: 'Scannen',
@@ -271,6 +272,21 @@ export const words = {
       skipped: 'Übersprungen',
     },
     bought: (ago) => `Schätzen: ${ago} gekauft`,
+  },
+  pace: {
+    addToRotation: 'In die Rotation',
+    leaveRotation: 'Aus der Rotation',
+    usedToday: 'Heute benutzt',
+    tapWhenUsed: 'Heute Benutztes antippen',
+    usedCount: (count) => `${count} heute benutzt`,
+    openPage: 'Produkt ansehen',
+    otherDay: 'Anderer Tag',
+    daysTitle: 'Benutzte Tage',
+    earlierWeek: 'Frühere Tage',
+    laterWeek: 'Spätere Tage',
+    uses: (count) => `An ${counted(count, 'Tag', 'Tagen')} benutzt`,
+    lastUse: (day) => `zuletzt am ${day}`,
+    perUse: (price) => `${price} pro Anwendung`,
   },
   reminders: {
     offTitle: 'Erinnerungen aus',
@@ -899,5 +915,9 @@ export const words = {
     changedSince: 'Es wurde inzwischen wieder geändert.',
     columnOfCounts:
       'Das zählt Produkte je Status und kommt in die Notizen. Gib jedem Status eine eigene Zeile, um es zu importieren.',
+    intoRotation: (name) => `In der Rotation: ${name}`,
+    outOfRotation: (name) => `Nicht mehr in der Rotation: ${name}`,
+    rotationFull: (most) => `In die Rotation passen ${most} Produkte. Nimm erst eines heraus.`,
+    usedBeforeOpened: 'Der Tag liegt vor dem Öffnungsdatum. Das kannst du unter Bearbeiten ändern.',
   },
 };

@@ -182,6 +182,7 @@ export const words = {
     needsNoDate: 'Needs no date',
     keptUntil: 'Still good until',
     batchCode: 'Batch code',
+    inRotation: 'In rotation',
   },
 
   actions: {
@@ -294,6 +295,26 @@ export const words = {
     },
     /** @type {(ago: string) => string} */
     bought: (ago) => `Estimate: bought ${ago}`,
+  },
+
+  pace: {
+    addToRotation: 'Add to rotation',
+    leaveRotation: 'Remove from rotation',
+    usedToday: 'Used today',
+    tapWhenUsed: 'Tap what you used today',
+    /** @type {(count: number) => string} */
+    usedCount: (count) => `${count} used today`,
+    openPage: 'Show product',
+    otherDay: 'Another day',
+    daysTitle: 'Days used',
+    earlierWeek: 'Earlier days',
+    laterWeek: 'Later days',
+    /** @type {(count: number) => string} */
+    uses: (count) => `Used on ${counted(count, 'day')}`,
+    /** @type {(day: string) => string} */
+    lastUse: (day) => `last on ${day}`,
+    /** @type {(price: string) => string} */
+    perUse: (price) => `${price} a use`,
   },
 
   reminders: {
@@ -1041,5 +1062,12 @@ export const words = {
     changedSince: 'It has changed again since.',
     columnOfCounts:
       'This counts how many are in a state, and goes to the notes. Give each state a row of its own to import it.',
+    /** @type {(name: string) => string} */
+    intoRotation: (name) => `In rotation, on Home: ${name}`,
+    /** @type {(name: string) => string} */
+    outOfRotation: (name) => `Out of rotation: ${name}`,
+    /** @type {(most: number) => string} */
+    rotationFull: (most) => `The rotation holds ${most} products. Remove one first.`,
+    usedBeforeOpened: 'That day is before its opened date, which you can change under Edit.',
   },
 };

@@ -181,6 +181,7 @@ export const words = {
     needsNoDate: 'No necesita fecha',
     keptUntil: 'Sigue bien hasta',
     batchCode: 'Código de lote',
+    inRotation: 'En rotación',
   },
   actions: {
     scan: 'Escanear',
@@ -280,6 +281,21 @@ export const words = {
       skipped: 'Saltados',
     },
     bought: (ago) => `Estimar: comprado ${ago.toLowerCase()}`,
+  },
+  pace: {
+    addToRotation: 'Añadir a la rotación',
+    leaveRotation: 'Quitar de la rotación',
+    usedToday: 'Usado hoy',
+    tapWhenUsed: 'Toca lo que has usado hoy',
+    usedCount: (count) => `Hoy: ${count}`,
+    openPage: 'Ver producto',
+    otherDay: 'Otro día',
+    daysTitle: 'Días de uso',
+    earlierWeek: 'Días anteriores',
+    laterWeek: 'Días siguientes',
+    uses: (count) => `Usado ${counted(count, 'día')}`,
+    lastUse: (day) => `último uso: ${day}`,
+    perUse: (price) => `${price} por uso`,
   },
   reminders: {
     offTitle: 'Avisos desactivados',
@@ -900,5 +916,9 @@ export const words = {
     changedSince: 'Ha vuelto a cambiar desde entonces.',
     columnOfCounts:
       'Cuenta cuántos hay en un estado y va a las notas. Para importarlo, pon cada estado en su propia fila.',
+    intoRotation: (name) => `En rotación, en Inicio: ${name}`,
+    outOfRotation: (name) => `Fuera de la rotación: ${name}`,
+    rotationFull: (most) => `En la rotación caben ${most} productos. Quita uno antes.`,
+    usedBeforeOpened: 'Ese día es anterior a su apertura, que puedes cambiar en Editar.',
   },
 };

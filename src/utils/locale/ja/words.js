@@ -160,6 +160,7 @@ export const words = {
     needsNoDate: '期限は不要',
     keptUntil: '次の確認日',
     batchCode: 'ロット番号',
+    inRotation: 'ローテーション中',
   },
   actions: {
     scan: 'スキャン',
@@ -255,6 +256,21 @@ export const words = {
       skipped: 'スキップ',
     },
     bought: (ago) => `目安：${ago}に購入`,
+  },
+  pace: {
+    addToRotation: 'ローテーションに追加',
+    leaveRotation: 'ローテーションから外す',
+    usedToday: '今日使った',
+    tapWhenUsed: '今日使ったものをタップ',
+    usedCount: (count) => `今日は${count}点`,
+    openPage: '製品を見る',
+    otherDay: '別の日',
+    daysTitle: '使った日',
+    earlierWeek: '前の週',
+    laterWeek: '次の週',
+    uses: (count) => `${grouped(count)}日使用`,
+    lastUse: (day) => `最後は${day}`,
+    perUse: (price) => `1回あたり${price}`,
   },
   reminders: {
     offTitle: 'お知らせはオフです',
@@ -842,5 +858,9 @@ export const words = {
     changedSince: 'その後にまた変更されています。',
     columnOfCounts:
       '状態ごとの個数のため、メモに入ります。読み込むには状態ごとに行を分けてください。',
+    intoRotation: (name) => `ホームのローテーションに追加：${name}`,
+    outOfRotation: (name) => `ローテーションから外しました：${name}`,
+    rotationFull: (most) => `ローテーションは${most}点までです。先に1点外してください。`,
+    usedBeforeOpened: '開封日より前の日です。開封日は「編集」で変更できます。',
   },
 };

@@ -1,0 +1,108 @@
+import Check from 'lucide-react-native/icons/check';
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+
+import { useOpenProduct } from '@/components/product/hooks';
+import { ProductPicture } from '@/components/product/ProductPicture';
+import { Icon } from '@/components/ui/Icon';
+import { Spread, Stack, Wrap } from '@/components/ui/layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
+import { setUsed } from '@/services/products/using';
+import { useStore } from '@/services/state/store';
+import { color } from '@/styles/themes';
+import { radius, space } from '@/styles/tokens';
+import { fullName } from '@/utils/locale/display';
+import { rotationOf } from '@/utils/pace/rotation';
+import { wasUsedOn } from '@/utils/pace/uses';
+
+const Tiles = styled(Wrap)`
+  align-items: flex-start;
+  row-gap: ${space.sm}px;
+`;
+
+const Target = styled(Tappable)`
+  width: 25%;
+  align-items: center;
+  gap: 2px;
+  padding: 0 2px;
+`;
+
+const Ring = styled(View)`
+  padding: 2px;
+  border-width: 2px;
+  border-radius: ${radius.pill}px;
+`;
+
+const Tick = styled(View)`
+  position: absolute;
+  top: -2px;
+  right: -4px;
+  padding: 3px;
+  border-radius: ${radius.pill}px;
+  background-color: ${color('accent')};
+`;
+
+const Tile = memo(
+  /** @param {{ product: import('@/utils/records/schema').Product, today: string }} props */
+  function Tile({ product, today }) {
+    const { words } = useLocale();
+    const { colors } = useTheme();
+    const openProduct = useOpenProduct();
+    const isUsed = wasUsedOn(product, today);
+    const open = () => openProduct(product.id);
+    return (
+      <Target
+        testID="rotation-tile"
+        role="checkbox"
+        aria-checked={isUsed}
+        aria-label={words.sheet.note(words.pace.usedToday, fullName(product))}
+        accessibilityActions={[{ name: 'longpress', label: words.pace.openPage }]}
+        onAccessibilityAction={open}
+        onLongPress={open}
+        onPress={() => setUsed(product.id, today, !isUsed)}
+      >
+        <Ring style={{ borderColor: isUsed ? colors.accent : 'transparent' }}>
+          <ProductPicture product={product} isRound />
+          {isUsed && (
+            <Tick>
+              <Icon glyph={Check} color="onAccent" size={14} />
+            </Tick>
+          )}
+        </Ring>
+        <Text preset="tag" color={isUsed ? 'accent' : 'text'} numberOfLines={1}>
+          {product.shade ?? product.name}
+        </Text>
+      </Target>
+    );
+  },
+);
+
+/** What the user reaches for every day. Nothing until a product has been added to it. */
+export function Rotation() {
+  const { words } = useLocale();
+  const products = useStore((state) => state.products);
+  const today = useStore((state) => state.today);
+  const rotation = useMemo(() => rotationOf(products, words), [products, words]);
+  if (rotation.length === 0) return null;
+  const used = rotation.filter((product) => wasUsedOn(product, today)).length;
+  return (
+    <Stack gap="sm">
+      <Spread gap="sm">
+        <Text role="heading" aria-level={2} preset="heading">
+          {words.fields.inRotation}
+        </Text>
+        <Text preset="small" color="muted">
+          {used > 0 ? words.pace.usedCount(used) : words.pace.tapWhenUsed}
+        </Text>
+      </Spread>
+      <Tiles>
+        {rotation.map((product) => (
+          <Tile key={product.id} product={product} today={today} />
+        ))}
+      </Tiles>
+    </Stack>
+  );
+}

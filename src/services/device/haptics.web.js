@@ -1,0 +1,2 @@
+/** @type {typeof import('./haptics').tick} */
+export const tick = () => {};

@@ -1,0 +1,66 @@
+import { write } from '@/services/data/write';
+import { tick } from '@/services/device/haptics';
+import { useLocaleStore } from '@/services/state/locale';
+import { useStore } from '@/services/state/store';
+import { reportFailure } from '@/services/state/toasts';
+import { LIMITS } from '@/utils/limits';
+import { shadedName } from '@/utils/locale/display';
+import { rotationOf } from '@/utils/pace/rotation';
+import { wasUsedOn, withUse } from '@/utils/pace/uses';
+import { edited } from '@/utils/product/changes';
+import { isActive } from '@/utils/product/states';
+import { changeOf, existing } from '@/utils/records/batch';
+import { findById } from '@/utils/records/collection';
+import { fail, message, Refusal } from '@/utils/result';
+import { asEvent, asFields, changeWithUndo } from './undoable';
+
+/** @import { Day } from '@/utils/calendar/days' */
+
+/**
+ * Using what is sealed or idle opens it, which the user is told of and can undo.
+ * @type {(id: string, day: Day) => ReturnType<typeof changeWithUndo>}
+ */
+function openByUse(id, day) {
+  const opening = asEvent((product, eventId, now) => {
+    if (!isActive(product)) throw new Refusal(fail('finished'));
+    return edited(product, { state: 'inUse', openedDate: product.openedDate ?? day }, eventId, now);
+  });
+  return changeWithUndo([id], {
+    update: (product, now) => withUse(opening.update(product, now), day, true, now),
+    back: (before) => (product, now) =>
+      withUse(opening.back(before)(product, now), day, wasUsedOn(before, day), now),
+    said: ([product]) => message('marked', 'inUse', shadedName(product)),
+  });
+}
+
+/**
+ * Logs a day's use, or takes it back.
+ * @type {(id: string, day: Day, isUsed: boolean) => Promise<import('@/utils/result').Result<unknown>>}
+ */
+export async function setUsed(id, day, isUsed) {
+  const { products, today } = useStore.getState();
+  const product = findById(products, id);
+  if (isUsed && day > today) return reportFailure(fail('dateInFuture'));
+  if (isUsed && day < (product?.openedDate ?? day)) return reportFailure(fail('usedBeforeOpened'));
+  tick();
+  if (isUsed && product?.state !== 'inUse') return openByUse(id, day);
+  return reportFailure(
+    await write([
+      changeOf('product', id, (current, now) => withUse(existing(current), day, isUsed, now)),
+    ]),
+  );
+}
+
+/** @type {(id: string, isIn: boolean) => ReturnType<typeof changeWithUndo>} */
+export async function setInRotation(id, isIn) {
+  if (
+    isIn &&
+    rotationOf(useStore.getState().products, useLocaleStore.getState().words).length >=
+      LIMITS.rotation
+  )
+    return reportFailure(fail('rotationFull', LIMITS.rotation));
+  return changeWithUndo([id], {
+    ...asFields((product) => ({ inRotation: (isIn && isActive(product)) || null })),
+    said: ([product]) => message(isIn ? 'intoRotation' : 'outOfRotation', shadedName(product)),
+  });
+}
