@@ -66,6 +66,8 @@ const SAMPLES = {
     orderNumber: 'SE-1',
     receiptPhotoPath: '2-b.jpg',
     photoPath: '1-a.jpg',
+    amountLeft: 0.25,
+    amountDate: '2026-11-15',
     inRotation: true,
     uses: { '2026-11': [0, 1, 2] },
     isImported: true,

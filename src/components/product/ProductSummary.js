@@ -5,6 +5,8 @@ import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
 import { dotted } from '@/utils/locale/display';
+import { leftAtExpiry, WORTH_SAYING } from '@/utils/pace/forecast';
+import { roughPercent } from '@/utils/pace/wording';
 import { expiryOf, tiersOn } from '@/utils/product/expiry';
 import { statusOf } from '@/utils/product/states';
 import { useLocationName } from './hooks';
@@ -33,6 +35,10 @@ export function ProductSummary({ product, aside, note, location: given }) {
   const today = useStore((state) => state.today);
   const tier = tiersOn(today)(product);
   const expiry = tier && expiryOf(product);
+  const percentLeft = useStore(({ products }) => {
+    const left = expiry ? leftAtExpiry(product, { products, today, vocabulary: words }) : 0;
+    return left >= WORTH_SAYING ? roughPercent(left) : null;
+  });
   const byline = dotted(product.brand, product.shade);
   const stored = useLocationName(product);
   const location = given ?? stored;
@@ -58,6 +64,11 @@ export function ProductSummary({ product, aside, note, location: given }) {
             {dotted(words.states[statusOf(product)], tier && location)}
           </Text>
         </View>
+        {percentLeft && (
+          <Text preset="small" color="orange">
+            {words.pace.leftThen(percentLeft)}
+          </Text>
+        )}
         {note ? <Text preset="small">{note}</Text> : null}
       </View>
       {typeof aside === 'string' ? <Text preset="label">{aside}</Text> : aside}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
+import { useLocale } from '@/components/ui/useLocale';
 import { defaultCurrency } from '@/services/app/settings';
 import { useStore } from '@/services/state/store';
 import { findById } from '@/utils/records/collection';
@@ -17,3 +18,11 @@ export const useLocationName = ({ locationId }) =>
 
 export const useDefaultCurrency = () =>
   defaultCurrency(useStore((state) => state.settings.currency));
+
+/** What a forecast rests on. */
+export function useShelf() {
+  const { words } = useLocale();
+  const products = useStore((state) => state.products);
+  const today = useStore((state) => state.today);
+  return useMemo(() => ({ products, today, vocabulary: words }), [products, today, words]);
+}

@@ -64,3 +64,10 @@ export async function setInRotation(id, isIn) {
     said: ([product]) => message(isIn ? 'intoRotation' : 'outOfRotation', shadedName(product)),
   });
 }
+
+/** @type {(id: string, amountLeft: number | null) => ReturnType<typeof changeWithUndo>} */
+export const noteAmount = (id, amountLeft) =>
+  changeWithUndo([id], {
+    ...asFields(() => ({ amountLeft, amountDate: amountLeft ? useStore.getState().today : null })),
+    said: ([product]) => message('saved', shadedName(product)),
+  });

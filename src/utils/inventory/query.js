@@ -1,4 +1,5 @@
 import { searchProducts } from '@/utils/matching/search';
+import { leftAtExpiry } from '@/utils/pace/forecast';
 import { tiersOn } from '@/utils/product/expiry';
 import { typesWith } from '@/utils/product/naming';
 import { isActive } from '@/utils/product/states';
@@ -15,7 +16,7 @@ import { isOfType } from '@/utils/product/types';
  * @property {import('@/utils/product/types').Type | null} type
  * @property {import('@/utils/product/swatches').Family | null} family
  * @property {State | null} state
- * @property {Tier | null} tier
+ * @property {Tier | 'notInTime' | null} tier
  * @property {string | null} locationId
  * @property {boolean} isFinished Only what is used up or discarded.
  */
@@ -54,6 +55,7 @@ export function filterProducts(products, query, today, words) {
     byType = [],
     uncoloured = [],
   } = searchProducts(products, search, words);
+  const shelf = { products, today, vocabulary: words };
   const [tierOf, typeOf] = [tiersOn(today), typesWith(words)];
   /** @param {Product} product */
   const passes = (product) =>
@@ -63,7 +65,7 @@ export function filterProducts(products, query, today, words) {
     (!locationId || product.locationId === locationId) &&
     (!family || familyOf(product) === family) &&
     (!type || isOfType(typeOf(product), type)) &&
-    (!tier || tierOf(product) === tier);
+    (!tier || (tier === 'notInTime' ? leftAtExpiry(product, shelf) > 0 : tierOf(product) === tier));
   const shown = matches.filter(passes);
   return {
     shown,

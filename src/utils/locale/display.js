@@ -1,6 +1,8 @@
 import { dayOf, daysBetween, monthsBetween, partsOf, timeOf } from '@/utils/calendar/days';
 import { decimalsOf } from '@/utils/money/currencies';
 import { majorOf } from '@/utils/money/price';
+import { leftAtExpiry } from '@/utils/pace/forecast';
+import { roughPercent } from '@/utils/pace/wording';
 import {
   expiryOf,
   isExpiryEstimated,
@@ -68,6 +70,12 @@ function formatsIn(words, tag) {
   /** @type {(text: string, dates: Dates) => string} */
   const ifEstimated = (text, dates) => (isExpiryEstimated(dates) ? words.estimated(text) : text);
 
+  /** @type {(product: Product, shelf: import('@/utils/pace/empties').Shelf) => string} */
+  function withForecast(product, shelf) {
+    const [name, left] = [ifEstimated(fullName(product), product), leftAtExpiry(product, shelf)];
+    return left > 0 ? words.pace.withLeft(name, roughPercent(left)) : name;
+  }
+
   /** @param {Planned} planned */
   function notification(planned) {
     const { title, line, summaryTitle, summary, notice } = words.notifications;
@@ -76,10 +84,14 @@ function formatsIn(words, tag) {
       return { title: summaryTitle, body: summary(planned.expiring, planned.expired) };
     }
     const named = planned.lines.flatMap(({ products }) => products);
-    const lines = planned.lines.map(({ daysLeft, products }) => {
+    const lines = planned.lines.map(({ daysLeft, products, record }) => {
       const names = products
         .slice(0, MOST_NAMES_IN_A_LINE)
-        .map((product) => ifEstimated(fullName(product), product));
+        .map((product) =>
+          record
+            ? withForecast(product, { ...record, vocabulary: words })
+            : ifEstimated(fullName(product), product),
+        );
       return line(daysLeft, names, products.length - names.length);
     });
     return {

@@ -66,6 +66,7 @@ import { zh } from './zh';
  * @property {Partial<Record<import('@/utils/spreadsheet/vocabulary').Target, string>>} headings
  * @property {Partial<Record<Category, string>>} categories
  * @property {Partial<Record<import('@/utils/product/states').Status, string>>} states
+ * @property {Partial<Record<import('@/utils/pace/amounts').Amount, string>>} [amounts]
  * @property {string} nothing What stands for an empty cell.
  * @property {string} encoding That in which its users' old files most likely are.
  * @property {object} words

@@ -38,6 +38,8 @@ export const spareOf = (fields) => ({
   ...fields,
   state: 'unopened',
   openedDate: null,
+  amountLeft: null,
+  amountDate: null,
   inRotation: null,
 });
 

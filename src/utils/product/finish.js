@@ -22,6 +22,7 @@ export const finishEventOf = (product) =>
  */
 export function finishDayOf(product) {
   if (isActive(product)) return null;
+  if (product.finishedDate) return product.finishedDate;
   const event = finishEventOf(product);
-  return product.finishedDate ?? (event ? dayOf(new Date(event.at)) : null);
+  return event ? dayOf(new Date(event.at)) : null;
 }

@@ -60,6 +60,7 @@ const TABLE = /** @type {const} @satisfies {Record<string, RecordKind>} */ ({
     fieldGroups: [
       ['state', 'openedDate', 'finishedDate', 'gaveAway'],
       ['shelfLifeDate', 'madeDate', 'estimatedFrom'],
+      ['amountLeft', 'amountDate'],
       ['price', 'currency'],
       ['volume', 'volumeUnit'],
       ['locationId', 'refilings'],

@@ -106,6 +106,8 @@ export const ProductSchema = loose({
   orderNumber: optionalText,
   receiptPhotoPath: optionalText,
   photoPath: optionalText,
+  amountLeft: orAbsent(v.number().assert((share) => share > 0 && share <= 1)),
+  amountDate: orAbsent(textThat(isDay)),
   inRotation: orAbsent(v.boolean()),
   uses: v.record(v.array(wholeNumber(0, Number.MAX_SAFE_INTEGER))).optional(),
   isImported: orAbsent(v.boolean()),

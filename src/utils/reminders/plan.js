@@ -6,8 +6,10 @@ import { isActive } from '@/utils/product/states';
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { Product, Settings } from '@/utils/records/schema' */
 
+/** @typedef {{ products: Product[], today: Day }} UserRecord What the first reminder's forecast rests on. */
+
 /**
- * @typedef {{ kind: 'reminder', lines: { daysLeft: number, products: Product[] }[] }
+ * @typedef {{ kind: 'reminder', lines: { daysLeft: number, products: Product[], record?: UserRecord }[] }
  *   | { kind: 'summary', expiring: number, expired: number }
  *   | { kind: 'notice' }} Content
  */
@@ -41,11 +43,13 @@ function groupByDaysLeft(products, today) {
   );
 }
 
-/** @type {(byDaysLeft: ByDaysLeft, daysAhead: number) => Content} */
-function productReminder(byDaysLeft, daysAhead) {
+/** @type {(byDaysLeft: ByDaysLeft, daysAhead: number, record: UserRecord) => Content} */
+function productReminder(byDaysLeft, daysAhead, record) {
   const lines = DAYS_BEFORE_EXPIRY.flatMap((daysLeft) => {
     const products = byDaysLeft.get(daysAhead + daysLeft);
-    return products ? { daysLeft, products } : [];
+    return products
+      ? { daysLeft, products, ...(daysLeft === TIER_LIMITS.urgent && { record }) }
+      : [];
   });
   return { kind: 'reminder', lines };
 }
@@ -110,7 +114,7 @@ export function planReminders({ products, settings }, now) {
       heldAt: settings.heldReminderAt,
       room: MOST_REMINDER_DAYS,
     },
-    productReminder,
+    (groups, daysAhead) => productReminder(groups, daysAhead, { products, today }),
   );
 
   const firstSummary = (settings.weeklyDay - weekdayOf(today) + 7) % 7;

@@ -7,6 +7,7 @@ import { proposalFor } from '@/utils/product/naming';
 import { STATUSES } from '@/utils/product/states';
 import { TYPES } from '@/utils/product/types';
 import { fail, ok } from '@/utils/result';
+import { amountReader } from './amountColumn';
 import { dateReader } from './dateColumn';
 import { readPeriod } from './periods';
 import { priceReader } from './priceColumn';
@@ -213,6 +214,7 @@ export function readerOf(column, cells, key, context) {
   if (isDateField(target) || target === 'discardedDate' || target === 'sealed')
     return dateReader(column, cells, key, context);
   if (target === 'price') return priceReader(column, cells, key, context);
+  if (target === 'amountLeft') return amountReader(column, cells, key, context);
   if (target === 'state') return statusReader(column, cells, key, context);
   return { read: cellReader(column, context) };
 }

@@ -5,6 +5,7 @@ import { LIMITS } from '@/utils/limits';
 import { isDateField } from '@/utils/product/fields';
 import { proposalFor } from '@/utils/product/naming';
 import { fail, message, Refusal } from '@/utils/result';
+import { readShare } from './amountColumn';
 import { looksLikeDate } from './dateColumn';
 import { readHeading } from './headings';
 import { readPeriod } from './periods';
@@ -60,6 +61,8 @@ function fits(target, cell, words) {
       return /^[x×]? ?\d{1,3} ?[x×]?$/i.test(cell);
     case 'volume':
       return readVolume(cell).ok || SIZE.test(cell);
+    case 'amountLeft':
+      return readShare(cell, words);
     case 'state':
       return vocabulary.state(cell);
     case 'category':

@@ -27,6 +27,7 @@ function statusOfRow({ values, row }) {
   if (ended || finishedDate || count === 0)
     return ended ?? (under && !isActive(fieldsFor(under)) ? under : 'usedUp');
   const found = said ?? (under && !isActive(fieldsFor(under)) ? under : (opening ?? under));
+  if (!found && (values.amountLeft ?? 1) < 1) return 'inUse';
   return found === 'unopened' && values.openedDate ? undefined : found;
 }
 
@@ -52,6 +53,15 @@ export function itemsOf(read, words) {
     if (shelfMonthsOf(all)) delete all.madeDate;
   }
   if (!all.volume) delete all.volumeUnit;
+  // That a sealed one is full goes without saying.
+  if (
+    !all.amountLeft ||
+    (all.amountLeft === 1 &&
+      (status ?? 'unopened') === 'unopened' &&
+      !all.openedDate &&
+      !read.ownId)
+  )
+    all.amountLeft = all.amountDate = null;
   if (!all.price) delete all.currency;
   /** @param {Partial<ProductFields>} fields */
   const itemOf = (fields) => {
@@ -76,12 +86,13 @@ export function itemsOf(read, words) {
 
 const BLANK = Object.fromEntries(FIELD_NAMES.map((field) => [field, null]));
 
-/** @type {(given: Item['given']) => Omit<ProductFields, 'category'>} */
-export const newFieldsOf = (given) =>
+/** @type {(given: Item['given'], today: string) => Omit<ProductFields, 'category'>} */
+export const newFieldsOf = (given, today) =>
   /** @type {any} */ ({
     ...BLANK,
     // An open one with no day given gets no opened date: today would be a guess.
     state: given.openedDate ? 'inUse' : 'unopened',
     shelfLifeDate: given.madeDate ? plusMonths(given.madeDate, USUAL_SHELF_MONTHS) : null,
+    amountDate: given.amountLeft ? today : null,
     ...given,
   });

@@ -176,7 +176,11 @@ export function planSheet(sheets, shelf, context) {
         ? idFrom(`${entry.id} ${row.cells}`, ID_SPACE)
         : entry.id;
     const locationId = locationIds.get(location ?? '') ?? null;
-    const fields = { ...newFieldsOf(given), category: categoryOf(entry, answers), locationId };
+    const fields = {
+      ...newFieldsOf(given, context.today),
+      category: categoryOf(entry, answers),
+      locationId,
+    };
     if (location && !locationId && wanted.has(entry)) {
       problems.push({
         row: row.number,
@@ -206,6 +210,7 @@ export function planSheet(sheets, shelf, context) {
   /** @type {(entry: Entry, known: import('./knownRows').Known) => Product} */
   function updated(entry, { product, patch }) {
     const change = { ...patch };
+    if (patch.amountLeft) change.amountDate = entry.given.amountDate ?? context.today;
     if ('locationId' in patch)
       change.locationId = locationIds.get(entry.location ?? '') ?? product.locationId;
     const eventId = idFrom(`${product.id} ${now.getTime()}`, ID_SPACE);

@@ -95,6 +95,10 @@ export const vocabularyOf = oncePerRecord((/** @type {AllWords} */ words) => {
       words.typeWords.map(({ searched = {} }) => searched),
     ),
     swatch: lookupIn(all.map(({ swatches }) => swatches)),
+    amount: lookupIn(
+      all.map(({ amounts }) => amounts),
+      sheetWords.map(({ amounts = {} }) => amounts),
+    ),
     unit: lookupIn(all.map(({ units }) => units)),
     /** What a word says, whichever column it is in. */
     word: lookupIn(

@@ -47,6 +47,7 @@ export function spreadsheetOf({ products, locations }, { words, decimalMark, now
       state: words.states[statusOf(product)],
       finishedDate: finishDayOf(product),
       paoMonths: product.paoMonths,
+      amountLeft: product.amountLeft && `${Math.round(100 * product.amountLeft)}%`,
       volume: decimal(product.volume),
       price: isPriced ? decimal(product.price) : null,
       currency: isPriced ? product.currency : null,

@@ -59,7 +59,13 @@ function useFilterOptions() {
       })),
     },
     { filter: 'state', options: optionsOf(STATES, words.states) },
-    { filter: 'tier', options: optionsOf([...TIERS, 'kept', ...NO_TIERS], words.tiers) },
+    {
+      filter: 'tier',
+      options: optionsOf([...TIERS, 'notInTime', 'kept', ...NO_TIERS], {
+        ...words.tiers,
+        notInTime: words.pace.notInTime,
+      }),
+    },
     {
       filter: 'locationId',
       options: locations.map(({ id, name }) => ({ value: id, label: name })),

@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    amountLeft: 'rest, füllstand, übrig',
     sealed: 'ungeöffnet',
     spares: 'vorrat',
     batchCode: 'charge, chargennummer',

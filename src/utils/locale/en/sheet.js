@@ -1,6 +1,8 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    amountLeft:
+      'left, remaining, percent left, amount remaining, percent remaining, how much left, level, fill level',
     sealed: 'sealed, unopened',
     spares: 'backups, backup, spares',
     batchCode: 'batch, batch number, batch no, lot, lot number, lot no',
@@ -53,6 +55,7 @@ export const sheetWords = {
       'binned, thrown out, thrown away, tossed, trashed, decluttered, declutter, trash, thrown, dumped',
     gaveAway: 'given away, sold, donated, gifted away, given, swapped, passed on, returned',
   },
+  amounts: { full: 'new, sealed, unopened', little: 'almost empty, nearly empty, low' },
   nothing: 'n/a, n.a., na, #n/a, none, nil, null, unknown, tbd, ?, -, --, –, —',
   encoding: 'windows-1252',
   words: {

@@ -183,6 +183,8 @@ export const words = {
     keptUntil: 'Still good until',
     batchCode: 'Batch code',
     inRotation: 'In rotation',
+    amountLeft: 'Amount left',
+    amountDate: 'Amount noted on',
   },
 
   actions: {
@@ -315,6 +317,47 @@ export const words = {
     lastUse: (day) => `last on ${day}`,
     /** @type {(price: string) => string} */
     perUse: (price) => `${price} a use`,
+    /** @type {(count: number) => string} */
+    days: (count) => counted(count, 'day'),
+    /** @type {(count: number) => string} */
+    weeks: (count) => `${count} weeks`,
+    /** @type {(count: number) => string} */
+    months: (count) => `${count} months`,
+    /** @type {(count: number) => string} */
+    years: (count) => `${count} years`,
+    /** @type {(month: string) => string} */
+    early: (month) => `early ${month}`,
+    /** @type {(month: string) => string} */
+    mid: (month) => `mid-${month}`,
+    /** @type {(month: string) => string} */
+    late: (month) => `late ${month}`,
+    /** @type {(when: string) => string} */
+    finishes: (when) => `You should finish it around ${when}.`,
+    /** @type {(when: string) => string} */
+    finishesInTime: (when) => `You should finish it in time, around ${when}.`,
+    /** @type {(percent: number) => string} */
+    willBeLeft: (percent) => `About ${percent}% will be left when it expires.`,
+    /** @type {(percent: number) => string} */
+    leftThen: (percent) => `About ${percent}% left at expiry`,
+    /** @type {(name: string, percent: number) => string} */
+    withLeft: (name, percent) => `${name} (about ${percent}% will be left)`,
+    /** @type {(day: string) => string} */
+    byAmount: (day) => `Going by the amount left on ${day}.`,
+    /** @type {(count: number, span: string) => string} */
+    bySame: (count, span) =>
+      `Going by the ${count === 1 ? 'one' : count} you used up before: about ${span}.`,
+    /** @type {(count: number, span: string) => string} */
+    byType: (count, span) => `Going by ${count} of its type that you used up: about ${span} each.`,
+    howMuch: 'How much is left?',
+    notInTime: 'Won’t finish in time',
+  },
+
+  amounts: {
+    full: 'Full',
+    threeQuarters: '¾',
+    half: 'Half',
+    quarter: '¼',
+    little: 'Almost gone',
   },
 
   reminders: {
@@ -1069,5 +1112,6 @@ export const words = {
     /** @type {(most: number) => string} */
     rotationFull: (most) => `The rotation holds ${most} products. Remove one first.`,
     usedBeforeOpened: 'That day is before its opened date, which you can change under Edit.',
+    cellAmount: 'That is no amount left. It looks like 50% or ½.',
   },
 };

@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    amountLeft: 'restante, queda',
     sealed: 'sin abrir, precintado',
     spares: 'repuestos',
     batchCode: 'lote, número de lote',

@@ -182,6 +182,8 @@ export const words = {
     keptUntil: 'Sigue bien hasta',
     batchCode: 'Código de lote',
     inRotation: 'En rotación',
+    amountLeft: 'Cantidad restante',
+    amountDate: 'Cantidad anotada el',
   },
   actions: {
     scan: 'Escanear',
@@ -296,6 +298,32 @@ export const words = {
     uses: (count) => `Usado ${counted(count, 'día')}`,
     lastUse: (day) => `último uso: ${day}`,
     perUse: (price) => `${price} por uso`,
+    days: (count) => counted(count, 'día'),
+    weeks: (count) => `${count} semanas`,
+    months: (count) => `${count} meses`,
+    years: (count) => `${count} años`,
+    early: (month) => `principios de ${month}`,
+    mid: (month) => `mediados de ${month}`,
+    late: (month) => `finales de ${month}`,
+    finishes: (when) => `Lo terminarás hacia ${when}.`,
+    finishesInTime: (when) => `Lo terminarás a tiempo, hacia ${when}.`,
+    willBeLeft: (percent) => `Quedará cerca del ${percent} % cuando caduque.`,
+    leftThen: (percent) => `Sobrará cerca del ${percent} %`,
+    withLeft: (name, percent) => `${name} (sobrará cerca del ${percent} %)`,
+    byAmount: (day) => `Según lo que quedaba el ${day}.`,
+    bySame: (count, span) =>
+      `Según ${count === 1 ? 'el que ya terminaste' : `los ${count} que ya terminaste`}: ${span}, más o menos.`,
+    byType: (count, span) =>
+      `Según ${count} del mismo tipo que terminaste: ${span} cada uno, más o menos.`,
+    howMuch: '¿Cuánto queda?',
+    notInTime: 'No se acabará a tiempo',
+  },
+  amounts: {
+    full: 'Lleno',
+    threeQuarters: '¾',
+    half: 'Mitad',
+    quarter: '¼',
+    little: 'Casi vacío',
   },
   reminders: {
     offTitle: 'Avisos desactivados',
@@ -920,5 +948,6 @@ export const words = {
     outOfRotation: (name) => `Fuera de la rotación: ${name}`,
     rotationFull: (most) => `En la rotación caben ${most} productos. Quita uno antes.`,
     usedBeforeOpened: 'Ese día es anterior a su apertura, que puedes cambiar en Editar.',
+    cellAmount: 'No es una cantidad restante. Se escribe como 50 % o ½.',
   },
 };

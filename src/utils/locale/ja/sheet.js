@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    amountLeft: '残り',
     sealed: '未開封',
     spares: 'ストック',
     batchCode: 'ロット, 製造番号',

@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    amountLeft: '잔량',
     sealed: '미개봉',
     spares: '여분',
     batchCode: '로트 번호',

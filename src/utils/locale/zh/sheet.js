@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    amountLeft: '余量, 剩余',
     sealed: '未开封',
     spares: '囤货',
     batchCode: '生产批号',

@@ -1,0 +1,41 @@
+import { daysBetween } from '@/utils/calendar/days';
+import { groupBy } from '@/utils/lists';
+import { oncePerRecord } from '@/utils/oncePerRecord';
+import { finishDayOf } from '@/utils/product/finish';
+import { typesWith } from '@/utils/product/naming';
+
+/** @import { Day } from '@/utils/calendar/days' */
+/** @import { Type } from '@/utils/product/types' */
+/** @import { Vocabulary } from '@/utils/product/typeWords' */
+/** @import { Product } from '@/utils/records/schema' */
+
+/** @typedef {{ products: Product[], today: Day, vocabulary: Vocabulary }} Shelf */
+
+/** @type {(type: Type | null) => Type | null} A lip product whose name says no more goes with the lipsticks. */
+export const pacedAs = (type) => (type === 'lip' ? 'lipstick' : type);
+
+/** @type {(product: Product, vocabulary: Vocabulary) => Type | null} */
+export const pacedTypeOf = (product, vocabulary) => pacedAs(typesWith(vocabulary)(product));
+
+/** From opening to used up. Null where either day is not known. */
+export const daysLasted = oncePerRecord((/** @type {Product} */ product) => {
+  const end = product.state === 'usedUp' && finishDayOf(product);
+  return end && product.openedDate && end >= product.openedDate
+    ? daysBetween(product.openedDate, end)
+    : null;
+});
+
+const emptiesByType = oncePerRecord((/** @type {Vocabulary} */ vocabulary) =>
+  oncePerRecord((/** @type {Product[]} */ products) =>
+    groupBy(
+      products.filter(({ state }) => state === 'usedUp'),
+      (product) => pacedTypeOf(product, vocabulary),
+    ),
+  ),
+);
+
+/** @type {(shelf: Shelf, type: Type | null, since: Day) => Product[]} Those used up after that day. */
+export const emptiesOf = ({ products, vocabulary }, type, since) =>
+  emptiesByType(vocabulary)(products)
+    .get(type)
+    ?.filter((product) => (finishDayOf(product) ?? '') > since) ?? [];

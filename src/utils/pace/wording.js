@@ -1,0 +1,29 @@
+// A forecast is worded as roughly as it is known.
+import { daysBetween, partsOf } from '@/utils/calendar/days';
+
+/** @import { Day } from '@/utils/calendar/days' */
+/** @import { Locale } from '@/utils/locale/display' */
+/** @import { Words } from '@/utils/locale/en/words' */
+
+const DAYS_IN = { week: 7, month: 30.44, year: 365.25 };
+// Further off, a third of a month is more than can be known.
+const NEAR_DAYS = 120;
+
+/** @type {(days: number, words: Words) => string} */
+export function roughly(days, { pace }) {
+  if (days < 2 * DAYS_IN.week) return pace.days(Math.max(1, Math.round(days)));
+  if (days < 8 * DAYS_IN.week) return pace.weeks(Math.round(days / DAYS_IN.week));
+  if (days < 23 * DAYS_IN.month) return pace.months(Math.round(days / DAYS_IN.month));
+  return pace.years(Math.round(days / DAYS_IN.year));
+}
+
+/** @type {(share: number) => number} In tens, and neither nothing nor all. */
+export const roughPercent = (share) => 10 * Math.min(9, Math.max(1, Math.round(10 * share)));
+
+/** @type {(day: Day, today: Day, locale: Locale) => string} */
+export function around(day, today, { words, format }) {
+  const month = format.period(day.slice(0, 7));
+  if (daysBetween(today, day) > NEAR_DAYS) return month;
+  const { date } = partsOf(day);
+  return words.pace[date <= 10 ? 'early' : date <= 20 ? 'mid' : 'late'](month);
+}

@@ -1,0 +1,30 @@
+import { planOf } from '../../support/importer';
+
+const read = async (heading, ...cells) =>
+  planOf(
+    Buffer.from(
+      [`Name;${heading}`, ...cells.map((cell, row) => `Serum ${row};${cell}`)].join('\n'),
+    ),
+  );
+
+test.each([
+  ['% left', ['100%', '75 %', '60%', '25', '5%'], [undefined, 0.75, 0.5, 0.25, 0.1]],
+  ['Amount left', ['¾', '1/2', 'Half', 'almost empty'], [0.75, 0.5, 0.5, 0.1]],
+  ['Remaining', ['0,5', '0.25'], [0.5, 0.25]],
+  ['残量', ['半分', '５０％'], [0.5, 0.5]],
+  ['Left', ['3', '1'], [undefined, undefined]],
+  ['Days left', ['50', '25'], [undefined, undefined]],
+  ['% used', ['25%'], [undefined]],
+  ['% left', ['150%', '1/0'], [undefined, undefined]],
+])('%s with %j', async (heading, cells, amounts) => {
+  expect((await read(heading, ...cells)).products.map(({ amountLeft }) => amountLeft)).toEqual(
+    amounts,
+  );
+});
+
+test('an amount is of the day of the import, means open, and is kept as written where it was rounded', async () => {
+  expect((await read('% left', '60%', '0%')).products).toMatchObject([
+    { amountDate: '2027-01-05', state: 'inUse', openedDate: null, notes: '% left: 60%' },
+    { state: 'usedUp' },
+  ]);
+});
