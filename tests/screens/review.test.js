@@ -169,3 +169,66 @@ describe('a batch code typed as the date', () => {
     expect(screen.queryByText(/estimated/)).toBeNull();
   });
 });
+
+test('no opened date before the purchase is offered', async () => {
+  await launchWith({
+    products: [makeup('Blush', { state: 'inUse', paoMonths: 12, purchaseDate: '2026-12-20' })],
+  });
+  await tap('Review');
+  expect(screen.queryByText(/ago$/)).toBeNull();
+  await tap('When I bought it');
+  expect(stored('Blush').openedDate).toBe('2026-12-20');
+});
+
+describe('a sealed one with a code', () => {
+  beforeEach(async () => {
+    await launchWith({
+      products: [makeup('A', { brand: 'Clinique', batchCode: 'B96', purchaseDate: '2026-03-01' })],
+    });
+    await tap('Review');
+  });
+
+  test('is offered no month after its purchase', () => {
+    expect(screen.getAllByText(/^Made /).map(({ children }) => children[0])).toEqual([
+      'Made September 2016',
+      'Made September 2006',
+    ]);
+  });
+
+  test('takes a typed date as a date, and keeps its code', async () => {
+    await type('Batch code', 'EXP 03/2028');
+    await tap(/^Expires on/);
+    expect(stored('A')).toMatchObject({ batchCode: 'B96', shelfLifeDate: '2028-03-31' });
+  });
+});
+
+test('a lot number beside the date is kept', async () => {
+  await launchWith();
+  await fillForm({ Name: 'A', 'Shelf-life date': 'EXP 03/28 LOT A83' });
+  await tap('Save');
+  expect(disk.all('product')).toMatchObject([{ batchCode: 'A83', shelfLifeDate: '2028-03-31' }]);
+});
+
+test('a code that disagrees with the made-on date is pointed out, with its own month', async () => {
+  const dates = { madeDate: '2025-04-01', shelfLifeDate: '2028-04-01' };
+  await launchWith({ products: [makeup('A', { brand: 'Clinique', batchCode: 'B46', ...dates })] });
+  await openProduct('A');
+  await tap('Edit');
+  await tap('Made April 2026');
+  await tap('Save');
+  expect(stored('A').madeDate).toBe('2026-04-01');
+});
+
+test('Still good can be taken back later, and a day cream with SPF is never offered it', async () => {
+  const past = { shelfLifeDate: '2026-12-01' };
+  await launchWith({
+    products: [
+      makeup('A', { ...past, keptUntil: '2027-03-01' }),
+      makeup('Day Cream SPF 50', { ...past, category: 'skincare', type: 'moisturiser' }),
+    ],
+  });
+  screen.getByText('Replace');
+  await openProduct('A');
+  await tap('No longer good');
+  expect(stored('A').keptUntil).toBeUndefined();
+});

@@ -41,3 +41,10 @@ export function answerReview(ids, answer, { announce, ...typed }) {
     announce,
   });
 }
+
+/** @param {string} id */
+export const stopKeeping = (id) =>
+  changeWithUndo([id], {
+    ...asFields(() => ({ keptUntil: null })),
+    said: ([product]) => message('unkept', shadedName(product)),
+  });

@@ -4,7 +4,7 @@ import { readCount } from '@/utils/input/numbers';
 import { readPrice } from '@/utils/input/price';
 import { readLocationName } from '@/utils/inventory/locations';
 import { hasValidCheckDigit } from '@/utils/product/barcodes';
-import { codeIn, monthsOfMaking } from '@/utils/product/batchCodes';
+import { codeIn, firstHeld, lotIn, monthsOfMaking } from '@/utils/product/batchCodes';
 import { changedFields } from '@/utils/product/changes';
 import { shelfMonthsOf } from '@/utils/product/expiry';
 import { FIELDS, fieldsWith } from '@/utils/product/fields';
@@ -86,12 +86,24 @@ function doubtOnOpening({ openedDate, madeDate, purchaseDate, shelfLifeDate, fin
   return shelfLifeDate && openedDate > shelfLifeDate ? message('openedAfterShelfLife') : null;
 }
 
-/** @type {(values: ProductFields) => Messages} */
-function warningsOf(values) {
+/** @type {(values: ProductFields, today: Day) => boolean} */
+export function isMadeInOtherMonth(values, today) {
+  const { brand, batchCode, madeDate } = values;
+  const months = monthsOfMaking(brand, batchCode, firstHeld(values, today));
+  return (
+    !!madeDate &&
+    months.length > 0 &&
+    !months.some((day) => day.slice(0, 7) === madeDate.slice(0, 7))
+  );
+}
+
+/** @type {(values: ProductFields, today: Day) => Messages} */
+function warningsOf(values, today) {
   const doubt = doubtOnOpening(values);
   const { barcode } = values;
   return {
     ...(doubt && { openedDate: doubt }),
+    ...(isMadeInOtherMonth(values, today) && { batchCode: message('codeOfOtherMonth') }),
     ...(doubt?.code === 'openedAfterFinish' && { finishedDate: doubt }),
     ...(!!barcode && !hasValidCheckDigit(barcode) && { barcode: message('checkDigit') }),
   };
@@ -140,6 +152,8 @@ export function readDraft(draft, given, today, order) {
     unread.shelfLifeDate = message('dateOrCode');
     [known.shelfLifeDate, read.shelfLifeDate] = [undefined, null];
   }
+  if (known.shelfLifeDate && typeof draft.shelfLifeDate === 'string')
+    read.batchCode ??= lotIn(draft.shelfLifeDate);
   const paid = readPrice(draft.price, draft.currency ?? '');
   if ('currencies' in paid)
     choices.price = paid.currencies.map((entry) => ({ field: 'currency', entry }));
@@ -163,7 +177,16 @@ export function readDraft(draft, given, today, order) {
 
   const errors = { ...missingIn(values, unread, draft), ...unread };
   const fields = Object.keys(errors).length === 0 ? values : null;
-  return { fields, values, count, typedCode, errors, warnings: warningsOf(values), known, choices };
+  return {
+    fields,
+    values,
+    count,
+    typedCode,
+    errors,
+    warnings: warningsOf(values, today),
+    known,
+    choices,
+  };
 }
 
 /**

@@ -1,5 +1,6 @@
 // The month of making that a batch code gives. docs/guide.md says how each scheme is known: add none that is only guessed.
 import { isDay, makeDay, partsOf, plusDays } from '@/utils/calendar/days';
+import { patternFor } from '@/utils/input/words';
 import { oneLine, plainForm } from '@/utils/text/cleaning';
 import { nameKey } from '@/utils/text/folding';
 
@@ -83,6 +84,10 @@ const SCHEMES = [
 // What a brand is also known without.
 const SUFFIX = /(paris|newyork|london|cosmetics|beauty|beaute|professionalmakeup)$/;
 const ANNOUNCED = /^(lot|batch)\b[ .:#]*(no\b[ .:]*)?/i;
+const LOT = new RegExp(
+  `${patternFor('lot')}(?:[ .:#°]|no\\b)*([a-z\\d]+)(?![a-z\\d]|[/.-]\\d)`,
+  'i',
+);
 const CODE = /^(?=.*\d)[a-z\d]+(?:[ -][a-z\d]+)?$/;
 
 /** @type {Map<string, Scheme> | undefined} */
@@ -105,11 +110,18 @@ export function codeIn(typed) {
   return code.length >= 3 && code.length <= 14 && CODE.test(plainForm(code)) ? code : null;
 }
 
+/** @type {(typed: string) => string | null} The code that is announced beside a date, as in EXP 03/28 LOT A83. */
+export const lotIn = (typed) => codeIn(LOT.exec(typed.normalize('NFKC'))?.[1] ?? '');
+
+/** @type {(product: { purchaseDate: Day | null, openedDate: Day | null }, today: Day) => Day} It cannot have been made after this day. */
+export const firstHeld = ({ purchaseDate, openedDate }, today) =>
+  [purchaseDate ?? today, openedDate ?? today, today].sort()[0];
+
 /**
  * The months in which it may have been made, the latest first. The user must confirm one.
- * @type {(brand: string | null, code: string | null | undefined, today: Day) => Day[]} Each as its first day.
+ * @type {(brand: string | null, code: string | null | undefined, latest: Day) => Day[]} Each as its first day.
  */
-export function monthsOfMaking(brand, code, today) {
+export function monthsOfMaking(brand, code, latest) {
   const scheme = brand && code ? schemeOf(brand) : undefined;
   const parts = scheme?.shape.exec(
     plainForm(code ?? '')
@@ -118,9 +130,9 @@ export function monthsOfMaking(brand, code, today) {
       .toUpperCase(),
   );
   if (!scheme || !parts) return [];
-  const decade = Math.floor(partsOf(today).year / 10) * 10;
+  const decade = Math.floor(partsOf(latest).year / 10) * 10;
   return scheme
     .days(parts.slice(1), (digit) => [0, 10, 20, 30].map((back) => decade + Number(digit) - back))
-    .flatMap((day) => (day && isDay(day) && day <= today ? `${day.slice(0, 8)}01` : []))
+    .flatMap((day) => (day && isDay(day) && day <= latest ? `${day.slice(0, 8)}01` : []))
     .slice(0, 2);
 }

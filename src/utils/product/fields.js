@@ -95,7 +95,11 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
   // Entered through the shelf-life date.
   madeDate: { section: 'quick', cell: 'day', card: 'dates' },
   estimatedFrom: { cell: 'day' },
-  needsNoDate: { cell: 'tick' },
+  needsNoDate: {
+    cell: 'tick',
+    card: 'dates',
+    show: ({ needsNoDate }, { words }) => (needsNoDate ? words.actions.yes : null),
+  },
   keptUntil: { cell: 'day', card: 'dates' },
   paoMonths: {
     section: 'quick',

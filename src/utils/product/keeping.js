@@ -4,6 +4,7 @@ import { patternFor } from '@/utils/input/words';
 import { foldLetters } from '@/utils/text/folding';
 import { proposalFor, typesWith } from './naming';
 import { TYPES } from './types';
+import { mentionsIn } from './typeWords';
 
 /** @import { Day } from '@/utils/calendar/days' */
 /** @import { Product } from '@/utils/records/schema' */
@@ -19,7 +20,11 @@ export function mustReplace(product, vocabulary) {
     : product.type
       ? []
       : proposalFor(product.name, vocabulary, product.category).candidates;
-  return types.some((one) => TYPES[one].ageing === 'replace');
+  // A day cream with SPF is worn as sunscreen.
+  const protects =
+    type === 'moisturiser' &&
+    mentionsIn(product.name, vocabulary).mentions.some((mention) => mention.type === 'sunscreen');
+  return protects || types.some((one) => TYPES[one].ageing === 'replace');
 }
 
 /**

@@ -3,7 +3,7 @@ import { plusMonths } from '@/utils/calendar/days';
 import { spendingOf } from '@/utils/insights/dating';
 import { groupBy } from '@/utils/lists';
 import { identityKey } from '@/utils/matching/identity';
-import { monthsOfMaking } from '@/utils/product/batchCodes';
+import { firstHeld, monthsOfMaking } from '@/utils/product/batchCodes';
 import { fromMaking, fromPurchase } from '@/utils/product/estimates';
 import { expiryOf, tiersOn } from '@/utils/product/expiry';
 import { keepingDayFor } from '@/utils/product/keeping';
@@ -20,13 +20,13 @@ import { byNeed, questionFor } from './questions';
 /** @typedef {{ today: Day, vocabulary: Vocabulary }} Context */
 
 /**
- * @typedef {{ kind: 'keep' | 'estimate' | 'noDate' }
+ * @typedef {{ kind: 'keep' | 'estimate' | 'noDate' | 'openedWhenBought' }
  *   | { kind: 'period' | 'opened' | 'bought', months: number }
- *   | { kind: 'made', day: Day }} Answer
+ *   | { kind: 'made' | 'printed', day: Day }} Answer
  */
 
 const PERIODS = [6, 12, 24];
-const MONTHS_AGO = [1, 3, 6, 12, 24];
+const MONTHS_AGO = [0, 1, 3, 6, 12, 24];
 
 /**
  * What has expired comes first. The rest are by type, so that one answer can serve the next.
@@ -79,10 +79,12 @@ export function changeFor(answer, product, { today, vocabulary }) {
       return { paoMonths: answer.months };
     case 'opened': {
       const day = plusMonths(today, -answer.months);
-      return {
-        openedDate: product.purchaseDate && product.purchaseDate > day ? product.purchaseDate : day,
-      };
+      return day < (product.purchaseDate ?? day) ? null : { openedDate: day };
     }
+    case 'openedWhenBought':
+      return product.purchaseDate ? { openedDate: product.purchaseDate } : null;
+    case 'printed':
+      return { shelfLifeDate: answer.day };
     case 'made':
       return fromMaking(answer.day);
   }
@@ -93,7 +95,11 @@ export function answersFor(question, product, context) {
   const type = typesWith(context.vocabulary)(product);
   const typical = (type && TYPES[type].typicalMonths) ?? [];
   /** @type {Answer[]} */
-  const made = monthsOfMaking(product.brand, product.batchCode, context.today).map((day) => ({
+  const made = monthsOfMaking(
+    product.brand,
+    product.batchCode,
+    firstHeld(product, context.today),
+  ).map((day) => ({
     kind: 'made',
     day,
   }));
@@ -107,7 +113,10 @@ export function answersFor(question, product, context) {
       ...made,
       { kind: 'noDate' },
     ],
-    opened: MONTHS_AGO.map((months) => ({ kind: 'opened', months })),
+    opened: [
+      ...MONTHS_AGO.map((months) => /** @type {Answer} */ ({ kind: 'opened', months })),
+      { kind: 'openedWhenBought' },
+    ],
     sealed: [
       ...made,
       { kind: 'estimate' },
@@ -126,8 +135,8 @@ export function answersFor(question, product, context) {
 export function othersLike(cards, answered, answer, context) {
   const typeOf = typesWith(context.vocabulary);
   const type = typeOf(answered.products[0]);
-  // The user must look at each expired one, and a batch code is that of one pack.
-  if (!type || answer.kind === 'keep' || answer.kind === 'made') return [];
+  // The user must look at each expired one, and a code or a date is that of one pack.
+  if (!type || answer.kind === 'keep' || 'day' in answer) return [];
   return cards
     .flatMap(({ question, products }) => (question === answered.question ? products : []))
     .filter((product) => typeOf(product) === type && changeFor(answer, product, context));

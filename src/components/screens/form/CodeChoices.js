@@ -1,9 +1,10 @@
 import { Chip } from '@/components/ui/Chips';
 import { Wrap } from '@/components/ui/layout';
 import { useLocale } from '@/components/ui/useLocale';
-import { monthsOfMaking } from '@/utils/product/batchCodes';
+import { isMadeInOtherMonth } from '@/utils/form/reading';
+import { firstHeld, monthsOfMaking } from '@/utils/product/batchCodes';
 import { fromPurchase } from '@/utils/product/estimates';
-import { MONTHS_FROM_PURCHASE } from '@/utils/product/expiry';
+import { MONTHS_FROM_PURCHASE, shelfMonthsOf } from '@/utils/product/expiry';
 
 /**
  * The ways from a batch code to a countdown: the month of making that it gives, or an estimate.
@@ -17,7 +18,7 @@ export function CodeChoices({ form, code }) {
   const settle = (shelfLifeDate) => form.change({ batchCode: code, shelfLifeDate });
   return (
     <Wrap gap="sm">
-      {monthsOfMaking(values.brand, code, form.today).map((day) => (
+      {monthsOfMaking(values.brand, code, firstHeld(values, form.today)).map((day) => (
         <Chip
           key={day}
           label={words.form.madeOn(format.period(day.slice(0, 7)))}
@@ -41,10 +42,13 @@ export function CodeChoices({ form, code }) {
   );
 }
 
-/** @param {{ form: import('./useProductForm').Form }} props For the code in its own field, while there is no date. */
+/** @param {{ form: import('./useProductForm').Form }} props For the code in its own field, while no date agrees with it. */
 export function StoredCodeChoices({ form }) {
-  const { batchCode } = form.reading.values;
-  return batchCode && !form.draft.shelfLifeDate ? (
+  const { values } = form.reading;
+  const { batchCode } = values;
+  return batchCode &&
+    (!form.draft.shelfLifeDate ||
+      (shelfMonthsOf(values) && isMadeInOtherMonth(values, form.today))) ? (
     <CodeChoices form={form} code={batchCode} />
   ) : null;
 }

@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Dialog } from '@/components/ui/Dialog';
+import { LeaveDialog } from '@/components/navigation/LeaveDialog';
+import { useLeaveGuard } from '@/components/navigation/useLeaveGuard';
 import { FormPage } from '@/components/ui/FormPage';
-import { useLocale } from '@/components/ui/useLocale';
 import { holdRestart } from '@/services/app/restart';
 import { newProductId } from '@/services/products/editing';
 import { DuplicateDialog } from './DuplicateDialog';
@@ -11,7 +11,6 @@ import { FormSection } from './FormSection';
 import { LookupBanner } from './LookupBanner';
 import { QuickFields } from './QuickFields';
 import { SaveFooter } from './SaveFooter';
-import { useLeaveGuard } from './useLeaveGuard';
 import { useProductForm } from './useProductForm';
 import { useSave } from './useSave';
 import { useSections } from './useSections';
@@ -20,7 +19,6 @@ import { useSections } from './useSections';
 
 /** @param {Omit<import('./useProductForm').Opening, 'id'> & { onSaved: (outcome: Outcome) => void }} props */
 export function ProductForm({ saved, params, resumed, onSaved }) {
-  const { words } = useLocale();
   const [id] = useState(() => saved?.id ?? newProductId());
   const form = useProductForm({ id, saved, params, resumed });
   const { invalid } = form;
@@ -81,15 +79,7 @@ export function ProductForm({ saved, params, resumed, onSaved }) {
           onCancel={saving.cancel}
         />
       )}
-      {guard.isAsking && (
-        <Dialog
-          title={words.form.leaveTitle}
-          message={words.form.leave}
-          confirm={{ label: words.form.leaveAction, isDestructive: true, onPress: guard.leave }}
-          cancelLabel={words.form.keepEditing}
-          onCancel={guard.stay}
-        />
-      )}
+      <LeaveDialog guard={guard} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
 import { dotted } from '@/utils/locale/display';
-import { expiryOf } from '@/utils/product/expiry';
+import { lastGoodDayOf } from '@/utils/product/expiry';
 import { isActive } from '@/utils/product/states';
 
 /** @typedef {ReturnType<typeof import('./usePreview').usePreview>} Preview */
@@ -23,7 +23,7 @@ export function Summary({ name, preview }) {
   const today = useStore((state) => state.today);
   const { plan, photoCount } = preview;
   const { revived, updated, known, removed, others } = plan.counts;
-  const expiries = plan.products.filter(isActive).map(expiryOf);
+  const expiries = plan.products.filter(isActive).map(lastGoodDayOf);
   const outcome = /** @type {const} */ ([
     ['expired', expiries.filter((expiry) => expiry && expiry < today).length],
     ['finished', plan.products.length - expiries.length],

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
-import { keepProducts } from '@/services/products/keeping';
+import { keepProducts, stopKeeping } from '@/services/products/keeping';
 import { mustReplace } from '@/utils/product/keeping';
 
 /**
@@ -14,7 +14,14 @@ export function Keeping({ product, tier }) {
   const { words, format } = useLocale();
   if (tier === 'kept')
     return (
-      <Text preset="small">{words.review.keptUntil(format.day(String(product.keptUntil)))}</Text>
+      <>
+        <Text preset="small">{words.review.keptUntil(format.day(String(product.keptUntil)))}</Text>
+        <Button
+          preset="plain"
+          label={words.review.unkeep}
+          onPress={() => stopKeeping(product.id)}
+        />
+      </>
     );
   if (tier !== 'expired') return null;
   if (mustReplace(product, words)) return <Text preset="small">{words.review.whyReplace}</Text>;

@@ -1,9 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 
 import { MarkTile, Tile } from '@/components/product/MarkTile';
 import { Chip } from '@/components/ui/Chips';
-import { Wrap } from '@/components/ui/layout';
+import { Fill, Wrap } from '@/components/ui/layout';
 import { useLocale } from '@/components/ui/useLocale';
 import { MONTHS_FROM_PURCHASE } from '@/utils/product/expiry';
 import { typesWith } from '@/utils/product/naming';
@@ -33,7 +32,11 @@ export function labelOf(answer, product, { words, format }) {
         : period;
     }
     case 'opened':
-      return words.form.monthsAgo(answer.months);
+      return answer.months > 0 ? words.form.monthsAgo(answer.months) : words.form.today;
+    case 'openedWhenBought':
+      return words.review.whenBought;
+    case 'printed':
+      return words.detail.expiry(format.day(answer.day), false);
     case 'made':
       return words.form.madeOn(format.period(answer.day.slice(0, 7)));
   }
@@ -65,12 +68,11 @@ export function Answers({ isExpired, product, answers, onAnswer, onMark }) {
   // Each keeps its place from card to card, so that a thumb can stay where it is.
   return (
     <Wrap gap="sm" style={STRETCHED}>
-      <Tile
-        glyph={answers[0] ? Check : RefreshCw}
-        tone="accent"
-        label={labels[0] ?? locale.words.review.replace}
-        onPress={answers[0] && (() => onAnswer(answers[0]))}
-      />
+      {answers[0] ? (
+        <Tile glyph={Check} tone="accent" label={labels[0]} onPress={() => onAnswer(answers[0])} />
+      ) : (
+        <Fill />
+      )}
       <MarkTile mark="usedUp" onPress={() => onMark('usedUp')} />
       <MarkTile mark="discarded" onPress={() => onMark('discarded')} />
     </Wrap>

@@ -1,8 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import { useLocationName, useOpenProduct } from '@/components/product/hooks';
+import { useOpenProduct } from '@/components/product/hooks';
 import { ProductPicture } from '@/components/product/ProductPicture';
+import { Badge } from '@/components/ui/Badge';
 import { Card, Stack } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -11,12 +12,16 @@ import { useStore } from '@/services/state/store';
 import { size, space } from '@/styles/tokens';
 import { dotted, fullName } from '@/utils/locale/display';
 import { mustReplace } from '@/utils/product/keeping';
+import { findById } from '@/utils/records/collection';
+
+// What the header, the words and the answers need of the screen's height.
+const AROUND = 500;
 
 const Face = styled(Card)`
   flex-grow: 1;
   align-items: center;
   justify-content: center;
-  gap: ${space.lg}px;
+  gap: ${space.md}px;
 `;
 
 /** @param {{ card: import('@/utils/review/cards').Card }} props */
@@ -26,7 +31,8 @@ export function CardFace({ card: { question, products } }) {
   const today = useStore((state) => state.today);
   const openProduct = useOpenProduct();
   const [product] = products;
-  const location = useLocationName(product);
+  const locations = useStore((state) => state.locations);
+  const places = new Set(products.map(({ locationId }) => findById(locations, locationId)?.name));
   const { openedDate, purchaseDate } = product;
   const { review, detail, insights } = words;
   const asked = {
@@ -41,7 +47,10 @@ export function CardFace({ card: { question, products } }) {
   return (
     <Face testID="review-card">
       <Tappable aria-label={fullName(product)} onPress={() => openProduct(product.id)}>
-        <ProductPicture product={product} size={Math.min(size.hero, height / 5)} />
+        <ProductPicture
+          product={product}
+          size={Math.max(size.touch, Math.min(size.hero, (height - AROUND) / 2))}
+        />
       </Tappable>
       <Stack gap="xs" aria-live="polite">
         <Text role="heading" preset="title" align="center">
@@ -60,9 +69,12 @@ export function CardFace({ card: { question, products } }) {
           </Text>
         )}
         <Text preset="small" color="muted" align="center">
-          {dotted(since ?? words.states[product.state], location)}
+          {dotted(since ?? words.states[product.state], ...places)}
         </Text>
       </Stack>
+      {question === 'expired' && mustReplace(product, words) && (
+        <Badge label={review.replace} tone="danger" />
+      )}
       <Text preset={question === 'expired' ? 'small' : 'strong'} align="center">
         {asked[question]}
       </Text>

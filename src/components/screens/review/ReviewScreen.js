@@ -1,27 +1,36 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
+import { LeaveDialog } from '@/components/navigation/LeaveDialog';
 import { FooterToast } from '@/components/navigation/Toasts';
+import { useLeaveGuard } from '@/components/navigation/useLeaveGuard';
 import { Shelf } from '@/components/product/Shelf';
 import { Button } from '@/components/ui/Button';
 import { FormPage } from '@/components/ui/FormPage';
-import { Fill, Row } from '@/components/ui/layout';
+import { Spread, Stack } from '@/components/ui/layout';
 import { Message } from '@/components/ui/Message';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useLocale } from '@/components/ui/useLocale';
+import { size, space } from '@/styles/tokens';
 import { LIMITS } from '@/utils/limits';
 import { groupBy } from '@/utils/lists';
+import { dotted, shadedName } from '@/utils/locale/display';
+import { codeIn } from '@/utils/product/batchCodes';
 import { typesWith } from '@/utils/product/naming';
 import { answersFor } from '@/utils/review/cards';
-import { cutToShortText } from '@/utils/text/cleaning';
+import { readPackText } from '@/utils/review/packText';
 import { Answers, labelOf } from './Answers';
 import { CardFace } from './CardFace';
 import { useReview } from './useReview';
 
 /** @typedef {{ review: ReturnType<typeof useReview> }} Props */
 
+const SLOT = { minWidth: size.touch };
+const SNUG = { paddingHorizontal: space.sm };
+
 /** @param {Props} props The last answer again, for the others of its type. */
-function Repeat({ review: { repeat, answer } }) {
+function Repeat({ review: { repeat, answerOthers } }) {
   const locale = useLocale();
   const { words } = locale;
   const type = repeat && typesWith(words)(repeat.card.products[0]);
@@ -33,7 +42,16 @@ function Repeat({ review: { repeat, answer } }) {
     labelOf(repeat.answer, products[0], locale),
   );
   return (
-    <Button preset="secondary" label={label} onPress={() => answer(repeat.card, repeat.answer)} />
+    <Stack>
+      <Button
+        preset="secondary"
+        label={label}
+        onPress={() => answerOthers(repeat.card, repeat.answer)}
+      />
+      <Text preset="tag" color="muted" align="center" numberOfLines={2}>
+        {dotted(...new Set(products.map(shadedName)))}
+      </Text>
+    </Stack>
   );
 }
 
@@ -42,8 +60,12 @@ function Dealt({ review, card }) {
   const { words } = useLocale();
   const [product] = card.products;
   const [code, setCode] = useState(product.batchCode ?? '');
-  const batchCode = cutToShortText(code);
-  const typed = batchCode === (product.batchCode ?? null) ? undefined : { batchCode };
+  const { dates, typed } = readPackText(code, product, review.context.today);
+  const guard = useLeaveGuard(Boolean(typed) || dates.length > 0);
+  const answers =
+    dates.length > 0 && !codeIn(code)
+      ? dates
+      : [...dates, ...answersFor(card.question, { ...product, ...typed }, review.context)];
   const footer = (
     <>
       <FooterToast />
@@ -51,27 +73,26 @@ function Dealt({ review, card }) {
       <Answers
         isExpired={card.question === 'expired'}
         product={product}
-        answers={answersFor(card.question, { ...product, ...typed }, review.context)}
+        answers={answers}
         onAnswer={(answer) => review.answer(card, answer, typed)}
         onMark={(mark) => review.mark(card, mark)}
       />
-      <Row>
-        <Fill style={{ alignItems: 'flex-start' }}>
+      <Spread>
+        <View style={SLOT}>
           {review.steps.length > 0 && (
-            <Button preset="plain" label={words.actions.undo} onPress={review.undo} />
+            <Button preset="plain" label={words.actions.undo} style={SNUG} onPress={review.undo} />
           )}
-        </Fill>
+        </View>
         <Text preset="small" color="muted">
-          {words.review.left(review.cards.length)}
+          {words.review.left(review.cards.reduce((sum, { products }) => sum + products.length, 0))}
         </Text>
-        <Fill style={{ alignItems: 'flex-end' }}>
-          <Button
-            preset="plain"
-            label={words.actions.skip}
-            onPress={() => review.skip(card, typed)}
-          />
-        </Fill>
-      </Row>
+        <Button
+          preset="plain"
+          label={words.actions.skip}
+          style={SNUG}
+          onPress={() => review.skip(card, typed)}
+        />
+      </Spread>
     </>
   );
   return (
@@ -80,12 +101,14 @@ function Dealt({ review, card }) {
       {card.question === 'sealed' && (
         <TextField
           label={words.fields.batchCode}
+          hint={words.review.orDate}
           value={code}
           maxLength={LIMITS.shortText}
           autoCapitalize="characters"
           onChangeText={setCode}
         />
       )}
+      <LeaveDialog guard={guard} />
     </FormPage>
   );
 }
@@ -93,11 +116,14 @@ function Dealt({ review, card }) {
 /** @param {Props & { onDone: () => void }} props */
 function Ending({ review: { steps, undo }, onDone }) {
   const { words } = useLocale();
-  const outcomes = groupBy(steps, ({ outcome }) => outcome);
-  const lines = [...outcomes].map(([outcome, those]) => {
-    const ids = new Set(those.flatMap(({ card }) => card.products.map(({ id }) => id)));
-    return words.home.tierCount(words.review.outcomes[outcome], ids.size);
-  });
+  // Each product counts once, by what was done with it last.
+  const lastOutcomes = new Map(
+    steps.flatMap(({ outcome, card }) => card.products.map(({ id }) => [id, outcome])),
+  );
+  const outcomes = groupBy(lastOutcomes.values(), (outcome) => outcome);
+  const lines = [...outcomes].map(([outcome, { length }]) =>
+    words.home.tierCount(words.review.outcomes[outcome], length),
+  );
   const footer = (
     <>
       <FooterToast />

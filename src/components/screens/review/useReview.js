@@ -4,7 +4,8 @@ import { useLocale } from '@/components/ui/useLocale';
 import { answerReview } from '@/services/products/keeping';
 import { markProducts } from '@/services/products/marking';
 import { useStore } from '@/services/state/store';
-import { reportFailure } from '@/services/state/toasts';
+import { reportFailure, showToast } from '@/services/state/toasts';
+import { message } from '@/utils/result';
 import { cardsFor, othersLike } from '@/utils/review/cards';
 
 /** @import { Announce } from '@/services/products/undoable' */
@@ -54,12 +55,22 @@ export function useReview() {
       answerReview(idsOf(card), given, { ...typed, announce }),
     );
 
+  /** @type {(card: Card, given: Answer) => Promise<void>} */
+  const answerOthers = (card, given) =>
+    take({ outcome: 'dated', card, answer: given }, async (announce) => {
+      const result = await answerReview(idsOf(card), given, { announce });
+      // The card in view may be of another type, and then nothing else shows that it was done.
+      if (result.ok && !card.products.includes(cards[0].products[0]))
+        showToast(message('savedMany', card.products.length));
+    });
+
   const alike = last?.answer ? othersLike(cards, last.card, last.answer, context) : [];
   return {
     cards,
     steps,
     context,
     answer,
+    answerOthers,
     /** The last answer, for the others of that type. */
     repeat:
       last?.answer && alike.length > 0

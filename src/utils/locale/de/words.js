@@ -274,6 +274,9 @@ export const words = {
       skipped: 'Übersprungen',
     },
     bought: (ago) => `Schätzen: ${ago} gekauft`,
+    whenBought: 'Beim Kauf',
+    orDate: 'Oder das Datum, falls eines auf der Packung steht.',
+    unkeep: 'Doch nicht mehr gut',
   },
   pace: {
     addToRotation: 'In die Rotation',
@@ -947,5 +950,8 @@ export const words = {
     rotationFull: (most) => `In die Rotation passen ${most} Produkte. Nimm erst eines heraus.`,
     usedBeforeOpened: 'Der Tag liegt vor dem Öffnungsdatum. Das kannst du unter Bearbeiten ändern.',
     cellAmount: 'Das ist keine Restmenge. Sie sieht so aus: 50 % oder ½.',
+    codeOfOtherMonth: 'Dieser Code ergibt einen anderen Monat als das Herstelldatum.',
+    unkept: (name) => `Wieder abgelaufen: ${name}`,
+    savedMany: (count) => `Gespeichert: ${products(count)}`,
   },
 };

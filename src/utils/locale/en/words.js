@@ -297,6 +297,9 @@ export const words = {
     },
     /** @type {(ago: string) => string} */
     bought: (ago) => `Estimate: bought ${ago}`,
+    whenBought: 'When I bought it',
+    orDate: 'Or the date, if the pack has one.',
+    unkeep: 'No longer good',
   },
 
   pace: {
@@ -1113,5 +1116,10 @@ export const words = {
     rotationFull: (most) => `The rotation holds ${most} products. Remove one first.`,
     usedBeforeOpened: 'That day is before its opened date, which you can change under Edit.',
     cellAmount: 'That is no amount left. It looks like 50% or ½.',
+    codeOfOtherMonth: 'This code gives another month than its made-on date.',
+    /** @type {(name: string) => string} */
+    unkept: (name) => `Expired again: ${name}`,
+    /** @type {(count: number) => string} */
+    savedMany: (count) => `Saved: ${products(count)}`,
   },
 };

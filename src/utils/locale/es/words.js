@@ -283,6 +283,9 @@ export const words = {
       skipped: 'Saltados',
     },
     bought: (ago) => `Estimar: comprado ${ago.toLowerCase()}`,
+    whenBought: 'Al comprarlo',
+    orDate: 'O la fecha, si el envase la tiene.',
+    unkeep: 'Ya no sirve',
   },
   pace: {
     addToRotation: 'Añadir a la rotación',
@@ -949,5 +952,8 @@ export const words = {
     rotationFull: (most) => `En la rotación caben ${most} productos. Quita uno antes.`,
     usedBeforeOpened: 'Ese día es anterior a su apertura, que puedes cambiar en Editar.',
     cellAmount: 'No es una cantidad restante. Se escribe como 50 % o ½.',
+    codeOfOtherMonth: 'Este código da un mes distinto al de su fabricación.',
+    unkept: (name) => `Caducado de nuevo: ${name}`,
+    savedMany: (count) => `Guardado: ${products(count)}`,
   },
 };

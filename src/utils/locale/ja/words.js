@@ -258,6 +258,9 @@ export const words = {
       skipped: 'スキップ',
     },
     bought: (ago) => `目安：${ago}に購入`,
+    whenBought: '買ったとき',
+    orDate: '期限の表示があれば、その日付でもかまいません。',
+    unkeep: 'やはり使えない',
   },
   pace: {
     addToRotation: 'ローテーションに追加',
@@ -889,5 +892,8 @@ export const words = {
     rotationFull: (most) => `ローテーションは${most}点までです。先に1点外してください。`,
     usedBeforeOpened: '開封日より前の日です。開封日は「編集」で変更できます。',
     cellAmount: '残量として読めません。50%や½のように書いてください。',
+    codeOfOtherMonth: 'この番号が示す月は、製造日と異なります。',
+    unkept: (name) => `期限切れに戻しました：${name}`,
+    savedMany: (count) => `保存しました：${products(count)}`,
   },
 };

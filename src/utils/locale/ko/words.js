@@ -256,6 +256,9 @@ export const words = {
       skipped: '건너뜀',
     },
     bought: (ago) => `추정: ${ago} 구매`,
+    whenBought: '샀을 때',
+    orDate: '포장에 날짜가 있으면 날짜를 써도 돼요.',
+    unkeep: '이제 못 써요',
   },
   pace: {
     addToRotation: '요즘 쓰는 제품에 추가',
@@ -884,5 +887,8 @@ export const words = {
     rotationFull: (most) => `요즘 쓰는 제품은 ${most}개까지예요. 먼저 하나를 빼 주세요.`,
     usedBeforeOpened: '개봉일보다 이른 날이에요. 개봉일은 편집에서 바꿀 수 있어요.',
     cellAmount: '남은 양으로 읽을 수 없어요. 50%나 ½처럼 써 주세요.',
+    codeOfOtherMonth: '이 번호가 가리키는 달이 제조일과 달라요.',
+    unkept: (name) => `다시 기한 지남: ${name}`,
+    savedMany: (count) => `저장됨: ${products(count)}`,
   },
 };

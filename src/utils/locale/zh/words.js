@@ -252,6 +252,9 @@ export const words = {
       skipped: '已跳过',
     },
     bought: (ago) => `估算：${ago}购买`,
+    whenBought: '买来就开封了',
+    orDate: '包装上有日期的话，也可以填日期。',
+    unkeep: '不能用了',
   },
   pace: {
     addToRotation: '加入轮用',
@@ -850,5 +853,8 @@ export const words = {
     rotationFull: (most) => `轮用最多${most}件，请先移出一件。`,
     usedBeforeOpened: '这一天早于开封日期，开封日期可在“编辑”中修改。',
     cellAmount: '这不是剩余量，请写成50%或½。',
+    codeOfOtherMonth: '此批号对应的月份与生产日期不符。',
+    unkept: (name) => `已恢复为过期：${name}`,
+    savedMany: (count) => `已保存：${products(count)}`,
   },
 };

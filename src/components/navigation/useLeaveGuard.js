@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
-import { guardUnload } from '@/components/navigation/platform';
+import { guardUnload } from './platform';
 
 /** @typedef {import('@react-navigation/native').NavigationAction} Action */
 
