@@ -11,3 +11,4 @@ export { ScanScreen } from '@/components/screens/scan/ScanScreen';
 export { LocationsScreen } from '@/components/screens/settings/LocationsScreen';
 export { SettingsScreen } from '@/components/screens/settings/SettingsScreen';
 export { UpcomingScreen } from '@/components/screens/settings/UpcomingScreen';
+export { SupplyScreen } from '@/components/screens/supply/SupplyScreen';

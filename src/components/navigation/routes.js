@@ -22,6 +22,7 @@ import { deferred } from './deferred';
  *   Figure: import('@/utils/insights/figures').Figure,
  *   Scan: Pick<FormParams, 'haulId' | 'currency'> | undefined,
  *   Review: undefined,
+ *   Supply: { type: string },
  *   Locations: undefined,
  *   Upcoming: undefined,
  *   Pro: undefined,
@@ -116,6 +117,11 @@ const ROUTES = {
     placesToasts: true,
     title: (words) => words.review.title,
     screen: later('ReviewScreen'),
+  },
+  Supply: {
+    path: 'supply/:type',
+    title: (words) => words.supply.title,
+    screen: later('SupplyScreen'),
   },
   Photo: {
     path: 'photo/:id/:field',

@@ -1,7 +1,7 @@
 import { searchProducts } from '@/utils/matching/search';
 import { leftAtExpiry } from '@/utils/pace/forecast';
 import { tiersOn } from '@/utils/product/expiry';
-import { typesWith } from '@/utils/product/naming';
+import { proposalFor, typesWith } from '@/utils/product/naming';
 import { isActive } from '@/utils/product/states';
 import { familyOf } from '@/utils/product/swatches';
 import { isOfType } from '@/utils/product/types';
@@ -75,4 +75,18 @@ export function filterProducts(products, query, today, words) {
     firstByType: byType.find(passes),
     isExact,
   };
+}
+
+/**
+ * The type that the user is looking for: that of the filter, of the search's words, or of all that it finds.
+ * @type {(query: Query, shown: Product[], words: import('@/utils/locale/en/words').Words) => import('@/utils/product/types').Type | null}
+ */
+export function typeSought({ type, search }, shown, words) {
+  if (type || !search.trim()) return type;
+  const typeOf = typesWith(words);
+  const first = shown[0] ? typeOf(shown[0]) : null;
+  return (
+    proposalFor(search, words).type ??
+    (shown.every((product) => typeOf(product) === first) ? first : null)
+  );
 }

@@ -1,5 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 
+import { SupplyNote } from '@/components/product/SupplyNote';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
@@ -8,6 +9,7 @@ import { Strip } from '@/components/ui/Strip';
 import { useLocale } from '@/components/ui/useLocale';
 import { plusMonths } from '@/utils/calendar/days';
 import { expiryOf } from '@/utils/product/expiry';
+import { knownType } from '@/utils/product/types';
 import { CodeChoices, StoredCodeChoices } from './CodeChoices';
 import { DateField } from './DateField';
 import { FilledFrom } from './FilledFrom';
@@ -29,6 +31,7 @@ export function QuickFields({ form }) {
   const noDate = isUndated && !draft.hasNoDate && (
     <Button preset="plain" label={words.form.noDate} onPress={() => change({ hasNoDate: true })} />
   );
+  const type = knownType(draft.type);
   const isSealed = draft.state === 'unopened';
   const hasNoDate = isUndated && draft.hasNoDate;
   const { typedCode, errors, values } = reading;
@@ -42,6 +45,7 @@ export function QuickFields({ form }) {
       <NameFields form={form} />
       <FilledFrom form={form} />
       <KindFields form={form} />
+      {!saved && type && <SupplyNote type={type} />}
       <DateField
         form={form}
         field="shelfLifeDate"

@@ -14,6 +14,7 @@ import { fieldsFor, isActive, STATUSES } from '@/utils/product/states';
 import { CATEGORIES, STATES } from '@/utils/records/schema';
 import { CountBars } from './CountBars';
 import { FigureRow } from './FigureLink';
+import { Supplies } from './Supplies';
 
 /** @typedef {{ ledger: import('@/utils/insights/ledger').Ledger }} OverviewProps */
 
@@ -56,6 +57,7 @@ export const Overview = memo(
     const { words } = useLocale();
     return (
       <>
+        <Supplies />
         <CountBars
           title={words.insights.measures.owned}
           ledger={ledger}

@@ -3,9 +3,12 @@ import { useCallback, useDeferredValue, useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useOpenProduct } from '@/components/product/hooks';
+import { SupplyNote } from '@/components/product/SupplyNote';
 import { Fill } from '@/components/ui/layout';
 import { renderListScroll } from '@/components/ui/listScroll';
+import { useLocale } from '@/components/ui/useLocale';
 import { space } from '@/styles/tokens';
+import { typeSought } from '@/utils/inventory/query';
 import { ResultBar } from './ResultBar';
 import { AllFinished, MoreMatches, NoMatches, SameType } from './ResultNotes';
 import { SwipeRow } from './SwipeRow';
@@ -21,14 +24,17 @@ const DRAW_AHEAD = 200;
 const SCREENFUL = 8;
 // All at once. Two rows at a time would lay the screen out four times.
 const FIRST_PASS = { initialDrawBatchSize: SCREENFUL };
+const ABOVE = { marginHorizontal: space.lg, marginTop: space.xs };
 const CONTENT = { paddingBottom: space.sm };
 // A row that moves after a swipe must not take the list with it.
 const STAY_PUT = { disabled: true };
 
 /** The products that match. Rows are recycled, so that scrolling sets up no new gestures. */
 export function ProductList() {
+  const { words } = useLocale();
   const results = useResults();
   const { query, shown, among, hidden, uncoloured, firstByType } = results;
+  const type = typeSought(query, shown, words);
 
   // The list works out a place for every row that it is given, before it shows any.
   const isFirstFrame = useDeferredValue(false, true);
@@ -53,6 +59,7 @@ export function ProductList() {
 
   return (
     <Fill onStartShouldSetResponderCapture={noteTouch}>
+      {type && <SupplyNote type={type} style={ABOVE} />}
       <ResultBar results={results} />
       <FlashList
         ref={list}

@@ -318,6 +318,23 @@ export const words = {
     quarter: '¼',
     little: 'Fast leer',
   },
+  supply: {
+    title: 'Vorrat',
+    sentence: (type, each, span, atRisk) =>
+      `${type}: Du leerst etwa alle ${each} eine Packung und hast Vorrat für rund ${span}${atRisk ? `, doch ${atRisk} ${atRisk === 1 ? 'könnte' : 'könnten'} vorher ablaufen` : ''}.`,
+    noneLeft: (type, each) =>
+      `${type}: Du leerst etwa alle ${each} eine Packung und hast keine haltbare mehr.`,
+    about: (span) => `etwa ${span}`,
+    none: 'Nichts mehr da',
+    every: (span) => `Eine Packung alle ${span}`,
+    someAtRisk: (count) => `${count} ${count === 1 ? 'könnte' : 'könnten'} vorher ablaufen`,
+    atRisk: 'Könnte ablaufen, bevor es leer ist',
+    inTurn: 'Der Reihe nach',
+    counting: 'Ungeöffnetes zählt als voll, Geöffnetes mit seiner Restmenge oder sonst zur Hälfte.',
+    empties: 'Im letzten Jahr aufgebraucht',
+    noPaceTitle: 'Noch kein Tempo',
+    noPace: 'Dafür braucht es zwei einer Art, die du binnen eines Jahres aufgebraucht hast.',
+  },
   reminders: {
     offTitle: 'Erinnerungen aus',
     off: 'Erlaube Mitteilungen, damit du vor dem Ablauf Bescheid weißt.',

@@ -363,6 +363,30 @@ export const words = {
     little: 'Almost gone',
   },
 
+  supply: {
+    title: 'Supply',
+    /** @type {(type: string, each: string, span: string, atRisk: number) => string} */
+    sentence: (type, each, span, atRisk) =>
+      `${type}: you finish one about every ${each}, and have enough for about ${span}${atRisk ? `, but ${atRisk} may expire first` : ''}.`,
+    /** @type {(type: string, each: string) => string} */
+    noneLeft: (type, each) =>
+      `${type}: you finish one about every ${each}, and have none left that is in date.`,
+    /** @type {(span: string) => string} */
+    about: (span) => `about ${span}`,
+    none: 'None left',
+    /** @type {(span: string) => string} */
+    every: (span) => `One every ${span}`,
+    /** @type {(count: number) => string} */
+    someAtRisk: (count) => `${count} may expire first`,
+    atRisk: 'May expire before you finish it',
+    inTurn: 'One after another',
+    counting:
+      'A sealed one counts as full. An open one counts as its amount left, or else as half.',
+    empties: 'Used up in the past year',
+    noPaceTitle: 'No pace yet',
+    noPace: 'It takes two of a type, used up within a year.',
+  },
+
   reminders: {
     offTitle: 'Reminders off',
     off: 'Allow notifications to hear before something expires.',

@@ -328,6 +328,24 @@ export const words = {
     quarter: '¼',
     little: 'Casi vacío',
   },
+  supply: {
+    title: 'Reservas',
+    sentence: (type, each, span, atRisk) =>
+      `${type}: terminas una unidad cada ${each} y tienes para cerca de ${span}${atRisk ? `, pero ${atRisk} ${atRisk === 1 ? 'puede' : 'pueden'} caducar antes` : ''}.`,
+    noneLeft: (type, each) =>
+      `${type}: terminas una unidad cada ${each} y no te queda ninguna sin caducar.`,
+    about: (span) => `cerca de ${span}`,
+    none: 'No queda',
+    every: (span) => `Una unidad cada ${span}`,
+    someAtRisk: (count) => `${count} ${count === 1 ? 'puede' : 'pueden'} caducar antes`,
+    atRisk: 'Puede caducar antes de terminarlo',
+    inTurn: 'Uno tras otro',
+    counting:
+      'Uno sin abrir cuenta como lleno. Uno abierto, por lo que le queda o, si no consta, como medio.',
+    empties: 'Terminados en el último año',
+    noPaceTitle: 'Aún no hay ritmo',
+    noPace: 'Hacen falta dos del mismo tipo, terminados en un año.',
+  },
   reminders: {
     offTitle: 'Avisos desactivados',
     off: 'Permite las notificaciones para enterarte antes de que algo caduque.',

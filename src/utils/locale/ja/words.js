@@ -301,6 +301,23 @@ export const words = {
     quarter: '¼',
     little: '残りわずか',
   },
+  supply: {
+    title: 'ストック',
+    sentence: (type, each, span, atRisk) =>
+      `${type}：約${each}で1点使い切るペースで、ストックは約${span}分です。${atRisk ? `${atRisk}点は先に期限が来るかもしれません。` : ''}`,
+    noneLeft: (type, each) =>
+      `${type}：約${each}で1点使い切るペースで、期限内のストックはありません。`,
+    about: (span) => `約${span}分`,
+    none: '残りなし',
+    every: (span) => `${span}で1点`,
+    someAtRisk: (count) => `${count}点は先に期限切れのおそれ`,
+    atRisk: '使い切る前に期限が来るかも',
+    inTurn: '使う順番',
+    counting: '未開封は1点、開封済みは残量（記録がなければ半分）として数えます。',
+    empties: 'この1年で使い切ったもの',
+    noPaceTitle: 'ペースはまだ分かりません',
+    noPace: '1年以内に同じ種類を2点使い切ると表示されます。',
+  },
   reminders: {
     offTitle: 'お知らせはオフです',
     off: '通知を許可すると、期限の前にお知らせします。',

@@ -299,6 +299,22 @@ export const words = {
     quarter: '¼',
     little: '거의 없음',
   },
+  supply: {
+    title: '남은 분량',
+    sentence: (type, each, span, atRisk) =>
+      `${type}: 약 ${each}마다 하나씩 다 쓰고, 약 ${span} 쓸 분량이 있어요.${atRisk ? ` ${atRisk}개는 기한이 먼저 지날 수 있어요.` : ''}`,
+    noneLeft: (type, each) => `${type}: 약 ${each}마다 하나씩 다 쓰고, 기한이 남은 제품은 없어요.`,
+    about: (span) => `약 ${span}`,
+    none: '없음',
+    every: (span) => `${span}마다 하나`,
+    someAtRisk: (count) => `${count}개는 기한이 먼저 지날 수 있음`,
+    atRisk: '다 쓰기 전에 기한이 지날 수 있음',
+    inTurn: '쓰는 순서',
+    counting: '미개봉은 하나로, 개봉한 제품은 남은 양으로(기록이 없으면 절반으로) 계산해요.',
+    empties: '지난 1년간 다 쓴 제품',
+    noPaceTitle: '아직 속도를 몰라요',
+    noPace: '1년 안에 같은 종류를 두 개 다 쓰면 보여요.',
+  },
   reminders: {
     offTitle: '알림 꺼짐',
     off: '알림을 허용하면 만료 전에 알려 드려요.',

@@ -295,6 +295,22 @@ export const words = {
     quarter: '¼',
     little: '快用完',
   },
+  supply: {
+    title: '存量',
+    sentence: (type, each, span, atRisk) =>
+      `${type}：你大约每${each}用完一件，现有的够用约${span}${atRisk ? `，其中${atRisk}件可能先过期` : ''}。`,
+    noneLeft: (type, each) => `${type}：你大约每${each}用完一件，现在没有未过期的了。`,
+    about: (span) => `约${span}`,
+    none: '没有了',
+    every: (span) => `每${span}一件`,
+    someAtRisk: (count) => `${count}件可能先过期`,
+    atRisk: '可能还没用完就过期',
+    inTurn: '依次使用',
+    counting: '未开封的按一整件算；已开封的按剩余量算，没有记录则按一半算。',
+    empties: '过去一年用完的',
+    noPaceTitle: '还算不出速度',
+    noPace: '需要一年内用完两件同类产品。',
+  },
   reminders: {
     offTitle: '提醒已关闭',
     off: '允许通知，才能在到期前收到提醒。',
