@@ -68,6 +68,7 @@ const SAMPLES = {
     photoPath: '1-a.jpg',
     amountLeft: 0.25,
     amountDate: '2026-11-15',
+    rebuy: false,
     inRotation: true,
     uses: { '2026-11': [0, 1, 2] },
     isImported: true,

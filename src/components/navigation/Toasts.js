@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 
+import { Rebuy } from '@/components/product/Rebuy';
 import { Toast } from '@/components/ui/Toast';
 import { useLocale } from '@/components/ui/useLocale';
 import { dismissToast, useToast } from '@/services/state/toasts';
@@ -19,7 +20,7 @@ export function FooterToast() {
   const { words, format } = useLocale();
   const toast = useShownToast();
   if (!toast) return null;
-  const { id, message, offer, ...rest } = toast;
+  const { id, message, offer, endedId, ...rest } = toast;
   return (
     <Toast
       key={id}
@@ -27,7 +28,9 @@ export function FooterToast() {
       text={format.message(message)}
       offer={offer && { label: words.actions[offer.action], onPress: offer.onPress }}
       onDismiss={dismissToast}
-    />
+    >
+      {endedId && <Rebuy id={endedId} color="onInverse" />}
+    </Toast>
   );
 }
 

@@ -1,4 +1,5 @@
 // These load together, after Home. Apart, whatever two of them share would load before it.
+export { AddScreen } from '@/components/screens/add/AddScreen';
 export { FormScreen } from '@/components/screens/form/FormScreen';
 export { ImportScreen } from '@/components/screens/import/ImportScreen';
 export { FigureScreen } from '@/components/screens/insights/FigureScreen';

@@ -4,7 +4,6 @@ import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings-2';
 
-import { AddScreen } from '@/components/screens/add/AddScreen';
 import { HomeScreen } from '@/components/screens/home/HomeScreen';
 import { deferred } from './deferred';
 
@@ -86,7 +85,12 @@ const ROUTES = {
     title: (words) => words.tabs.Inventory,
     screen: later('InventoryScreen'),
   },
-  Add: { path: 'add', glyph: CirclePlus, title: (words) => words.tabs.Add, screen: AddScreen },
+  Add: {
+    path: 'add',
+    glyph: CirclePlus,
+    title: (words) => words.tabs.Add,
+    screen: later('AddScreen'),
+  },
   Scan: {
     path: 'scan',
     title: (words) => words.actions.scan,

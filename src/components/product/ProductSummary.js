@@ -69,6 +69,7 @@ export function ProductSummary({ product, aside, note, location: given }) {
             {words.pace.leftThen(percentLeft)}
           </Text>
         )}
+        {product.rebuy === false && <Text preset="small">{words.rebuy.no}</Text>}
         {note ? <Text preset="small">{note}</Text> : null}
       </View>
       {typeof aside === 'string' ? <Text preset="label">{aside}</Text> : aside}

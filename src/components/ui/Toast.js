@@ -31,6 +31,11 @@ const Said = styled(Row)`
   padding: ${space.md}px 0;
 `;
 
+const Below = styled(View)`
+  width: 100%;
+  padding: 0 ${space.md}px ${space.sm}px 0;
+`;
+
 const Words = styled(Text)`
   flex: 1;
 `;
@@ -43,10 +48,10 @@ const IN_FLOW = /** @type {const} */ ({ position: 'relative' });
  * given, so each toast gets an instance of its own.
  * @param {{
  *   text: string, isSuccess?: boolean, offer?: { label: string, onPress: () => void },
- *   onUndo?: () => void, onDismiss: () => void,
+ *   onUndo?: () => void, onDismiss: () => void, children?: import('react').ReactNode,
  * }} props
  */
-export function Toast({ text, isSuccess, offer, onUndo, onDismiss }) {
+export function Toast({ text, isSuccess, offer, onUndo, onDismiss, children }) {
   const { words } = useLocale();
   const slideIn = useRef(/** @type {((data: { interval: number }) => unknown) | null} */ (null));
 
@@ -82,6 +87,7 @@ export function Toast({ text, isSuccess, offer, onUndo, onDismiss }) {
               onPress={onDismiss}
             />
           </Row>
+          {children ? <Below>{children}</Below> : null}
         </Bubble>
       </DropdownAlert>
     </Window>

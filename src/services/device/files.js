@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 /** @type {Record<string, import('expo-sharing').SharingOptions>} */
 const BY_EXTENSION = {
@@ -43,4 +44,10 @@ export async function share(name, produce) {
     handle.close();
   }
   await shareAsync(file.uri, BY_EXTENSION[name.slice(name.lastIndexOf('.') + 1)]);
+}
+
+/** @type {(message: string) => Promise<'offered' | 'copied'>} */
+export async function shareText(message) {
+  await Share.share({ message });
+  return 'offered';
 }

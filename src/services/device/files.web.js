@@ -26,3 +26,13 @@ export async function share(name, produce) {
   sharedUrl = URL.createObjectURL(new Blob(pieces, { type: 'application/octet-stream' }));
   download(sharedUrl, name);
 }
+
+/** @type {typeof Phone.shareText} */
+export async function shareText(text) {
+  if (!navigator.share) return navigator.clipboard.writeText(text).then(() => 'copied');
+  await navigator.share({ text }).catch((cause) => {
+    // Closing the sheet is no failure.
+    if (cause.name !== 'AbortError') throw cause;
+  });
+  return 'offered';
+}

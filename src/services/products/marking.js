@@ -22,7 +22,7 @@ const saidOf = (mark) => (changed) =>
 /**
  * @param {string[]} ids
  * @param {Mark} mark
- * @param {{ offer?: Offer, announce?: import('./undoable').Announce }} [more] `offer` is what the user may want to do next.
+ * @param {{ offer?: Offer, endedId?: string, announce?: import('./undoable').Announce }} [more] `offer` is what the user may want to do next.
  */
 export const markProducts = (ids, mark, more) =>
   changeWithUndo(ids, {
@@ -61,8 +61,8 @@ export const putProductsBack = (ids) =>
     said: (changed) => message('putBack', changed.length),
   });
 
-/** @type {(id: string, mark: Mark, offer?: Offer) => ReturnType<typeof markProducts>} */
-export const markProduct = (id, mark, offer) => markProducts([id], mark, { offer });
+/** @type {(id: string, mark: Mark, more?: Parameters<typeof markProducts>[2]) => ReturnType<typeof markProducts>} */
+export const markProduct = (id, mark, more) => markProducts([id], mark, more);
 
 /**
  * @param {string[]} ids

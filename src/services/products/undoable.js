@@ -50,12 +50,12 @@ async function changeEach(updates, needed = []) {
  * @param {{
  *   update: Update, back: (before: Product) => Update, said: (changed: Product[]) => Message,
  *   along?: { ids: string[], update: Update, back: (before: Product) => Update },
- *   needed?: Change[], isSuccess?: boolean, offer?: Offer, announce?: Announce,
+ *   needed?: Change[], isSuccess?: boolean, offer?: Offer, endedId?: string, announce?: Announce,
  * }} how `along` is what else changes with them, and goes unsaid.
  */
 export async function changeWithUndo(
   ids,
-  { update, back, said, along, needed, isSuccess, offer, announce = showUndo },
+  { update, back, said, along, needed, announce = showUndo, ...toast },
 ) {
   const wasShared = watchSharing();
   /** @param {string} id */
@@ -88,7 +88,7 @@ export async function changeWithUndo(
       ? undoing.refusals[0]
       : fail('partlyUndone', undoing.refusals.length);
   }
-  announce(said(changed), undo, { isSuccess, offer });
+  announce(said(changed), undo, toast);
   return ok(null);
 }
 

@@ -11,6 +11,7 @@ import { create } from 'zustand';
  * @property {() => void} [onUndo]
  * @property {boolean} [isSuccess]
  * @property {Offer} [offer]
+ * @property {string} [endedId] The product that has just ended, about which it asks "Buy it again?".
  * @property {string} [productId] What it is about, so that it stays off another product's page.
  * @property {() => void} [onExpire] It has gone, and its Undo was not tapped.
  */
@@ -70,7 +71,7 @@ export const reportFailure = (result) => {
   return result;
 };
 
-/** @type {(message: Message, undo: () => Promise<Result<unknown>>, more?: Pick<Toast, 'isSuccess' | 'offer' | 'onExpire'> & { isLong?: boolean }) => void} */
+/** @type {(message: Message, undo: () => Promise<Result<unknown>>, more?: Pick<Toast, 'isSuccess' | 'offer' | 'endedId' | 'onExpire'> & { isLong?: boolean }) => void} */
 export function showUndo(message, undo, { isLong, ...more } = {}) {
   const onUndo = async () => {
     replaceToast(null);

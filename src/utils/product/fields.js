@@ -125,6 +125,7 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
 
   amountLeft: {},
   amountDate: { cell: 'day' },
+  rebuy: { cell: 'tick' },
   inRotation: { cell: 'tick' },
 
   // A new one is named here. Those that the user has are chosen in the quick part.

@@ -108,6 +108,7 @@ export const ProductSchema = loose({
   photoPath: optionalText,
   amountLeft: orAbsent(v.number().assert((share) => share > 0 && share <= 1)),
   amountDate: orAbsent(textThat(isDay)),
+  rebuy: orAbsent(v.boolean()),
   inRotation: orAbsent(v.boolean()),
   uses: v.record(v.array(wholeNumber(0, Number.MAX_SAFE_INTEGER))).optional(),
   isImported: orAbsent(v.boolean()),

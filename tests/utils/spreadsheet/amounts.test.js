@@ -28,3 +28,15 @@ test('an amount is of the day of the import, means open, and is kept as written 
     { state: 'usedUp' },
   ]);
 });
+
+test.each(['Repurchase?', 'Would buy again', '回购'])(
+  '%s is the answer to Buy it again?',
+  async (heading) => {
+    const { products } = await read(heading, 'Y', 'no', 'Maybe');
+    expect(products.map(({ rebuy, notes }) => rebuy ?? notes)).toEqual([
+      true,
+      false,
+      `${heading}: Maybe`,
+    ]);
+  },
+);

@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useMemo } from 'react';
 
 import { Shelf } from '@/components/product/Shelf';
 import { Banner } from '@/components/ui/Banner';
@@ -9,10 +10,15 @@ import { Card, Stack } from '@/components/ui/layout';
 import { Page, PageTitle } from '@/components/ui/Page';
 import { Tappable } from '@/components/ui/Tappable';
 import { useLocale } from '@/components/ui/useLocale';
+import { useStore } from '@/services/state/store';
+import { toBuy } from '@/utils/matching/rebuying';
+import { ToBuy } from './ToBuy';
 
 /** @param {import('@/components/navigation/routes').TabProps<'Add'>} props */
 export function AddScreen({ navigation }) {
   const { words } = useLocale();
+  const products = useStore((state) => state.products);
+  const wishes = useMemo(() => toBuy(products, words), [products, words]);
   const ways = /** @type {const} */ ([
     { screen: 'Scan', glyph: ScanBarcode, title: words.actions.scan, message: words.add.scan },
     {
@@ -25,7 +31,7 @@ export function AddScreen({ navigation }) {
   return (
     <Page>
       <PageTitle title={words.add.title} />
-      <Shelf />
+      {wishes.length === 0 && <Shelf />}
       <Stack gap="md">
         {ways.map(({ screen, ...way }) => (
           <Tappable
@@ -40,6 +46,7 @@ export function AddScreen({ navigation }) {
           </Tappable>
         ))}
       </Stack>
+      {wishes.length > 0 && <ToBuy wishes={wishes} />}
       <Banner glyph={Info} tone="neutral" title={words.add.paoTitle} message={words.add.pao} />
     </Page>
   );

@@ -18,6 +18,7 @@ import { LocationField } from './LocationField';
 import { MadeOnChoices } from './MadeOnChoices';
 import { NameFields } from './NameFields';
 import { PeriodField } from './PeriodField';
+import { Refused } from './Refused';
 import { StatusFields } from './StatusFields';
 
 const MONTHS_AGO = [1, 3, 6, 12];
@@ -45,6 +46,14 @@ export function QuickFields({ form }) {
       <NameFields form={form} />
       <FilledFrom form={form} />
       <KindFields form={form} />
+      {!saved && (
+        <Refused
+          name={values.name}
+          brand={values.brand}
+          shade={values.shade}
+          barcode={values.barcode}
+        />
+      )}
       {!saved && type && <SupplyNote type={type} />}
       <DateField
         form={form}

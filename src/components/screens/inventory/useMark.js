@@ -20,19 +20,17 @@ export function useMark() {
       if (isActive(fieldsFor(mark))) return markProduct(product.id, mark);
       const { products, today } = useStore.getState();
       const next = nextToOpen(products, product, today, words);
-      if (next) {
-        const onPress = () => openInPlaceOf(next.id, product);
-        return markProduct(product.id, mark, { action: 'openNext', onPress });
-      }
       function buyAgain() {
         dismissToast();
         navigate('Form', { againId: product.id });
       }
-      return markProduct(
-        product.id,
-        mark,
-        mark === 'usedUp' ? { action: 'buyAgain', onPress: buyAgain } : undefined,
-      );
+      /** @type {import('@/services/state/toasts').Offer | undefined} */
+      const offer = next
+        ? { action: 'openNext', onPress: () => openInPlaceOf(next.id, product) }
+        : mark === 'usedUp'
+          ? { action: 'buyAgain', onPress: buyAgain }
+          : undefined;
+      return markProduct(product.id, mark, { offer, endedId: product.id });
     },
     [navigate, words],
   );

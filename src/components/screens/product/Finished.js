@@ -5,6 +5,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useMemo } from 'react';
 import { styled } from 'styled-components/native';
 
+import { Rebuy } from '@/components/product/Rebuy';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Card, Fill, Row, Stack, Wrap } from '@/components/ui/layout';
@@ -13,7 +14,11 @@ import { useLocale } from '@/components/ui/useLocale';
 import { openInPlaceOf } from '@/services/products/marking';
 import { useStore } from '@/services/state/store';
 import { color } from '@/styles/themes';
+import { dotted } from '@/utils/locale/display';
 import { nextToOpen } from '@/utils/matching/relatives';
+import { daysLasted } from '@/utils/pace/empties';
+import { costPerUse, daysUsed } from '@/utils/pace/uses';
+import { roughly } from '@/utils/pace/wording';
 
 /** @typedef {{ product: import('@/utils/records/schema').Product }} Props */
 
@@ -55,7 +60,17 @@ function OpenNext({ product, nextId }) {
 
 /** @param {Props & { next: Props['product'] | undefined }} props */
 function UsedUp({ product, next }) {
-  const { words } = useLocale();
+  const { words, format } = useLocale();
+  const [days, cost, { length: uses }] = [
+    daysLasted(product),
+    costPerUse(product),
+    daysUsed(product),
+  ];
+  const record = dotted(
+    days ? words.pace.lasted(roughly(days, words)) : null,
+    uses > 0 && words.pace.uses(uses),
+    cost && words.pace.perUse(format.money(cost)),
+  );
   return (
     <Success gap="md">
       <Row gap="md">
@@ -67,6 +82,8 @@ function UsedUp({ product, next }) {
           <Text preset="small">{next ? words.detail.hasBackup : words.detail.usedUp}</Text>
         </Fill>
       </Row>
+      {record ? <Text preset="label">{record}</Text> : null}
+      <Rebuy id={product.id} />
       <Wrap gap="sm">
         {next && <OpenNext product={product} nextId={next.id} />}
         <BuyAgain product={product} preset={next ? 'secondary' : 'primary'} />
@@ -92,7 +109,10 @@ export function Finished({ product }) {
       {product.state === 'usedUp' ? (
         <UsedUp product={product} next={next} />
       ) : (
-        next && <OpenNext product={product} nextId={next.id} />
+        <Card gap="md">
+          <Rebuy id={product.id} />
+          {next && <OpenNext product={product} nextId={next.id} />}
+        </Card>
       )}
       <Text preset="small" color="muted" align="center">
         {words.detail.finished}

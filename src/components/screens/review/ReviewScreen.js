@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { LeaveDialog } from '@/components/navigation/LeaveDialog';
 import { FooterToast } from '@/components/navigation/Toasts';
 import { useLeaveGuard } from '@/components/navigation/useLeaveGuard';
+import { Rebuy } from '@/components/product/Rebuy';
 import { Shelf } from '@/components/product/Shelf';
 import { Button } from '@/components/ui/Button';
 import { FormPage } from '@/components/ui/FormPage';
@@ -15,7 +16,7 @@ import { useLocale } from '@/components/ui/useLocale';
 import { size, space } from '@/styles/tokens';
 import { LIMITS } from '@/utils/limits';
 import { groupBy } from '@/utils/lists';
-import { dotted, shadedName } from '@/utils/locale/display';
+import { dotted, fullName, shadedName } from '@/utils/locale/display';
 import { codeIn } from '@/utils/product/batchCodes';
 import { typesWith } from '@/utils/product/naming';
 import { answersFor } from '@/utils/review/cards';
@@ -55,6 +56,14 @@ function Repeat({ review: { repeat, answerOthers } }) {
   );
 }
 
+/** @param {Props} props */
+function LastEnded({ review: { steps } }) {
+  const last = steps[steps.length - 1];
+  if (last?.outcome !== 'usedUp' && last?.outcome !== 'discarded') return null;
+  const [product] = last.card.products;
+  return <Rebuy id={product.id} about={fullName(product)} />;
+}
+
 /** @param {Props & { card: import('@/utils/review/cards').Card }} props */
 function Dealt({ review, card }) {
   const { words } = useLocale();
@@ -69,6 +78,7 @@ function Dealt({ review, card }) {
   const footer = (
     <>
       <FooterToast />
+      <LastEnded review={review} />
       <Repeat review={review} />
       <Answers
         isExpired={card.question === 'expired'}
@@ -114,7 +124,8 @@ function Dealt({ review, card }) {
 }
 
 /** @param {Props & { onDone: () => void }} props */
-function Ending({ review: { steps, undo }, onDone }) {
+function Ending({ review, onDone }) {
+  const { steps, undo } = review;
   const { words } = useLocale();
   // Each product counts once, by what was done with it last.
   const lastOutcomes = new Map(
@@ -127,6 +138,7 @@ function Ending({ review: { steps, undo }, onDone }) {
   const footer = (
     <>
       <FooterToast />
+      <LastEnded review={review} />
       <Button label={words.actions.done} onPress={onDone} />
       {steps.length > 0 && <Button preset="plain" label={words.actions.undo} onPress={undo} />}
     </>

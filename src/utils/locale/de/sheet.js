@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    rebuy: 'nachkaufen, nachkauf, wieder kaufen',
     amountLeft: 'rest, füllstand, übrig',
     sealed: 'ungeöffnet',
     spares: 'vorrat',

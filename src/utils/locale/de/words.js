@@ -178,6 +178,7 @@ export const words = {
     inRotation: 'In Rotation',
     amountLeft: 'Restmenge',
     amountDate: 'Restmenge notiert am',
+    rebuy: 'Nochmal kaufen?',
   },
   actions: {
     scan: 'Scannen',
@@ -310,6 +311,7 @@ export const words = {
     byType: (count, span) => `Nach ${count} aufgebrauchten dieser Art: je etwa ${span}.`,
     howMuch: 'Wie viel ist noch da?',
     notInTime: 'Nicht rechtzeitig leer',
+    lasted: (span) => `Es hielt ${span}`,
   },
   amounts: {
     full: 'Voll',
@@ -334,6 +336,14 @@ export const words = {
     empties: 'Im letzten Jahr aufgebraucht',
     noPaceTitle: 'Noch kein Tempo',
     noPace: 'Dafür braucht es zwei einer Art, die du binnen eines Jahres aufgebraucht hast.',
+  },
+  rebuy: {
+    toBuy: 'Einkaufsliste',
+    share: 'Liste teilen',
+    takeOff: (name) => `Von der Liste nehmen: ${name}`,
+    yes: 'Gerne wieder',
+    no: 'Nicht nochmal',
+    saidNo: 'Das wolltest du nicht nochmal kaufen',
   },
   reminders: {
     offTitle: 'Erinnerungen aus',
@@ -970,5 +980,8 @@ export const words = {
     codeOfOtherMonth: 'Dieser Code ergibt einen anderen Monat als das Herstelldatum.',
     unkept: (name) => `Wieder abgelaufen: ${name}`,
     savedMany: (count) => `Gespeichert: ${products(count)}`,
+    offTheList: (name) => `Von der Liste genommen: ${name}`,
+    listCopied: 'Die Liste ist kopiert.',
+    notShared: 'Das Teilen hat nicht geklappt. Versuch es nochmal.',
   },
 };

@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    rebuy: 'repurchase, rebuy, buy again, would repurchase, will repurchase, would buy again',
     amountLeft:
       'left, remaining, percent left, amount remaining, percent remaining, how much left, level, fill level',
     sealed: 'sealed, unopened',

@@ -185,6 +185,7 @@ export const words = {
     inRotation: 'In rotation',
     amountLeft: 'Amount left',
     amountDate: 'Amount noted on',
+    rebuy: 'Buy it again?',
   },
 
   actions: {
@@ -353,6 +354,8 @@ export const words = {
     byType: (count, span) => `Going by ${count} of its type that you used up: about ${span} each.`,
     howMuch: 'How much is left?',
     notInTime: 'Won’t finish in time',
+    /** @type {(span: string) => string} */
+    lasted: (span) => `It lasted ${span}`,
   },
 
   amounts: {
@@ -385,6 +388,16 @@ export const words = {
     empties: 'Used up in the past year',
     noPaceTitle: 'No pace yet',
     noPace: 'It takes two of a type, used up within a year.',
+  },
+
+  rebuy: {
+    toBuy: 'To buy',
+    share: 'Share list',
+    /** @type {(name: string) => string} */
+    takeOff: (name) => `Take off the list: ${name}`,
+    yes: 'Would buy again',
+    no: 'Wouldn’t buy again',
+    saidNo: 'You said you wouldn’t buy it again',
   },
 
   reminders: {
@@ -1145,5 +1158,9 @@ export const words = {
     unkept: (name) => `Expired again: ${name}`,
     /** @type {(count: number) => string} */
     savedMany: (count) => `Saved: ${products(count)}`,
+    /** @type {(name: string) => string} */
+    offTheList: (name) => `Off the list: ${name}`,
+    listCopied: 'The list is copied. Paste it where you like.',
+    notShared: 'That could not be shared. Try again.',
   },
 };

@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    rebuy: 'recomprar, recompra, repetir',
     amountLeft: 'restante, queda',
     sealed: 'sin abrir, precintado',
     spares: 'repuestos',

@@ -184,6 +184,7 @@ export const words = {
     inRotation: 'En rotación',
     amountLeft: 'Cantidad restante',
     amountDate: 'Cantidad anotada el',
+    rebuy: '¿Lo comprarías otra vez?',
   },
   actions: {
     scan: 'Escanear',
@@ -320,6 +321,7 @@ export const words = {
       `Según ${count} del mismo tipo que terminaste: ${span} cada uno, más o menos.`,
     howMuch: '¿Cuánto queda?',
     notInTime: 'No se acabará a tiempo',
+    lasted: (span) => `Te duró ${span}`,
   },
   amounts: {
     full: 'Lleno',
@@ -345,6 +347,14 @@ export const words = {
     empties: 'Terminados en el último año',
     noPaceTitle: 'Aún no hay ritmo',
     noPace: 'Hacen falta dos del mismo tipo, terminados en un año.',
+  },
+  rebuy: {
+    toBuy: 'Por comprar',
+    share: 'Compartir lista',
+    takeOff: (name) => `Quitar de la lista: ${name}`,
+    yes: 'Lo repetirías',
+    no: 'No lo repetirías',
+    saidNo: 'Dijiste que no lo comprarías otra vez',
   },
   reminders: {
     offTitle: 'Avisos desactivados',
@@ -973,5 +983,8 @@ export const words = {
     codeOfOtherMonth: 'Este código da un mes distinto al de su fabricación.',
     unkept: (name) => `Caducado de nuevo: ${name}`,
     savedMany: (count) => `Guardado: ${products(count)}`,
+    offTheList: (name) => `Quitado de la lista: ${name}`,
+    listCopied: 'Lista copiada. Pégala donde quieras.',
+    notShared: 'No se pudo compartir. Inténtalo de nuevo.',
   },
 };

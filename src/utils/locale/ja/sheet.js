@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    rebuy: 'リピート, リピ',
     amountLeft: '残り',
     sealed: '未開封',
     spares: 'ストック',

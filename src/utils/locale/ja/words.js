@@ -163,6 +163,7 @@ export const words = {
     inRotation: 'ローテーション中',
     amountLeft: '残量',
     amountDate: '残量の記録日',
+    rebuy: 'また買う？',
   },
   actions: {
     scan: 'スキャン',
@@ -293,6 +294,7 @@ export const words = {
     byType: (count, span) => `使い切った同じ種類の${count}点（各約${span}）をもとにしています。`,
     howMuch: '残りはどのくらい？',
     notInTime: '期限内に使い切れない',
+    lasted: (span) => `${span}で使い切りました`,
   },
   amounts: {
     full: '満量',
@@ -317,6 +319,14 @@ export const words = {
     empties: 'この1年で使い切ったもの',
     noPaceTitle: 'ペースはまだ分かりません',
     noPace: '1年以内に同じ種類を2点使い切ると表示されます。',
+  },
+  rebuy: {
+    toBuy: '買うもの',
+    share: 'リストを共有',
+    takeOff: (name) => `リストから外す：${name}`,
+    yes: 'また買いたい',
+    no: 'もう買わない',
+    saidNo: '「もう買わない」と答えた製品です',
   },
   reminders: {
     offTitle: 'お知らせはオフです',
@@ -912,5 +922,8 @@ export const words = {
     codeOfOtherMonth: 'この番号が示す月は、製造日と異なります。',
     unkept: (name) => `期限切れに戻しました：${name}`,
     savedMany: (count) => `保存しました：${products(count)}`,
+    offTheList: (name) => `リストから外しました：${name}`,
+    listCopied: 'リストをコピーしました。',
+    notShared: '共有できませんでした。もう一度お試しください。',
   },
 };

@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    rebuy: '재구매, 재구매 의사',
     amountLeft: '잔량',
     sealed: '미개봉',
     spares: '여분',

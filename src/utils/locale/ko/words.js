@@ -161,6 +161,7 @@ export const words = {
     inRotation: '요즘 쓰는 제품',
     amountLeft: '남은 양',
     amountDate: '남은 양 기록일',
+    rebuy: '다시 살까요?',
   },
   actions: {
     scan: '스캔',
@@ -291,6 +292,7 @@ export const words = {
     byType: (count, span) => `다 쓴 같은 종류 ${count}개(각 약 ${span}) 기준이에요.`,
     howMuch: '얼마나 남았나요?',
     notInTime: '기한 안에 다 못 씀',
+    lasted: (span) => `${span} 동안 썼어요`,
   },
   amounts: {
     full: '가득',
@@ -314,6 +316,14 @@ export const words = {
     empties: '지난 1년간 다 쓴 제품',
     noPaceTitle: '아직 속도를 몰라요',
     noPace: '1년 안에 같은 종류를 두 개 다 쓰면 보여요.',
+  },
+  rebuy: {
+    toBuy: '살 것',
+    share: '목록 공유',
+    takeOff: (name) => `목록에서 빼기: ${name}`,
+    yes: '다시 살래요',
+    no: '다시 안 살래요',
+    saidNo: '다시 사지 않겠다고 한 제품이에요',
   },
   reminders: {
     offTitle: '알림 꺼짐',
@@ -906,5 +916,8 @@ export const words = {
     codeOfOtherMonth: '이 번호가 가리키는 달이 제조일과 달라요.',
     unkept: (name) => `다시 기한 지남: ${name}`,
     savedMany: (count) => `저장됨: ${products(count)}`,
+    offTheList: (name) => `목록에서 뺌: ${name}`,
+    listCopied: '목록을 복사했어요.',
+    notShared: '공유하지 못했어요. 다시 시도해 주세요.',
   },
 };

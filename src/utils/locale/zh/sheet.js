@@ -1,6 +1,7 @@
 /** @type {import('@/utils/locale/languages').SheetWords} */
 export const sheetWords = {
   headings: {
+    rebuy: '回购, 是否回购',
     amountLeft: '余量, 剩余',
     sealed: '未开封',
     spares: '囤货',

@@ -158,6 +158,7 @@ export const words = {
     inRotation: '正在轮用',
     amountLeft: '剩余量',
     amountDate: '剩余量记录日',
+    rebuy: '还会回购吗？',
   },
   actions: {
     scan: '扫码',
@@ -287,6 +288,7 @@ export const words = {
     byType: (count, span) => `依据：用完的${count}件同类产品，每件约${span}。`,
     howMuch: '还剩多少？',
     notInTime: '来不及用完',
+    lasted: (span) => `用了${span}`,
   },
   amounts: {
     full: '满的',
@@ -310,6 +312,14 @@ export const words = {
     empties: '过去一年用完的',
     noPaceTitle: '还算不出速度',
     noPace: '需要一年内用完两件同类产品。',
+  },
+  rebuy: {
+    toBuy: '待购',
+    share: '分享清单',
+    takeOff: (name) => `从清单移除：${name}`,
+    yes: '会回购',
+    no: '不回购',
+    saidNo: '你说过不会回购',
   },
   reminders: {
     offTitle: '提醒已关闭',
@@ -872,5 +882,8 @@ export const words = {
     codeOfOtherMonth: '此批号对应的月份与生产日期不符。',
     unkept: (name) => `已恢复为过期：${name}`,
     savedMany: (count) => `已保存：${products(count)}`,
+    offTheList: (name) => `已从清单移除：${name}`,
+    listCopied: '清单已复制，可以粘贴了。',
+    notShared: '无法分享，请重试。',
   },
 };

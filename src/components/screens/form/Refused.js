@@ -1,0 +1,37 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
+import { memo } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { useLocale } from '@/components/ui/useLocale';
+import { useStore } from '@/services/state/store';
+import { fullName } from '@/utils/locale/display';
+import { refusedOf } from '@/utils/matching/rebuying';
+
+export const Refused = memo(
+  /**
+   * Recalls a No to "Buy it again?" while that product is being added.
+   * @param {{ name: string | null, brand: string | null, shade: string | null, barcode: string | null }} props
+   */
+  function Refused({ name, brand, shade, barcode }) {
+    const { words } = useLocale();
+    const { dispatch } = useNavigation();
+    const products = useStore((state) => state.products);
+    const refused = name ? refusedOf(products, { name, brand, shade, barcode }, words) : undefined;
+    return (
+      refused && (
+        <Banner
+          glyph={ThumbsDown}
+          tone="caution"
+          title={words.rebuy.saidNo}
+          actions={[
+            {
+              label: fullName(refused),
+              onPress: () => dispatch(StackActions.push('Product', { id: refused.id })),
+            },
+          ]}
+        />
+      )
+    );
+  },
+);

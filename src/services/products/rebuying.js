@@ -1,0 +1,33 @@
+import { attempt } from '@/services/data/failures';
+import { write } from '@/services/data/write';
+import { shareText } from '@/services/device/files';
+import { randomId } from '@/services/device/ids';
+import { reportFailure, showToast } from '@/services/state/toasts';
+import { shadedName } from '@/utils/locale/display';
+import { recorded } from '@/utils/product/changes';
+import { changeOf, existing } from '@/utils/records/batch';
+import { message } from '@/utils/result';
+import { asFields, changeWithUndo } from './undoable';
+
+/** @type {(id: string, rebuy: boolean | null) => Promise<unknown>} It shows no toast, so that the ending's Undo stays. */
+export const answerRebuy = async (id, rebuy) =>
+  reportFailure(
+    await write([
+      changeOf('product', id, (current, now) =>
+        recorded(existing(current), { rebuy }, randomId(), now),
+      ),
+    ]),
+  );
+
+/** @param {string[]} ids No answer, and not a No: the user may want it another time. */
+export const takeOffList = (ids) =>
+  changeWithUndo(ids, {
+    ...asFields(() => ({ rebuy: null })),
+    said: ([product]) => message('offTheList', shadedName(product)),
+  });
+
+/** @param {string} text */
+export async function shareList(text) {
+  const result = reportFailure(await attempt(() => shareText(text), 'notShared'));
+  if (result.ok && result.value === 'copied') showToast(message('listCopied'));
+}

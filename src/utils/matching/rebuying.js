@@ -1,0 +1,71 @@
+// What follows from the answers to "Buy it again?". Of several for one product, the latest holds.
+import { oncePerRecord } from '@/utils/oncePerRecord';
+import { finishDayOf, finishEventOf } from '@/utils/product/finish';
+import { isActive } from '@/utils/product/states';
+import { sortedBy } from '@/utils/text/sorting';
+import { identityKey } from './identity';
+import { isOfOneShade, matchesOf } from './likeness';
+
+/** @import { Vocabulary } from '@/utils/product/typeWords' */
+/** @import { Product } from '@/utils/records/schema' */
+/** @import { Identity } from './identity' */
+
+/** @typedef {{ product: Product, ids: string[] }} Wish `ids` are all of it that have a Yes. */
+
+/** Those with an answer, the last to have ended first. */
+const answeredIn = oncePerRecord((/** @type {Product[]} */ products) =>
+  sortedBy(
+    products.filter(({ rebuy }) => typeof rebuy === 'boolean'),
+    (product) => `${finishDayOf(product) ?? product.openedDate ?? '0'} ${product.updatedAt}`,
+  ).reverse(),
+);
+
+/** @type {(products: Product[], wanted: Identity, vocabulary: Vocabulary) => Product[]} In the order given. */
+function sameAs(products, wanted, vocabulary) {
+  const same = new Set(
+    matchesOf(products, wanted, vocabulary)
+      .filter(isOfOneShade)
+      .map(({ product }) => product),
+  );
+  return products.filter((product) => same.has(product));
+}
+
+/**
+ * Each Yes of which none is left, and none has been added since.
+ * @type {(products: Product[], vocabulary: Vocabulary) => Wish[]}
+ */
+export function toBuy(products, vocabulary) {
+  const answered = answeredIn(products);
+  const wanted = answered.filter((product) => product.rebuy && !isActive(product));
+  if (wanted.length === 0) return [];
+  // Most are settled by an equal one, which spares the search for likely ones.
+  const settled = new Set(products.filter(isActive).map(identityKey));
+  return wanted.flatMap((product) => {
+    if (settled.has(identityKey(product))) return [];
+    settled.add(identityKey(product));
+    const same = sameAs(products, product, vocabulary);
+    const endedAt = finishEventOf(product)?.at ?? product.createdAt;
+    const isWanted =
+      answered.find((other) => same.includes(other)) === product &&
+      !same.some((other) => isActive(other) || other.createdAt > endedAt);
+    return isWanted ? { product, ids: same.filter(({ rebuy }) => rebuy).map(({ id }) => id) } : [];
+  });
+}
+
+/**
+ * The product like this one that the user would not buy again. With no shade given, any shade of it counts.
+ * @type {(products: Product[], wanted: Identity, vocabulary: Vocabulary) => Product | undefined}
+ */
+export function refusedOf(products, wanted, vocabulary) {
+  const answered = answeredIn(products);
+  if (!answered.some(({ rebuy }) => !rebuy)) return undefined;
+  const [latest] = sameAs(answered, wanted, vocabulary);
+  const candidates = latest
+    ? [latest]
+    : wanted.shade
+      ? []
+      : matchesOf(answered, wanted, vocabulary).map(({ product }) => product);
+  return candidates.find(
+    (product) => !product.rebuy && !sameAs(answered, product, vocabulary)[0]?.rebuy,
+  );
+}

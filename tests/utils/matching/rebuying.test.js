@@ -1,0 +1,45 @@
+import { words } from '@/utils/locale/en/words';
+import { refusedOf, toBuy } from '@/utils/matching/rebuying';
+import { collectionOf } from '../../support/products';
+import { lipstick } from '../../support/records';
+
+const ended = (finishedDate, rebuy, more) =>
+  lipstick({ state: 'usedUp', finishedDate, rebuy, ...more });
+const YES = ended('2026-12-01', true);
+const shelf = (products) => collectionOf({ products }).products;
+
+test.each([
+  ['a Yes with none left', [YES], 1],
+  ['two of them', [YES, ended('2026-06-01', true, { name: 'Retro Mate' })], 1],
+  ['another shade on the shelf', [YES, lipstick({ shade: 'Relentlessly Red' })], 1],
+  ['its backup used up with no answer', [YES, ended('2026-12-20')], 1],
+  ['a Yes after a No', [YES, ended('2026-06-01', false)], 1],
+  ['a backup', [YES, lipstick()], 0],
+  [
+    'a backup spelt otherwise',
+    [YES, lipstick({ brand: 'M·A·C', name: 'Retro Matte Lipstick' })],
+    0,
+  ],
+  ['a No after a Yes', [YES, ended('2026-12-20', false)], 0],
+  [
+    'one added since, and used up too',
+    [YES, ended('2027-01-02', null, { createdAt: '2026-12-05T09:00:00.000Z' })],
+    0,
+  ],
+  ['no answer', [ended('2026-12-01')], 0],
+])('To buy with %s', (_, products, count) => {
+  expect(toBuy(shelf(products), words)).toHaveLength(count);
+});
+
+test.each([
+  [{ shade: 'ruby woo' }, [], true],
+  [{ shade: null }, [], true],
+  [{ shade: 'Relentlessly Red' }, [], false],
+  [{ shade: 'Ruby Woo' }, [YES], false],
+  [{ shade: null }, [YES], false],
+])('a No is recalled for %j (%#)', (fields, others, isRecalled) => {
+  const products = shelf([ended('2026-06-01', false), ...others]);
+  expect(
+    Boolean(refusedOf(products, { brand: 'MAC', name: 'Retro Matte', ...fields }, words)),
+  ).toBe(isRecalled);
+});
