@@ -57,6 +57,10 @@ for (const [colorScheme, viewport] of [
       await app.tap('Back');
       await app.tap('Open');
       await see('Product', app.button('Undo'));
+      await app.tap('Add to rotation');
+      await app.tap('Another day');
+      await see('Days used', app.heading('Days used'));
+      await app.tap('Done');
       await app.tap('Delete');
       await see('Delete', app.button('Cancel'));
       await app.tap('Cancel');
@@ -73,6 +77,7 @@ for (const [colorScheme, viewport] of [
       await see('Used up', app.text('All used up!'));
       await app.tap('Undo');
       await app.tap('Back');
+      await see('Rotation', app.heading('In rotation'));
 
       await app.openTab('Inventory');
       await app.tap('Tier');

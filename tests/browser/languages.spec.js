@@ -25,14 +25,26 @@ const SHELF = {
       paoMonths: 3,
       shelfLifeDate: '2028-03-31',
       receiptPhotoPath: 'a.jpg',
+      inRotation: true,
+      amountLeft: 0.75,
+      amountDate: '2027-01-01',
+      uses: { '2027-01': [1] },
     }),
     jar('2', { shelfLifeDate: '2025-10-01' }),
     jar('3', { state: 'usedUp', paoMonths: 6 }),
+    ...['5', '6'].map((id) =>
+      jar(id, {
+        state: 'usedUp',
+        openedDate: '2026-06-01',
+        finishedDate: '2026-10-01',
+        rebuy: id === '5',
+      }),
+    ),
     jar('4', { name: '3', paoMonths: 6 }),
   ],
 };
 const SCREENS =
-  'inventory review add insights settings form form?id=1 product/1 product/3 product/gone scan locations upcoming pro import photo/1/receiptPhotoPath figure/waste?period=2027'.split(
+  'inventory review add insights settings form form?id=1 product/1 product/3 product/gone supply/lip scan locations upcoming pro import photo/1/receiptPhotoPath figure/waste?period=2027'.split(
     ' ',
   );
 
