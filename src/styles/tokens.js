@@ -2,7 +2,19 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radius = { sm: 8, md: 14, lg: 20, pill: 999 };
 
-export const size = { touch: 44, control: 50, icon: 20, tabBar: 60, hero: 168 };
+export const size = {
+  touch: 44,
+  control: 50,
+  icon: 20,
+  tabBar: 60,
+  hero: 168,
+  row: 72,
+  thumb: 48,
+  tile: 96,
+};
+
+/** How strongly a colour shows where it is only a hint. */
+export const opacity = { ground: 0.2, tint: 0.4 };
 
 export const DISPLAY_FONT = 'DMSerifDisplay';
 
@@ -15,6 +27,9 @@ export const type = {
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   small: { fontSize: 14, lineHeight: 20 },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
+  name: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
+  note: { fontSize: 13, lineHeight: 18 },
+  figure: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
   tag: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 };
 

@@ -67,7 +67,8 @@ test('4. a product with 20 days left is pinned on top, as urgent', async () => {
     'Later',
     'Later one',
   ]);
-  expect(screen.getAllByTestId('product-row')[0]).toHaveTextContent(/Urgent20 days left/);
+  expect(screen.getAllByTestId('product-row')[0]).toHaveTextContent(/20 days left/);
+  expect(button('Urgent: 1')).toBeVisible();
 });
 
 test('5. a product with 40 days left has reminders at 30, 14 and 7 days', async () => {

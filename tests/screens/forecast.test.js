@@ -19,7 +19,7 @@ test('one tap on an amount gives the forecast, its ground, a word on the row and
   screen.getByText('About 60% will be left when it expires.');
   screen.getByText(/^Going by the amount left on /);
   await restart();
-  screen.getByText('About 60% left at expiry');
+  screen.getByText(/About 60% left at expiry$/);
   await openTab('Inventory');
   await tap('Tier');
   await choose('Won’t finish in time');

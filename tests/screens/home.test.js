@@ -21,6 +21,6 @@ describe('time passing', () => {
     await launchWith(toner({ shelfLifeDate: '2027-01-05' }));
     jest.setSystemTime(new Date('2027-01-08T08:00:00Z'));
     await act(async () => returnToForeground());
-    expect(screen.getByText('3 days ago')).toBeVisible();
+    expect(screen.getByText(/3 days ago$/)).toBeVisible();
   });
 });

@@ -49,7 +49,7 @@ test('a tidy sheet takes one tap from the empty Home, and Undo leaves no trace',
   const before = new Map(disk.items);
   await pickImport(TIDY);
   expect(screen.getByText('6 new products')).toBeVisible();
-  expect(screen.getByText('In use · Gym bag')).toBeVisible();
+  expect(screen.getByText(/In use · Gym bag$/)).toBeVisible();
   expect(disk.items).toEqual(before);
   await tap('Import 6 products');
   expect([rowNames().length, disk.all('location').length, temporaryFiles()]).toEqual([5, 4, []]);

@@ -43,7 +43,7 @@ test('rows show brand, name, shade, state and place and time left, soonest first
   await openInventory();
   expect(rowNames()).toEqual(['Serum', 'Lipstick', 'Blush']);
   expect(row('Lipstick')).toHaveTextContent(
-    'LipstickM·A·C · Ruby WooUrgent20 days leftUnopened · Handbag',
+    'LipstickM·A·C · Ruby Woo20 days left · Unopened · Handbag',
   );
   await tap('Sort: Expiry');
   expect(rowNames()).toEqual(['Blush', 'Lipstick', 'Serum']);

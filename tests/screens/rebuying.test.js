@@ -89,7 +89,7 @@ test.each([
   [
     'searches for',
     () => openTab('Inventory').then(() => type('Search', 'glow')),
-    'Wouldn’t buy again',
+    /^Used up · .*2027 · Wouldn’t buy again$/,
   ],
 ])('a No is recalled when the user %s it', async (_, look, text) => {
   await launchWith({ products: [empty(false)] });

@@ -27,7 +27,7 @@ test('Home leads with what to replace, then the latest to expire, and folds afte
   const old = [1, 2, 3, 4, 5].map((days) => expired(`Blush ${days}`, days));
   await launchWith({ products: [expired('Palette', 900), expired('Mascara', 60), ...old] });
   expect(homeList()).toEqual(['Expired', 'Mascara', 'Blush 1', 'Blush 2', 'Blush 3', 'Blush 4']);
-  expect(screen.getAllByText('Replace')).toHaveLength(1);
+  expect(screen.getAllByText(/^Replace · \d+ days? ago$/)).toHaveLength(1);
   await tap('Show 2 more');
   expect(rowNames()[5]).toBe('Blush 5');
 });
@@ -227,7 +227,7 @@ test('Still good can be taken back later, and a day cream with SPF is never offe
       makeup('Day Cream SPF 50', { ...past, category: 'skincare', type: 'moisturiser' }),
     ],
   });
-  screen.getByText('Replace');
+  screen.getByText(/^Replace · \d+ days? ago$/);
   await openProduct('A');
   await tap('No longer good');
   expect(stored('A').keptUntil).toBeUndefined();

@@ -143,7 +143,7 @@ test('the duplicate warning shows where the user keeps the first, and Cancel kee
     'Period after opening': '18',
   });
   expect(screen.getByText('MAC · 02')).toBeVisible();
-  expect(screen.getByText('In use · Handbag')).toBeVisible();
+  expect(screen.getByText(/In use · Handbag$/)).toBeVisible();
   await tap('Cancel');
   expect(field('Shade')).toHaveDisplayValue('No. 2');
   expect(disk.writes).toBe(0);

@@ -105,7 +105,7 @@ describe('Select', () => {
     await type('New location', ' Fridge ');
     await tap('Move there');
     expect(screen.getByText('Moved to Fridge: 3 products')).toBeVisible();
-    expect(screen.getAllByText('Unopened · Fridge')).toHaveLength(3);
+    expect(screen.getAllByText(/Unopened · Fridge$/)).toHaveLength(3);
     await tap('Undo');
     expect(disk.all('product').map(({ locationId }) => locationId)).toEqual(['bag', null, null]);
   });

@@ -4,6 +4,7 @@ import { useTheme } from 'styled-components/native';
 import { Circle, Path, Svg } from '@/components/ui/pictures';
 import { SWATCH_COLORS } from '@/styles/swatches';
 import { TONES } from '@/styles/themes';
+import { opacity } from '@/styles/tokens';
 import { CATEGORY_ART, TYPE_ART } from './drawings';
 
 /** @import { Swatch } from '@/utils/product/swatches' */
@@ -24,31 +25,39 @@ export function Strokes({ art, category, swatch, ...props }) {
   return (
     <>
       <Path d={art.pack} fill={colors.surface} {...line} />
-      <Path d={art.tint} fill={tint} fillOpacity={swatch ? 1 : 0.4} {...line} />
-      <Path d={art.lines ?? ''} fill="none" {...line} />
+      <Path d={art.tint} fill={tint} fillOpacity={swatch ? 1 : opacity.tint} {...line} />
+      {art.lines ? <Path d={art.lines} fill="none" {...line} /> : null}
     </>
   );
 }
 
+/** @typedef {{ category: Category, type?: import('@/utils/product/types').Type | null, swatch?: Swatch | null }} Look */
+
+/** @param {Look} look */
+export const artOf = ({ category, type }) => (type ? TYPE_ART[type] : CATEGORY_ART[category]);
+
+/** @type {(look: Look, colors: import('@/styles/themes').Theme['colors']) => { fill: string, fillOpacity: number }} */
+export const paintBehind = ({ category, swatch }, colors) =>
+  swatch
+    ? { fill: SWATCH_COLORS[swatch], fillOpacity: opacity.ground }
+    : { fill: colors[TONES[CATEGORY_ART[category].tone].fill], fillOpacity: 1 };
+
+/** @type {(label?: string | null) => object} A colour is named for those who cannot see it. */
+export const spokenAs = (label) =>
+  label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true };
+
 export const Drawing = memo(
-  /**
-   * @param {{
-   *   category: Category, type?: import('@/utils/product/types').Type | null,
-   *   swatch?: Swatch | null, size?: number,
-   * }} props
-   */
-  function Drawing({ category, type, swatch, size = 48 }) {
+  /** @param {Look & { size?: number, label?: string | null }} props */
+  function Drawing({ size = 48, label, ...look }) {
     const { colors } = useTheme();
-    const { tone } = CATEGORY_ART[category];
     return (
-      <Svg aria-hidden width={size} height={size} viewBox="-5 -5 34 34" style={FIXED}>
-        <Circle cx={12} cy={12} r={17} fill={colors[TONES[tone].fill]} />
+      <Svg {...spokenAs(label)} width={size} height={size} viewBox="-5 -5 34 34" style={FIXED}>
+        <Circle cx={12} cy={12} r={17} {...paintBehind(look, colors)} />
         <Strokes
-          art={type ? TYPE_ART[type] : CATEGORY_ART[category]}
-          category={category}
-          swatch={swatch}
-          // A large drawing would look heavy with lines in proportion.
-          strokeWidth={size > 80 ? 0.55 : 0.9}
+          art={artOf(look)}
+          category={look.category}
+          swatch={look.swatch}
+          strokeWidth={0.9}
         />
       </Svg>
     );

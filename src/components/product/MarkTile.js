@@ -32,7 +32,7 @@ const Box = styled(Tappable)`
   align-items: center;
   justify-content: center;
   gap: ${space.xs}px;
-  padding: ${space.md}px 0;
+  padding: ${space.sm}px 0;
   border-radius: ${radius.lg}px;
 `;
 

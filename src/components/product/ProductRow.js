@@ -3,12 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { Tappable } from '@/components/ui/Tappable';
-import { radius, space } from '@/styles/tokens';
+import { radius, size, space } from '@/styles/tokens';
 import { ProductSummary } from './ProductSummary';
 
 const styles = StyleSheet.create({
-  card: { padding: space.md, borderRadius: radius.lg },
-  slot: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.row,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.lg,
+  },
+  slot: { paddingHorizontal: space.lg, paddingBottom: space.xs },
 });
 
 /** @param {{ children: import('react').ReactNode }} props The space around a row in a list. */

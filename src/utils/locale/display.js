@@ -47,7 +47,7 @@ function formatsIn(words, tag) {
   const dateTag = tag === 'en' ? 'en-GB' : tag;
 
   // Making a formatter is slow on Hermes, so each is made once, when it is first needed.
-  /** @type {{ day?: Intl.DateTimeFormat, time?: Intl.DateTimeFormat, number?: Intl.NumberFormat }} */
+  /** @type {{ day?: Intl.DateTimeFormat, shortDay?: Intl.DateTimeFormat, time?: Intl.DateTimeFormat, number?: Intl.NumberFormat }} */
   const made = {};
   /** @param {Intl.DateTimeFormatOptions} options */
   const dateFormat = (options) =>
@@ -128,6 +128,12 @@ function formatsIn(words, tag) {
       period.length > 4
         ? words.insights.month(words.months[Number(period.slice(5)) - 1], period.slice(0, 4))
         : period,
+
+    /** @param {Day} value */
+    shortDay: (value) =>
+      (made.shortDay ??= dateFormat({ day: 'numeric', month: 'short', year: 'numeric' })).format(
+        new Date(`${value}T12:00:00Z`),
+      ),
 
     day,
     time,

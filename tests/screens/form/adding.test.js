@@ -35,7 +35,7 @@ test('an opened product takes one text and five taps, and is there after a resta
   await tap('Save');
   expect(screen.getByRole('heading', { name: 'Big Ego' })).toBeVisible();
   await restart();
-  expect(screen.getByTestId('product-row')).toHaveTextContent('Big EgoSafe181 days leftIn use');
+  expect(screen.getByTestId('product-row')).toHaveTextContent('Big Ego181 days left · In use');
 });
 
 test('Back skips the saved form, and asks before leaving an unsaved one', async () => {

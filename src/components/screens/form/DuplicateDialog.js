@@ -1,6 +1,6 @@
 import { ProductSummary } from '@/components/product/ProductSummary';
 import { Dialog } from '@/components/ui/Dialog';
-import { Card } from '@/components/ui/layout';
+import { Card, Row } from '@/components/ui/layout';
 import { useLocale } from '@/components/ui/useLocale';
 
 /**
@@ -20,7 +20,9 @@ export function DuplicateDialog({ match: { product, grade }, onSave, onCancel })
       onCancel={onCancel}
     >
       <Card gap="md">
-        <ProductSummary product={product} />
+        <Row gap="md">
+          <ProductSummary product={product} />
+        </Row>
       </Card>
     </Dialog>
   );

@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { ProductSummary } from '@/components/product/ProductSummary';
 import { Folded } from '@/components/ui/Folded';
 import { Icon } from '@/components/ui/Icon';
-import { Card } from '@/components/ui/layout';
+import { Card, Row } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Page';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -31,23 +31,24 @@ export function Rows({ plan, onAnswer }) {
           {([{ number, product, isLeftOut }, ...copies]) => {
             const price = priceOf(product);
             const summary = (
-              <ProductSummary
-                key={number}
-                product={product}
-                location={findById(plan.locations, product.locationId)?.name}
-                note={dotted(
-                  price && format.money(price),
-                  copies.length > 0 && words.insights.times(copies.length + 1),
-                )}
-                aside={
-                  plan.rows && (
-                    <Icon
-                      glyph={isLeftOut ? Circle : CircleCheck}
-                      color={isLeftOut ? 'muted' : 'accent'}
-                    />
-                  )
-                }
-              />
+              <Row key={number} gap="md">
+                <ProductSummary
+                  product={product}
+                  location={findById(plan.locations, product.locationId)?.name}
+                  note={dotted(
+                    price && format.money(price),
+                    copies.length > 0 && words.insights.times(copies.length + 1),
+                  )}
+                  aside={
+                    plan.rows && (
+                      <Icon
+                        glyph={isLeftOut ? Circle : CircleCheck}
+                        color={isLeftOut ? 'muted' : 'accent'}
+                      />
+                    )
+                  }
+                />
+              </Row>
             );
             return plan.rows ? (
               <Tappable

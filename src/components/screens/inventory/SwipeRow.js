@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
+import { useInventoryQuery } from '@/services/state/inventoryQuery';
 import { toggleSelected, useSelection } from '@/services/state/selection';
 import { color } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
@@ -52,6 +53,10 @@ function Front() {
   const { words } = useLocale();
   const { product, onOpen, isRevealed, mark } = use(RowContext);
   const isSelected = useSelection(({ ids }) => ids?.has(product.id));
+  // A finished one says so anyway.
+  const recallsNo = useInventoryQuery(
+    ({ search }) => product.rebuy === false && isActive(product) && search !== '',
+  );
   const nextStates = nextStatesOf(product);
   if (isSelected !== undefined) {
     return (
@@ -74,6 +79,7 @@ function Front() {
     <>
       <ProductRow
         product={product}
+        note={recallsNo ? words.rebuy.no : null}
         // With a mouse, the end of a swipe is also a click.
         onOpen={isRevealed ? () => {} : onOpen}
         accessibilityActions={nextStates.map((toState) => ({

@@ -1,0 +1,34 @@
+// How a product stands, in the few words that a row has room for.
+import { dotted } from '@/utils/locale/display';
+import { expiryOf } from './expiry';
+import { finishDayOf } from './finish';
+import { mustReplace } from './keeping';
+import { statusOf } from './states';
+
+/** @import { Day } from '@/utils/calendar/days' */
+/** @import { Locale } from '@/utils/locale/display' */
+/** @import { Product } from '@/utils/records/schema' */
+
+/** @type {(product: Product, tier: import('./expiry').Tier, today: Day, locale: Locale) => string | null} */
+export function urgencyOf(product, tier, today, { words, format }) {
+  const expiry = expiryOf(product);
+  if (!expiry) return tier === 'noDate' ? null : words.tiers[tier];
+  if (tier === 'kept')
+    return dotted(
+      words.tiers.kept,
+      format.ifEstimated(words.detail.expiry(format.shortDay(expiry), true), product),
+    );
+  const span = format.ifEstimated(format.span(expiry, today), product);
+  if (tier !== 'expired') return span;
+  return dotted(mustReplace(product, words) ? words.review.replace : words.tiers.expired, span);
+}
+
+/** @type {(product: Product, locale: Locale) => string} How and when it ended, and what the user thought. */
+export function endingLine(product, { words, format }) {
+  const [day, { rebuy }] = [finishDayOf(product), product];
+  return dotted(
+    words.states[statusOf(product)],
+    day && format.shortDay(day),
+    typeof rebuy === 'boolean' && words.rebuy[rebuy ? 'yes' : 'no'],
+  );
+}
