@@ -94,13 +94,16 @@ describe('a finished product', () => {
     expect(inRotation()).toEqual([backup]);
   });
 
-  test('has a backup that its first use opens, in sight and with Undo', async () => {
+  test.each([
+    ['Undo', 'button'],
+    ['Used today: Sun Milk', 'checkbox'],
+  ])('has a backup that its first use opens, and that %s closes again', async (name, role) => {
     await tap('Used up');
     await restart();
-    await tap('Used today: Sun Milk', 'checkbox');
+    await tap('Used today: Sun Milk · Unopened', 'checkbox');
     expect(stored(backup)).toMatchObject({ state: 'inUse', openedDate: '2027-01-05' });
     screen.getByText('Opened: Sun Milk');
-    await tap('Undo');
-    expect([stored(backup).state, tiles()]).toEqual(['unopened', ['Sun Milk']]);
+    await tap(name, role);
+    expect([stored(backup).state, tiles()]).toEqual(['unopened', ['Sun Milk · Unopened']]);
   });
 });

@@ -2,11 +2,11 @@ import { write } from '@/services/data/write';
 import { tick } from '@/services/device/haptics';
 import { useLocaleStore } from '@/services/state/locale';
 import { useStore } from '@/services/state/store';
-import { reportFailure } from '@/services/state/toasts';
+import { dismissToast, reportFailure, showUndo } from '@/services/state/toasts';
 import { LIMITS } from '@/utils/limits';
 import { shadedName } from '@/utils/locale/display';
 import { rotationOf } from '@/utils/pace/rotation';
-import { wasUsedOn, withUse } from '@/utils/pace/uses';
+import { daysUsed, wasUsedOn, withUse } from '@/utils/pace/uses';
 import { edited } from '@/utils/product/changes';
 import { isActive } from '@/utils/product/states';
 import { changeOf, existing } from '@/utils/records/batch';
@@ -15,6 +15,9 @@ import { fail, message, Refusal } from '@/utils/result';
 import { asEvent, asFields, changeWithUndo } from './undoable';
 
 /** @import { Day } from '@/utils/calendar/days' */
+
+/** @type {Map<string, () => Promise<import('@/utils/result').Result<unknown>>>} The Undo of each use that opened a product, by product and day. */
+const openings = new Map();
 
 /**
  * Using what is sealed or idle opens it, which the user is told of and can undo.
@@ -30,6 +33,10 @@ function openByUse(id, day) {
     back: (before) => (product, now) =>
       withUse(opening.back(before)(product, now), day, wasUsedOn(before, day), now),
     said: ([product]) => message('marked', 'inUse', shadedName(product)),
+    announce(said, undo) {
+      openings.set(`${id} ${day}`, undo);
+      showUndo(said, undo);
+    },
   });
 }
 
@@ -44,6 +51,11 @@ export async function setUsed(id, day, isUsed) {
   if (isUsed && day < (product?.openedDate ?? day)) return reportFailure(fail('usedBeforeOpened'));
   tick();
   if (isUsed && product?.state !== 'inUse') return openByUse(id, day);
+  // Taking back the use that opened it closes it again, unless it has been used since.
+  const close =
+    !isUsed && product && daysUsed(product).pop() === day && openings.get(`${id} ${day}`);
+  openings.delete(`${id} ${day}`);
+  if (close && (await close()).ok) dismissToast();
   return reportFailure(
     await write([
       changeOf('product', id, (current, now) => withUse(existing(current), day, isUsed, now)),

@@ -18,7 +18,8 @@ export function roughly(days, { pace }) {
 }
 
 /** @type {(share: number) => number} In tens, and neither nothing nor all. */
-export const roughPercent = (share) => 10 * Math.min(9, Math.max(1, Math.round(10 * share)));
+export const roughPercent = (share) =>
+  share < 0.075 ? 5 : 10 * Math.min(9, Math.round(10 * share));
 
 /** @type {(day: Day, today: Day, locale: Locale) => string} */
 export function around(day, today, { words, format }) {

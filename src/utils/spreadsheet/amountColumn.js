@@ -35,10 +35,12 @@ export function amountReader({ heading }, cells, _, { words }) {
   const areShares = bare.every((number) => number <= 1) && bare.some((number) => number % 1 > 0);
   const whole = areShares ? 1 : /[%％]|percent/i.test(heading) && 100;
   return {
-    read(cell) {
+    read(cell, row, isOwn) {
       const read = readShare(cell.slice(0, LIMITS.shortText), words);
       const share = read && ('share' in read ? read.share : whole ? read.bare / whole : null);
       if (share === null || !(share <= 1)) return fail('cellAmount');
+      if (share < 1 && !isOwn && (row.status ?? row.opening) === 'unopened')
+        return fail('cellSealedButUsed');
       if (share === 0) return ok({ ending: 'usedUp' });
       const amountLeft = AMOUNTS[nearestAmount(share)];
       // The notes keep a figure that had to be rounded.

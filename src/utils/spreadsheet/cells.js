@@ -135,9 +135,9 @@ function cellReader({ target, unit, isMeasured }, { words, currency }) {
   if (FIELDS[/** @type {keyof typeof FIELDS} */ (target)]?.cell === 'tick') {
     return (cell) => {
       const tick = vocabulary.word(cell);
-      return ok(
-        tick === 'yes' || tick === 'no' ? { [target]: tick === 'yes' } : { isForNotes: true },
-      );
+      return tick === 'yes' || tick === 'no'
+        ? ok({ [target]: tick === 'yes' })
+        : fail('cellUnknownWord');
     };
   }
   switch (target) {

@@ -70,10 +70,15 @@ function headingOf(cell, words) {
   const pieces = parts.length === 1 && UNSPACED.test(name) ? [...parts[0]] : parts;
   const isLoose =
     exact.length === 0 && pieces.length <= LONGEST_HEADING * (pieces === parts ? 1 : 2);
-  const meanings = (isLoose ? meaningsAmong(pieces, words) : exact).map(({ value, rank }) => ({
-    value,
-    rank: value === 'price' && roles.includes('paid') ? -1 : rank + (isLoose ? LOOSE_RANK : 0),
-  }));
+  const isNegated = [...pieces, ...wordsOf(name.replace(/['’]/g, ''))].some(
+    (piece) => vocabulary.word(piece) === 'negation',
+  );
+  const meanings = (isLoose && !isNegated ? meaningsAmong(pieces, words) : exact).map(
+    ({ value, rank }) => ({
+      value,
+      rank: value === 'price' && roles.includes('paid') ? -1 : rank + (isLoose ? LOOSE_RANK : 0),
+    }),
+  );
   return { heading, unit, meanings: isDerived ? [] : meanings, isExact: !isLoose, isDerived };
 }
 

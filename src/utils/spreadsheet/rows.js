@@ -25,6 +25,9 @@ const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
  */
 const READ_FIRST = ['category', 'currency', 'volumeUnit', 'openedDate', 'madeDate'];
 
+/** @param {Target} target An amount left is read last, in the light of the status. */
+const turnOf = (target) => (READ_FIRST.includes(target) ? 0 : target === 'amountLeft' ? 2 : 1);
+
 /**
  * A column says "In use" or "12" a thousand times, and each text is read once.
  * @type {(read: CellReader) => CellReader}
@@ -33,7 +36,7 @@ function remembering(read) {
   const known = new Map();
   return (cell, row, isOwn) => {
     // All that a reader looks at besides its cell.
-    const key = `${isOwn} ${row.category} ${row.currency} ${row.volumeUnit} ${row.hasOtherUnit} ${!row.openedDate} ${!row.madeDate} ${cell}`;
+    const key = `${isOwn} ${row.category} ${row.currency} ${row.volumeUnit} ${row.hasOtherUnit} ${!row.openedDate} ${!row.madeDate} ${row.status ?? row.opening} ${cell}`;
     if (!known.has(key)) known.set(key, read(cell, row, isOwn));
     return known.get(key);
   };
@@ -57,7 +60,7 @@ export function readRows({ columns, rows, width }, context) {
   }));
   const inTurn = readers
     .map((reader) => ({ ...reader, read: remembering(reader.read) }))
-    .sort((a, b) => Number(READ_FIRST.includes(b.target)) - Number(READ_FIRST.includes(a.target)));
+    .sort((a, b) => turnOf(a.target) - turnOf(b.target));
   const { meansNothing } = vocabularyOf(context.words);
   const idAt = columns.findIndex(({ target }) => target === 'id');
   /** @type {Problem[]} */

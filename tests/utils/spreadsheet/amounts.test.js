@@ -40,3 +40,21 @@ test.each(['Repurchase?', 'Would buy again', '回购'])(
     ]);
   },
 );
+
+test.each(['Won’t repurchase', 'Do not repurchase', '不回购', 'Nicht nachkaufen'])(
+  '%s is no Yes',
+  async (heading) => {
+    expect((await read(heading, 'Yes')).products.map(({ rebuy, notes }) => [rebuy, notes])).toEqual(
+      [[undefined, `${heading}: Yes`]],
+    );
+  },
+);
+
+test('an amount on a sealed row is pointed out, and kept in the notes alone', async () => {
+  const { products, problems } = await read('% left;Status', '50%;Sealed', '100%;Sealed');
+  expect(products.map(({ amountLeft, notes }) => [amountLeft, notes])).toEqual([
+    [undefined, '% left: 50%'],
+    [undefined, null],
+  ]);
+  expect(problems).toMatchObject([{ cause: { code: 'cellSealedButUsed' } }]);
+});

@@ -14,9 +14,10 @@ import { setUsed } from '@/services/products/using';
 import { useStore } from '@/services/state/store';
 import { color } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
-import { fullName } from '@/utils/locale/display';
+import { dotted, fullName } from '@/utils/locale/display';
 import { rotationOf } from '@/utils/pace/rotation';
 import { wasUsedOn } from '@/utils/pace/uses';
+import { tiersOn } from '@/utils/product/expiry';
 
 const Tiles = styled(Wrap)`
   align-items: flex-start;
@@ -52,20 +53,24 @@ const Tile = memo(
     const { colors } = useTheme();
     const openProduct = useOpenProduct();
     const isUsed = wasUsedOn(product, today);
+    const isExpired = tiersOn(today)(product) === 'expired';
+    const remark = isExpired
+      ? words.tiers.expired
+      : product.state === 'unopened' && words.states.unopened;
     const open = () => openProduct(product.id);
     return (
       <Target
         testID="rotation-tile"
         role="checkbox"
         aria-checked={isUsed}
-        aria-label={words.sheet.note(words.pace.usedToday, fullName(product))}
+        aria-label={words.sheet.note(words.pace.usedToday, dotted(fullName(product), remark))}
         accessibilityActions={[{ name: 'longpress', label: words.pace.openPage }]}
         onAccessibilityAction={open}
         onLongPress={open}
         onPress={() => setUsed(product.id, today, !isUsed)}
       >
         <Ring style={{ borderColor: isUsed ? colors.accent : 'transparent' }}>
-          <ProductPicture product={product} isRound />
+          <ProductPicture product={product} size={52} isRound />
           {isUsed && (
             <Tick>
               <Icon glyph={Check} color="onAccent" size={14} />
@@ -75,6 +80,11 @@ const Tile = memo(
         <Text preset="tag" color={isUsed ? 'accent' : 'text'} numberOfLines={1}>
           {product.shade ?? product.name}
         </Text>
+        {remark && (
+          <Text preset="figure" color={isExpired ? 'red' : 'muted'} align="center">
+            {remark}
+          </Text>
+        )}
       </Target>
     );
   },

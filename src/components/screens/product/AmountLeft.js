@@ -57,6 +57,11 @@ export function AmountLeft({ product }) {
         // On a later day, the same amount again is news.
         onClear={() => noteAmount(id, isOfToday ? null : (amountLeft ?? null))}
       />
+      {!forecast && amountLeft && product.state === 'inUse' ? (
+        <Text preset="small" color="muted">
+          {product.openedDate ? words.pace.tooEarly : words.form.needsOpenedDate}
+        </Text>
+      ) : null}
       {forecast && !forecast.hasPassed && (
         <Forecast product={product} forecast={forecast} today={shelf.today} />
       )}

@@ -9,6 +9,7 @@ import { Page, Section } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { supplyOf } from '@/utils/pace/supply';
+import { roughly } from '@/utils/pace/wording';
 import { knownType } from '@/utils/product/types';
 
 const FIRST_SHOWN = 6;
@@ -46,6 +47,9 @@ export function SupplyScreen({ route: { params } }) {
         </Section>
       )}
       <Section title={words.supply.empties}>
+        <Text preset="small" color="muted">
+          {words.supply.pacing(empties.length, roughly(supply.daysEach * empties.length, words))}
+        </Text>
         <Folded items={empties} first={3}>
           {(product) => <ProductRow key={product.id} product={product} onOpen={openProduct} />}
         </Folded>

@@ -42,6 +42,7 @@ export const sheetWords = {
   nothing: 'k.a., k. a., keine',
   encoding: 'windows-1252',
   words: {
+    negation: 'nicht, nie, kein',
     yes: 'ja, j, wahr',
     no: 'nein, falsch',
     gift: 'geschenk, gratis, probe',

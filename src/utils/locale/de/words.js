@@ -312,6 +312,8 @@ export const words = {
     howMuch: 'Wie viel ist noch da?',
     notInTime: 'Nicht rechtzeitig leer',
     lasted: (span) => `Es hielt ${span}`,
+    tooEarly:
+      'Für eine Prognose braucht es eine Restmenge unter Voll, frühestens zwei Wochen nach dem Öffnen.',
   },
   amounts: {
     full: 'Voll',
@@ -336,6 +338,8 @@ export const words = {
     empties: 'Im letzten Jahr aufgebraucht',
     noPaceTitle: 'Noch kein Tempo',
     noPace: 'Dafür braucht es zwei einer Art, die du binnen eines Jahres aufgebraucht hast.',
+    pacing: (count, span) =>
+      `Dein Tempo: diese ${count}, verteilt auf ${span}, Pausen eingerechnet.`,
   },
   rebuy: {
     toBuy: 'Einkaufsliste',
@@ -983,5 +987,6 @@ export const words = {
     offTheList: (name) => `Von der Liste genommen: ${name}`,
     listCopied: 'Die Liste ist kopiert.',
     notShared: 'Das Teilen hat nicht geklappt. Versuch es nochmal.',
+    cellSealedButUsed: 'Laut Zeile ist es ungeöffnet, kann also nicht angebrochen sein.',
   },
 };

@@ -60,8 +60,9 @@ export const sheetWords = {
   nothing: 'n/a, n.a., na, #n/a, none, nil, null, unknown, tbd, ?, -, --, –, —',
   encoding: 'windows-1252',
   words: {
-    yes: 'yes, y, true, x, 1, ✓, ✔, ☑, ✅',
-    no: 'no, n, not yet, false, 0, ✗, ✘, ☐, ❌',
+    negation: 'not, never, wont, dont, cant, non',
+    yes: 'yes, y, yep, definitely, true, x, 1, ✓, ✔, ☑, ✅',
+    no: 'no, n, nope, never again, not yet, false, 0, ✗, ✘, ☐, ❌',
     gift: 'gift, free, gwp, sample, freebie, present',
     total:
       'total, totals, grand total, subtotal, sum, average, count, total spent, total value, total cost, total price, total items, total products',

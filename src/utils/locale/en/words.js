@@ -356,6 +356,7 @@ export const words = {
     notInTime: 'Won’t finish in time',
     /** @type {(span: string) => string} */
     lasted: (span) => `It lasted ${span}`,
+    tooEarly: 'A forecast needs an amount below full, noted two weeks or more after opening.',
   },
 
   amounts: {
@@ -388,6 +389,8 @@ export const words = {
     empties: 'Used up in the past year',
     noPaceTitle: 'No pace yet',
     noPace: 'It takes two of a type, used up within a year.',
+    /** @type {(count: number, span: string) => string} */
+    pacing: (count, span) => `Your pace is these ${count} over ${span}, breaks included.`,
   },
 
   rebuy: {
@@ -1152,7 +1155,7 @@ export const words = {
     /** @type {(most: number) => string} */
     rotationFull: (most) => `The rotation holds ${most} products. Remove one first.`,
     usedBeforeOpened: 'That day is before its opened date, which you can change under Edit.',
-    cellAmount: 'That is no amount left. It looks like 50% or ½.',
+    cellAmount: 'That is no amount left. Write it like 50% or ½.',
     codeOfOtherMonth: 'This code gives another month than its made-on date.',
     /** @type {(name: string) => string} */
     unkept: (name) => `Expired again: ${name}`,
@@ -1162,5 +1165,6 @@ export const words = {
     offTheList: (name) => `Off the list: ${name}`,
     listCopied: 'The list is copied. Paste it where you like.',
     notShared: 'That could not be shared. Try again.',
+    cellSealedButUsed: 'The row says that it is sealed, so it cannot be partly used.',
   },
 };

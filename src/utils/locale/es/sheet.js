@@ -36,6 +36,7 @@ export const sheetWords = {
   nothing: 'n/d, ninguno',
   encoding: 'windows-1252',
   words: {
+    negation: 'nunca',
     yes: 'sí, s, verdadero',
     no: 'no, falso',
     gift: 'regalo, gratis, muestra',

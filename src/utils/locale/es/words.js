@@ -322,6 +322,8 @@ export const words = {
     howMuch: '¿Cuánto queda?',
     notInTime: 'No se acabará a tiempo',
     lasted: (span) => `Te duró ${span}`,
+    tooEarly:
+      'Para una previsión hace falta que no esté lleno y anotarlo dos semanas o más después de abrirlo.',
   },
   amounts: {
     full: 'Lleno',
@@ -347,6 +349,7 @@ export const words = {
     empties: 'Terminados en el último año',
     noPaceTitle: 'Aún no hay ritmo',
     noPace: 'Hacen falta dos del mismo tipo, terminados en un año.',
+    pacing: (count, span) => `Tu ritmo son estos ${count} en ${span}, pausas incluidas.`,
   },
   rebuy: {
     toBuy: 'Por comprar',
@@ -986,5 +989,6 @@ export const words = {
     offTheList: (name) => `Quitado de la lista: ${name}`,
     listCopied: 'Lista copiada. Pégala donde quieras.',
     notShared: 'No se pudo compartir. Inténtalo de nuevo.',
+    cellSealedButUsed: 'La fila dice que está sin abrir, así que no puede estar empezado.',
   },
 };

@@ -34,6 +34,7 @@ export const sheetWords = {
   nothing: 'なし, 不明',
   encoding: 'shift_jis',
   words: {
+    negation: 'ない',
     yes: 'はい, ○, 〇, 済',
     no: 'いいえ, 未',
     gift: 'プレゼント, もらい物, サンプル',

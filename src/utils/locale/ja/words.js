@@ -295,6 +295,7 @@ export const words = {
     howMuch: '残りはどのくらい？',
     notInTime: '期限内に使い切れない',
     lasted: (span) => `${span}で使い切りました`,
+    tooEarly: '予測には、開封から2週間以上たってから記録した、満量未満の残量が必要です。',
   },
   amounts: {
     full: '満量',
@@ -319,6 +320,8 @@ export const words = {
     empties: 'この1年で使い切ったもの',
     noPaceTitle: 'ペースはまだ分かりません',
     noPace: '1年以内に同じ種類を2点使い切ると表示されます。',
+    pacing: (count, span) =>
+      `ペースは、使わなかった期間も含めた${span}でこの${count}点、として計算しています。`,
   },
   rebuy: {
     toBuy: '買うもの',
@@ -925,5 +928,6 @@ export const words = {
     offTheList: (name) => `リストから外しました：${name}`,
     listCopied: 'リストをコピーしました。',
     notShared: '共有できませんでした。もう一度お試しください。',
+    cellSealedButUsed: '未開封の行なので、残量が減っているはずはありません。',
   },
 };

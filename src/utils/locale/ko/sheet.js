@@ -35,6 +35,7 @@ export const sheetWords = {
   nothing: '없음',
   encoding: 'euc-kr',
   words: {
+    negation: '안, 않음',
     yes: '예, 네, o',
     no: '아니요, 아니오',
     gift: '선물, 증정, 샘플',

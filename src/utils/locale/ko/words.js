@@ -293,6 +293,7 @@ export const words = {
     howMuch: '얼마나 남았나요?',
     notInTime: '기한 안에 다 못 씀',
     lasted: (span) => `${span} 동안 썼어요`,
+    tooEarly: '개봉 2주 뒤부터, 가득보다 적은 양을 기록하면 예측할 수 있어요.',
   },
   amounts: {
     full: '가득',
@@ -316,6 +317,8 @@ export const words = {
     empties: '지난 1년간 다 쓴 제품',
     noPaceTitle: '아직 속도를 몰라요',
     noPace: '1년 안에 같은 종류를 두 개 다 쓰면 보여요.',
+    pacing: (count, span) =>
+      `속도는 쉬는 기간을 포함해 ${span} 동안 이 ${count}개를 쓴 것으로 계산해요.`,
   },
   rebuy: {
     toBuy: '살 것',
@@ -919,5 +922,6 @@ export const words = {
     offTheList: (name) => `목록에서 뺌: ${name}`,
     listCopied: '목록을 복사했어요.',
     notShared: '공유하지 못했어요. 다시 시도해 주세요.',
+    cellSealedButUsed: '미개봉이라고 된 행이라 일부를 썼을 수 없어요.',
   },
 };

@@ -34,6 +34,7 @@ export const sheetWords = {
   nothing: '无',
   encoding: 'gbk',
   words: {
+    negation: '不',
     yes: '是, √',
     no: '否, ×',
     gift: '赠品, 礼物, 小样',

@@ -289,6 +289,7 @@ export const words = {
     howMuch: '还剩多少？',
     notInTime: '来不及用完',
     lasted: (span) => `用了${span}`,
+    tooEarly: '开封两周后记下未满的剩余量，才能预测。',
   },
   amounts: {
     full: '满的',
@@ -312,6 +313,7 @@ export const words = {
     empties: '过去一年用完的',
     noPaceTitle: '还算不出速度',
     noPace: '需要一年内用完两件同类产品。',
+    pacing: (count, span) => `速度按${span}内用完这${count}件计算，包括停用的时间。`,
   },
   rebuy: {
     toBuy: '待购',
@@ -885,5 +887,6 @@ export const words = {
     offTheList: (name) => `已从清单移除：${name}`,
     listCopied: '清单已复制，可以粘贴了。',
     notShared: '无法分享，请重试。',
+    cellSealedButUsed: '这一行标为未开封，不可能已用掉一部分。',
   },
 };
