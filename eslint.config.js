@@ -56,7 +56,11 @@ const layer = ([folder, allowed]) => ({
 });
 
 // A key typed into Search draws a screenful of these, and styled-components would slow it.
-const ROW_PARTS = ['**/product/{ProductRow,ProductSummary}.js', '**/ui/{Badge,Tappable,Text}.js'];
+const ROW_PARTS = [
+  '**/product/{ProductRow,ProductSummary}.js',
+  '**/ui/{Badge,Tappable,Text}.js',
+  '**/inventory/GridLine.js',
+];
 
 const NOT_IN_HERMES = [
   ...['toSorted', 'toReversed', 'toSpliced', 'localeCompare'].map((property) => ({ property })),

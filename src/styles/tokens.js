@@ -11,6 +11,7 @@ export const size = {
   row: 72,
   thumb: 48,
   tile: 96,
+  page: 560,
 };
 
 /** How strongly a colour shows where it is only a hint. */

@@ -12,7 +12,7 @@ const SHELF = {
         paoMonths: 6,
         category: 'makeup',
         type: 'lip',
-        swatch: 'ruby',
+        swatch: index > 0 ? 'ruby' : null,
         locationId: 'bag',
         price: '12.50',
         currency: 'EUR',
@@ -80,9 +80,16 @@ for (const [colorScheme, viewport] of [
       await see('Rotation', app.heading('In rotation'));
 
       await app.openTab('Inventory');
-      await app.tap('Tier');
+      await app.tap('Filters');
       await see('Inventory', app.radio('Safe'));
-      await app.tap('Tier');
+      await app.tap('Cancel');
+      await app.radio('Grid').click();
+      await see('Grid', app.button('Add colours'));
+      await app.tap('Add colours');
+      await see('Colours', app.button('Cherry'));
+      await app.tap('Back');
+      await app.radio('List').click();
+      await see('List', app.rows().first());
       await app.tap('Select');
       await app.tap('Select all');
       await see('Selecting', app.button('Move'));

@@ -135,7 +135,7 @@ test('Delete all data removes what is the app’s, and nothing else', async ({ a
 test('the filter of a location goes when another tab deletes it', async ({ app, context }) => {
   await app.openWith({ ...TONER, locations: [locationRecord('bag', 'Handbag')] });
   await app.openTab('Inventory');
-  await app.tap('Location');
+  await app.tap('Filters');
   await app.radio('Handbag').click();
   await expect(app.rows()).toHaveCount(0);
 

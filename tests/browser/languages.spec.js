@@ -40,11 +40,11 @@ const SHELF = {
         rebuy: id === '5',
       }),
     ),
-    jar('4', { name: '3', paoMonths: 6 }),
+    jar('4', { name: '3', paoMonths: 6, swatch: null }),
   ],
 };
 const SCREENS =
-  'inventory review add insights settings form form?id=1 product/1 product/3 product/gone supply/lip scan locations upcoming pro import photo/1/receiptPhotoPath figure/waste?period=2027'.split(
+  'inventory review review?about=colours add insights settings form form?id=1 product/1 product/3 product/gone supply/lip scan locations upcoming pro import photo/1/receiptPhotoPath figure/waste?period=2027'.split(
     ' ',
   );
 

@@ -26,6 +26,7 @@ const SAMPLES = {
     locale: 'de',
     syncEnabled: true,
     lastSyncAt: AT,
+    inventoryView: 'grid',
     dismissedSyncStop: 'cloudFull',
     dismissedKeys: ['product:x'],
     heldReminderAt: AT,
@@ -100,7 +101,7 @@ const SAMPLES = {
   },
 };
 const PHOTOS = ['1-a.jpg', '2-b.jpg'];
-const STAYS_IN_SETTINGS = /^(syncEnabled|lastSyncAt|dismissed|held)/;
+const STAYS_IN_SETTINGS = /^(syncEnabled|lastSyncAt|inventoryView|dismissed|held)/;
 
 const storedOn = ({ disk }) =>
   Object.fromEntries(

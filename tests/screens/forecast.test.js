@@ -21,7 +21,7 @@ test('one tap on an amount gives the forecast, its ground, a word on the row and
   await restart();
   screen.getByText(/About 60% left at expiry$/);
   await openTab('Inventory');
-  await tap('Tier');
+  await tap('Filters');
   await choose('Won’t finish in time');
   expect(rowNames()).toEqual(['Serum']);
 });

@@ -51,10 +51,10 @@ test('rows show brand, name, shade, state and place and time left, soonest first
 
 test('filters combine, and clear in one tap', async () => {
   await openInventory();
-  await tap('Category');
+  await tap('Filters');
   await choose('Makeup');
   expect(shown()).toEqual(['Blush', 'Lipstick']);
-  await tap('Location');
+  await tap('Filters');
   await choose('Handbag');
   expect(shown()).toEqual(['Lipstick']);
   await tap('Clear filters');

@@ -54,7 +54,7 @@ test('Select keeps what may be kept, and Inventory lists it', async () => {
     undefined,
     undefined,
   ]);
-  await tap('Tier');
+  await tap('Filters');
   await tap('Still good', 'radio');
   expect(rowNames()).toEqual(['Lipstick']);
 });

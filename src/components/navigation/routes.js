@@ -20,7 +20,7 @@ import { deferred } from './deferred';
  *   Photo: { id: string, field: import('@/utils/product/photos').PhotoField },
  *   Figure: import('@/utils/insights/figures').Figure,
  *   Scan: Pick<FormParams, 'haulId' | 'currency'> | undefined,
- *   Review: undefined,
+ *   Review: { about: 'colours' } | undefined,
  *   Supply: { type: string },
  *   Locations: undefined,
  *   Upcoming: undefined,

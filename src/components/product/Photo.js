@@ -45,11 +45,18 @@ export function usePhoto(name, stagedUri) {
 }
 
 /**
- * A square thumbnail, which is decoration: the control around it carries the name.
- * @param {{ name: string, stagedUri?: string, size: number, corner?: number, placeholder: import('react').ReactNode }} props The
+ * A thumbnail, which is decoration: the control around it carries the name.
+ * @param {{ name: string, stagedUri?: string, size: number, width?: number, corner?: number, placeholder: import('react').ReactNode }} props The
  *   placeholder stands in for a file that is missing or damaged.
  */
-export function Photo({ name, stagedUri, size, corner = size * CORNER, placeholder }) {
+export function Photo({
+  name,
+  stagedUri,
+  size,
+  width = size,
+  corner = size * CORNER,
+  placeholder,
+}) {
   const { colors } = useTheme();
   const { uri, onError } = usePhoto(name, stagedUri);
   if (uri === null) return placeholder;
@@ -58,7 +65,7 @@ export function Photo({ name, stagedUri, size, corner = size * CORNER, placehold
       uri={uri}
       onError={onError}
       style={{
-        width: size,
+        width,
         height: size,
         borderRadius: corner,
         backgroundColor: colors[groundOf(name)],

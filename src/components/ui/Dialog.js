@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,8 +7,8 @@ import { styled } from 'styled-components/native';
 
 import { color } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
-import { Button } from './Button';
-import { Fill, Stack } from './layout';
+import { Button, IconButton } from './Button';
+import { Fill, Row, Stack } from './layout';
 import { Text } from './Text';
 import { useLocale } from './useLocale';
 
@@ -33,10 +34,10 @@ const CONTENT = { padding: space.xl, gap: space.lg };
  * @param {{
  *   title: string, message?: string, children?: import('react').ReactNode,
  *   confirm?: { label: string, onPress: () => void, isDestructive?: boolean },
- *   cancelLabel?: string, onCancel: () => void,
- * }} props
+ *   cancelLabel?: string, onCancel: () => void, isLong?: boolean,
+ * }} props A long one is closed from its top, since its end is out of view.
  */
-export function Dialog({ title, message, children, confirm, cancelLabel, onCancel }) {
+export function Dialog({ title, message, children, confirm, cancelLabel, onCancel, isLong }) {
   const { words } = useLocale();
   const { top, bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -51,21 +52,32 @@ export function Dialog({ title, message, children, confirm, cancelLabel, onCance
     >
       <Scrim style={{ paddingTop: top + space.lg, paddingBottom: bottom + space.lg }}>
         <Sheet contentContainerStyle={CONTENT} keyboardShouldPersistTaps="handled">
-          <Text role="heading" preset="title">
-            {title}
-          </Text>
+          <Row>
+            <Fill>
+              <Text role="heading" preset="title">
+                {title}
+              </Text>
+            </Fill>
+            {isLong && <IconButton glyph={X} label={words.actions.cancel} onPress={onCancel} />}
+          </Row>
           {message ? <Text color="muted">{message}</Text> : null}
           {children}
-          <Stack gap="xs">
-            {confirm && (
+          {!isLong && (
+            <Stack gap="xs">
+              {confirm && (
+                <Button
+                  label={confirm.label}
+                  preset={confirm.isDestructive ? 'danger' : 'primary'}
+                  onPress={confirm.onPress}
+                />
+              )}
               <Button
-                label={confirm.label}
-                preset={confirm.isDestructive ? 'danger' : 'primary'}
-                onPress={confirm.onPress}
+                label={cancelLabel ?? words.actions.cancel}
+                preset="plain"
+                onPress={onCancel}
               />
-            )}
-            <Button label={cancelLabel ?? words.actions.cancel} preset="plain" onPress={onCancel} />
-          </Stack>
+            </Stack>
+          )}
         </Sheet>
       </Scrim>
     </Modal>

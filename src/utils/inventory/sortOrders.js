@@ -2,11 +2,12 @@ import { groupBy } from '@/utils/lists';
 import { oncePerRecord } from '@/utils/oncePerRecord';
 import { lastGoodDayOf } from '@/utils/product/expiry';
 import { isActive } from '@/utils/product/states';
+import { swatchOf, WALL } from '@/utils/product/swatches';
 import { alphabetical, padNumbers, sortedBy } from '@/utils/text/sorting';
 
 /** @import { Location, Product } from '@/utils/records/schema' */
 
-export const SORTS = /** @type {const} */ (['expiry', 'name', 'purchaseDate']);
+export const SORTS = /** @type {const} */ (['expiry', 'name', 'purchaseDate', 'colour']);
 
 /** @typedef {typeof SORTS[number]} Sort */
 
@@ -28,7 +29,13 @@ const purchaseRankOf = oncePerRecord((/** @type {Product} */ product) => {
   return `${backwards ?? 'A'}${rankOf(product)}`;
 });
 
-const RANKS = { name: nameRankOf, purchaseDate: purchaseRankOf };
+/** Along the shade wall, and then products with no colour. */
+const colourRankOf = oncePerRecord((/** @type {Product} */ product) => {
+  const swatch = swatchOf(product);
+  return `${swatch ? 100 + WALL.indexOf(swatch) : 'A'}${nameRankOf(product)}`;
+});
+
+const RANKS = { colour: colourRankOf, name: nameRankOf, purchaseDate: purchaseRankOf };
 
 // Their characters have no order of their own: they go by how they are read.
 const COLLATED = ['zh', 'ja'];

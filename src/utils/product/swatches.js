@@ -1,5 +1,3 @@
-import { wordsOf } from '@/utils/text/folding';
-
 /** @import { Words } from '@/utils/locale/en/words' */
 /** @import { Category } from '@/utils/records/schema' */
 /** @import { Type } from './types' */
@@ -53,6 +51,13 @@ export const swatchesNear = (swatch) => [
   ),
 ];
 
+/** Every swatch, in an order that sets the nearest side by side. */
+export const WALL = /** @type {Swatch[]} */ (
+  `ivory beige peach pinkNude dustyRose rose hotPink fuchsia raspberry ruby cherry scarlet coral orange
+  terracotta caramel bronze honey gold taupe chestnut brick wine plum mauve babyPink lilac blue green
+  grey espresso black`.split(/\s+/)
+);
+
 /** @type {Family[]} */
 const SKIN = ['nude', 'brown'];
 /** @type {Family[]} */
@@ -88,16 +93,6 @@ export const familiesFor = ({ category, type }) =>
 /** @param {Family[]} families Where it is nearly always black or brown, the colour is an aside. */
 export const isColorful = (families) => families.length > 0 && families[0] !== 'black';
 
-/**
- * The swatches of these families, after those that a shade's name mentions: the reds for Ruby Woo.
- * @type {(offered: Family[], shade: string, words: Pick<Words, 'swatches' | 'families'>) => Swatch[]}
- */
-export function swatchesFor(offered, shade, { swatches, families }) {
-  const typed = ` ${wordsOf(shade).join(' ')} `;
-  const named = FAMILY_NAMES.filter((family) =>
-    [families[family], ...FAMILIES[family].map((swatch) => swatches[swatch])].some((name) =>
-      typed.includes(/[a-z]/i.test(name) ? ` ${wordsOf(name).join(' ')} ` : name),
-    ),
-  );
-  return [...new Set([...named, ...offered])].flatMap((family) => FAMILIES[family]);
-}
+/** @type {(families: Family[]) => Swatch[]} */
+export const swatchesIn = (families) =>
+  [...new Set(families)].flatMap((family) => FAMILIES[family]);

@@ -41,6 +41,7 @@ const TABLE = /** @type {const} @satisfies {Record<string, RecordKind>} */ ({
       'onboarded',
       'syncEnabled',
       'lastSyncAt',
+      'inventoryView',
       'dismissedSyncStop',
       'dismissedKeys',
       'heldReminderAt',

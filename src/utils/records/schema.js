@@ -140,6 +140,7 @@ export const SettingsSchema = loose({
   locale: optionalText,
   syncEnabled: orElse(v.boolean(), false),
   lastSyncAt: orNull(instant),
+  inventoryView: v.string().optional(),
   dismissedSyncStop: v.string().optional(),
   dismissedKeys: orElse(v.array(v.string()), []),
   heldReminderAt: orNull(instant),

@@ -22,6 +22,7 @@ import { byNeed, questionFor } from './questions';
 /**
  * @typedef {{ kind: 'keep' | 'estimate' | 'noDate' | 'openedWhenBought' }
  *   | { kind: 'period' | 'opened' | 'bought', months: number }
+ *   | { kind: 'swatch', swatch: import('@/utils/product/swatches').Swatch }
  *   | { kind: 'made' | 'printed', day: Day }} Answer
  */
 
@@ -83,6 +84,8 @@ export function changeFor(answer, product, { today, vocabulary }) {
     }
     case 'openedWhenBought':
       return product.purchaseDate ? { openedDate: product.purchaseDate } : null;
+    case 'swatch':
+      return { swatch: answer.swatch };
     case 'printed':
       return { shelfLifeDate: answer.day };
     case 'made':
@@ -105,6 +108,7 @@ export function answersFor(question, product, context) {
   }));
   /** @type {Record<Question, Answer[]>} */
   const answers = {
+    colour: [],
     expired: [{ kind: 'keep' }],
     period: [
       ...[...new Set([typical, PERIODS].flat())].map(
@@ -135,8 +139,8 @@ export function answersFor(question, product, context) {
 export function othersLike(cards, answered, answer, context) {
   const typeOf = typesWith(context.vocabulary);
   const type = typeOf(answered.products[0]);
-  // The user must look at each expired one, and a code or a date is that of one pack.
-  if (!type || answer.kind === 'keep' || 'day' in answer) return [];
+  // The user must look at each expired one, and a code, a date or a colour is that of one pack.
+  if (!type || answer.kind === 'keep' || answer.kind === 'swatch' || 'day' in answer) return [];
   return cards
     .flatMap(({ question, products }) => (question === answered.question ? products : []))
     .filter((product) => typeOf(product) === type && changeFor(answer, product, context));

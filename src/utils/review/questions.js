@@ -7,7 +7,7 @@ import { mustReplace } from '@/utils/product/keeping';
 /** @import { Vocabulary } from '@/utils/product/typeWords' */
 /** @import { Product } from '@/utils/records/schema' */
 
-/** @typedef {'expired' | 'period' | 'opened' | 'sealed'} Question */
+/** @typedef {'expired' | 'period' | 'opened' | 'sealed' | 'colour'} Question */
 
 /** @type {(product: Product, tier: Tier | null) => Question | null} What Review has to ask about it. */
 export function questionFor(product, tier) {

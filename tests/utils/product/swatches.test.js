@@ -3,7 +3,8 @@ import lab from 'colord/plugins/lab';
 
 import { SWATCH_COLORS } from '@/styles/swatches';
 import { words as en } from '@/utils/locale/en/words';
-import { FAMILY_NAMES, swatchesFor, swatchesNear } from '@/utils/product/swatches';
+import { swatchesFor } from '@/utils/product/shadeNames';
+import { FAMILY_NAMES, swatchesNear, WALL } from '@/utils/product/swatches';
 
 test('every swatch has a colour and a name, and a shade’s own family comes first', () => {
   const all = swatchesFor(FAMILY_NAMES, '', en);
@@ -30,4 +31,8 @@ test('swatches are near when their colours are, whatever their family', () => {
   expect(swatchesNear('ruby')).toContain('wine');
   expect(swatchesNear('caramel')).not.toContain('ivory');
   expect(swatchesNear('blue')).toEqual(['blue']);
+});
+
+test('the wall has every swatch once', () => {
+  expect([...WALL].sort()).toEqual(Object.keys(SWATCH_COLORS).sort());
 });

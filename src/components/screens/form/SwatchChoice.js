@@ -15,7 +15,8 @@ import { useStore } from '@/services/state/store';
 import { radius, space } from '@/styles/tokens';
 import { dotted, fullName } from '@/utils/locale/display';
 import { similarShades } from '@/utils/matching/relatives';
-import { familiesFor, isColorful, swatchesFor, swatchOf } from '@/utils/product/swatches';
+import { swatchesFor } from '@/utils/product/shadeNames';
+import { familiesFor, isColorful, swatchOf } from '@/utils/product/swatches';
 import { knownType } from '@/utils/product/types';
 
 /** @typedef {{ form: import('./useProductForm').Form }} Props */

@@ -1,24 +1,24 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { styled } from 'styled-components/native';
 
 import { ScreenToast } from '@/components/navigation/Toasts';
 import { NoProducts } from '@/components/product/NoProducts';
-import { Chip } from '@/components/ui/Chips';
+import { optionsOf } from '@/components/ui/Chips';
 import { GestureRoot } from '@/components/ui/GestureRoot';
-import { Inset, Stack } from '@/components/ui/layout';
+import { Fill, Row, Stack } from '@/components/ui/layout';
 import { Page, PageTitle } from '@/components/ui/Page';
+import { Segments } from '@/components/ui/Segments';
 import { useLocale } from '@/components/ui/useLocale';
-import { changeQuery, useInventoryQuery } from '@/services/state/inventoryQuery';
+import { changeSettings } from '@/services/app/settings';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
-import { SORTS } from '@/utils/inventory/sortOrders';
-import { FilterBar } from './FilterBar';
+import { ActiveFilters, FiltersButton } from './Filters';
 import { ProductList } from './ProductList';
 import { SearchField } from './SearchField';
 import { SelectionBar } from './SelectionBar';
+import { useIsGrid } from './useResults';
 
 const Header = styled(Stack)`
-  padding: ${space.lg}px 0 ${space.xs}px;
+  padding: ${space.lg}px ${space.lg}px 0;
 `;
 
 export function InventoryScreen() {
@@ -38,13 +38,16 @@ export function InventoryScreen() {
   return (
     <GestureRoot>
       <Header gap="sm">
-        <Inset gap="md">
-          <PageTitle title={words.tabs.Inventory}>
-            <SortButton />
-          </PageTitle>
-          <SearchField />
-        </Inset>
-        <FilterBar />
+        <PageTitle title={words.tabs.Inventory}>
+          <ViewSwitch />
+        </PageTitle>
+        <Row gap="sm">
+          <Fill>
+            <SearchField />
+          </Fill>
+          <FiltersButton />
+        </Row>
+        <ActiveFilters />
       </Header>
       <ProductList />
       <ScreenToast />
@@ -53,16 +56,13 @@ export function InventoryScreen() {
   );
 }
 
-function SortButton() {
+function ViewSwitch() {
   const { words } = useLocale();
-  const sort = useInventoryQuery((query) => query.sort);
-  const label = words.inventory.sorts[sort];
   return (
-    <Chip
-      label={label}
-      aria-label={words.inventory.sortedBy(label)}
-      glyph={ArrowUpDown}
-      onPress={() => changeQuery({ sort: SORTS[(SORTS.indexOf(sort) + 1) % SORTS.length] })}
+    <Segments
+      options={optionsOf(['list', 'grid'], words.inventory.views)}
+      value={useIsGrid() ? 'grid' : 'list'}
+      onChange={(inventoryView) => changeSettings({ inventoryView })}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useEffect, useRef } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useOpenProduct } from '@/components/product/hooks';
@@ -7,14 +7,18 @@ import { SupplyNote } from '@/components/product/SupplyNote';
 import { Fill } from '@/components/ui/layout';
 import { renderListScroll } from '@/components/ui/listScroll';
 import { useLocale } from '@/components/ui/useLocale';
+import { usePageWidth } from '@/components/ui/usePageWidth';
 import { space } from '@/styles/tokens';
 import { typeSought } from '@/utils/inventory/query';
+import { chunked } from '@/utils/lists';
+import { ColourOffer } from './ColourOffer';
+import { ACROSS, GridLine } from './GridLine';
 import { ResultBar } from './ResultBar';
 import { AllFinished, MoreMatches, NoMatches, SameType } from './ResultNotes';
 import { SwipeRow } from './SwipeRow';
 import { useLateSwipeable } from './useLateSwipeable';
 import { useMark } from './useMark';
-import { useResults } from './useResults';
+import { useIsGrid, useResults } from './useResults';
 
 /** @import { FlashListRef } from '@shopify/flash-list' */
 /** @import { Product } from '@/utils/records/schema' */
@@ -29,6 +33,12 @@ const CONTENT = { paddingBottom: space.sm };
 // A row that moves after a swipe must not take the list with it.
 const STAY_PUT = { disabled: true };
 
+/** @type {(shown: Product[], firstByType: Product | undefined) => Product[][]} Those under a heading start a line. */
+function linesOf(shown, firstByType) {
+  const heading = firstByType ? shown.indexOf(firstByType) : 0;
+  return [shown.slice(0, heading), shown.slice(heading)].flatMap((part) => chunked(part, ACROSS));
+}
+
 /** The products that match. Rows are recycled, so that scrolling sets up no new gestures. */
 export function ProductList() {
   const { words } = useLocale();
@@ -39,7 +49,7 @@ export function ProductList() {
   // The list works out a place for every row that it is given, before it shows any.
   const isFirstFrame = useDeferredValue(false, true);
 
-  const list = useRef(/** @type {FlashListRef<Product> | null} */ (null));
+  const list = useRef(/** @type {FlashListRef<Product | Product[]> | null} */ (null));
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
@@ -47,14 +57,24 @@ export function ProductList() {
   const openProduct = useOpenProduct();
   const mark = useMark();
   const { Swipeable, noteTouch } = useLateSwipeable();
+  const isGrid = useIsGrid();
+  const width = usePageWidth();
+  const lines = useMemo(
+    () => (isGrid ? linesOf(shown, firstByType) : shown),
+    [isGrid, shown, firstByType],
+  );
   const renderItem = useCallback(
-    (/** @type {{ item: Product }} */ { item }) => (
+    (/** @type {{ item: Product | Product[] }} */ { item }) => (
       <>
-        {item === firstByType && <SameType />}
-        <SwipeRow product={item} onOpen={openProduct} mark={mark} Swipeable={Swipeable} />
+        {[item].flat()[0] === firstByType && <SameType />}
+        {Array.isArray(item) ? (
+          <GridLine products={item} width={width} onOpen={openProduct} />
+        ) : (
+          <SwipeRow product={item} onOpen={openProduct} mark={mark} Swipeable={Swipeable} />
+        )}
       </>
     ),
-    [openProduct, mark, Swipeable, firstByType],
+    [openProduct, mark, Swipeable, firstByType, width],
   );
 
   return (
@@ -62,16 +82,20 @@ export function ProductList() {
       {type && <SupplyNote type={type} style={ABOVE} />}
       <ResultBar results={results} />
       <FlashList
+        key={String(isGrid)}
         ref={list}
-        data={isFirstFrame ? shown.slice(0, SCREENFUL) : shown}
+        data={isFirstFrame ? lines.slice(0, SCREENFUL) : lines}
         renderItem={renderItem}
         renderScrollComponent={renderListScroll}
         overrideProps={FIRST_PASS}
         drawDistance={DRAW_AHEAD}
         ListHeaderComponent={
-          shown.length > 0 && hidden + uncoloured > 0 ? (
-            <MoreMatches hidden={hidden} uncoloured={uncoloured} />
-          ) : null
+          <>
+            {shown.length > 0 && hidden + uncoloured > 0 && (
+              <MoreMatches hidden={hidden} uncoloured={uncoloured} />
+            )}
+            {(isGrid || query.sort === 'colour') && <ColourOffer shown={shown} />}
+          </>
         }
         ListEmptyComponent={
           among === 0 && !query.isFinished && !query.state ? (

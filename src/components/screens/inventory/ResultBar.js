@@ -1,8 +1,10 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { memo } from 'react';
 import { styled } from 'styled-components/native';
 
-import { Button } from '@/components/ui/Button';
-import { Fill, Row } from '@/components/ui/layout';
+import { Icon } from '@/components/ui/Icon';
+import { Wrap } from '@/components/ui/layout';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useLocale } from '@/components/ui/useLocale';
@@ -10,18 +12,38 @@ import { changeQuery, useInventoryQuery } from '@/services/state/inventoryQuery'
 import { select, stopSelecting, useSelection } from '@/services/state/selection';
 import { useStore } from '@/services/state/store';
 import { size, space } from '@/styles/tokens';
+import { SORTS } from '@/utils/inventory/sortOrders';
 import { dotted } from '@/utils/locale/display';
 import { isActive } from '@/utils/product/states';
 import { useTicked } from './useTicked';
 
-const Bar = styled(Row)`
-  min-height: ${size.touch + space.xs}px;
-  padding: 0 ${space.sm}px ${space.xs}px ${space.lg}px;
+const Bar = styled(Wrap)`
+  justify-content: flex-end;
+  min-height: ${size.touch}px;
+  padding: 0 ${space.sm}px 0 ${space.lg}px;
 `;
 
-const Link = styled(Button)`
+const Count = styled(Text)`
+  flex: 1 1 72px;
+`;
+
+const Target = styled(Tappable)`
+  flex-direction: row;
+  align-items: center;
+  justify-content: center;
+  gap: 2px;
   padding: 0 ${space.sm}px;
 `;
+
+/** @param {import('@/components/ui/Tappable').TappableProps & { label: string, glyph?: import('@/components/ui/Icon').Glyph }} props */
+const Link = ({ label, glyph, ...props }) => (
+  <Target {...props}>
+    {glyph && <Icon glyph={glyph} color="accent" size={14} />}
+    <Text preset="label" color="accent">
+      {label}
+    </Text>
+  </Target>
+);
 
 // Apart from the count, so that a key typed into Search does not draw these again.
 const Controls = memo(
@@ -29,28 +51,32 @@ const Controls = memo(
   function Controls({ canSelect }) {
     const { words } = useLocale();
     const isFinished = useInventoryQuery((query) => query.isFinished);
+    const sort = useInventoryQuery((query) => query.sort);
     const hasFinished = useStore(
       ({ products }) => products.length > 0 && !isActive(products[products.length - 1]),
     );
     return (
       <>
+        <Link
+          label={words.inventory.sorts[sort]}
+          aria-label={words.inventory.sortedBy(words.inventory.sorts[sort])}
+          glyph={ArrowUpDown}
+          onPress={() => changeQuery({ sort: SORTS[(SORTS.indexOf(sort) + 1) % SORTS.length] })}
+        />
         {(hasFinished || isFinished) && (
           <Link
-            preset="plain"
             label={isFinished ? words.inventory.owned : words.inventory.finished}
             onPress={() => changeQuery({ isFinished: !isFinished, state: null, tier: null })}
           />
         )}
-        {canSelect && (
-          <Link preset="plain" label={words.inventory.select} onPress={() => select([])} />
-        )}
+        {canSelect && <Link label={words.inventory.select} onPress={() => select([])} />}
       </>
     );
   },
 );
 
 /**
- * How many match, and the ways to see the finished ones and to select.
+ * How many match, and the ways to sort, to see the finished ones and to select.
  * @param {{ results: ReturnType<typeof import('./useResults').useResults> }} props
  */
 export function ResultBar({ results: { query, shown, among, isExact } }) {
@@ -66,26 +92,23 @@ export function ResultBar({ results: { query, shown, among, isExact } }) {
   const hasAll = ids !== null && ids.size > 0 && shown.every(({ id }) => ids.has(id));
   return (
     <Bar>
-      <Fill>
-        <Text aria-live="polite" preset={ids ? 'label' : 'small'} color={ids ? 'text' : 'muted'}>
-          {ids
-            ? dotted(
-                words.inventory.selected(ticked.length),
-                hidden.size > 0 && words.inventory.outOfView(hidden.size),
-              )
-            : count}
-        </Text>
-      </Fill>
+      <Count aria-live="polite" preset={ids ? 'label' : 'small'} color={ids ? 'text' : 'muted'}>
+        {ids
+          ? dotted(
+              words.inventory.selected(ticked.length),
+              hidden.size > 0 && words.inventory.outOfView(hidden.size),
+            )
+          : count}
+      </Count>
       {ids ? (
         <>
           {shown.length > 0 && (
             <Link
-              preset="plain"
               label={hasAll ? words.inventory.selectNone : words.inventory.selectAll}
               onPress={() => select(hasAll ? [] : [...ids, ...shown.map(({ id }) => id)])}
             />
           )}
-          <Link preset="plain" label={words.actions.cancel} onPress={stopSelecting} />
+          <Link label={words.actions.cancel} onPress={stopSelecting} />
         </>
       ) : (
         <Controls canSelect={shown.length > 0} />

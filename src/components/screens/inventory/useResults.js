@@ -21,3 +21,5 @@ export function useResults() {
     [sorted, query, today, words],
   );
 }
+
+export const useIsGrid = () => useStore(({ settings }) => settings.inventoryView === 'grid');

@@ -35,6 +35,8 @@ export function labelOf(answer, product, { words, format }) {
       return answer.months > 0 ? words.form.monthsAgo(answer.months) : words.form.today;
     case 'openedWhenBought':
       return words.review.whenBought;
+    case 'swatch':
+      return words.swatches[answer.swatch];
     case 'printed':
       return words.detail.expiry(format.day(answer.day), false);
     case 'made':

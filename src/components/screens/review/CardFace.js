@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { useOpenProduct } from '@/components/product/hooks';
-import { ProductPicture } from '@/components/product/ProductPicture';
+import { Portrait } from '@/components/product/Portrait';
 import { Badge } from '@/components/ui/Badge';
 import { Card, Stack } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/Tappable';
@@ -16,6 +16,7 @@ import { findById } from '@/utils/records/collection';
 
 // What the header, the words and the answers need of the screen's height.
 const AROUND = 500;
+const PALETTE = 120;
 
 const Face = styled(Card)`
   flex-grow: 1;
@@ -35,31 +36,33 @@ export function CardFace({ card: { question, products } }) {
   const places = new Set(products.map(({ locationId }) => findById(locations, locationId)?.name));
   const { openedDate, purchaseDate } = product;
   const { review, detail, insights } = words;
+  const isOfColour = question === 'colour';
+  const pictureHeight = Math.min(size.hero, (height - AROUND - (isOfColour ? PALETTE : 0)) / 1.5);
   const asked = {
     expired: mustReplace(product, words) ? review.whyReplace : review.check,
     period: review.period,
     opened: detail.whenOpened,
     sealed: review.sealed,
+    colour: review.colour,
   };
   const since = openedDate
     ? words.sheet.note(detail.opened, format.day(openedDate))
     : purchaseDate && words.sheet.note(insights.causes.bought, format.day(purchaseDate));
   return (
     <Face testID="review-card">
-      <Tappable aria-label={fullName(product)} onPress={() => openProduct(product.id)}>
-        <ProductPicture
-          product={product}
-          size={Math.max(size.touch, Math.min(size.hero, (height - AROUND) / 2))}
-        />
-      </Tappable>
+      {pictureHeight >= size.touch && (
+        <Tappable aria-label={fullName(product)} onPress={() => openProduct(product.id)}>
+          <Portrait product={product} width={1.25 * pictureHeight} height={pictureHeight} />
+        </Tappable>
+      )}
       <Stack gap="xs" aria-live="polite">
         <Text role="heading" preset="title" align="center">
-          {product.name}
+          {(isOfColour && product.shade) || product.name}
         </Text>
         <Text color="muted" align="center">
           {dotted(
             product.brand,
-            product.shade,
+            isOfColour ? product.shade && product.name : product.shade,
             products.length > 1 && insights.times(products.length),
           )}
         </Text>
@@ -68,9 +71,11 @@ export function CardFace({ card: { question, products } }) {
             {format.expiry(product, today)}
           </Text>
         )}
-        <Text preset="small" color="muted" align="center">
-          {dotted(since ?? words.states[product.state], ...places)}
-        </Text>
+        {!isOfColour && (
+          <Text preset="small" color="muted" align="center">
+            {dotted(since ?? words.states[product.state], ...places)}
+          </Text>
+        )}
       </Stack>
       {question === 'expired' && mustReplace(product, words) && (
         <Badge label={review.replace} tone="danger" />

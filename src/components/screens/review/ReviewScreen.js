@@ -23,6 +23,7 @@ import { answersFor } from '@/utils/review/cards';
 import { readPackText } from '@/utils/review/packText';
 import { Answers, labelOf } from './Answers';
 import { CardFace } from './CardFace';
+import { Swatches } from './Swatches';
 import { useReview } from './useReview';
 
 /** @typedef {{ review: ReturnType<typeof useReview> }} Props */
@@ -80,13 +81,20 @@ function Dealt({ review, card }) {
       <FooterToast />
       <LastEnded review={review} />
       <Repeat review={review} />
-      <Answers
-        isExpired={card.question === 'expired'}
-        product={product}
-        answers={answers}
-        onAnswer={(answer) => review.answer(card, answer, typed)}
-        onMark={(mark) => review.mark(card, mark)}
-      />
+      {card.question === 'colour' ? (
+        <Swatches
+          product={product}
+          onPick={(swatch) => review.answer(card, { kind: 'swatch', swatch })}
+        />
+      ) : (
+        <Answers
+          isExpired={card.question === 'expired'}
+          product={product}
+          answers={answers}
+          onAnswer={(answer) => review.answer(card, answer, typed)}
+          onMark={(mark) => review.mark(card, mark)}
+        />
+      )}
       <Spread>
         <View style={SLOT}>
           {review.steps.length > 0 && (
@@ -155,8 +163,8 @@ function Ending({ review, onDone }) {
 }
 
 /** @param {import('@/components/navigation/routes').ScreenProps<'Review'>} props */
-export function ReviewScreen({ navigation }) {
-  const review = useReview();
+export function ReviewScreen({ navigation, route }) {
+  const review = useReview(route.params?.about === 'colours');
   const [card] = review.cards;
   return card ? (
     <Dealt key={card.key} review={review} card={card} />

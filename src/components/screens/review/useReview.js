@@ -3,10 +3,13 @@ import { useMemo, useRef, useState } from 'react';
 import { useLocale } from '@/components/ui/useLocale';
 import { answerReview } from '@/services/products/keeping';
 import { markProducts } from '@/services/products/marking';
+import { useInventoryQuery } from '@/services/state/inventoryQuery';
 import { useStore } from '@/services/state/store';
 import { reportFailure, showToast } from '@/services/state/toasts';
+import { filterProducts } from '@/utils/inventory/query';
 import { message } from '@/utils/result';
 import { cardsFor, othersLike } from '@/utils/review/cards';
+import { colourCardsFor } from '@/utils/review/colours';
 
 /** @import { Announce } from '@/services/products/undoable' */
 /** @import { Product } from '@/utils/records/schema' */
@@ -15,17 +18,23 @@ import { cardsFor, othersLike } from '@/utils/review/cards';
 /**
  * One thing that the user did.
  * @typedef {object} Step
- * @property {'kept' | 'usedUp' | 'discarded' | 'dated' | 'skipped'} outcome
+ * @property {'kept' | 'usedUp' | 'discarded' | 'dated' | 'coloured' | 'skipped'} outcome
  * @property {Card} card
  * @property {Answer} [answer]
  * @property {Parameters<Announce>[1]} [undo]
  */
 
+/** @type {Partial<Record<Answer['kind'], Step['outcome']>>} */
+const OUTCOMES = { keep: 'kept', swatch: 'coloured' };
+
 /** @param {Card} card */
 const idsOf = ({ products }) => products.map(({ id }) => id);
 
-/** The cards still to come, and the steps so far, which Undo takes back one by one. */
-export function useReview() {
+/**
+ * The cards still to come, and the steps so far, which Undo takes back one by one.
+ * @param {boolean} isOfColours It then asks about what Inventory shows.
+ */
+export function useReview(isOfColours) {
   const { words } = useLocale();
   const products = useStore((state) => state.products);
   const today = useStore((state) => state.today);
@@ -34,7 +43,16 @@ export function useReview() {
   const isBusy = useRef(false);
 
   const context = useMemo(() => ({ today, vocabulary: words }), [today, words]);
-  const all = useMemo(() => cardsFor(products, context), [products, context]);
+  const all = useMemo(
+    () =>
+      isOfColours
+        ? colourCardsFor(
+            filterProducts(products, useInventoryQuery.getState(), today, words).shown,
+            words,
+          )
+        : cardsFor(products, context),
+    [isOfColours, products, context, today, words],
+  );
   const skipped = new Set(
     steps.flatMap(({ outcome, card }) => (outcome === 'skipped' ? idsOf(card) : [])),
   );
@@ -51,7 +69,7 @@ export function useReview() {
 
   /** @type {(card: Card, answer: Answer, typed?: Pick<Product, 'batchCode'>) => Promise<void>} */
   const answer = (card, given, typed) =>
-    take({ outcome: given.kind === 'keep' ? 'kept' : 'dated', card, answer: given }, (announce) =>
+    take({ outcome: OUTCOMES[given.kind] ?? 'dated', card, answer: given }, (announce) =>
       answerReview(idsOf(card), given, { ...typed, announce }),
     );
 

@@ -271,6 +271,7 @@ export const words = {
       kept: 'Noch gut',
       usedUp: 'Aufgebraucht',
       discarded: 'Entsorgt',
+      coloured: 'Farbe gewählt',
       dated: 'Frist geklärt',
       skipped: 'Übersprungen',
     },
@@ -278,6 +279,7 @@ export const words = {
     whenBought: 'Beim Kauf',
     orDate: 'Oder das Datum, falls eines auf der Packung steht.',
     unkeep: 'Doch nicht mehr gut',
+    colour: 'Welche kommt am nächsten?',
   },
   pace: {
     addToRotation: 'In die Rotation',
@@ -376,7 +378,7 @@ export const words = {
   },
   inventory: {
     search: 'Suchen',
-    searchHint: 'Name, Marke, Farbton, Art',
+    searchHint: 'Name, Marke, Farbe',
     clearSearch: 'Suche leeren',
     filters: {
       category: 'Kategorie',
@@ -387,7 +389,7 @@ export const words = {
       locationId: 'Ort',
     },
     clear: 'Filter entfernen',
-    sorts: { expiry: 'Ablauf', name: 'Name', purchaseDate: 'Kaufdatum' },
+    sorts: { expiry: 'Ablauf', name: 'Name', purchaseDate: 'Kaufdatum', colour: 'Farbe' },
     sortedBy: (sort) => `Sortierung: ${sort}`,
     count: (shown, all) =>
       shown === all ? products(all) : `${grouped(shown)} von ${grouped(all)}`,
@@ -421,6 +423,10 @@ export const words = {
     hiddenTitle: 'Von Filtern verborgen',
     hidden: (count) => `Ohne diese Filter findet die Suche ${products(count)}.`,
     showHidden: (count) => `${counted(count, 'verborgenes Produkt', 'verborgene Produkte')} zeigen`,
+    filtersTitle: 'Filter',
+    views: { list: 'Liste', grid: 'Raster' },
+    addColours: 'Farben wählen',
+    noColour: (count) => `${grouped(count)} ohne Farbe`,
   },
   add: {
     title: 'Neues Produkt',

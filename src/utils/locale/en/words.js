@@ -293,6 +293,7 @@ export const words = {
       kept: 'Still good',
       usedUp: 'Used up',
       discarded: 'Discarded',
+      coloured: 'Coloured',
       dated: 'Dates settled',
       skipped: 'Skipped',
     },
@@ -301,6 +302,7 @@ export const words = {
     whenBought: 'When I bought it',
     orDate: 'Or the date, if the pack has one.',
     unkeep: 'No longer good',
+    colour: 'Which is closest?',
   },
 
   pace: {
@@ -435,7 +437,7 @@ export const words = {
 
   inventory: {
     search: 'Search',
-    searchHint: 'Name, brand, shade or type',
+    searchHint: 'Name, brand or shade',
     clearSearch: 'Clear search',
     filters: {
       category: 'Category',
@@ -446,7 +448,7 @@ export const words = {
       locationId: 'Location',
     },
     clear: 'Clear filters',
-    sorts: { expiry: 'Expiry', name: 'Name', purchaseDate: 'Purchase date' },
+    sorts: { expiry: 'Expiry', name: 'Name', purchaseDate: 'Purchase date', colour: 'Colour' },
     /** @param {string} sort */
     sortedBy: (sort) => `Sort: ${sort}`,
     /** @type {(shown: number, all: number) => string} */
@@ -491,6 +493,11 @@ export const words = {
     hidden: (count) => `This search finds ${products(count)} outside these filters.`,
     /** @param {number} count */
     showHidden: (count) => `Show ${products(count)} hidden by filters`,
+    filtersTitle: 'Filters',
+    views: { list: 'List', grid: 'Grid' },
+    addColours: 'Add colours',
+    /** @type {(count: number) => string} */
+    noColour: (count) => `${grouped(count)} with no colour`,
   },
 
   add: {

@@ -280,6 +280,7 @@ export const words = {
       kept: 'Siguen bien',
       usedUp: 'Terminados',
       discarded: 'Desechados',
+      coloured: 'Con color',
       dated: 'Fechas resueltas',
       skipped: 'Saltados',
     },
@@ -287,6 +288,7 @@ export const words = {
     whenBought: 'Al comprarlo',
     orDate: 'O la fecha, si el envase la tiene.',
     unkeep: 'Ya no sirve',
+    colour: '¿Cuál se parece más?',
   },
   pace: {
     addToRotation: 'Añadir a la rotación',
@@ -386,7 +388,7 @@ export const words = {
   },
   inventory: {
     search: 'Buscar',
-    searchHint: 'Nombre, marca, tono o tipo',
+    searchHint: 'Nombre, marca, tono',
     clearSearch: 'Borrar la búsqueda',
     filters: {
       category: 'Categoría',
@@ -397,7 +399,7 @@ export const words = {
       locationId: 'Lugar',
     },
     clear: 'Quitar filtros',
-    sorts: { expiry: 'Caducidad', name: 'Nombre', purchaseDate: 'Compra' },
+    sorts: { expiry: 'Caducidad', name: 'Nombre', purchaseDate: 'Compra', colour: 'Color' },
     sortedBy: (sort) => `Orden: ${sort}`,
     count: (shown, all) => (shown === all ? products(all) : `${grouped(shown)} de ${grouped(all)}`),
     countFinished: (shown, all) =>
@@ -430,6 +432,10 @@ export const words = {
     hiddenTitle: 'Ocultos por tus filtros',
     hidden: (count) => `Sin estos filtros, la búsqueda encuentra ${products(count)}.`,
     showHidden: (count) => `Ver ${counted(count, 'producto oculto', 'productos ocultos')}`,
+    filtersTitle: 'Filtros',
+    views: { list: 'Lista', grid: 'Mosaico' },
+    addColours: 'Dar color',
+    noColour: (count) => `${grouped(count)} sin color`,
   },
   add: {
     title: 'Añadir producto',

@@ -255,6 +255,7 @@ export const words = {
       kept: 'まだ使える',
       usedUp: '使い切り',
       discarded: '処分',
+      coloured: '色を設定',
       dated: '期限を設定',
       skipped: 'スキップ',
     },
@@ -262,6 +263,7 @@ export const words = {
     whenBought: '買ったとき',
     orDate: '期限の表示があれば、その日付でもかまいません。',
     unkeep: 'やはり使えない',
+    colour: 'いちばん近い色は？',
   },
   pace: {
     addToRotation: 'ローテーションに追加',
@@ -355,7 +357,7 @@ export const words = {
   },
   inventory: {
     search: '検索',
-    searchHint: '商品名・ブランド・色番・種類',
+    searchHint: '名前・ブランド・色',
     clearSearch: '検索を消去',
     filters: {
       category: 'カテゴリー',
@@ -366,7 +368,7 @@ export const words = {
       locationId: '場所',
     },
     clear: '絞り込みを解除',
-    sorts: { expiry: '期限順', name: '名前順', purchaseDate: '購入日順' },
+    sorts: { expiry: '期限順', name: '名前順', purchaseDate: '購入日順', colour: '色順' },
     sortedBy: (sort) => `並び順：${sort}`,
     count: (shown, all) => (shown === all ? products(all) : `${products(all)}中${products(shown)}`),
     countFinished: (shown, all) =>
@@ -396,6 +398,10 @@ export const words = {
     hiddenTitle: '絞り込みで隠れています',
     hidden: (count) => `条件の外に${products(count)}あります。`,
     showHidden: (count) => `隠れている${products(count)}を表示`,
+    filtersTitle: '絞り込み',
+    views: { list: 'リスト', grid: 'グリッド' },
+    addColours: '色をつける',
+    noColour: (count) => `色なしが${grouped(count)}点`,
   },
   add: {
     title: 'コスメを追加',

@@ -253,6 +253,7 @@ export const words = {
       kept: '아직 괜찮음',
       usedUp: '공병',
       discarded: '폐기',
+      coloured: '색 지정',
       dated: '기한 정리',
       skipped: '건너뜀',
     },
@@ -260,6 +261,7 @@ export const words = {
     whenBought: '샀을 때',
     orDate: '포장에 날짜가 있으면 날짜를 써도 돼요.',
     unkeep: '이제 못 써요',
+    colour: '가장 가까운 색은?',
   },
   pace: {
     addToRotation: '요즘 쓰는 제품에 추가',
@@ -351,7 +353,7 @@ export const words = {
   },
   inventory: {
     search: '검색',
-    searchHint: '제품명, 브랜드, 호수, 종류',
+    searchHint: '이름, 브랜드, 색상',
     clearSearch: '검색어 지우기',
     filters: {
       category: '카테고리',
@@ -362,7 +364,7 @@ export const words = {
       locationId: '장소',
     },
     clear: '필터 해제',
-    sorts: { expiry: '기한순', name: '이름순', purchaseDate: '구매일순' },
+    sorts: { expiry: '기한순', name: '이름순', purchaseDate: '구매일순', colour: '색상순' },
     sortedBy: (sort) => `정렬: ${sort}`,
     count: (shown, all) =>
       shown === all ? products(all) : `${grouped(all)}개 중 ${grouped(shown)}개`,
@@ -393,6 +395,10 @@ export const words = {
     hiddenTitle: '필터에 가려져 있어요',
     hidden: (count) => `필터 밖에 ${products(count)}가 있어요.`,
     showHidden: (count) => `가려진 ${products(count)} 보기`,
+    filtersTitle: '필터',
+    views: { list: '목록', grid: '격자' },
+    addColours: '색 넣기',
+    noColour: (count) => `색 없는 제품 ${grouped(count)}개`,
   },
   add: {
     title: '제품 추가',

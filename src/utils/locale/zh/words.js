@@ -249,6 +249,7 @@ export const words = {
       kept: '还能用',
       usedUp: '已空瓶',
       discarded: '已丢弃',
+      coloured: '已选颜色',
       dated: '已定日期',
       skipped: '已跳过',
     },
@@ -256,6 +257,7 @@ export const words = {
     whenBought: '买来就开封了',
     orDate: '包装上有日期的话，也可以填日期。',
     unkeep: '不能用了',
+    colour: '哪个颜色最接近？',
   },
   pace: {
     addToRotation: '加入轮用',
@@ -344,7 +346,7 @@ export const words = {
   },
   inventory: {
     search: '搜索',
-    searchHint: '名称、品牌、色号或品类',
+    searchHint: '名称、品牌或色号',
     clearSearch: '清除搜索',
     filters: {
       category: '分类',
@@ -355,7 +357,7 @@ export const words = {
       locationId: '位置',
     },
     clear: '清除筛选',
-    sorts: { expiry: '到期日', name: '名称', purchaseDate: '购买日期' },
+    sorts: { expiry: '到期日', name: '名称', purchaseDate: '购买日期', colour: '颜色' },
     sortedBy: (sort) => `排序：${sort}`,
     count: (shown, all) =>
       shown === all ? products(all) : `${grouped(shown)}件，共${grouped(all)}件`,
@@ -386,6 +388,10 @@ export const words = {
     hiddenTitle: '被筛选条件隐藏了',
     hidden: (count) => `筛选条件之外还有${products(count)}。`,
     showHidden: (count) => `显示被隐藏的${products(count)}`,
+    filtersTitle: '筛选',
+    views: { list: '列表', grid: '网格' },
+    addColours: '添加颜色',
+    noColour: (count) => `${grouped(count)}件没有颜色`,
   },
   add: {
     title: '添加产品',

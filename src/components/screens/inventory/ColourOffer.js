@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { styled } from 'styled-components/native';
+
+import { SwatchDot } from '@/components/product/SwatchDot';
+import { Fill } from '@/components/ui/layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
+import { color } from '@/styles/themes';
+import { radius, space } from '@/styles/tokens';
+import { uncolouredIn } from '@/utils/review/colours';
+
+const Line = styled(Tappable)`
+  flex-direction: row;
+  align-items: center;
+  gap: ${space.sm}px;
+  margin: 0 ${space.lg}px ${space.sm}px;
+  padding: ${space.xs}px ${space.md}px;
+  border-radius: ${radius.md}px;
+  background-color: ${color('sunken')};
+`;
+
+/** @param {{ shown: import('@/utils/records/schema').Product[] }} props */
+export function ColourOffer({ shown }) {
+  const { words } = useLocale();
+  const { navigate } = useNavigation();
+  const { length } = useMemo(() => uncolouredIn(shown, words), [shown, words]);
+  if (length === 0) return null;
+  const hint = words.inventory.noColour(length);
+  return (
+    <Line
+      aria-label={words.inventory.addColours}
+      accessibilityHint={hint}
+      onPress={() => navigate('Review', { about: 'colours' })}
+    >
+      <SwatchDot swatch="rose" size={16} />
+      <Fill>
+        <Text preset="small" color="muted">
+          {hint}
+        </Text>
+      </Fill>
+      <Text preset="label" color="accent">
+        {words.inventory.addColours}
+      </Text>
+    </Line>
+  );
+}

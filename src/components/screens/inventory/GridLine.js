@@ -1,0 +1,109 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import { Portrait } from '@/components/product/Portrait';
+import { TierBadge } from '@/components/product/TierBadge';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
+import { toggleSelected, useSelection } from '@/services/state/selection';
+import { useStore } from '@/services/state/store';
+import { radius, size, space } from '@/styles/tokens';
+import { dotted } from '@/utils/locale/display';
+import { tiersOn } from '@/utils/product/expiry';
+import { statusOf } from '@/utils/product/states';
+
+/** @import { Product } from '@/utils/records/schema' */
+
+export const ACROSS = 3;
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+  },
+  remark: {
+    position: 'absolute',
+    top: space.xs,
+    left: space.xs,
+    right: space.xs,
+    alignItems: 'flex-start',
+  },
+  tick: { position: 'absolute', top: space.xs, right: space.xs, borderRadius: radius.pill },
+  plain: { fontWeight: '400' },
+  title: { marginTop: 2 },
+});
+
+/** @type {(string | null)[]} */
+const PRESSING = ['expired', 'nearExpiry', 'urgent'];
+
+const Tile = memo(
+  /** @param {{ product: Product, width: number, onOpen: (id: string) => void }} props */
+  function Tile({ product, width, onOpen }) {
+    const { words } = useLocale();
+    const { colors } = useTheme();
+    const tier = tiersOn(useStore((state) => state.today))(product);
+    const isSelected = useSelection(({ ids }) => ids?.has(product.id));
+    const isSelecting = isSelected !== undefined;
+    const { name, brand, shade } = product;
+    const isRefused = !tier && product.rebuy === false;
+    return (
+      <Tappable
+        testID="product-tile"
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        style={{ width }}
+        onPress={() => (isSelecting ? toggleSelected : onOpen)(product.id)}
+      >
+        <Portrait product={product} width={width} height={size.tile} />
+        {/* A shade is never cut. */}
+        <Text preset="tag" style={styles.title} numberOfLines={shade ? undefined : 1}>
+          {shade ?? name}
+        </Text>
+        <Text preset="tag" color="muted" numberOfLines={1} style={styles.plain}>
+          {isRefused ? words.rebuy.no : dotted(brand, shade && name)}
+        </Text>
+        {(!tier || PRESSING.includes(tier)) && (
+          <View style={styles.remark}>
+            {tier ? (
+              <TierBadge tier={tier} product={product} />
+            ) : (
+              <Badge label={words.states[statusOf(product)]} tone="neutral" />
+            )}
+          </View>
+        )}
+        {isSelecting && (
+          <View style={[styles.tick, { backgroundColor: colors.surface }]}>
+            <Icon
+              glyph={isSelected ? CircleCheck : Circle}
+              color={isSelected ? 'accent' : 'outline'}
+              size={24}
+            />
+          </View>
+        )}
+      </Tappable>
+    );
+  },
+);
+
+/**
+ * Keyed by place, so that a recycled line keeps its tiles.
+ * @param {{ products: Product[], width: number, onOpen: (id: string) => void }} props `width` is the list's.
+ */
+export function GridLine({ products, width, onOpen }) {
+  const tileWidth = (width - 2 * space.lg - (ACROSS - 1) * space.sm) / ACROSS;
+  return (
+    <View style={styles.line}>
+      {products.map((product, place) => (
+        <Tile key={place} product={product} width={tileWidth} onOpen={onOpen} />
+      ))}
+    </View>
+  );
+}

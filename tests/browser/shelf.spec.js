@@ -1,0 +1,49 @@
+const { readFileSync } = require('node:fs');
+
+const { expect, test } = require('../support/browserApp');
+const { realShelf } = require('../support/realShelf');
+const { lipstick } = require('../support/records');
+
+/** How many lie whole above the tab bar. */
+const countInView = async (page, testId) => {
+  const { y } = await page.getByRole('tablist').boundingBox();
+  return page
+    .getByTestId(testId)
+    .filter({ visible: true })
+    .evaluateAll(
+      (all, limit) =>
+        all.filter(
+          (one) =>
+            !one.closest('[aria-hidden=true]') && one.getBoundingClientRect().bottom <= limit,
+        ).length,
+      y,
+    );
+};
+
+test('seven rows of one height, or twelve tiles, are in view', async ({ app, page }) => {
+  await app.openWith({ products: realShelf() });
+  await app.openTab('Inventory');
+  await expect.poll(() => countInView(page, 'product-row')).toBeGreaterThanOrEqual(7);
+  const heights = await app.rows().evaluateAll((rows) => rows.map((row) => row.offsetHeight));
+  expect(new Set(heights).size).toBe(1);
+  await app.radio('Grid').click();
+  await expect.poll(() => countInView(page, 'product-tile')).toBeGreaterThanOrEqual(12);
+});
+
+test('colouring twenty lipsticks takes 23 taps from Home', async ({ app, page }) => {
+  await app.openWith({
+    products: Array.from({ length: 20 }, (_, index) =>
+      lipstick({ shade: `No ${index}`, swatch: null }),
+    ),
+  });
+  await app.openTab('Inventory');
+  await app.radio('Grid').click();
+  await app.tap('Add colours');
+  for (let left = 20; left > 0; left -= 1) {
+    await expect(app.text(`${left} left`)).toBeVisible();
+    await expect(app.button('Black')).toBeInViewport({ ratio: 1 });
+    await app.tap(left % 2 ? 'Cherry' : 'Wine');
+  }
+  await expect(page.getByText('Coloured: 20')).toBeVisible();
+  expect((await app.stored('product')).filter(({ swatch }) => swatch)).toHaveLength(20);
+});
