@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { themes } from '@/styles/themes';
 import {
   button,
   choose,
@@ -19,7 +20,7 @@ test('detail shows every filled field', async () => {
   await launchWith({ locations: [locationRecord('bag', 'Handbag')] });
   await fillForm({
     Name: 'Lipstick',
-    Category: 'Makeup',
+    Category: /^Makeup · .*Handbag$/,
     'Shelf-life date': '03/2028',
     'Period after opening': '2Y',
     'Opened date': '1 Dec 2026',
@@ -42,7 +43,6 @@ test('detail shows every filled field', async () => {
     '1 December 2026',
     'Matte',
     '3.5 g',
-    'Handbag',
     '0036000291452',
     'A gift',
     'Added',
@@ -113,4 +113,31 @@ describe('used up', () => {
     await tap('Open next');
     expect(states()).toEqual(['usedUp', 'inUse']);
   });
+});
+
+test.each([
+  [{ shelfLifeDate: '2028-01-01' }, 'Open'],
+  [{ openedDate: '2026-12-01', paoMonths: 12 }, 'Used today'],
+  [{ state: 'inUse', paoMonths: 12 }, 'When did you open it?'],
+  [{ shelfLifeDate: '2026-01-01' }, 'Still good'],
+  [{ shelfLifeDate: '2026-01-01', type: 'sunscreen' }, 'Discard'],
+])('with %j, the one main button is %s', async (fields, label) => {
+  await launchWith({ products: [productRecord({ name: 'Jar', ...fields })] });
+  await openProduct('Jar');
+  const filled = [...screen.getAllByRole('button'), ...screen.queryAllByRole('checkbox')].filter(
+    ({ props }) => StyleSheet.flatten(props.style).backgroundColor === themes.light.colors.accent,
+  );
+  expect(filled).toHaveLength(1);
+  expect(filled[0]).toHaveTextContent(label);
+});
+
+test('the drawing invites a photo, whose field then leads the form and shows once', async () => {
+  await launchWith({ products: [productRecord({ name: 'Jar', notes: 'Nice' })] });
+  await openProduct('Jar');
+  await tap('Add a photo');
+  expect(
+    screen
+      .getAllByLabelText(/^(Choose a photo|Name)$/)
+      .map(({ props }) => props.accessibilityLabel ?? props['aria-label']),
+  ).toEqual(['Choose a photo', 'Name']);
 });

@@ -15,7 +15,6 @@ import { exportData } from '@/services/transfer/exporting';
 import { openImport, storeImport } from '@/services/transfer/importing';
 import { collect } from '@/utils/inventory/collect';
 import { words as en } from '@/utils/locale/en/words';
-import { TILE_MARKS } from '@/utils/product/states';
 import { findById } from '@/utils/records/collection';
 import { forgetMemory, resetDevice, returnToForeground } from './device';
 import { iCloud } from './fakeCloudKit';
@@ -47,7 +46,7 @@ const anyAction = fc.oneof(
   step('add', { shelfLifeDate: anyDay(0, 200), paoMonths: fc.integer({ min: 1, max: 6 }) }),
   step('edit', { target, shelfLifeDate: anyDay(0, 200) }),
   step('photograph', { target, field: fc.constantFrom(...PHOTO_FIELDS), width: fc.nat(600) }, 3),
-  step('mark', { target, move: fc.constantFrom(...TILE_MARKS), undo }, 2),
+  step('mark', { target, move: fc.constantFrom('inUse', 'idle', 'usedUp', 'discarded'), undo }, 2),
   step('markMany', { targets, move: fc.constantFrom(...FINAL), undo }),
   step('moveMany', { targets, place, undo }),
   step('importSheet', { dates: fc.array(anyDay(0, 200), { minLength: 1, maxLength: 4 }), undo }),

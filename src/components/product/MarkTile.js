@@ -3,7 +3,7 @@ import Gift from 'lucide-react-native/icons/gift';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import Pause from 'lucide-react-native/icons/pause';
 import Trash from 'lucide-react-native/icons/trash';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -37,28 +37,25 @@ const Box = styled(Tappable)`
 `;
 
 /**
- * An icon above a word. Without `onPress` it is no button, and has no colour.
- * @param {{ glyph: import('@/components/ui/Icon').Glyph, tone: import('@/styles/themes').Tone, label: string, onPress?: () => void }} props
+ * An icon above a word.
+ * @param {{ glyph: import('@/components/ui/Icon').Glyph, tone: import('@/styles/themes').Tone, label: string, isQuiet?: boolean, onPress: () => void }} props
  */
-export function Tile({ glyph, tone, label, onPress }) {
+export function Tile({ glyph, tone, label, isQuiet, onPress }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const { ink, fill } = onPress
-    ? TONES[tone]
-    : /** @type {const} */ ({ ink: 'muted', fill: 'background' });
+  const { ink, fill } = TONES[tone];
   return (
     <Box
-      as={onPress ? undefined : View}
       onPress={onPress}
       style={{
-        backgroundColor: colors[fill],
+        backgroundColor: colors[isQuiet ? 'surface' : fill],
         minWidth: NARROWEST * Math.min(fontScale, MOST_SCALE),
       }}
     >
       <Icon glyph={glyph} color={ink} size={22} />
       <Text
         preset={LONG_WORD.test(label) ? 'tag' : 'label'}
-        color={ink}
+        color={isQuiet ? 'text' : ink}
         align="center"
         maxFontSizeMultiplier={MOST_SCALE}
       >
@@ -68,17 +65,7 @@ export function Tile({ glyph, tone, label, onPress }) {
   );
 }
 
-/**
- * The button that marks a product. Without `onPress` it names the state that the product is in already.
- * @param {{ mark: import('@/utils/product/states').Mark, onPress?: () => void }} props
- */
-export function MarkTile({ mark, onPress }) {
-  const { words } = useLocale();
-  return (
-    <Tile
-      {...LOOKS[mark]}
-      label={onPress ? words.marks[mark] : words.detail.now(words.states[mark])}
-      onPress={onPress}
-    />
-  );
+/** @param {{ mark: import('@/utils/product/states').Mark, isQuiet?: boolean, onPress: () => void }} props */
+export function MarkTile({ mark, ...props }) {
+  return <Tile {...LOOKS[mark]} label={useLocale().words.marks[mark]} {...props} />;
 }

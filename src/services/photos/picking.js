@@ -21,6 +21,7 @@ import { dropStaged, removeTemporary, staged } from './stored';
  * @typedef {object} FormParams
  * @property {string} [id] The product to edit.
  * @property {string} [againId] The product to buy again.
+ * @property {'photoPath'} [leads] The field that the form was opened for, which then comes first.
  * @property {string} [barcode]
  * @property {string} [haulId] The product saved before, by "Save and add another".
  * @property {string} [currency] The one that its form showed.

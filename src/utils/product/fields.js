@@ -82,10 +82,9 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
     section: 'quick',
     blank: null,
     isOnBarcode: true,
-    card: 'details',
     show: ({ category }, { words }) => words.categories[category],
   },
-  type: { section: 'quick', blank: null, isOnBarcode: true, card: 'details', show: showType },
+  type: { section: 'quick', blank: null, isOnBarcode: true, show: showType },
   shelfLifeDate: {
     section: 'quick',
     source: 'printed',
@@ -132,7 +131,6 @@ const TABLE = /** @type {const} @satisfies {Record<keyof ProductFields, Field>} 
   locationId: {
     section: 'details',
     blank: null,
-    card: 'details',
     show: ({ locationId }, { locations }) => findById(locations, locationId)?.name,
   },
   photoPath: { section: 'details', blank: null },

@@ -8,9 +8,6 @@ import { STATES } from '@/utils/records/schema';
 /** @type {readonly Status[]} */
 export const STATUSES = [...STATES, 'gaveAway'];
 
-/** @type {readonly Mark[]} */
-export const TILE_MARKS = ['inUse', 'idle', 'usedUp', 'discarded'];
-
 /** @type {(product: { state: State, gaveAway?: boolean | null }) => Status} */
 export const statusOf = ({ state, gaveAway }) =>
   state === 'discarded' && gaveAway ? 'gaveAway' : state;

@@ -1,5 +1,5 @@
 import { edited, marked, undone } from '@/utils/product/changes';
-import { canMark, TILE_MARKS } from '@/utils/product/states';
+import { canMark } from '@/utils/product/states';
 import { liveEvents } from '@/utils/records/history';
 import { STATES } from '@/utils/records/schema';
 import { product, TODAY } from '../../support/products';
@@ -10,7 +10,7 @@ const NOW = new Date('2027-01-05T10:00:00Z');
 test('only the allowed moves are offered', () =>
   expect(
     Object.fromEntries(
-      STATES.map((state) => [state, TILE_MARKS.filter((move) => canMark({ state }, move))]),
+      STATES.map((state) => [state, STATES.slice(1).filter((move) => canMark({ state }, move))]),
     ),
   ).toEqual({
     unopened: ['inUse', 'idle', 'usedUp', 'discarded'],

@@ -21,10 +21,10 @@ const Toggle = styled(Tappable)`
  * An optional part of the form, folded away until the user wants it.
  * @param {{
  *   form: import('./useProductForm').Form, section: Exclude<import('@/utils/product/fields').Section, 'quick'>,
- *   isOpen: boolean, onToggle: () => void,
+ *   isOpen: boolean, onToggle: () => void, without?: string,
  * }} props
  */
-export function FormSection({ form, section, isOpen, onToggle }) {
+export function FormSection({ form, section, isOpen, onToggle, without }) {
   const locale = useLocale();
   const summaryId = useId();
   const title = locale.words.form.sections[section];
@@ -57,7 +57,9 @@ export function FormSection({ form, section, isOpen, onToggle }) {
         <Icon glyph={isOpen ? ChevronUp : ChevronDown} color="accent" />
       </Toggle>
       {isOpen &&
-        fieldsIn(section).map((field) => <FieldControl key={field} form={form} field={field} />)}
+        fieldsIn(section)
+          .filter((field) => field !== without)
+          .map((field) => <FieldControl key={field} form={form} field={field} />)}
     </Stack>
   );
 }

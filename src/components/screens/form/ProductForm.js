@@ -7,6 +7,7 @@ import { FormPage } from '@/components/ui/FormPage';
 import { holdRestart } from '@/services/app/restart';
 import { newProductId } from '@/services/products/editing';
 import { DuplicateDialog } from './DuplicateDialog';
+import { FieldControl } from './FieldControl';
 import { FormSection } from './FormSection';
 import { LookupBanner } from './LookupBanner';
 import { QuickFields } from './QuickFields';
@@ -68,9 +69,15 @@ export function ProductForm({ saved, params, resumed, onSaved }) {
       >
         {/* The answer shows where the user is looking: here after a scan, by the field after typing. */}
         {form.isScanned && <LookupBanner form={form} />}
+        {params.leads === 'photoPath' && <FieldControl form={form} field="photoPath" />}
         <QuickFields form={form} />
         <FormSection form={form} section="purchase" {...sections.propsOf('purchase')} />
-        <FormSection form={form} section="details" {...sections.propsOf('details')} />
+        <FormSection
+          form={form}
+          section="details"
+          without={params.leads}
+          {...sections.propsOf('details')}
+        />
       </FormPage>
       {saving.duplicate && (
         <DuplicateDialog

@@ -86,7 +86,10 @@ function UsedUp({ product, next }) {
       <Rebuy id={product.id} />
       <Wrap gap="sm">
         {next && <OpenNext product={product} nextId={next.id} />}
-        <BuyAgain product={product} preset={next ? 'secondary' : 'primary'} />
+        <BuyAgain
+          product={product}
+          preset={next || product.rebuy === false ? 'secondary' : 'primary'}
+        />
       </Wrap>
     </Success>
   );

@@ -1,11 +1,14 @@
 import { Badge } from '@/components/ui/Badge';
-import { Card, Stack, Wrap } from '@/components/ui/layout';
+import { Card, Spread, Wrap } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
+import { space } from '@/styles/tokens';
 import { decidingField } from '@/utils/product/expiry';
 import { factsOn } from '@/utils/product/fields';
+
+const LINE = { columnGap: space.lg };
 
 /**
  * One card of a product's filled fields.
@@ -21,7 +24,7 @@ export function ProductFacts({ product, card, children }) {
     <Section title={words.detail[card]}>
       <Card gap="md">
         {facts.map(({ field, text }) => (
-          <Stack key={field} testID={`fact-${field}`}>
+          <Spread key={field} testID={`fact-${field}`} style={LINE}>
             <Wrap gap="sm">
               <Text preset="small" color="muted">
                 {words.fields[field]}
@@ -31,7 +34,7 @@ export function ProductFacts({ product, card, children }) {
               )}
             </Wrap>
             <Text selectable>{text}</Text>
-          </Stack>
+          </Spread>
         ))}
         {children}
       </Card>

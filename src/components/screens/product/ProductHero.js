@@ -1,88 +1,71 @@
 import { useNavigation } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import { useWindowDimensions, View } from 'react-native';
 
-import { ProductPicture } from '@/components/product/ProductPicture';
-import { TIER_TONES, TierBadge } from '@/components/product/TierBadge';
+import { useLocationName } from '@/components/product/hooks';
+import { Portrait } from '@/components/product/Portrait';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
-import { Card, Divider, Fill, Row, Spread, Stack } from '@/components/ui/layout';
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { IconButton } from '@/components/ui/Button';
+import { Spread, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
-import { useStore } from '@/services/state/store';
-import { TONES } from '@/styles/themes';
+import { usePageWidth } from '@/components/ui/usePageWidth';
+import { space } from '@/styles/tokens';
 import { dotted } from '@/utils/locale/display';
-import { lacksOpenedDate, sharePassed, tiersOn } from '@/utils/product/expiry';
-import { mustReplace } from '@/utils/product/keeping';
+import { typesWith } from '@/utils/product/naming';
 import { photoIn } from '@/utils/product/photos';
 import { statusOf } from '@/utils/product/states';
-import { Keeping } from './Keeping';
 import { PhotoLink } from './PhotoLinks';
 
-/** @param {{ product: import('@/utils/records/schema').Product }} props */
+const CORNER = /** @type {const} */ ({ position: 'absolute', right: space.sm, bottom: space.sm });
+// A photo shows more than a drawing does.
+const PHOTO_SHARE = 0.28;
+const DRAWING_SHARE = 0.18;
+
+/** @param {{ product: import('@/utils/records/schema').Product }} props What it looks like, what it is and where it is kept. */
 export function ProductHero({ product }) {
-  const { words, format } = useLocale();
+  const { words } = useLocale();
   const { navigate } = useNavigation();
-  const today = useStore((state) => state.today);
-  const tier = tiersOn(today)(product);
-  const share = tier && sharePassed(product, today);
-  const { ink } = TONES[TIER_TONES[tier ?? 'undated']];
-  const byline = dotted(product.brand, product.shade);
+  const { height } = useWindowDimensions();
+  const width = usePageWidth() - 2 * space.lg;
+  const location = useLocationName(product);
+  const { id, name, brand, shade, category } = product;
+  const type = typesWith(words)(product);
+  const byline = dotted(brand, shade);
   return (
-    <Card gap="lg">
-      <Row gap="lg">
-        {photoIn(product, 'photoPath') ? (
-          <PhotoLink id={product.id} field="photoPath">
-            <ProductPicture product={product} size={80} />
-          </PhotoLink>
-        ) : (
-          <ProductPicture product={product} size={72} />
-        )}
-        <Fill gap="xs">
-          <Text role="heading" preset="title" selectable>
-            {product.name}
-          </Text>
-          {byline ? <Text color="muted">{byline}</Text> : null}
-          <Row>
-            <Badge
-              label={words.states[statusOf(product)]}
-              tone={product.state === 'usedUp' ? 'good' : 'neutral'}
+    <Stack gap="md">
+      {photoIn(product, 'photoPath') ? (
+        <PhotoLink id={id} field="photoPath">
+          <Portrait product={product} width={width} height={height * PHOTO_SHARE} />
+        </PhotoLink>
+      ) : (
+        <View>
+          <Portrait product={product} width={width} height={height * DRAWING_SHARE} />
+          <View style={CORNER}>
+            <IconButton
+              glyph={Camera}
+              fill="surface"
+              label={words.photos.add}
+              onPress={() => navigate('Form', { id, leads: 'photoPath' })}
             />
-          </Row>
-        </Fill>
-      </Row>
-      {tier && (
-        <>
-          <Divider />
-          <Stack gap="sm">
-            <Spread gap="sm">
-              <Text preset="title" color={ink}>
-                {format.timeLeft(product, today)}
-              </Text>
-              {share !== null && (tier !== 'expired' || mustReplace(product, words)) && (
-                <TierBadge tier={tier} product={product} />
-              )}
-            </Spread>
-            {share !== null && (
-              <ProgressBar
-                label={words.detail.passed(Math.round(100 * share))}
-                share={share}
-                ink={ink}
-              />
-            )}
-            <Text preset="small" color="muted">
-              {format.expiry(product, today)}
-            </Text>
-            <Keeping product={product} tier={tier} />
-            {lacksOpenedDate(product) && (
-              <Button
-                preset="secondary"
-                label={words.detail.whenOpened}
-                onPress={() => navigate('Form', { id: product.id })}
-              />
-            )}
-          </Stack>
-        </>
+          </View>
+        </View>
       )}
-    </Card>
+      <Stack>
+        <Text role="heading" preset="title" selectable>
+          {name}
+        </Text>
+        {byline ? <Text selectable>{byline}</Text> : null}
+        <Spread gap="xs">
+          <Text preset="small" color="muted">
+            {dotted(words.categories[category], type && words.types[type], location)}
+          </Text>
+          <Badge
+            label={words.states[statusOf(product)]}
+            tone={product.state === 'usedUp' ? 'good' : 'neutral'}
+          />
+        </Spread>
+      </Stack>
+    </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { useDeferredValue, useLayoutEffect, useState } from 'react';
 
 import { ProductGone } from '@/components/product/ProductGone';
 import { Button } from '@/components/ui/Button';
@@ -9,23 +9,25 @@ import { useLocale } from '@/components/ui/useLocale';
 import { deleteProduct } from '@/services/products/editing';
 import { useStore } from '@/services/state/store';
 import { dismissToastOfOthers } from '@/services/state/toasts';
+import { tiersOn } from '@/utils/product/expiry';
 import { photoIn } from '@/utils/product/photos';
-import { isActive } from '@/utils/product/states';
 import { findById } from '@/utils/records/collection';
 import { BuyAgain, Finished } from './Finished';
 import { History } from './History';
+import { OnShelf } from './OnShelf';
 import { Receipt } from './PhotoLinks';
 import { ProductFacts } from './ProductFacts';
 import { ProductHero } from './ProductHero';
 import { Relatives } from './Relatives';
-import { StateButtons } from './StateButtons';
-import { Usage } from './Usage';
 
 /** @param {import('@/components/navigation/routes').ScreenProps<'Product'>} props */
 export function ProductScreen({ route, navigation }) {
   const { words } = useLocale();
   const { id } = route.params;
   const stored = useStore((state) => findById(state.products, id));
+  const today = useStore((state) => state.today);
+  // What lies below the first screen waits for that to show.
+  const isWhole = useDeferredValue(true, false);
   // Stays on screen while the screen slides away after Delete.
   const [deleted, setDeleted] = useState(/** @type {typeof stored} */ (undefined));
   const [isConfirming, setConfirming] = useState(false);
@@ -49,6 +51,7 @@ export function ProductScreen({ route, navigation }) {
 
   if (!product) return <ProductGone />;
 
+  const tier = tiersOn(today)(product);
   const receipt = photoIn(product, 'receiptPhotoPath');
 
   async function confirmDelete() {
@@ -61,22 +64,29 @@ export function ProductScreen({ route, navigation }) {
     <Page>
       <Stack gap="md">
         <ProductHero product={product} />
-        {isActive(product) ? <StateButtons product={product} /> : <Finished product={product} />}
-        {isActive(product) && <Usage product={product} />}
+        {tier ? <OnShelf product={product} tier={tier} /> : <Finished product={product} />}
       </Stack>
-      <Relatives product={product} />
-      <ProductFacts product={product} card="dates" />
-      <ProductFacts product={product} card="details" />
-      <ProductFacts product={product} card="purchase">
-        {receipt && <Receipt id={id} name={receipt} />}
-      </ProductFacts>
-      <Section title={words.detail.history}>
-        <History product={product} />
-      </Section>
-      <Stack gap="sm">
-        {product.state !== 'usedUp' && <BuyAgain product={product} preset="secondary" />}
-        <Button preset="danger" label={words.actions.delete} onPress={() => setConfirming(true)} />
-      </Stack>
+      {isWhole && (
+        <>
+          <Relatives product={product} />
+          <ProductFacts product={product} card="dates" />
+          <ProductFacts product={product} card="details" />
+          <ProductFacts product={product} card="purchase">
+            {receipt && <Receipt id={id} name={receipt} />}
+          </ProductFacts>
+          <Section title={words.detail.history}>
+            <History product={product} />
+          </Section>
+          <Stack gap="sm">
+            {product.state !== 'usedUp' && <BuyAgain product={product} preset="secondary" />}
+            <Button
+              preset="danger"
+              label={words.actions.delete}
+              onPress={() => setConfirming(true)}
+            />
+          </Stack>
+        </>
+      )}
       {isConfirming && (
         <Dialog
           title={words.detail.deleteTitle}

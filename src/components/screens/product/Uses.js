@@ -16,8 +16,8 @@ import { DaysUsed } from './DaysUsed';
 
 const GROWING = { flexGrow: 1 };
 
-/** @param {Props} props */
-export function UsedToday({ product }) {
+/** @param {Props & { isQuiet?: boolean }} props */
+export function UsedToday({ product, isQuiet }) {
   const { words } = useLocale();
   const today = useStore((state) => state.today);
   const isUsed = wasUsedOn(product, today);
@@ -25,7 +25,7 @@ export function UsedToday({ product }) {
     <Button
       role="checkbox"
       aria-checked={isUsed}
-      preset={isUsed ? 'secondary' : 'primary'}
+      preset={isUsed || isQuiet ? 'secondary' : 'primary'}
       glyph={isUsed ? Check : undefined}
       label={words.pace.usedToday}
       onPress={() => setUsed(product.id, today, !isUsed)}
@@ -46,7 +46,7 @@ export function Uses({ product }) {
         <Text preset="small">
           {dotted(
             pace.uses(days.length),
-            pace.lastUse(format.day(days[days.length - 1])),
+            pace.lastUse(format.shortDay(days[days.length - 1])),
             cost && pace.perUse(format.money(cost)),
           )}
         </Text>

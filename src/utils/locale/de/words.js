@@ -613,11 +613,11 @@ export const words = {
     missingTitle: 'Dieses Foto ist nicht auf dem Gerät',
     missing:
       'Im Backup eines Handys können Fotos fehlen. Unter „Ändern“ kannst du es neu hinzufügen.',
+    add: 'Foto hinzufügen',
   },
   detail: {
     title: 'Produkt',
     expiry: (day, isPast) => (isPast ? `Abgelaufen am ${day}` : `Läuft am ${day} ab`),
-    now: (state) => state,
     dates: 'Fristen',
     decides: 'Bestimmt den Ablauf',
     paoUntil: (period, day) => `${period}, bis ${day}`,

@@ -717,14 +717,13 @@ export const words = {
     zoomOut: 'Zoom out',
     missingTitle: 'This photo is not on this device',
     missing: 'A phone’s backup may leave photos out. You can add it again under Edit.',
+    add: 'Add a photo',
   },
 
   detail: {
     title: 'Product',
     /** @type {(day: string, isPast: boolean) => string} */
     expiry: (day, isPast) => `${isPast ? 'Expired on' : 'Expires on'} ${day}`,
-    /** @type {(state: string) => string} */
-    now: (state) => `${state} now`,
     dates: 'Dates',
     decides: 'Decides the expiry',
     /** @type {(months: string, day: string) => string} */

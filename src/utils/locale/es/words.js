@@ -622,11 +622,11 @@ export const words = {
     missingTitle: 'Esta foto no está en el dispositivo',
     missing:
       'La copia de seguridad de un teléfono puede omitir las fotos. Puedes volver a añadirla en Editar.',
+    add: 'Añadir una foto',
   },
   detail: {
     title: 'Producto',
     expiry: (day, isPast) => (isPast ? `Caducó el ${day}` : `Caduca el ${day}`),
-    now: (state) => state,
     dates: 'Fechas',
     decides: 'Marca la caducidad',
     paoUntil: (period, day) => `${period}, hasta el ${day}`,

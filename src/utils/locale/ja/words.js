@@ -582,11 +582,11 @@ export const words = {
     zoomOut: '縮小',
     missingTitle: 'この写真は端末にありません',
     missing: 'バックアップに写真が含まれないことがあります。「編集」から追加し直せます。',
+    add: '写真を追加',
   },
   detail: {
     title: 'コスメ',
     expiry: (day, isPast) => (isPast ? `${day}に期限切れ` : `${day}まで`),
-    now: (state) => state,
     dates: '日付',
     decides: 'こちらが期限',
     paoUntil: (period, day) => `${period}（${day}まで）`,

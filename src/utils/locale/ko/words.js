@@ -578,11 +578,11 @@ export const words = {
     zoomOut: '축소',
     missingTitle: '이 기기에 없는 사진이에요',
     missing: '휴대폰 백업에는 사진이 빠질 수 있어요. ‘수정’에서 다시 추가할 수 있어요.',
+    add: '사진 추가',
   },
   detail: {
     title: '제품',
     expiry: (day, isPast) => (isPast ? `${day}에 만료됨` : `${day}까지`),
-    now: (state) => state,
     dates: '날짜',
     decides: '이 날짜 기준',
     paoUntil: (period, day) => `${period}, ${day}까지`,

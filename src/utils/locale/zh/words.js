@@ -559,11 +559,11 @@ export const words = {
     zoomOut: '缩小',
     missingTitle: '这张照片不在本设备上',
     missing: '手机备份可能不含照片，可在“编辑”中重新添加。',
+    add: '添加照片',
   },
   detail: {
     title: '产品',
     expiry: (day, isPast) => (isPast ? `已于${day}过期` : `${day}到期`),
-    now: (state) => state,
     dates: '日期',
     decides: '以此为准',
     paoUntil: (period, day) => `${period}，至${day}`,
