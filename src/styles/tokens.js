@@ -7,10 +7,11 @@ export const size = {
   control: 50,
   icon: 20,
   tabBar: 60,
-  hero: 168,
+  hero: 216,
   row: 72,
   thumb: 48,
   tile: 96,
+  chart: 104,
   page: 560,
 };
 
@@ -18,6 +19,9 @@ export const size = {
 export const opacity = { ground: 0.2, tint: 0.4 };
 
 export const DISPLAY_FONT = 'DMSerifDisplay';
+
+/** For a picture that is shared: a browser draws that without the app's own font. */
+export const PICTURE_FONT = `${DISPLAY_FONT}, Georgia, serif`;
 
 /** @satisfies {Record<string, import('react-native').TextStyle>} */
 export const type = {

@@ -47,3 +47,35 @@ test('colouring twenty lipsticks takes 23 taps from Home', async ({ app, page })
   await expect(page.getByText('Coloured: 20')).toBeVisible();
   expect((await app.stored('product')).filter(({ swatch }) => swatch)).toHaveLength(20);
 });
+
+test('the month’s empties stand beside the spending, and are shared as a picture of their colours', async ({
+  app,
+  page,
+}) => {
+  const bought = { price: '20.00', currency: 'EUR', purchaseDate: '2027-01-02' };
+  await app.openWith({
+    products: [lipstick({ state: 'usedUp', finishedDate: '2027-01-04', ...bought })],
+  });
+  await app.openTab('Insights');
+  for (const id of ['used-up', 'spent', 'waste'])
+    await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('ring-total')).toHaveText('€20.00');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    app.tap('Share as a picture'),
+  ]);
+  expect(download.suggestedFilename()).toBe('empties-2027-01.png');
+  const rubyPixels = await page.evaluate(
+    async (bytes) => {
+      const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+      const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
+      context.drawImage(image, 0, 0);
+      const pixels = new Uint32Array(
+        context.getImageData(0, 0, image.width, image.height).data.buffer,
+      );
+      return pixels.filter((pixel) => pixel === 0xff30129e).length;
+    },
+    [...readFileSync(await download.path())],
+  );
+  expect(rubyPixels).toBeGreaterThan(1000);
+});

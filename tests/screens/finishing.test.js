@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  button,
   choose,
   field,
   homeList,
@@ -31,7 +32,7 @@ test('Gave away is one tap, is no waste, and can be undone whole', async () => {
   await tap('Gave away');
   await tap('Back');
   await openTab('Insights');
-  expect(screen.getByTestId('waste')).toHaveTextContent('Nothing wasted');
+  expect(button('Waste: Nothing wasted')).toBeVisible();
 });
 
 test('Finished on is the day of the mark, is stored only once corrected, and goes with the finish', async () => {

@@ -77,7 +77,7 @@ test('an import’s undated prices are listed apart, and are no spending of this
     row('Old', { state: 'discarded', purchaseDate: '2021-05-01' }),
   ]);
   expect(button(/^Spent: \D+0\.00$/)).toBeVisible();
-  expect(screen.getByTestId('waste')).toHaveTextContent('Nothing wasted');
+  expect(button('Waste: Nothing wasted')).toBeVisible();
   expect(screen.getByText('In no month: 1 discarded on an unknown day · €40.00')).toBeVisible();
   await tap('Spent: In no month: 1 bought on an unknown day · €40.00');
   expect(rowNames()).toEqual(['Serum']);
@@ -123,7 +123,7 @@ test('an empty month is in the user’s own currency, and the currency chips kee
     settings: { currency: 'GBP' },
   });
   await openTab('Insights');
-  expect(screen.getByTestId('spent')).toHaveTextContent('£0.00');
+  expect(screen.getByTestId('spent')).toHaveTextContent('Spent£0.00');
   for (let step = 0; step < 3; step += 1) {
     expect(screen.getAllByText(/^(EUR|JPY)$/).map(({ props }) => props.children)).toEqual([
       'EUR',

@@ -14,13 +14,13 @@ import {
 } from '../support/app';
 import { disk } from '../support/fakeStorage';
 import { dayAt } from '../support/property';
-import { BAG, lipstick, locationRecord } from '../support/records';
+import { productRecord, BAG, lipstick, locationRecord } from '../support/records';
 
 test('detail shows every filled field', async () => {
   await launchWith({ locations: [locationRecord('bag', 'Handbag')] });
   await fillForm({
     Name: 'Lipstick',
-    Category: /^Makeup · .*Handbag$/,
+    Category: 'Makeup',
     'Shelf-life date': '03/2028',
     'Period after opening': '2Y',
     'Opened date': '1 Dec 2026',
@@ -37,7 +37,7 @@ test('detail shows every filled field', async () => {
   for (const text of [
     'MAC · 02',
     'In use',
-    'Makeup',
+    /^Makeup · .*Handbag$/,
     '31 March 2028',
     '24 months, until 1 December 2028',
     '1 December 2026',

@@ -31,10 +31,13 @@ function Standing({ product, tier, location }) {
     return left >= WORTH_SAYING ? roughPercent(left) : null;
   });
   const urgency = urgencyOf(product, tier, today, locale);
-  // A forecast is of a product in use, and takes the room of that word and the place.
+  // One line has no room for the state beside a forecast, or beside the words for having expired.
   const rest = percentLeft
     ? words.pace.leftThen(percentLeft)
-    : dotted(words.states[product.state], location ?? stored);
+    : dotted(
+        tier !== 'expired' && tier !== 'kept' && words.states[product.state],
+        location ?? stored,
+      );
   return (
     <Text preset="note" color="muted">
       {urgency && (
@@ -42,7 +45,7 @@ function Standing({ product, tier, location }) {
           {urgency}
         </Text>
       )}
-      {urgency ? ` · ${rest}` : rest}
+      {urgency && rest ? ` · ${rest}` : rest}
     </Text>
   );
 }

@@ -1,6 +1,6 @@
 import { Image, View } from 'react-native';
 
-export { Circle, Path, Svg } from 'react-native-svg';
+export { Circle, G, Path, Svg, Text as SvgText } from 'react-native-svg';
 
 /**
  * Hides from screen readers and from touch a picture of something that is also given in words.

@@ -1,7 +1,9 @@
 // The browser's own elements take the same props, and spare Home 50 kB of script.
 export const Circle = 'circle';
 export const Path = 'path';
+export const G = 'g';
 export const Svg = 'svg';
+export const SvgText = 'text';
 
 /**
  * `inert` also takes its unlabelled tab stops out of the keyboard's way.

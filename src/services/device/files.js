@@ -6,6 +6,7 @@ import { Share } from 'react-native';
 const BY_EXTENSION = {
   json: { mimeType: 'application/json', UTI: 'public.json' },
   zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
+  png: { mimeType: 'image/png', UTI: 'public.png' },
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
 };
 
@@ -19,7 +20,7 @@ export function deleteShared() {
 /**
  * The file stays until the next export: on Android the receiving app reads it after the share
  * sheet has closed.
- * @param {string} name Of a JSON, ZIP or CSV file.
+ * @param {string} name Of a JSON, ZIP, PNG or CSV file.
  * @param {(append: (pieces: (string | Uint8Array)[]) => void) => unknown} produce
  */
 export async function share(name, produce) {

@@ -1,8 +1,6 @@
-import { attempt } from '@/services/data/failures';
 import { write } from '@/services/data/write';
-import { shareText } from '@/services/device/files';
 import { randomId } from '@/services/device/ids';
-import { reportFailure, showToast } from '@/services/state/toasts';
+import { reportFailure } from '@/services/state/toasts';
 import { shadedName } from '@/utils/locale/display';
 import { recorded } from '@/utils/product/changes';
 import { changeOf, existing } from '@/utils/records/batch';
@@ -25,9 +23,3 @@ export const takeOffList = (ids) =>
     ...asFields(() => ({ rebuy: null })),
     said: ([product]) => message('offTheList', shadedName(product)),
   });
-
-/** @param {string} text */
-export async function shareList(text) {
-  const result = reportFailure(await attempt(() => shareText(text), 'notShared'));
-  if (result.ok && result.value === 'copied') showToast(message('listCopied'));
-}

@@ -124,3 +124,11 @@ export function tallyOf(ledger, figure) {
  */
 export const amountOf = ({ figure, totals }) =>
   totals[0] ?? { minor: 0, currency: figure.currency ?? '' };
+
+/** @type {(totals: Money[], usual: string) => Money[]} */
+export const usualFirst = (totals, usual) =>
+  [...totals].sort(
+    (a, b) =>
+      Number(b.currency === usual) - Number(a.currency === usual) ||
+      (a.currency < b.currency ? -1 : 1),
+  );

@@ -10,7 +10,8 @@ import { Card, Fill, Row, Spread, Stack } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
-import { shareList, takeOffList } from '@/services/products/rebuying';
+import { takeOffList } from '@/services/products/rebuying';
+import { shareList } from '@/services/transfer/sharing';
 import { space } from '@/styles/tokens';
 import { dotted, fullName } from '@/utils/locale/display';
 

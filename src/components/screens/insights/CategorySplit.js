@@ -11,13 +11,21 @@ import { radius, space } from '@/styles/tokens';
 import { amountOf, tallyOf } from '@/utils/insights/figures';
 import { CATEGORIES } from '@/utils/records/schema';
 import { FigureRow } from './FigureLink';
+import { Total } from './Total';
 
-const RADIUS = 68;
-const HOLE = 46;
+const RADIUS = 80;
+const HOLE = 58;
 
 const Centred = styled(Stack)`
   align-items: center;
   margin-bottom: ${space.sm}px;
+`;
+
+const Middle = styled(View)`
+  position: absolute;
+  top: 0;
+  height: ${2 * RADIUS}px;
+  justify-content: center;
 `;
 
 const Key = styled(View)`
@@ -61,6 +69,11 @@ export function CategorySplit({ ledger, period, currency }) {
               strokeColor={colors.surface}
             />
           </Decoration>
+          <Middle testID="ring-total">
+            <Total preset="heading" width={2 * HOLE - space.lg}>
+              {format.money({ minor: total, currency })}
+            </Total>
+          </Middle>
         </Centred>
         {slices.map(({ category, tally, value, color }) => (
           <FigureRow

@@ -11,7 +11,9 @@ import { useStore } from '@/services/state/store';
 import { hasPrices, ledgerOf, spanOf } from '@/utils/insights/ledger';
 import { monthIn, periodOf, UNITS } from '@/utils/insights/periods';
 import { CountBars } from './CountBars';
+import { Empties } from './Empties';
 import { InNoMonth } from './Footnotes';
+import { Headline } from './Headline';
 import { Overview } from './Overview';
 import { PeriodStepper } from './PeriodStepper';
 import { Spending } from './Spending';
@@ -45,16 +47,16 @@ export function InsightsScreen() {
           span={spanOf(ledger)}
           onChange={(next) => setStepped(unit === 'year' ? monthIn(month, next, today) : next)}
         />
-        <Stack gap="xl">
-          {hasPrices(ledger) ? (
-            <Spending ledger={ledger} period={period} />
-          ) : (
-            <Card>
-              <Feature glyph={Tag} title={noPricesTitle} message={noPrices} />
-            </Card>
-          )}
-        </Stack>
+        <Headline ledger={ledger} period={period} />
       </Stack>
+      <Empties ledger={ledger} period={period} />
+      {hasPrices(ledger) ? (
+        <Spending ledger={ledger} period={period} />
+      ) : (
+        <Card>
+          <Feature glyph={Tag} title={noPricesTitle} message={noPrices} />
+        </Card>
+      )}
       <Waste ledger={ledger} period={period} />
       <CountBars
         title={flow}

@@ -1,25 +1,22 @@
-import { useWindowDimensions } from 'react-native';
-
 import { Text } from '@/components/ui/Text';
-import { space, type } from '@/styles/tokens';
+import { type } from '@/styles/tokens';
 
-// The page's and the card's padding, on both sides.
-const MARGINS = 4 * space.lg;
-// Of the font's size, with room for wide signs and large text.
-const CHARACTER_WIDTH = 0.66;
+// Of the font's size, with room for wide signs.
+const CHARACTER_WIDTH = 0.56;
 
 /**
- * A large amount on one line, in smaller type where it is long. A browser has no `adjustsFontSizeToFit`.
- * @param {{ preset: 'display' | 'title', color?: import('@/styles/themes').ColorName, children: string }} props
+ * An amount on one line, in smaller type where it is long. A browser has no `adjustsFontSizeToFit`.
+ * @param {{ preset: 'title' | 'heading', width: number, color?: import('@/styles/themes').ColorName, children: string }} props
  */
-export function Total({ preset, color, children }) {
-  const { width } = useWindowDimensions();
-  const fitting = (width - MARGINS) / (children.length * CHARACTER_WIDTH);
+export function Total({ preset, width, color, children }) {
+  const fontSize = Math.min(type[preset].fontSize, width / (children.length * CHARACTER_WIDTH));
   return (
     <Text
       preset={preset}
       color={color}
-      style={{ fontSize: Math.min(type[preset].fontSize, fitting) }}
+      align="center"
+      allowFontScaling={false}
+      style={{ fontSize }}
     >
       {children}
     </Text>

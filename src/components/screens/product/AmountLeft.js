@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { noteAmount } from '@/services/products/using';
 import { space } from '@/styles/tokens';
+import { daysBetween } from '@/utils/calendar/days';
 import { AMOUNT_NAMES, AMOUNTS, nearestAmount } from '@/utils/pace/amounts';
 import { forecastOf } from '@/utils/pace/forecast';
 import { around, roughly, roughPercent } from '@/utils/pace/wording';
@@ -12,6 +13,8 @@ import { expiryOf } from '@/utils/product/expiry';
 
 /** @typedef {{ product: import('@/utils/records/schema').Product }} Props */
 
+// Past this many days, naming a month would be absurd.
+const YEARS_OFF = 730;
 const SNUG = { flexGrow: 1, paddingHorizontal: space.sm };
 
 /** @param {Props & { forecast: import('@/utils/pace/forecast').Forecast, today: string }} props */
@@ -20,13 +23,16 @@ function Forecast({ product, forecast, today }) {
   const { words, format } = locale;
   const { pace } = words;
   const { basis, count, days, finishDay, leftAtExpiry: left } = forecast;
+  const daysToGo = daysBetween(today, finishDay);
   const isInTime = finishDay <= (expiryOf(product) ?? '');
   return (
     <Stack testID="forecast" aria-live="polite">
       <Text preset="label" color={left > 0 ? 'orange' : 'text'}>
         {left > 0
           ? pace.willBeLeft(roughPercent(left))
-          : pace[isInTime ? 'finishesInTime' : 'finishes'](around(finishDay, today, locale))}
+          : daysToGo > YEARS_OFF
+            ? pace.lastsLong(roughly(daysToGo, words))
+            : pace[isInTime ? 'finishesInTime' : 'finishes'](around(finishDay, today, locale))}
       </Text>
       <Text preset="small" color="muted">
         {basis === 'amount'

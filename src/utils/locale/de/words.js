@@ -47,7 +47,6 @@ export const words = {
   months:
     'Januar Februar März April Mai Juni Juli August September Oktober November Dezember'.split(' '),
   shortMonths: 'Jan Feb Mär Apr Mai Jun Jul Aug Sep Okt Nov Dez'.split(' '),
-  monthInitials: [...'JFMAMJJASOND'],
   weekdays: 'Sonntag Montag Dienstag Mittwoch Donnerstag Freitag Samstag'.split(' '),
   moment: (weekday, day, time) => `${weekday}, ${day}, ${time}`,
   products,
@@ -316,6 +315,7 @@ export const words = {
     lasted: (span) => `Es hielt ${span}`,
     tooEarly:
       'Für eine Prognose braucht es eine Restmenge unter Voll, frühestens zwei Wochen nach dem Öffnen.',
+    lastsLong: (span) => `In diesem Tempo reicht es noch ${span}.`,
   },
   amounts: {
     full: 'Voll',
@@ -589,6 +589,10 @@ export const words = {
     allDuplicates: (count) => `Alle ${grouped(count)} zeigen`,
     nothingTitle: 'Keine Produkte',
     nothing: 'Zu dieser Zahl gehört nichts.',
+    byMonth: 'Monat für Monat',
+    empties: 'Deine Empties',
+    shareEmpties: 'Als Bild teilen',
+    usedUpCount: (count) => `${grouped(count)} aufgebraucht`,
   },
   photos: {
     sources: { camera: 'Kamera', library: 'Galerie' },

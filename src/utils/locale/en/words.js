@@ -48,7 +48,6 @@ export const words = {
       ' ',
     ),
   shortMonths: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' '),
-  monthInitials: [...'JFMAMJJASOND'],
   weekdays: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' '),
   /** @type {(weekday: string, day: string, time: string) => string} */
   moment: (weekday, day, time) => `${weekday} ${day}, ${time}`,
@@ -359,6 +358,8 @@ export const words = {
     /** @type {(span: string) => string} */
     lasted: (span) => `It lasted ${span}`,
     tooEarly: 'A forecast needs an amount below full, noted two weeks or more after opening.',
+    /** @type {(span: string) => string} */
+    lastsLong: (span) => `At this pace it would last another ${span}.`,
   },
 
   amounts: {
@@ -691,6 +692,11 @@ export const words = {
     allDuplicates: (count) => `Show all ${grouped(count)}`,
     nothingTitle: 'No products',
     nothing: 'Nothing counts towards this figure.',
+    byMonth: 'Month by month',
+    empties: 'Your empties',
+    shareEmpties: 'Share as a picture',
+    /** @type {(count: number) => string} */
+    usedUpCount: (count) => `${grouped(count)} used up`,
   },
 
   photos: {

@@ -48,7 +48,6 @@ export const words = {
       ' ',
     ),
   shortMonths: 'ene feb mar abr may jun jul ago sep oct nov dic'.split(' '),
-  monthInitials: [...'EFMAMJJASOND'],
   weekdays: 'Domingo Lunes Martes Miércoles Jueves Viernes Sábado'.split(' '),
   moment: (weekday, day, time) => `${weekday}, ${day}, ${time}`,
   products,
@@ -326,6 +325,7 @@ export const words = {
     lasted: (span) => `Te duró ${span}`,
     tooEarly:
       'Para una previsión hace falta que no esté lleno y anotarlo dos semanas o más después de abrirlo.',
+    lastsLong: (span) => `A este ritmo te duraría ${span} más.`,
   },
   amounts: {
     full: 'Lleno',
@@ -598,6 +598,10 @@ export const words = {
     allDuplicates: (count) => `Ver los ${grouped(count)}`,
     nothingTitle: 'Sin productos',
     nothing: 'Nada cuenta para esta cifra.',
+    byMonth: 'Mes a mes',
+    empties: 'Tus terminados',
+    shareEmpties: 'Compartir como imagen',
+    usedUpCount: (count) => `${counted(count, 'terminado')}`,
   },
   photos: {
     sources: { camera: 'Cámara', library: 'Galería' },

@@ -39,7 +39,6 @@ export const words = {
   appName: 'コスメ使用期限',
   months: MONTHS,
   shortMonths: MONTHS,
-  monthInitials: MONTH_NUMBERS,
   weekdays: [...'日月火水木金土'].map((day) => `${day}曜日`),
   moment: (weekday, day, time) => `${day} ${weekday} ${time}`,
   products,
@@ -298,6 +297,7 @@ export const words = {
     notInTime: '期限内に使い切れない',
     lasted: (span) => `${span}で使い切りました`,
     tooEarly: '予測には、開封から2週間以上たってから記録した、満量未満の残量が必要です。',
+    lastsLong: (span) => `このペースだと、あと${span}かかりそうです。`,
   },
   amounts: {
     full: '満量',
@@ -559,6 +559,10 @@ export const words = {
     allDuplicates: (count) => `${grouped(count)}件すべて表示`,
     nothingTitle: 'コスメがありません',
     nothing: 'この数字に含まれるものはありません。',
+    byMonth: '月ごとの支出',
+    empties: '使い切りコスメ',
+    shareEmpties: '画像で共有',
+    usedUpCount: (count) => `${grouped(count)}点を使い切り`,
   },
   photos: {
     sources: { camera: 'カメラ', library: 'アルバム' },

@@ -42,7 +42,6 @@ export const words = {
   appName: '화장품 사용기한',
   months: MONTHS,
   shortMonths: MONTHS,
-  monthInitials: MONTH_NUMBERS,
   weekdays: [...'일월화수목금토'].map((day) => `${day}요일`),
   moment: (weekday, day, time) => `${day} ${weekday} ${time}`,
   products,
@@ -296,6 +295,7 @@ export const words = {
     notInTime: '기한 안에 다 못 씀',
     lasted: (span) => `${span} 동안 썼어요`,
     tooEarly: '개봉 2주 뒤부터, 가득보다 적은 양을 기록하면 예측할 수 있어요.',
+    lastsLong: (span) => `이 속도면 ${span} 더 쓸 것 같아요.`,
   },
   amounts: {
     full: '가득',
@@ -555,6 +555,10 @@ export const words = {
     allDuplicates: (count) => `${grouped(count)}개 모두 보기`,
     nothingTitle: '제품이 없어요',
     nothing: '이 수치에 해당하는 제품이 없어요.',
+    byMonth: '월별 지출',
+    empties: '공병 모음',
+    shareEmpties: '이미지로 공유',
+    usedUpCount: (count) => `${grouped(count)}개 다 씀`,
   },
   photos: {
     sources: { camera: '카메라', library: '앨범' },

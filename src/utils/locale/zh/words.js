@@ -39,7 +39,6 @@ export const words = {
   appName: '美妆保质期',
   months: MONTHS,
   shortMonths: MONTHS,
-  monthInitials: MONTH_NUMBERS,
   weekdays: [...'日一二三四五六'].map((day) => `周${day}`),
   moment: (weekday, day, time) => `${day} ${weekday} ${time}`,
   products,
@@ -292,6 +291,7 @@ export const words = {
     notInTime: '来不及用完',
     lasted: (span) => `用了${span}`,
     tooEarly: '开封两周后记下未满的剩余量，才能预测。',
+    lastsLong: (span) => `照这个速度还能用${span}。`,
   },
   amounts: {
     full: '满的',
@@ -541,6 +541,10 @@ export const words = {
     allDuplicates: (count) => `查看全部${grouped(count)}组`,
     nothingTitle: '没有产品',
     nothing: '没有产品计入这个数字。',
+    byMonth: '每月支出',
+    empties: '空瓶记录',
+    shareEmpties: '分享为图片',
+    usedUpCount: (count) => `用完${grouped(count)}件`,
   },
   photos: {
     sources: { camera: '相机', library: '相册' },

@@ -1,0 +1,99 @@
+import { styled } from 'styled-components/native';
+
+import { useDefaultCurrency } from '@/components/product/hooks';
+import { Card, Fill } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/components/ui/useLocale';
+import { usePageWidth } from '@/components/ui/usePageWidth';
+import { space } from '@/styles/tokens';
+import { tallyOf, usualFirst } from '@/utils/insights/figures';
+import { hasPrices } from '@/utils/insights/ledger';
+import { FigureLink } from './FigureLink';
+import { Total } from './Total';
+
+const Figures = styled(Card)`
+  flex-direction: row;
+  padding: ${space.md}px ${space.xs}px;
+`;
+
+/**
+ * @param {import('./FigureLink').FigureProps & {
+ *   shown: string[], color?: import('@/styles/themes').ColorName, testID: string, isNamed?: boolean,
+ * }} props
+ */
+function Figure({ shown, color, isNamed = true, ...link }) {
+  const width = (usePageWidth() - 2 * space.lg) / 3 - space.md;
+  return (
+    <FigureLink {...link}>
+      {isNamed && (
+        <Text preset="label" color="muted" align="center">
+          {link.label}
+        </Text>
+      )}
+      {shown.map((text) => (
+        <Total key={text} preset="title" width={width} color={color}>
+          {text}
+        </Total>
+      ))}
+    </FigureLink>
+  );
+}
+
+/** @param {import('./InsightsScreen').CardProps} props What was used up, spent and wasted, side by side. */
+export function Headline({ ledger, period }) {
+  const { words, format } = useLocale();
+  const { measures, noWaste, noNewWaste, withUnpriced } = words.insights;
+  const usual = useDefaultCurrency();
+  const [finished, spent, waste, earlier] = /** @type {const} */ ([
+    'finished',
+    'spent',
+    'waste',
+    'wastedEarlier',
+  ]).map((measure) => tallyOf(ledger, { measure, period }));
+  const paid =
+    spent.totals.length > 0 ? usualFirst(spent.totals, usual) : [{ minor: 0, currency: usual }];
+  const lost = waste.totals.map(format.money);
+  const wasteInWords =
+    lost.length > 0
+      ? [...lost, withUnpriced(waste.count, waste.unpriced)]
+      : [waste.count > 0 ? words.products(waste.count) : earlier.count > 0 ? noNewWaste : noWaste];
+  return (
+    <Figures>
+      <Fill>
+        <Figure
+          testID="used-up"
+          figure={finished.figure}
+          label={measures.finished}
+          values={[words.products(finished.count)]}
+          shown={[format.number(finished.count)]}
+          color="green"
+        />
+      </Fill>
+      {hasPrices(ledger) && (
+        <Fill>
+          {paid.map((total, index) => (
+            <Figure
+              key={total.currency}
+              testID="spent"
+              figure={{ ...spent.figure, currency: total.currency }}
+              label={measures.spent}
+              values={[format.money(total)]}
+              shown={[format.money(total)]}
+              isNamed={index === 0}
+            />
+          ))}
+        </Fill>
+      )}
+      <Fill>
+        <Figure
+          testID="waste"
+          figure={waste.figure}
+          label={measures.waste}
+          values={wasteInWords}
+          shown={lost.length > 0 ? lost : [format.number(waste.count)]}
+          color={waste.count > 0 ? 'orange' : 'green'}
+        />
+      </Fill>
+    </Figures>
+  );
+}
