@@ -18,6 +18,9 @@ export const size = {
 /** How strongly a colour shows where it is only a hint. */
 export const opacity = { ground: 0.2, tint: 0.4 };
 
+/** In milliseconds. */
+export const duration = { pop: 320, leave: 260 };
+
 export const DISPLAY_FONT = 'DMSerifDisplay';
 
 /** For a picture that is shared: a browser draws that without the app's own font. */

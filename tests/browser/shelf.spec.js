@@ -79,3 +79,44 @@ test('the month’s empties stand beside the spending, and are shared as a pictu
   );
   expect(rubyPixels).toBeGreaterThan(1000);
 });
+
+for (const [reducedMotion, moves] of [
+  ['no-preference', true],
+  ['reduce', false],
+]) {
+  test(`with ${reducedMotion} for motion, a tile, a finished product and a card ${moves ? 'move' : 'keep still'}`, async ({
+    app,
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await app.openWith({
+      products: [
+        lipstick({ openedDate: '2026-12-01', inRotation: true }),
+        lipstick({ name: 'Old', shelfLifeDate: '2026-01-01' }),
+      ],
+    });
+    /** Whether anything is scaled up or turned after this. */
+    async function movesAfter(act, done) {
+      await page.evaluate(() => {
+        window.hasMoved = false;
+        new MutationObserver((changes) => {
+          window.hasMoved ||= changes.some(({ target }) =>
+            /scale\(1\.|rotate\(-?[1-9]/.test(target.style.transform),
+          );
+        }).observe(document.body, { subtree: true, attributeFilter: ['style'] });
+      });
+      await act();
+      await done.waitFor();
+      await page.waitForTimeout(500);
+      return page.evaluate(() => window.hasMoved);
+    }
+    expect(
+      await movesAfter(() => page.getByRole('checkbox').click(), app.text('1 used today')),
+    ).toBe(moves);
+    await app.tap('Review');
+    expect(await movesAfter(() => app.tap('Still good'), app.button('Done'))).toBe(moves);
+    await app.tap('Done');
+    await app.openProduct('Retro Matte');
+    expect(await movesAfter(() => app.tap('Used up'), app.text('All used up!'))).toBe(moves);
+  });
+}

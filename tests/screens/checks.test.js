@@ -144,7 +144,7 @@ test('10. of 100 and 50 bought this month, with the 50 discarded, 150 is spent a
   await restart();
   await openTab('Insights');
   expect(screen.getByTestId('spent')).toHaveTextContent('Spent€150.00');
-  expect(screen.getByTestId('waste')).toHaveTextContent('Waste€50.001 product');
+  expect(screen.getByTestId('waste')).toHaveAccessibleName('Waste: €50.00, 1 product');
 });
 
 test('12. a deleted product leaves every list, with its receipt photo and its reminders', async () => {

@@ -10,6 +10,7 @@ import { radius, size, space } from '@/styles/tokens';
 import { Button, IconButton } from './Button';
 import { Icon } from './Icon';
 import { Row, Wrap } from './layout';
+import { mayMove } from './motion';
 import { Text } from './Text';
 import { useLocale } from './useLocale';
 
@@ -41,6 +42,7 @@ const Words = styled(Text)`
 `;
 
 const SLIDE = { toValue: 0, speed: 30, bounciness: 0, useNativeDriver: false };
+const AT_ONCE = { restDisplacementThreshold: Infinity, restSpeedThreshold: Infinity };
 const IN_FLOW = /** @type {const} */ ({ position: 'relative' });
 
 /**
@@ -66,7 +68,7 @@ export function Toast({ text, isSuccess, offer, onUndo, onDismiss, children }) {
           slideIn.current = show;
         }}
         animatedViewStyle={IN_FLOW}
-        springAnimationConfig={{ ...SLIDE }}
+        springAnimationConfig={{ ...SLIDE, ...(!mayMove() && AT_ONCE) }}
         panResponderEnabled={false}
         updateStatusBar={false}
       >

@@ -7,6 +7,7 @@ import { useOpenProduct } from '@/components/product/hooks';
 import { ProductPicture } from '@/components/product/ProductPicture';
 import { Icon } from '@/components/ui/Icon';
 import { Spread, Stack, Wrap } from '@/components/ui/layout';
+import { Pop } from '@/components/ui/Pop';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
@@ -69,14 +70,16 @@ const Tile = memo(
         onLongPress={open}
         onPress={() => setUsed(product.id, today, !isUsed)}
       >
-        <Ring style={{ borderColor: isUsed ? colors.accent : 'transparent' }}>
-          <ProductPicture product={product} size={52} isRound />
-          {isUsed && (
-            <Tick>
-              <Icon glyph={Check} color="onAccent" size={14} />
-            </Tick>
-          )}
-        </Ring>
+        <Pop isOn={isUsed} by={0.16}>
+          <Ring style={{ borderColor: isUsed ? colors.accent : 'transparent' }}>
+            <ProductPicture product={product} size={52} isRound />
+            {isUsed && (
+              <Tick>
+                <Icon glyph={Check} color="onAccent" size={14} />
+              </Tick>
+            )}
+          </Ring>
+        </Pop>
         <Text preset="tag" color={isUsed ? 'accent' : 'text'} numberOfLines={1}>
           {product.shade ?? product.name}
         </Text>

@@ -7,6 +7,7 @@ import { Portrait } from '@/components/product/Portrait';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/Button';
 import { Spread, Stack } from '@/components/ui/layout';
+import { Pop } from '@/components/ui/Pop';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { usePageWidth } from '@/components/ui/usePageWidth';
@@ -34,23 +35,25 @@ export function ProductHero({ product }) {
   const byline = dotted(brand, shade);
   return (
     <Stack gap="md">
-      {photoIn(product, 'photoPath') ? (
-        <PhotoLink id={id} field="photoPath">
-          <Portrait product={product} width={width} height={height * PHOTO_SHARE} />
-        </PhotoLink>
-      ) : (
-        <View>
-          <Portrait product={product} width={width} height={height * DRAWING_SHARE} />
-          <View style={CORNER}>
-            <IconButton
-              glyph={Camera}
-              fill="surface"
-              label={words.photos.add}
-              onPress={() => navigate('Form', { id, leads: 'photoPath' })}
-            />
+      <Pop isOn={product.state === 'usedUp'} by={0.06}>
+        {photoIn(product, 'photoPath') ? (
+          <PhotoLink id={id} field="photoPath">
+            <Portrait product={product} width={width} height={height * PHOTO_SHARE} />
+          </PhotoLink>
+        ) : (
+          <View>
+            <Portrait product={product} width={width} height={height * DRAWING_SHARE} />
+            <View style={CORNER}>
+              <IconButton
+                glyph={Camera}
+                fill="surface"
+                label={words.photos.add}
+                onPress={() => navigate('Form', { id, leads: 'photoPath' })}
+              />
+            </View>
           </View>
-        </View>
-      )}
+        )}
+      </Pop>
       <Stack>
         <Text role="heading" preset="title" selectable>
           {name}

@@ -23,6 +23,7 @@ import { answersFor } from '@/utils/review/cards';
 import { readPackText } from '@/utils/review/packText';
 import { Answers, labelOf } from './Answers';
 import { CardFace } from './CardFace';
+import { LeavingCard } from './LeavingCard';
 import { Swatches } from './Swatches';
 import { useReview } from './useReview';
 
@@ -166,9 +167,16 @@ function Ending({ review, onDone }) {
 export function ReviewScreen({ navigation, route }) {
   const review = useReview(route.params?.about === 'colours');
   const [card] = review.cards;
-  return card ? (
-    <Dealt key={card.key} review={review} card={card} />
-  ) : (
-    <Ending review={review} onDone={navigation.goBack} />
+  return (
+    <>
+      {card ? (
+        <Dealt key={card.key} review={review} card={card} />
+      ) : (
+        <Ending review={review} onDone={navigation.goBack} />
+      )}
+      {review.leaving && (
+        <LeavingCard key={review.steps.length} step={review.leaving} onGone={review.endLeaving} />
+      )}
+    </>
   );
 }

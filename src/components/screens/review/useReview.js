@@ -1,5 +1,6 @@
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 
+import { mayMove } from '@/components/ui/motion';
 import { useLocale } from '@/components/ui/useLocale';
 import { answerReview } from '@/services/products/keeping';
 import { markProducts } from '@/services/products/marking';
@@ -39,6 +40,8 @@ export function useReview(isOfColours) {
   const products = useStore((state) => state.products);
   const today = useStore((state) => state.today);
   const [steps, setSteps] = useState(/** @type {Step[]} */ ([]));
+  const [leaving, setLeaving] = useState(/** @type {Step | null} */ (null));
+  const endLeaving = useCallback(() => setLeaving(null), []);
   // A ref, because a second tap can come before the next card.
   const isBusy = useRef(false);
 
@@ -59,11 +62,17 @@ export function useReview(isOfColours) {
   const cards = all.filter((card) => !skipped.has(card.products[0].id));
   const last = /** @type {Step | undefined} */ (steps[steps.length - 1]);
 
+  /** @param {Step} step */
+  function note(step) {
+    setSteps((before) => [...before, step]);
+    if (mayMove() && step.card.products.includes(cards[0].products[0])) setLeaving(step);
+  }
+
   /** @type {(step: Step, act: (announce: Announce) => Promise<unknown>) => Promise<void>} */
   async function take(step, act) {
     if (isBusy.current) return;
     isBusy.current = true;
-    await act((_, undo) => setSteps((before) => [...before, { ...step, undo }]));
+    await act((_, undo) => note({ ...step, undo }));
     isBusy.current = false;
   }
 
@@ -87,6 +96,8 @@ export function useReview(isOfColours) {
     cards,
     steps,
     context,
+    leaving,
+    endLeaving,
     answer,
     answerOthers,
     /** The last answer, for the others of that type. */
@@ -102,7 +113,7 @@ export function useReview(isOfColours) {
       /** @type {Step} */
       const step = { outcome: 'skipped', card };
       if (typed) take(step, (announce) => answerReview(idsOf(card), null, { ...typed, announce }));
-      else setSteps([...steps, step]);
+      else note(step);
     },
     undo() {
       setSteps(steps.slice(0, -1));

@@ -1,0 +1,24 @@
+import { useEffect, useRef, useState } from 'react';
+import { Animated } from 'react-native';
+
+import { duration } from '@/styles/tokens';
+import { play } from './motion';
+
+/**
+ * Swells for a moment when `isOn` becomes true, to show what a tap has done.
+ * @param {{ isOn: boolean, by: number, children: import('react').ReactNode }} props `by` is a share of its size.
+ */
+export function Pop({ isOn, by, children }) {
+  const [progress] = useState(() => new Animated.Value(1));
+  const wasOn = useRef(isOn);
+  useEffect(() => {
+    if (isOn && !wasOn.current) play(progress, duration.pop);
+    wasOn.current = isOn;
+  }, [isOn, progress]);
+  const scale = progress.interpolate({ inputRange: [0, 0.4, 1], outputRange: [1, 1 + by, 1] });
+  return (
+    <Animated.View testID="pop" style={{ transform: [{ scale }] }}>
+      {children}
+    </Animated.View>
+  );
+}
