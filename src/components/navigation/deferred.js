@@ -37,6 +37,7 @@ export function preloadScreens(routes) {
     // One that fails here is tried again, and reported, when it is opened.
     for (const { screen } of routes) await screen.preload?.().catch(() => {});
     await import('@/components/ui/gestures').catch(() => {});
+    await import('@/components/ui/charts').catch(() => {});
   }, AFTER_FIRST_SCREEN_MS);
   return () => clearTimeout(timer);
 }

@@ -3,6 +3,7 @@ export { AddScreen } from '@/components/screens/add/AddScreen';
 export { FormScreen } from '@/components/screens/form/FormScreen';
 export { ImportScreen } from '@/components/screens/import/ImportScreen';
 export { FigureScreen } from '@/components/screens/insights/FigureScreen';
+export { InsightsScreen } from '@/components/screens/insights/InsightsScreen';
 export { InventoryScreen } from '@/components/screens/inventory/InventoryScreen';
 export { PhotoScreen } from '@/components/screens/photo/PhotoScreen';
 export { ProScreen } from '@/components/screens/pro/ProScreen';

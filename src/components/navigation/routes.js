@@ -100,9 +100,7 @@ const ROUTES = {
     path: 'insights',
     glyph: ChartPie,
     title: (words) => words.tabs.Insights,
-    screen: deferred(
-      async () => (await import('@/components/screens/insights/InsightsScreen')).InsightsScreen,
-    ),
+    screen: later('InsightsScreen'),
   },
   Figure: {
     path: 'figure/:measure',

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { PieChart } from 'react-native-gifted-charts/dist/PieChart';
 import { styled, useTheme } from 'styled-components/native';
 
 import { CATEGORY_ART } from '@/components/product/drawings';
@@ -11,6 +10,7 @@ import { radius, space } from '@/styles/tokens';
 import { amountOf, tallyOf } from '@/utils/insights/figures';
 import { CATEGORIES } from '@/utils/records/schema';
 import { FigureRow } from './FigureLink';
+import { PieChart } from './laterCharts';
 import { Total } from './Total';
 
 const RADIUS = 80;
@@ -18,6 +18,7 @@ const HOLE = 58;
 
 const Centred = styled(Stack)`
   align-items: center;
+  min-height: ${2 * RADIUS}px;
   margin-bottom: ${space.sm}px;
 `;
 

@@ -1,5 +1,4 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { styled, useTheme } from 'styled-components/native';
 
 import { Row, Stack } from '@/components/ui/layout';
@@ -11,6 +10,7 @@ import { radius, size, space, type } from '@/styles/tokens';
 import { amountOf } from '@/utils/insights/figures';
 import { chunked } from '@/utils/lists';
 import { FigureLink } from './FigureLink';
+import { BarChart } from './laterCharts';
 
 /** @import { Tally } from '@/utils/insights/figures' */
 
