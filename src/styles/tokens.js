@@ -12,6 +12,7 @@ export const size = {
   thumb: 48,
   tile: 96,
   chart: 104,
+  narrow: 360,
   page: 560,
 };
 

@@ -5,8 +5,9 @@ import { Wrap } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
+import { usePageWidth } from '@/components/ui/usePageWidth';
 import { color, TONES } from '@/styles/themes';
-import { radius, space } from '@/styles/tokens';
+import { radius, size, space } from '@/styles/tokens';
 import { TIERS } from '@/utils/product/expiry';
 
 /** @import { Tier } from '@/utils/product/expiry' */
@@ -25,6 +26,7 @@ const Count = styled(Tappable)`
 /** @param {{ byTier: Record<Tier, unknown[]>, onOpen: (tier: Tier) => void }} props */
 export function TierCounts({ byTier, onOpen }) {
   const { words } = useLocale();
+  const isNarrow = usePageWidth() < size.narrow;
   return (
     <Counts>
       {TIERS.map((tier) => {
@@ -39,7 +41,7 @@ export function TierCounts({ byTier, onOpen }) {
             <Text preset="title" color={ink} align="center">
               {count}
             </Text>
-            <Text preset="tag" color={ink} align="center">
+            <Text preset={isNarrow ? 'figure' : 'tag'} color={ink} align="center">
               {words.tiers[tier]}
             </Text>
           </Count>

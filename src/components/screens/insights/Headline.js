@@ -26,7 +26,7 @@ function Figure({ shown, color, isNamed = true, ...link }) {
   return (
     <FigureLink {...link}>
       {isNamed && (
-        <Text preset="label" color="muted" align="center">
+        <Text preset="tag" color="muted" align="center" maxFontSizeMultiplier={1.1}>
           {link.label}
         </Text>
       )}

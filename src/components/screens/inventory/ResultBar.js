@@ -20,11 +20,11 @@ import { useTicked } from './useTicked';
 const Bar = styled(Wrap)`
   justify-content: flex-end;
   min-height: ${size.touch}px;
-  padding: 0 ${space.sm}px 0 ${space.lg}px;
+  padding: 0 ${space.sm + 2}px 0 ${space.lg}px;
 `;
 
 const Count = styled(Text)`
-  flex: 1 1 72px;
+  flex: 1 1 64px;
 `;
 
 const Target = styled(Tappable)`
@@ -32,7 +32,7 @@ const Target = styled(Tappable)`
   align-items: center;
   justify-content: center;
   gap: 2px;
-  padding: 0 ${space.sm}px;
+  padding: 0 ${space.xs + 2}px;
 `;
 
 /** @param {import('@/components/ui/Tappable').TappableProps & { label: string, glyph?: import('@/components/ui/Icon').Glyph }} props */

@@ -80,9 +80,11 @@ export function CardFace({ card: { question, products } }) {
       {question === 'expired' && mustReplace(product, words) && (
         <Badge label={review.replace} tone="danger" />
       )}
-      <Text preset={question === 'expired' ? 'small' : 'strong'} align="center">
-        {asked[question]}
-      </Text>
+      {!(isOfColour && pictureHeight < 0) && (
+        <Text preset={question === 'expired' ? 'small' : 'strong'} align="center">
+          {asked[question]}
+        </Text>
+      )}
     </Face>
   );
 }
