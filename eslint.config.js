@@ -71,7 +71,7 @@ const NOT_IN_HERMES = [
 ].map((rule) => ({ ...rule, message: 'Missing or slow on Hermes.' }));
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.sandbox', '.expo', 'test-results'] },
+  { ignores: ['dist', '.sandbox', '.expo', 'test-results', '**/*.generated.js'] },
   expo,
   {
     settings: {

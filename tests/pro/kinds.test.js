@@ -5,7 +5,6 @@ import { loadDevice, syncInTurn } from '../support/syncingDevice';
 
 const [a, b] = [loadDevice(), loadDevice()];
 const { KINDS, kindOf } = require('@/utils/records/kinds');
-const { defaultsOf } = require('@/utils/records/schema');
 
 const [AT, BEFORE] = ['2026-12-02T09:00:00.000Z', '2026-12-01T09:00:00.000Z'];
 const times = (field) => ({
@@ -120,7 +119,7 @@ function arriving(...ways) {
   return Object.fromEntries(
     Object.entries(expected).map(([key, record]) => [
       key,
-      record.deletedAt ? record : { ...defaultsOf(KINDS[kindOf(key)].schema), ...record },
+      record.deletedAt ? record : { ...KINDS[kindOf(key)].schema.defaults, ...record },
     ]),
   );
 }
@@ -142,9 +141,9 @@ test.each(Object.entries(KINDS))('the samples fill every field of %s', (kind, { 
   const isFilled = (field) =>
     samples.some(
       ([, { [field]: value }]) =>
-        value !== undefined && JSON.stringify(value) !== JSON.stringify(defaultsOf(schema)[field]),
+        value !== undefined && JSON.stringify(value) !== JSON.stringify(schema.defaults[field]),
     );
-  expect(Object.keys(schema.shape).filter((field) => !isFilled(field))).toEqual([]);
+  expect([...schema.fields].filter((field) => !isFilled(field))).toEqual([]);
 });
 
 test('all of it comes through an export, and Undo takes all of it back', async () => {

@@ -5,10 +5,13 @@ import { CLOUD } from '../support/release020';
 import { loadDevice, syncInTurn } from '../support/syncingDevice';
 
 jest.mock('@/utils/records/kinds', () => {
-  const v = require('@badrap/valita');
   const table = jest.requireActual('@/utils/records/kinds');
   const { product, location } = table.KINDS;
-  product.schema = product.schema.extend({ stars: v.number().optional(() => 3) });
+  const { parse, defaults } = product.schema;
+  product.schema = {
+    parse: (data) => ({ stars: 3, ...parse(data) }),
+    defaults: { ...defaults, stars: 3 },
+  };
   table.KINDS.look = { schema: location.schema, name: 'looks', travels: 'sync' };
   // What the module works out from its table as it loads.
   [table.SYNCED_KINDS, table.EXPORTED_KINDS].forEach((kinds) => kinds.push('look'));

@@ -1,17 +1,10 @@
-import * as v from '@badrap/valita';
 import { decode } from 'html-entities';
 
+import { LookupReplySchema } from '@/utils/records/schema';
 import { cutToShortText } from '@/utils/text/cleaning';
 import { NAME_FIELDS } from './lookupService';
 
 /** @typedef {{ brand: string | null, name: string | null }} Hit */
-
-const textOrEmpty = v.unknown().map((value) => (typeof value === 'string' ? value : ''));
-
-const ReplySchema = v.union(
-  v.object({ status: v.literal(0) }),
-  v.object({ status: v.literal(1), product: v.record(textOrEmpty) }),
-);
 
 /**
  * The service sends some text escaped for a web page.
@@ -25,15 +18,16 @@ export const unescaped = (text) => cutToShortText(decode(text, { scope: 'strict'
  * @returns {Hit | null} Null when it names nothing. Throws when it is no answer of that service.
  */
 export function readLookupReply(body, language) {
-  const reply = ReplySchema.parse(body, { mode: 'strip' });
+  const reply = LookupReplySchema.parse(body);
   if (reply.status === 0) return null;
-  const { product } = reply;
+  /** @param {string} field */
+  const textIn = (field) => (typeof reply.product[field] === 'string' ? reply.product[field] : '');
   const brand =
-    decode(product.brands, { scope: 'strict' }).split(',').map(cutToShortText).find(Boolean) ??
+    decode(textIn('brands'), { scope: 'strict' }).split(',').map(cutToShortText).find(Boolean) ??
     null;
   const name =
     [`product_name_${language}`, 'product_name', ...NAME_FIELDS]
-      .map((field) => unescaped(product[field]))
+      .map((field) => unescaped(textIn(field)))
       .find(Boolean) ?? null;
   return brand || name ? { brand, name } : null;
 }

@@ -1,3 +1,4 @@
+import { FORMATS } from './formats';
 import { idOf, isSynced, kindOf, KINDS } from './kinds';
 import { TombstoneSchema } from './schema';
 
@@ -29,7 +30,10 @@ export function decode([key, json]) {
     if (hasId && data.id !== idOf(key)) return { kind: 'unreadable' };
     if (hasId && data.deletedAt) {
       const tombstone = TombstoneSchema.parse(data);
-      const updatedAt = tombstone.updatedAt ?? tombstone.deletedAt;
+      const updatedAt =
+        typeof tombstone.updatedAt === 'string' && FORMATS.instant(tombstone.updatedAt)
+          ? tombstone.updatedAt
+          : tombstone.deletedAt;
       return { kind: 'deleted', tombstone: { ...tombstone, updatedAt } };
     }
     return /** @type {Decoded} */ ({ kind, value: schema.parse(data) });

@@ -10,11 +10,9 @@ import {
   SyncStateSchema,
 } from './schema';
 
-/** @import { Infer, ObjectType } from '@badrap/valita' */
-
 /**
  * @typedef {object} RecordKind
- * @property {ObjectType<any, any>} schema
+ * @property {import('./schema').Schema<any>} schema
  * @property {string} name Its section in the export and, if it is synced, its place in the collection.
  * @property {'sync' | 'export' | 'never'} travels How it leaves the device. A synced kind is also exported,
  *   is loaded at launch, merges by field and leaves a tombstone. Any other is read when it is needed.
@@ -86,7 +84,7 @@ const TABLE = /** @type {const} @satisfies {Record<string, RecordKind>} */ ({
 });
 
 /** @typedef {keyof typeof TABLE} Kind */
-/** @typedef {{ [K in Kind]: Infer<typeof TABLE[K]['schema']> }} Values */
+/** @typedef {{ [K in Kind]: ReturnType<typeof TABLE[K]['schema']['parse']> }} Values */
 /** @typedef {{ [K in Kind]: typeof TABLE[K]['travels'] extends 'sync' ? K : never }[Kind]} SyncedKind */
 
 /**

@@ -2,7 +2,6 @@ import { changeTimesOf, groupOf, lastChangeOf, withChangeTimes } from './changeT
 import { joinCounters } from './counters';
 import { followingHistory, withEvents } from './history';
 import { KINDS } from './kinds';
-import { defaultsOf } from './schema';
 import {
   contentOf,
   deviceFieldsOf,
@@ -34,7 +33,7 @@ function mergeFields(kind, versions) {
     ...changeTimesOf(version),
   }));
   /** @type {Content} */
-  const values = { ...defaultsOf(KINDS[kind].schema) };
+  const values = { ...KINDS[kind].schema.defaults };
   /** @type {ChangeTimes} */
   const times = { others: Math.max(...sides.map(({ others }) => others)), fields: {} };
   const named = sides.flatMap((side) => Object.keys({ ...side.values, ...side.fields }));

@@ -1,7 +1,6 @@
 import { oncePerRecord } from '@/utils/oncePerRecord';
 import { hashOf } from '@/utils/text/hash';
 import { KINDS } from './kinds';
-import { defaultsOf } from './schema';
 
 /** @import { SyncedKind } from './kinds' */
 /** @import { ChangedAt, Tombstone, UsageEvent } from './schema' */
@@ -36,7 +35,7 @@ const SPELT_OUT = 'sortOrder';
 const defaultTextsOf = oncePerRecord(
   (/** @type {import('./kinds').RecordKind} */ { schema }) =>
     new Map(
-      Object.entries(defaultsOf(schema))
+      Object.entries(schema.defaults)
         .filter(([field, value]) => value !== null && field !== SPELT_OUT)
         .map(([field, value]) => [field, JSON.stringify(value)]),
     ),

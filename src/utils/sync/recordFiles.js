@@ -82,13 +82,18 @@ export const textOfFile = ({ content }) => textOf(content);
 
 /** @type {(file: RecordFile, data: any) => { event: UsageEvent } | null} */
 function eventIn({ subject, rank }, { v, productId, updatedAt, ...fields }) {
-  const read = UsageEventSchema.try(updatedAt === fields.at ? fields : { ...fields, updatedAt });
-  const isThatEvent =
-    read.ok &&
-    v === FORMAT_VERSION &&
-    eventNameOf(String(productId), read.value.id) === subject &&
-    rankOfContent(contentOfEvent(productId, read.value)) === rank;
-  return isThatEvent ? { event: read.value } : null;
+  try {
+    const event = UsageEventSchema.parse(
+      updatedAt === fields.at ? fields : { ...fields, updatedAt },
+    );
+    const isThatEvent =
+      v === FORMAT_VERSION &&
+      eventNameOf(String(productId), event.id) === subject &&
+      rankOfContent(contentOfEvent(productId, event)) === rank;
+    return isThatEvent ? { event } : null;
+  } catch {
+    return null;
+  }
 }
 
 /** @type {(file: RecordFile, data: any, text: string) => { version: Version } | null} */
