@@ -7,14 +7,25 @@ import { startApp } from '@/services/app/lifecycle';
 import { changeSettings } from '@/services/app/settings';
 import { discardPhotos, pickPhoto } from '@/services/photos/picking';
 import { addProduct, deleteProduct, editProduct, saveForm } from '@/services/products/editing';
+import { answerReview, keepProducts, stopKeeping } from '@/services/products/keeping';
 import { locationNamed, renameLocation } from '@/services/products/locations';
-import { markProduct, markProducts, relocateProducts } from '@/services/products/marking';
+import {
+  markProduct,
+  markProducts,
+  putProductsBack,
+  relocateProducts,
+} from '@/services/products/marking';
+import { answerRebuy, takeOffList } from '@/services/products/rebuying';
+import { noteAmount, setInRotation, setUsed } from '@/services/products/using';
 import { useStore } from '@/services/state/store';
 import { dismissToast, useToast } from '@/services/state/toasts';
 import { exportData } from '@/services/transfer/exporting';
 import { openImport, storeImport } from '@/services/transfer/importing';
+import { plusDays, plusMonths } from '@/utils/calendar/days';
 import { collect } from '@/utils/inventory/collect';
 import { words as en } from '@/utils/locale/en/words';
+import { daysUsed } from '@/utils/pace/uses';
+import { tiersOn } from '@/utils/product/expiry';
 import { findById } from '@/utils/records/collection';
 import { forgetMemory, resetDevice, returnToForeground } from './device';
 import { iCloud } from './fakeCloudKit';
@@ -32,6 +43,7 @@ const HOUR_MS = 3_600_000;
 // Long enough for the pass that a write asks for.
 const SYNC_MS = 3000;
 const FINAL = ['usedUp', 'discarded'];
+const TAPPED_FIELDS = ['inRotation', 'amountLeft', 'keptUntil', 'swatch', 'rebuy', 'gaveAway'];
 const PHOTO_FIELDS = ['photoPath', 'receiptPhotoPath'];
 
 const target = fc.nat(5);
@@ -46,11 +58,31 @@ const anyAction = fc.oneof(
   step('add', { shelfLifeDate: anyDay(0, 200), paoMonths: fc.integer({ min: 1, max: 6 }) }),
   step('edit', { target, shelfLifeDate: anyDay(0, 200) }),
   step('photograph', { target, field: fc.constantFrom(...PHOTO_FIELDS), width: fc.nat(600) }, 3),
-  step('mark', { target, move: fc.constantFrom('inUse', 'idle', 'usedUp', 'discarded'), undo }, 2),
+  step(
+    'mark',
+    { target, move: fc.constantFrom('inUse', 'idle', 'usedUp', 'discarded', 'gaveAway'), undo },
+    2,
+  ),
   step('markMany', { targets, move: fc.constantFrom(...FINAL), undo }),
   step('moveMany', { targets, place, undo }),
   step('importSheet', { dates: fc.array(anyDay(0, 200), { minLength: 1, maxLength: 4 }), undo }),
   step('importOwnExport'),
+  step('use', { target, daysAgo: fc.nat(2), isUsed: fc.boolean() }, 2),
+  step('rotate', { target, isIn: fc.boolean(), undo }),
+  step('measure', { target, amountLeft: fc.constantFrom(0.75, 0.25, null), undo }),
+  step('keep', { targets, undo }),
+  step('unkeep', { target, undo }),
+  step('review', {
+    targets,
+    answer: fc.constantFrom(
+      { kind: 'swatch', swatch: 'ruby' },
+      { kind: 'printed', day: dayAt(90) },
+    ),
+    undo,
+  }),
+  step('rebuy', { target, rebuy: fc.boolean() }),
+  step('takeOff', { targets, undo }),
+  step('putBack', { target, undo }),
   step('remove', { target }),
   step('rename', { place }),
   step('setClock', { hours: fc.integer({ min: -48, max: 0 }) }),
@@ -66,7 +98,7 @@ const FAULTS = ['write', 'secondKey', 'read', 'schedule', 'cancel', 'files', 'cl
 const anyFault = fc.oneof(fc.constant('none'), fc.constantFrom(...FAULTS));
 const anyRun = fc.tuple(
   fc.constantFrom(3, 3, 150),
-  fc.array(fc.tuple(anyAction, anyFault), { minLength: 10, maxLength: 25 }),
+  fc.array(fc.tuple(anyAction, anyFault), { minLength: 10, maxLength: 35 }),
 );
 
 /** What the model holds of each product, read from a collection and the photo files. */
@@ -79,6 +111,8 @@ const summaryOf = ({ products }) =>
         shelfLifeDate,
         locationId,
         events: history.filter(({ deletedAt }) => !deletedAt).length,
+        used: daysUsed(rest),
+        ...Object.fromEntries(TAPPED_FIELDS.map((field) => [field, rest[field] ?? null])),
         ...Object.fromEntries(
           PHOTO_FIELDS.map((field) => [field, rest[field] && storedPhoto(rest[field]).width]),
         ),
@@ -144,14 +178,37 @@ function createOwner(count, isSynced) {
   const told = summaryOf(storedShelf());
   const toldOf = (id) => told[`[${id}]`];
   const remember = (id, change) => Object.assign(toldOf(id), change);
-  const rememberMove = (id, state) => remember(id, { state, events: toldOf(id).events + 1 });
+  const isOnShelf = (id) => toldOf(id) && !FINAL.includes(toldOf(id).state);
+  /** The state that each product had before it ended. */
+  const lastOnShelf = {};
+  function rememberMove(id, move) {
+    const state = move === 'gaveAway' ? 'discarded' : move;
+    if (FINAL.includes(state)) {
+      lastOnShelf[id] = toldOf(id).state;
+      remember(id, { inRotation: null });
+    }
+    remember(id, { state, gaveAway: move === 'gaveAway' || null, events: toldOf(id).events + 1 });
+  }
   const rememberNew = (id, shelfLifeDate) => {
     const nothing = { locationId: null, events: 0, photoPath: null, receiptPhotoPath: null };
-    told[`[${id}]`] = { state: 'unopened', shelfLifeDate, ...nothing };
+    told[`[${id}]`] = {
+      state: 'unopened',
+      shelfLifeDate,
+      ...nothing,
+      used: [],
+      ...Object.fromEntries(TAPPED_FIELDS.map((field) => [field, null])),
+    };
   };
   /** Whether the change stands: it was offered an Undo, and the user did not take it back. */
   const stands = async (wantsUndo) =>
     useToast.getState().toast?.onUndo && !(wantsUndo && (await tapUndo()));
+  /** For a change of fields that offers Undo. */
+  async function change(ids, fields, wantsUndo, act) {
+    await act(ids.map(String));
+    if (await stands(wantsUndo)) for (const id of ids.filter(toldOf)) remember(id, fields(id));
+  }
+  /** What each use that opened a product has changed, by product and day. */
+  const openings = {};
   let added = count;
   let stop = startApp();
 
@@ -187,8 +244,7 @@ function createOwner(count, isSynced) {
     async markMany({ targets, move, undo }) {
       await markProducts(targets.map(String), move);
       if (!(await stands(undo))) return;
-      for (const id of targets)
-        if (toldOf(id) && !FINAL.includes(toldOf(id).state)) rememberMove(id, move);
+      for (const id of targets) if (isOnShelf(id)) rememberMove(id, move);
     },
     async moveMany({ targets, place, undo }) {
       const location = locationNamed(place);
@@ -209,6 +265,68 @@ function createOwner(count, isSynced) {
       shareAsync.mockClear();
       await exportData();
       if (shareAsync.mock.lastCall) await importFile(files.get(shareAsync.mock.lastCall[0]));
+    },
+    async use({ target, daysAgo, isUsed }) {
+      const day = plusDays(useStore.getState().today, -daysAgo);
+      const before = { ...toldOf(target) };
+      if (!(await setUsed(`${target}`, day, isUsed)).ok) return;
+      const others = before.used.filter((other) => other !== day);
+      remember(target, { used: isUsed ? [...others, day].sort() : others });
+      const opening = openings[`${target} ${day}`];
+      delete openings[`${target} ${day}`];
+      if (isUsed && before.state !== 'inUse') {
+        rememberMove(target, 'inUse');
+        openings[`${target} ${day}`] = { state: before.state, events: before.events };
+      } else if (!isUsed && opening?.events === before.events - 1 && before.used.at(-1) === day)
+        remember(target, opening);
+    },
+    rotate: ({ target, isIn, undo }) =>
+      change(
+        [target],
+        () => ({ inRotation: (isIn && isOnShelf(target)) || null }),
+        undo,
+        ([id]) => setInRotation(id, isIn),
+      ),
+    measure: ({ target, amountLeft, undo }) =>
+      change(
+        [target],
+        () => ({ amountLeft }),
+        undo,
+        ([id]) => noteAmount(id, amountLeft),
+      ),
+    keep({ targets, undo }) {
+      const { products, today } = useStore.getState();
+      const expired = products
+        .filter((product) => tiersOn(today)(product) === 'expired')
+        .map(({ id }) => id);
+      return change(
+        targets,
+        (id) => expired.includes(`${id}`) && { keptUntil: plusMonths(today, 3) },
+        undo,
+        keepProducts,
+      );
+    },
+    unkeep: ({ target, undo }) =>
+      change(
+        [target],
+        () => ({ keptUntil: null }),
+        undo,
+        ([id]) => stopKeeping(id),
+      ),
+    review: ({ targets, answer, undo }) =>
+      change(
+        targets,
+        () => (answer.day ? { shelfLifeDate: answer.day } : { swatch: answer.swatch }),
+        undo,
+        (ids) => answerReview(ids, answer, {}),
+      ),
+    async rebuy({ target, rebuy }) {
+      if ((await answerRebuy(`${target}`, rebuy)).ok) remember(target, { rebuy });
+    },
+    takeOff: ({ targets, undo }) => change(targets, () => ({ rebuy: null }), undo, takeOffList),
+    async putBack({ target, undo }) {
+      await putProductsBack([`${target}`]);
+      if (await stands(undo)) rememberMove(target, lastOnShelf[target]);
     },
     async remove({ target }) {
       if ((await deleteProduct(`${target}`)).ok) delete told[`[${target}]`];
