@@ -295,6 +295,20 @@ describe('Undo of an import', () => {
     expect(a.state().locations).toMatchObject([{ id: 'z' }]);
   });
 
+  test('leaves a location that another device has put a product in', async () => {
+    await b.importFile(SHEET);
+    await syncInTurn(b, a);
+    const { id: locationId, name } = a.state().locations[0];
+    await a.addProduct('own', { name: 'Own', category: 'tool', state: 'unopened', locationId });
+    await b.undo();
+    await syncInTurn(b, a, b);
+    for (const device of [a, b])
+      expect(device.state()).toMatchObject({
+        products: [{ locationId }],
+        locations: [{ id: locationId, name }],
+      });
+  });
+
   test('keeps a location that a kept product names', async () => {
     await b.addProduct('own', { name: 'Own', category: 'tool', state: 'unopened' });
     await b.importFile(SHEET);

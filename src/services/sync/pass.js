@@ -2,7 +2,7 @@ import { useStore } from '@/services/state/store';
 import { fail, Refusal } from '@/utils/result';
 import { compare, digestOf, unsentFiles, unsentRecords } from '@/utils/sync/comparison';
 import { obsoleteFiles, planPruning } from '@/utils/sync/pruning';
-import { repairsOf } from '@/utils/sync/repairs';
+import { claimLocations, repairsOf } from '@/utils/sync/repairs';
 import { receivePhotos, receiveRecords } from './receiving';
 import { answerResendRequests, requestResends, send } from './sending';
 import { takeSnapshot } from './snapshot';
@@ -57,6 +57,7 @@ async function exchangeRecords(pass, { snapshot, listing, merged, earlier }) {
 export async function runPass(pass, memory, { startsAnew } = {}) {
   await pass.cloud.ensureReachable();
   const listed = await pass.cloud.list();
+  await store(pass, claimLocations(useStore.getState()));
   const before = await takeSnapshot(listed);
   const state = await claimFolder(pass, listed, {
     hasRecords: before.records.size > 0,

@@ -91,6 +91,9 @@ export const isUntouchedRow = (version) => isBetween(lastChangeOf(version), ROWS
 /** @param {Version} version */
 export const isProvisional = (version) => isBetween(lastChangeOf(version), 0, ROWS_FROM);
 
+/** @param {Version} provisional The time that it has once its import stands. */
+export const rowInstantOf = (provisional) => rowInstant(1000 * lastChangeOf(provisional));
+
 /** @type {(kind: SyncedKind, field: string) => readonly string[]} */
 export const groupOf = (kind, field) =>
   KINDS[kind].fieldGroups?.find((group) => group.includes(field)) ?? [field];
