@@ -85,7 +85,7 @@ test('no reader loads before the user taps Import, and the preview is accessible
     return ['MissingQuotes', 'shift_jis', 'sharedStrings'].filter((mark) => text.includes(mark));
   };
   await app.openWith();
-  await page.waitForResponse(/InsightsScreen/);
+  await page.waitForResponse(/charts/);
   expect(await loaded()).toEqual([]);
   await pick(app, `${POLISHES}Essie,1,,Red,Cream\n`);
   await expect(app.radio('Makeup')).toBeVisible();

@@ -32,7 +32,7 @@ test('Home moves on by itself at midnight', async ({ app, page }) => {
   await app.openWith({ products: [productRecord({ shelfLifeDate: '2027-01-05' })] });
   await expect(app.text('Expires today')).toBeVisible();
   await page.clock.fastForward('14:00:05');
-  await expect(app.text('1 day ago')).toBeVisible();
+  await expect(app.text('Expired · 1 day ago')).toBeVisible();
   await expect(app.button('Expired: 1')).toBeVisible();
 });
 

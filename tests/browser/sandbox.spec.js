@@ -113,7 +113,7 @@ test('a second profile gets the shelf, and an edit and a deletion travel back', 
   await expect(second.text('Restoring your shelf')).toBeHidden();
   expect(await second.photos()).toEqual(await first.photos());
   await second.openProduct('Toner');
-  await expect(second.text('Handbag').last()).toBeVisible();
+  await expect(second.text('Skincare · Toner · Handbag')).toBeVisible();
   await expect(second.text('Unopened → In use')).toBeVisible();
 
   await second.tap('Edit');

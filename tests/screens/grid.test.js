@@ -47,3 +47,14 @@ test('tiles can be ticked, and a filter that is on comes off with a tap', async 
   await tap('Category: Skincare');
   expect(tiles()).toHaveLength(5);
 });
+
+test('one that has no one colour is not asked about again, and no other Undo shows meanwhile', async () => {
+  await tap('Select');
+  await tap(/^Toner/, 'checkbox');
+  await tap('Discard');
+  await tap('Add colours');
+  expect(screen.queryByText('Undo')).toBeNull();
+  await tap('Clear, or several');
+  await tap('Done');
+  expect(screen.queryByText('Add colours')).toBeNull();
+});

@@ -117,7 +117,7 @@ const ROUTES = {
   Review: {
     path: 'review',
     placesToasts: true,
-    title: (words) => words.review.title,
+    title: (words, params) => (params?.about ? words.inventory.addColours : words.review.title),
     screen: later('ReviewScreen'),
   },
   Supply: {

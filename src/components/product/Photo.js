@@ -46,7 +46,7 @@ export function usePhoto(name, stagedUri) {
 
 /**
  * A thumbnail, which is decoration: the control around it carries the name.
- * @param {{ name: string, stagedUri?: string, size: number, width?: number, corner?: number, placeholder: import('react').ReactNode }} props The
+ * @param {{ name: string, stagedUri?: string, size: number, width?: number, corner?: number, isWhole?: boolean, placeholder: import('react').ReactNode }} props The
  *   placeholder stands in for a file that is missing or damaged.
  */
 export function Photo({
@@ -55,6 +55,7 @@ export function Photo({
   size,
   width = size,
   corner = size * CORNER,
+  isWhole,
   placeholder,
 }) {
   const { colors } = useTheme();
@@ -64,6 +65,7 @@ export function Photo({
     <Thumbnail
       uri={uri}
       onError={onError}
+      resizeMode={isWhole ? 'contain' : 'cover'}
       style={{
         width,
         height: size,

@@ -59,7 +59,14 @@ export function Portrait({ product, width, height }) {
   if (!name) return drawing;
   return (
     <View>
-      <Photo name={name} width={width} size={height} corner={radius.md} placeholder={drawing} />
+      <Photo
+        name={name}
+        width={width}
+        size={height}
+        corner={radius.md}
+        isWhole={height > size.tile}
+        placeholder={drawing}
+      />
       {swatch && (
         <SwatchDot
           {...spokenAs(label)}

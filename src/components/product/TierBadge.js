@@ -1,6 +1,6 @@
 import { Badge } from '@/components/ui/Badge';
 import { useLocale } from '@/components/ui/useLocale';
-import { mustReplace } from '@/utils/product/keeping';
+import { tierLabel } from '@/utils/product/standing';
 
 /** @import { Tier } from '@/utils/product/expiry' */
 
@@ -19,8 +19,5 @@ export const TIER_TONES = {
 
 /** @param {{ tier: Tier, product: import('@/utils/records/schema').Product }} props */
 export function TierBadge({ tier, product }) {
-  const { words } = useLocale();
-  const label =
-    tier === 'expired' && mustReplace(product, words) ? words.review.replace : words.tiers[tier];
-  return <Badge label={label} tone={TIER_TONES[tier]} />;
+  return <Badge label={tierLabel(tier, product, useLocale().words)} tone={TIER_TONES[tier]} />;
 }

@@ -14,9 +14,9 @@ export const Decoration = ({ children }) => (
 );
 
 /**
- * A decorative picture that fills its box.
+ * A decorative picture in a box of a given size.
  * @param {{
- *   uri: string | undefined, onError: () => void,
+ *   uri: string | undefined, onError: () => void, resizeMode: 'contain' | 'cover',
  *   style: { width: number, height: number, borderRadius: number, backgroundColor: string },
  * }} props
  * @returns {import('react').ReactNode}

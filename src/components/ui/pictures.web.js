@@ -19,14 +19,14 @@ export const Decoration = ({ children }) => (
  * react-native-web's Image draws three elements and renders again as it loads, which a list feels.
  * @type {typeof import('./pictures').Thumbnail}
  */
-export const Thumbnail = ({ uri, style, onError }) =>
+export const Thumbnail = ({ uri, style, resizeMode, onError }) =>
   uri ? (
     <img
       alt=""
       src={uri}
       decoding="async"
       draggable={false}
-      style={{ ...style, objectFit: 'cover' }}
+      style={{ ...style, objectFit: resizeMode }}
       onError={onError}
     />
   ) : (

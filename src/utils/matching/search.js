@@ -2,7 +2,7 @@ import { LIMITS } from '@/utils/limits';
 import { oncePerRecord } from '@/utils/oncePerRecord';
 import { typesWith } from '@/utils/product/naming';
 import { isActive } from '@/utils/product/states';
-import { familiesFor, swatchOf } from '@/utils/product/swatches';
+import { familiesFor } from '@/utils/product/swatches';
 import { foldLetters, UNSPACED } from '@/utils/text/folding';
 import { isOneTypoApart } from '@/utils/text/typos';
 import { termsOf } from './searchTerms';
@@ -64,7 +64,7 @@ function uncolouredOf(products, terms, words) {
   if (named.length === 0) return [];
   const [typeOf, tagsOf, colours] = [typesWith(words), tagsWith(words), ` ${named.join(' | ')} |`];
   return products.filter((product) => {
-    if (swatchOf(product) || !isActive(product)) return false;
+    if (product.swatch || !isActive(product)) return false;
     const [text, { type }] = [textOf(product), tagsOf(product)];
     return (
       terms.every((term) => term.isIn(text, type + colours)) &&

@@ -1,6 +1,6 @@
 // Where a shade's name suggests looking for its colour.
 import { wordsOf } from '@/utils/text/folding';
-import { FAMILY_NAMES, swatchesIn } from './swatches';
+import { FAMILY_NAMES, swatchesIn, WALL } from './swatches';
 
 /** @import { Words } from '@/utils/locale/en/words' */
 /** @import { Family, Swatch } from './swatches' */
@@ -24,21 +24,32 @@ const USUAL_WORDS = {
   cool: 'blue green navy olive teal mint',
 };
 
-/** @type {(shade: string, words: Names) => Family[]} */
-export function familiesNamed(shade, { swatches, families }) {
+/**
+ * The swatches that it names come first, and then their families. Of two colour words the later
+ * leads, as Brown does in Medium Brown.
+ * @type {(shade: string, words: Names) => Swatch[]}
+ */
+export function swatchesNamed(shade, { swatches, families }) {
   const typed = ` ${wordsOf(shade).join(' ')} `;
-  return FAMILY_NAMES.filter((family) =>
-    [
-      families[family],
-      ...swatchesIn([family]).map((swatch) => swatches[swatch]),
-      ...(USUAL_WORDS[family]?.split(' ') ?? []),
-    ].some((name) => typed.includes(/[a-z]/i.test(name) ? ` ${wordsOf(name).join(' ')} ` : name)),
-  );
+  /** @param {string} name */
+  const placeOf = (name) =>
+    typed.lastIndexOf(/[a-z]/i.test(name) ? ` ${wordsOf(name).join(' ')} ` : name);
+  /** @type {<T>(items: T[], namesOf: (item: T) => string[]) => T[]} */
+  const named = (items, namesOf) =>
+    items
+      .map((item) => ({ item, place: Math.max(...namesOf(item).map(placeOf)) }))
+      .filter(({ place }) => place >= 0)
+      .sort((a, b) => b.place - a.place)
+      .map(({ item }) => item);
+  const hinted = named(FAMILY_NAMES, (family) => [
+    families[family],
+    ...swatchesIn([family]).map((swatch) => swatches[swatch]),
+    ...(USUAL_WORDS[family]?.split(' ') ?? []),
+  ]);
+  return [...new Set([...named(WALL, (swatch) => [swatches[swatch]]), ...swatchesIn(hinted)])];
 }
 
-/**
- * The swatches of these families, after those that a shade's name mentions: the reds for Ruby Woo.
- * @type {(offered: Family[], shade: string, words: Names) => Swatch[]}
- */
-export const swatchesFor = (offered, shade, words) =>
-  swatchesIn([...familiesNamed(shade, words), ...offered]);
+/** @type {(offered: Family[], shade: string, words: Names) => Swatch[]} Those of these families, after those that the name suggests. */
+export const swatchesFor = (offered, shade, words) => [
+  ...new Set([...swatchesNamed(shade, words), ...swatchesIn(offered)]),
+];

@@ -9,6 +9,10 @@ import { statusOf } from './states';
 /** @import { Locale } from '@/utils/locale/display' */
 /** @import { Product } from '@/utils/records/schema' */
 
+/** @type {(tier: import('./expiry').Tier, product: Product, words: Locale['words']) => string} */
+export const tierLabel = (tier, product, words) =>
+  tier === 'expired' && mustReplace(product, words) ? words.review.replace : words.tiers[tier];
+
 /** @type {(product: Product, tier: import('./expiry').Tier, today: Day, locale: Locale) => string | null} */
 export function urgencyOf(product, tier, today, { words, format }) {
   const expiry = expiryOf(product);
@@ -20,7 +24,7 @@ export function urgencyOf(product, tier, today, { words, format }) {
     );
   const span = format.ifEstimated(format.span(expiry, today), product);
   if (tier !== 'expired') return span;
-  return dotted(mustReplace(product, words) ? words.review.replace : words.tiers.expired, span);
+  return dotted(tierLabel(tier, product, words), span);
 }
 
 /** @type {(product: Product, locale: Locale) => string} How and when it ended, and what the user thought. */

@@ -19,6 +19,9 @@ const FAMILIES = /** @type {const} */ ({
 /** @typedef {keyof typeof FAMILIES} Family */
 /** @typedef {typeof FAMILIES[Family][number]} Swatch */
 
+/** Stored where the user says that no one colour fits, so that none is asked for again. */
+export const NO_SWATCH = 'none';
+
 export const FAMILY_NAMES = /** @type {Family[]} */ (Object.keys(FAMILIES));
 
 /** @param {Family} family The swatch that stands for it. */

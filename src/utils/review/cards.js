@@ -22,7 +22,7 @@ import { byNeed, questionFor } from './questions';
 /**
  * @typedef {{ kind: 'keep' | 'estimate' | 'noDate' | 'openedWhenBought' }
  *   | { kind: 'period' | 'opened' | 'bought', months: number }
- *   | { kind: 'swatch', swatch: import('@/utils/product/swatches').Swatch }
+ *   | { kind: 'swatch', swatch: import('@/utils/product/swatches').Swatch | 'none' }
  *   | { kind: 'made' | 'printed', day: Day }} Answer
  */
 

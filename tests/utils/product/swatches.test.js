@@ -3,16 +3,16 @@ import lab from 'colord/plugins/lab';
 
 import { SWATCH_COLORS } from '@/styles/swatches';
 import { words as en } from '@/utils/locale/en/words';
-import { swatchesFor } from '@/utils/product/shadeNames';
+import { swatchesFor, swatchesNamed } from '@/utils/product/shadeNames';
 import { FAMILY_NAMES, swatchesNear, WALL } from '@/utils/product/swatches';
 
 test('every swatch has a colour and a name, and a shade’s own family comes first', () => {
   const all = swatchesFor(FAMILY_NAMES, '', en);
   expect([Object.keys(SWATCH_COLORS), Object.keys(en.swatches)]).toEqual([all, all]);
   expect(swatchesFor(FAMILY_NAMES, '12 Deep Plum', en).slice(0, 3)).toEqual([
+    'plum',
     'raspberry',
     'wine',
-    'plum',
   ]);
 });
 
@@ -35,4 +35,13 @@ test('swatches are near when their colours are, whatever their family', () => {
 
 test('the wall has every swatch once', () => {
   expect([...WALL].sort()).toEqual(Object.keys(SWATCH_COLORS).sort());
+});
+
+test.each([
+  ['Intense Black', ['black']],
+  ['Medium Brown', ['taupe', 'chestnut']],
+  ['Black Honey', ['honey', 'black']],
+  ['25 Bare Grape', ['raspberry', 'wine']],
+])('%s suggests %j first', (shade, first) => {
+  expect(swatchesNamed(shade, en).slice(0, first.length)).toEqual(first);
 });

@@ -11,6 +11,7 @@ import { space } from '@/styles/tokens';
 import { LIMITS } from '@/utils/limits';
 import { dotted } from '@/utils/locale/display';
 import { proposalFor } from '@/utils/product/naming';
+import { swatchOf } from '@/utils/product/swatches';
 import { knownType, NO_TYPE, TYPES, typesIn } from '@/utils/product/types';
 import { CATEGORIES } from '@/utils/records/schema';
 
@@ -58,7 +59,7 @@ export function KindFields({ form }) {
       onChange={choose}
     />
   );
-  const needsType = Boolean(form.draft.swatch) && !form.draft.type;
+  const needsType = Boolean(swatchOf(form.draft)) && !form.draft.type;
 
   if (category && !isOpen && !needsType) {
     return (

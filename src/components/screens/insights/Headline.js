@@ -18,10 +18,10 @@ const Figures = styled(Card)`
 
 /**
  * @param {import('./FigureLink').FigureProps & {
- *   shown: string[], color?: import('@/styles/themes').ColorName, testID: string, isNamed?: boolean,
+ *   shown: string[], color?: import('@/styles/themes').ColorName, testID: string, isNamed?: boolean, longest: number,
  * }} props
  */
-function Figure({ shown, color, isNamed = true, ...link }) {
+function Figure({ shown, color, isNamed = true, longest, ...link }) {
   const width = (usePageWidth() - 2 * space.lg) / 3 - space.md;
   return (
     <FigureLink {...link}>
@@ -31,7 +31,7 @@ function Figure({ shown, color, isNamed = true, ...link }) {
         </Text>
       )}
       {shown.map((text) => (
-        <Total key={text} preset="title" width={width} color={color}>
+        <Total key={text} preset="title" width={width} length={longest} color={color}>
           {text}
         </Total>
       ))}
@@ -53,6 +53,8 @@ export function Headline({ ledger, period }) {
   const paid =
     spent.totals.length > 0 ? usualFirst(spent.totals, usual) : [{ minor: 0, currency: usual }];
   const lost = waste.totals.map(format.money);
+  // All in one size, which the longest decides.
+  const longest = Math.max(...[...paid.map(format.money), ...lost].map(({ length }) => length));
   const wasteInWords =
     lost.length > 0
       ? [...lost, withUnpriced(waste.count, waste.unpriced)]
@@ -61,6 +63,7 @@ export function Headline({ ledger, period }) {
     <Figures>
       <Fill>
         <Figure
+          longest={longest}
           testID="used-up"
           figure={finished.figure}
           label={measures.finished}
@@ -73,6 +76,7 @@ export function Headline({ ledger, period }) {
         <Fill>
           {paid.map((total, index) => (
             <Figure
+              longest={longest}
               key={total.currency}
               testID="spent"
               figure={{ ...spent.figure, currency: total.currency }}
@@ -86,6 +90,7 @@ export function Headline({ ledger, period }) {
       )}
       <Fill>
         <Figure
+          longest={longest}
           testID="waste"
           figure={waste.figure}
           label={measures.waste}

@@ -40,7 +40,7 @@ export function Spending({ ledger, period }) {
   return (
     <>
       <Section title={words.insights.byMonth}>
-        <Card gap="xs">
+        <Card gap="sm">
           {currencies.length > 1 && (
             <Chips
               label={words.insights.chartCurrency}

@@ -5,17 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { Portrait } from '@/components/product/Portrait';
-import { TierBadge } from '@/components/product/TierBadge';
-import { Badge } from '@/components/ui/Badge';
+import { TIER_TONES } from '@/components/product/TierBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { toggleSelected, useSelection } from '@/services/state/selection';
 import { useStore } from '@/services/state/store';
-import { radius, size, space } from '@/styles/tokens';
+import { TONES } from '@/styles/themes';
+import { radius, size, space, type } from '@/styles/tokens';
 import { dotted } from '@/utils/locale/display';
 import { tiersOn } from '@/utils/product/expiry';
+import { tierLabel } from '@/utils/product/standing';
 import { statusOf } from '@/utils/product/states';
 
 /** @import { Product } from '@/utils/records/schema' */
@@ -31,10 +32,11 @@ const styles = StyleSheet.create({
   },
   remark: {
     position: 'absolute',
-    top: space.xs,
+    top: size.tile - type.figure.lineHeight - space.xs,
     left: space.xs,
-    right: space.xs,
-    alignItems: 'flex-start',
+    paddingHorizontal: space.xs + 1,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
   },
   tick: { position: 'absolute', top: space.xs, right: space.xs, borderRadius: radius.pill },
   plain: { fontWeight: '400' },
@@ -42,7 +44,7 @@ const styles = StyleSheet.create({
 });
 
 /** @type {(string | null)[]} */
-const PRESSING = ['expired', 'nearExpiry', 'urgent'];
+const REMARKED = ['kept', 'expired', 'nearExpiry', 'urgent'];
 
 const Tile = memo(
   /** @param {{ product: Product, width: number, onOpen: (id: string) => void }} props */
@@ -70,14 +72,15 @@ const Tile = memo(
         <Text preset="tag" color="muted" numberOfLines={1} style={styles.plain}>
           {isRefused ? words.rebuy.no : dotted(brand, shade && name)}
         </Text>
-        {(!tier || PRESSING.includes(tier)) && (
-          <View style={styles.remark}>
-            {tier ? (
-              <TierBadge tier={tier} product={product} />
-            ) : (
-              <Badge label={words.states[statusOf(product)]} tone="neutral" />
-            )}
-          </View>
+        {(!tier || REMARKED.includes(tier)) && (
+          <Text
+            preset="figure"
+            color={TONES[TIER_TONES[tier ?? 'noDate']].ink}
+            maxFontSizeMultiplier={1.2}
+            style={[styles.remark, { backgroundColor: colors.surface }]}
+          >
+            {tier ? tierLabel(tier, product, words) : words.states[statusOf(product)]}
+          </Text>
         )}
         {isSelecting && (
           <View style={[styles.tick, { backgroundColor: colors.surface }]}>

@@ -80,6 +80,7 @@ export function Countdown({ product, tier, main }) {
             <Button
               preset="plain"
               label={words.review.unkeep}
+              style={{ paddingHorizontal: 0 }}
               onPress={() => stopKeeping(product.id)}
             />
           </Spread>

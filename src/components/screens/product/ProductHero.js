@@ -20,7 +20,7 @@ import { PhotoLink } from './PhotoLinks';
 
 const CORNER = /** @type {const} */ ({ position: 'absolute', right: space.sm, bottom: space.sm });
 // A photo shows more than a drawing does.
-const PHOTO_SHARE = 0.28;
+const PHOTO_SHARE = 0.3;
 const DRAWING_SHARE = 0.18;
 
 /** @param {{ product: import('@/utils/records/schema').Product }} props What it looks like, what it is and where it is kept. */

@@ -6,6 +6,7 @@ import { Fill, Wrap } from '@/components/ui/layout';
 import { useLocale } from '@/components/ui/useLocale';
 import { MONTHS_FROM_PURCHASE } from '@/utils/product/expiry';
 import { typesWith } from '@/utils/product/naming';
+import { NO_SWATCH } from '@/utils/product/swatches';
 import { TYPES } from '@/utils/product/types';
 
 /** @import { Product } from '@/utils/records/schema' */
@@ -36,7 +37,7 @@ export function labelOf(answer, product, { words, format }) {
     case 'openedWhenBought':
       return words.review.whenBought;
     case 'swatch':
-      return words.swatches[answer.swatch];
+      return answer.swatch === NO_SWATCH ? words.review.noColour : words.swatches[answer.swatch];
     case 'printed':
       return words.detail.expiry(format.day(answer.day), false);
     case 'made':

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { LeaveDialog } from '@/components/navigation/LeaveDialog';
@@ -13,6 +13,7 @@ import { Message } from '@/components/ui/Message';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useLocale } from '@/components/ui/useLocale';
+import { dismissToast } from '@/services/state/toasts';
 import { size, space } from '@/styles/tokens';
 import { LIMITS } from '@/utils/limits';
 import { groupBy } from '@/utils/lists';
@@ -167,6 +168,8 @@ function Ending({ review, onDone }) {
 export function ReviewScreen({ navigation, route }) {
   const review = useReview(route.params?.about === 'colours');
   const [card] = review.cards;
+  // An Undo from elsewhere would be taken for that of the last answer.
+  useLayoutEffect(dismissToast, []);
   return (
     <>
       {card ? (

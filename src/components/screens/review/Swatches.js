@@ -7,8 +7,8 @@ import { Strip } from '@/components/ui/Strip';
 import { Tappable } from '@/components/ui/Tappable';
 import { useLocale } from '@/components/ui/useLocale';
 import { typesWith } from '@/utils/product/naming';
-import { familiesNamed } from '@/utils/product/shadeNames';
-import { familiesFor, swatchesIn, WALL } from '@/utils/product/swatches';
+import { swatchesNamed } from '@/utils/product/shadeNames';
+import { familiesFor, NO_SWATCH, swatchesIn, WALL } from '@/utils/product/swatches';
 
 /** @import { Swatch } from '@/utils/product/swatches' */
 
@@ -23,28 +23,27 @@ const Palette = styled(Wrap)`
 
 /**
  * What the shade's name suggests, by name, above the rest.
- * @param {{ product: import('@/utils/records/schema').Product, onPick: (swatch: Swatch) => void }} props
+ * @param {{ product: import('@/utils/records/schema').Product, onPick: (swatch: Swatch | typeof NO_SWATCH) => void }} props
  */
 export function Swatches({ product, onPick }) {
   const { words } = useLocale();
-  const suggested = swatchesIn(familiesNamed(product.shade ?? product.name, words));
+  const suggested = swatchesNamed(product.shade ?? product.name, words);
   const usual = swatchesIn(
     familiesFor({ category: product.category, type: typesWith(words)(product) }),
   );
   return (
     <Stack gap="xs">
-      {suggested.length > 0 && (
-        <Strip gap="sm">
-          {suggested.map((swatch) => (
-            <Chip
-              key={swatch}
-              label={words.swatches[swatch]}
-              picture={<SwatchDot swatch={swatch} size={24} />}
-              onPress={() => onPick(swatch)}
-            />
-          ))}
-        </Strip>
-      )}
+      <Strip gap="sm">
+        {suggested.map((swatch) => (
+          <Chip
+            key={swatch}
+            label={words.swatches[swatch]}
+            picture={<SwatchDot swatch={swatch} size={24} />}
+            onPress={() => onPick(swatch)}
+          />
+        ))}
+        <Chip label={words.review.noColour} onPress={() => onPick(NO_SWATCH)} />
+      </Strip>
       <Palette>
         {WALL.filter((swatch) => usual.includes(swatch)).map((swatch) => (
           <Target key={swatch} aria-label={words.swatches[swatch]} onPress={() => onPick(swatch)}>

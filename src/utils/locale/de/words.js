@@ -279,6 +279,7 @@ export const words = {
     orDate: 'Oder das Datum, falls eines auf der Packung steht.',
     unkeep: 'Doch nicht mehr gut',
     colour: 'Welche kommt am nächsten?',
+    noColour: 'Farblos oder mehrere',
   },
   pace: {
     addToRotation: 'In die Rotation',
@@ -589,7 +590,7 @@ export const words = {
     allDuplicates: (count) => `Alle ${grouped(count)} zeigen`,
     nothingTitle: 'Keine Produkte',
     nothing: 'Zu dieser Zahl gehört nichts.',
-    byMonth: 'Monat für Monat',
+    byMonth: 'Ausgaben je Monat',
     empties: 'Deine Empties',
     shareEmpties: 'Als Bild teilen',
     usedUpCount: (count) => `${grouped(count)} aufgebraucht`,

@@ -278,7 +278,7 @@ export const words = {
       'Do its colour, smell and feel seem as they were? That is your own check, not a test of safety.',
     whyReplace: 'Mascara, eyeliner and sunscreen are best replaced once they are past their date.',
     /** @type {(day: string) => string} */
-    keptUntil: (day) => `You checked it. It comes back after ${day}.`,
+    keptUntil: (day) => `You checked it. After ${day} it counts as expired again.`,
     period: 'How long does it keep once open?',
     sealed: 'It is sealed, and has no date.',
     /** @type {(period: string) => string} */
@@ -302,6 +302,7 @@ export const words = {
     orDate: 'Or the date, if the pack has one.',
     unkeep: 'No longer good',
     colour: 'Which is closest?',
+    noColour: 'Clear, or several',
   },
 
   pace: {
@@ -692,7 +693,7 @@ export const words = {
     allDuplicates: (count) => `Show all ${grouped(count)}`,
     nothingTitle: 'No products',
     nothing: 'Nothing counts towards this figure.',
-    byMonth: 'Month by month',
+    byMonth: 'Spending by month',
     empties: 'Your empties',
     shareEmpties: 'Share as a picture',
     /** @type {(count: number) => string} */

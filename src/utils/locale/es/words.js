@@ -288,6 +288,7 @@ export const words = {
     orDate: 'O la fecha, si el envase la tiene.',
     unkeep: 'Ya no sirve',
     colour: '¿Cuál se parece más?',
+    noColour: 'Transparente o varios',
   },
   pace: {
     addToRotation: 'Añadir a la rotación',
@@ -598,7 +599,7 @@ export const words = {
     allDuplicates: (count) => `Ver los ${grouped(count)}`,
     nothingTitle: 'Sin productos',
     nothing: 'Nada cuenta para esta cifra.',
-    byMonth: 'Mes a mes',
+    byMonth: 'Gasto por mes',
     empties: 'Tus terminados',
     shareEmpties: 'Compartir como imagen',
     usedUpCount: (count) => `${counted(count, 'terminado')}`,

@@ -263,6 +263,7 @@ export const words = {
     orDate: '期限の表示があれば、その日付でもかまいません。',
     unkeep: 'やはり使えない',
     colour: 'いちばん近い色は？',
+    noColour: '無色・複数色',
   },
   pace: {
     addToRotation: 'ローテーションに追加',

@@ -261,6 +261,7 @@ export const words = {
     orDate: '포장에 날짜가 있으면 날짜를 써도 돼요.',
     unkeep: '이제 못 써요',
     colour: '가장 가까운 색은?',
+    noColour: '투명 또는 여러 색',
   },
   pace: {
     addToRotation: '요즘 쓰는 제품에 추가',

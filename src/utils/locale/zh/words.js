@@ -257,6 +257,7 @@ export const words = {
     orDate: '包装上有日期的话，也可以填日期。',
     unkeep: '不能用了',
     colour: '哪个颜色最接近？',
+    noColour: '透明或多色',
   },
   pace: {
     addToRotation: '加入轮用',
