@@ -1,7 +1,10 @@
 // What follows from the answers to "Buy it again?". Of several for one product, the latest holds.
+import { groupBy } from '@/utils/lists';
 import { oncePerRecord } from '@/utils/oncePerRecord';
 import { finishDayOf, finishEventOf } from '@/utils/product/finish';
+import { typesWith } from '@/utils/product/naming';
 import { isActive } from '@/utils/product/states';
+import { mayBeOneType } from '@/utils/product/types';
 import { sortedBy } from '@/utils/text/sorting';
 import { identityKey } from './identity';
 import { isOfOneShade, matchesOf } from './likeness';
@@ -40,10 +43,16 @@ export function toBuy(products, vocabulary) {
   if (wanted.length === 0) return [];
   // Most are settled by an equal one, which spares the search for likely ones.
   const settled = new Set(products.filter(isActive).map(identityKey));
+  const typeOf = typesWith(vocabulary);
+  const byType = [...groupBy(products, typeOf)];
   return wanted.flatMap((product) => {
     if (settled.has(identityKey(product))) return [];
     settled.add(identityKey(product));
-    const same = sameAs(products, product, vocabulary);
+    const type = typeOf(product);
+    const candidates = byType.flatMap(([other, those]) =>
+      !type || !other || mayBeOneType(type, other) ? those : [],
+    );
+    const same = sameAs(candidates, product, vocabulary);
     const endedAt = finishEventOf(product)?.at ?? product.createdAt;
     const isWanted =
       answered.find((other) => same.includes(other)) === product &&

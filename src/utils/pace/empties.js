@@ -25,6 +25,8 @@ export const daysLasted = oncePerRecord((/** @type {Product} */ product) => {
     : null;
 });
 
+const endOf = oncePerRecord((/** @type {Product} */ product) => finishDayOf(product) ?? '');
+
 const emptiesByType = oncePerRecord((/** @type {Vocabulary} */ vocabulary) =>
   oncePerRecord((/** @type {Product[]} */ products) =>
     groupBy(
@@ -38,4 +40,4 @@ const emptiesByType = oncePerRecord((/** @type {Vocabulary} */ vocabulary) =>
 export const emptiesOf = ({ products, vocabulary }, type, since) =>
   emptiesByType(vocabulary)(products)
     .get(type)
-    ?.filter((product) => (finishDayOf(product) ?? '') > since) ?? [];
+    ?.filter((product) => endOf(product) > since) ?? [];

@@ -1,6 +1,7 @@
 // What may be done with a product that is past its date.
 import { plusMonths } from '@/utils/calendar/days';
 import { patternFor } from '@/utils/input/words';
+import { oncePerRecord } from '@/utils/oncePerRecord';
 import { foldLetters } from '@/utils/text/folding';
 import { proposalFor, typesWith } from './naming';
 import { TYPES } from './types';
@@ -13,7 +14,7 @@ import { mentionsIn } from './typeWords';
 const MOIST = new RegExp(patternFor('moist'));
 
 /** @type {(product: Product, vocabulary: Vocabulary) => boolean} Where its name leaves the type open, any that it may be counts. */
-export function mustReplace(product, vocabulary) {
+function isToReplace(product, vocabulary) {
   const type = typesWith(vocabulary)(product);
   const types = type
     ? [type]
@@ -26,6 +27,13 @@ export function mustReplace(product, vocabulary) {
     mentionsIn(product.name, vocabulary).mentions.some((mention) => mention.type === 'sunscreen');
   return protects || types.some((one) => TYPES[one].ageing === 'replace');
 }
+
+const toReplaceWith = oncePerRecord((/** @type {Vocabulary} */ vocabulary) =>
+  oncePerRecord((/** @type {Product} */ product) => isToReplace(product, vocabulary)),
+);
+
+/** @type {typeof isToReplace} Remembered, since Home asks it of all that has expired after every write. */
+export const mustReplace = (product, vocabulary) => toReplaceWith(vocabulary)(product);
 
 /**
  * The day until which Still good keeps it: for a year if it is a powder, nail polish, perfume or a tool, and otherwise for three months.

@@ -118,9 +118,13 @@ export function typeIn({ type, name, category }, vocabulary) {
   return !type || isOfType(named, 'lip') ? named : 'lip';
 }
 
-/** `typeIn`, remembered for each product. */
-export const typesWith = oncePerRecord((/** @type {Vocabulary} */ vocabulary) =>
-  oncePerRecord((/** @type {Parameters<typeof typeIn>[0]} */ product) =>
-    typeIn(product, vocabulary),
-  ),
-);
+/** `typeIn`, remembered for each product. Backups and empties share a name, which is read once for all. */
+export const typesWith = oncePerRecord((/** @type {Vocabulary} */ vocabulary) => {
+  /** @type {Map<string, Type | null>} */
+  const known = new Map();
+  return oncePerRecord((/** @type {Parameters<typeof typeIn>[0]} */ product) => {
+    const key = `${product.category} ${product.type} ${product.name}`;
+    if (!known.has(key)) known.set(key, typeIn(product, vocabulary));
+    return known.get(key) ?? null;
+  });
+});

@@ -17,9 +17,10 @@ import { showOnly } from '@/services/state/inventoryQuery';
 import { useStore } from '@/services/state/store';
 import { space } from '@/styles/tokens';
 import { groupForHome } from '@/utils/inventory/homeGroups';
+import { rotationOf } from '@/utils/pace/rotation';
 import { Notices } from './Notices';
 import { ReviewRow } from './ReviewRow';
-import { Rotation } from './Rotation';
+import { Rotation, TILES_ACROSS } from './Rotation';
 import { TierCounts } from './TierCounts';
 
 /** @import { Product } from '@/utils/records/schema' */
@@ -30,13 +31,15 @@ const EXPIRED_SHOWN = 5;
 /**
  * How much the first frame draws. SectionList counts each group's title and footer as cells too.
  * @param {{ data: Product[] }[]} groups
+ * @param {number} tiles Each line of the rotation takes a row's room.
  */
-function firstScreenCells(groups) {
-  let cells = FIRST_SCREEN_ROWS + 2;
+function firstScreenCells(groups, tiles) {
+  const room = Math.max(1, FIRST_SCREEN_ROWS - Math.ceil(tiles / TILES_ACROSS));
+  let cells = room + 2;
   let rows = 0;
   for (const { data } of groups) {
     rows += data.length;
-    if (rows < FIRST_SCREEN_ROWS) cells += 2;
+    if (rows < room) cells += 2;
   }
   return cells;
 }
@@ -79,6 +82,7 @@ export function HomeScreen({ navigation: { navigate } }) {
     () => groupForHome(products, today, words),
     [products, today, words],
   );
+  const rotation = useMemo(() => rotationOf(products, words), [products, words]);
   const [isUnfolded, setUnfolded] = useState(false);
   const sections = groups.map(({ key, data }) => ({
     key,
@@ -117,7 +121,7 @@ export function HomeScreen({ navigation: { navigate } }) {
           navigate('Inventory');
         }}
       />
-      <Rotation />
+      <Rotation rotation={rotation} />
       {toReview > 0 && <ReviewRow count={toReview} onPress={() => navigate('Review')} />}
       <Notices />
     </Inset>
@@ -154,7 +158,7 @@ export function HomeScreen({ navigation: { navigate } }) {
       }
       contentContainerStyle={isEmpty ? CONTENT.empty : CONTENT.filled}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={firstScreenCells(sections)}
+      initialNumToRender={firstScreenCells(sections, rotation.length)}
       windowSize={5}
     />
   );

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
@@ -16,9 +16,10 @@ import { useStore } from '@/services/state/store';
 import { color } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
 import { dotted, fullName } from '@/utils/locale/display';
-import { rotationOf } from '@/utils/pace/rotation';
 import { wasUsedOn } from '@/utils/pace/uses';
 import { tiersOn } from '@/utils/product/expiry';
+
+export const TILES_ACROSS = 4;
 
 const Tiles = styled(Wrap)`
   align-items: flex-start;
@@ -26,7 +27,7 @@ const Tiles = styled(Wrap)`
 `;
 
 const Target = styled(Tappable)`
-  width: 25%;
+  width: ${100 / TILES_ACROSS}%;
   align-items: center;
   gap: 2px;
   padding: 0 2px;
@@ -93,12 +94,13 @@ const Tile = memo(
   },
 );
 
-/** What the user reaches for every day. Nothing until a product has been added to it. */
-export function Rotation() {
+/**
+ * What the user reaches for every day. Nothing until a product has been added to it.
+ * @param {{ rotation: import('@/utils/records/schema').Product[] }} props
+ */
+export function Rotation({ rotation }) {
   const { words } = useLocale();
-  const products = useStore((state) => state.products);
   const today = useStore((state) => state.today);
-  const rotation = useMemo(() => rotationOf(products, words), [products, words]);
   if (rotation.length === 0) return null;
   const used = rotation.filter((product) => wasUsedOn(product, today)).length;
   return (

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useOpenProduct } from '@/components/product/hooks';
@@ -24,8 +24,9 @@ import { useIsGrid, useResults } from './useResults';
 /** @import { Product } from '@/utils/records/schema' */
 
 // About two rows. Every row that is drawn ahead is drawn again for each key typed into Search.
-const DRAW_AHEAD = 200;
+const DRAW_AHEAD = 120;
 const SCREENFUL = 8;
+const FIRST_PAGE = 40;
 // All at once. Two rows at a time would lay the screen out four times.
 const FIRST_PASS = { initialDrawBatchSize: SCREENFUL };
 const ABOVE = { marginHorizontal: space.lg, marginTop: space.xs };
@@ -46,8 +47,9 @@ export function ProductList() {
   const { query, shown, among, hidden, uncoloured, firstByType } = results;
   const type = typeSought(query, shown, words);
 
-  // The list works out a place for every row that it is given, before it shows any.
-  const isFirstFrame = useDeferredValue(false, true);
+  // The list works out a place for every row that it is given, so it gets the rest only once the user scrolls.
+  const [page, setPage] = useState({ query, length: FIRST_PAGE });
+  const length = page.query === query ? page.length : FIRST_PAGE;
 
   const list = useRef(/** @type {FlashListRef<Product | Product[]> | null} */ (null));
   useEffect(() => {
@@ -63,6 +65,7 @@ export function ProductList() {
     () => (isGrid ? linesOf(shown, firstByType) : shown),
     [isGrid, shown, firstByType],
   );
+  const data = useMemo(() => lines.slice(0, length), [lines, length]);
   const renderItem = useCallback(
     (/** @type {{ item: Product | Product[] }} */ { item }) => (
       <>
@@ -84,7 +87,9 @@ export function ProductList() {
       <FlashList
         key={String(isGrid)}
         ref={list}
-        data={isFirstFrame ? lines.slice(0, SCREENFUL) : lines}
+        data={data}
+        onEndReached={() => length < lines.length && setPage({ query, length: Infinity })}
+        onEndReachedThreshold={2}
         renderItem={renderItem}
         renderScrollComponent={renderListScroll}
         overrideProps={FIRST_PASS}
