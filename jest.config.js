@@ -39,7 +39,7 @@ const phone = (platform, ...folders) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/phoneModules.js'],
   moduleNameMapper: {
     ...ALIASES,
-    '^@badrap/valita$': '<rootDir>/node_modules/@badrap/valita/dist/cjs/index.js',
+
     '^react-native-cloud-storage$': '<rootDir>/node_modules/react-native-cloud-storage/src',
     // The source that Metro takes. In the compiled copy, Babel finds no worklets.
     '^react-native-gesture-handler/ReanimatedSwipeable$':

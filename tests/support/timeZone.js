@@ -18,4 +18,6 @@ export function setTimeZone(zone) {
   env.TZ = zone;
 }
 
+// At once too: a file's constants would otherwise be made in the zone that the last file left.
+setTimeZone('UTC');
 beforeEach(() => setTimeZone('UTC'));
