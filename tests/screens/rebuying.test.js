@@ -96,3 +96,20 @@ test.each([
   await look();
   screen.getByText(text);
 });
+
+test('a long list is folded, and shared whole', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await launchWith({
+    products: Array.from({ length: 9 }, (_, index) => ({
+      ...empty(true),
+      barcode: null,
+      shade: `${index + 1}`,
+    })),
+  });
+  await openTab('Add');
+  expect(screen.getAllByTestId('to-buy')).toHaveLength(6);
+  await tap('Share list');
+  expect(share.mock.lastCall[0].message.match(/•/g)).toHaveLength(9);
+  await tap('Show more');
+  expect(screen.getAllByTestId('to-buy')).toHaveLength(9);
+});

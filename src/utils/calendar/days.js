@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 /**
@@ -13,6 +12,7 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
  */
 
 const DAY_SHAPE = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const DAY_MS = 86_400_000;
 const SHORTEST_MONTH = 28;
 
 /** @param {number} value */
@@ -77,8 +77,8 @@ export function plusMonths(day, months) {
   return makeDay(year, month, fitsMonth(year, month, date) ? date : lastDateOf(year, month));
 }
 
-/** @type {(from: Day, to: Day) => number} */
-export const daysBetween = (from, to) => differenceInCalendarDays(instantOf(to), instantOf(from));
+/** @type {(from: Day, to: Day) => number} A day alone parses as midnight in UTC, where all days are equally long. */
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 /**
  * The whole months from one day to a later one.

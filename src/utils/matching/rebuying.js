@@ -6,7 +6,6 @@ import { typesWith } from '@/utils/product/naming';
 import { isActive } from '@/utils/product/states';
 import { mayBeOneType } from '@/utils/product/types';
 import { sortedBy } from '@/utils/text/sorting';
-import { identityKey } from './identity';
 import { isOfOneShade, matchesOf } from './likeness';
 
 /** @import { Vocabulary } from '@/utils/product/typeWords' */
@@ -19,7 +18,8 @@ import { isOfOneShade, matchesOf } from './likeness';
 const answeredIn = oncePerRecord((/** @type {Product[]} */ products) =>
   sortedBy(
     products.filter(({ rebuy }) => typeof rebuy === 'boolean'),
-    (product) => `${finishDayOf(product) ?? product.openedDate ?? '0'} ${product.updatedAt}`,
+    (product) =>
+      `${finishDayOf(product) ?? product.openedDate ?? '0'} ${product.updatedAt} ${product.id}`,
   ).reverse(),
 );
 
@@ -34,31 +34,34 @@ function sameAs(products, wanted, vocabulary) {
 }
 
 /**
- * Each Yes of which none is left, and none has been added since.
- * @type {(products: Product[], vocabulary: Vocabulary) => Wish[]}
+ * Each Yes of which none is left, and none has been added since. Each costs a search, so a screen asks for no more than it shows.
+ * @type {(products: Product[], vocabulary: Vocabulary, most?: number) => Wish[]}
  */
-export function toBuy(products, vocabulary) {
+export function toBuy(products, vocabulary, most = Infinity) {
   const answered = answeredIn(products);
   const wanted = answered.filter((product) => product.rebuy && !isActive(product));
-  if (wanted.length === 0) return [];
-  // Most are settled by an equal one, which spares the search for likely ones.
-  const settled = new Set(products.filter(isActive).map(identityKey));
   const typeOf = typesWith(vocabulary);
-  const byType = [...groupBy(products, typeOf)];
-  return wanted.flatMap((product) => {
-    if (settled.has(identityKey(product))) return [];
-    settled.add(identityKey(product));
+  const byType = wanted.length > 0 ? [...groupBy(products, typeOf)] : [];
+  /** @type {Wish[]} */
+  const wishes = [];
+  const settled = new Set();
+  for (const product of wanted) {
+    if (wishes.length >= most) break;
+    if (settled.has(product)) continue;
     const type = typeOf(product);
     const candidates = byType.flatMap(([other, those]) =>
       !type || !other || mayBeOneType(type, other) ? those : [],
     );
     const same = sameAs(candidates, product, vocabulary);
+    same.forEach((other) => settled.add(other));
     const endedAt = finishEventOf(product)?.at ?? product.createdAt;
     const isWanted =
       answered.find((other) => same.includes(other)) === product &&
       !same.some((other) => isActive(other) || other.createdAt > endedAt);
-    return isWanted ? { product, ids: same.filter(({ rebuy }) => rebuy).map(({ id }) => id) } : [];
-  });
+    if (isWanted)
+      wishes.push({ product, ids: same.filter(({ rebuy }) => rebuy).map(({ id }) => id) });
+  }
+  return wishes;
 }
 
 /**

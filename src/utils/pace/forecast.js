@@ -46,8 +46,8 @@ function lifeOf(product, opened, shelf) {
   );
   const same = empties.filter(
     (empty) =>
-      identityKey(empty) === identityKey(product) &&
-      (empty.volume ?? product.volume) === (product.volume ?? empty.volume),
+      (empty.volume ?? product.volume) === (product.volume ?? empty.volume) &&
+      identityKey(empty) === identityKey(product),
   );
   if (same.length > 0) return medianLife(same, 'same');
   return type && empties.length >= LEAST_OF_A_TYPE ? medianLife(empties, 'type') : null;

@@ -14,6 +14,11 @@ test.each([
   ['another shade on the shelf', [YES, lipstick({ shade: 'Relentlessly Red' })], 1],
   ['its backup used up with no answer', [YES, ended('2026-12-20')], 1],
   ['a Yes after a No', [YES, ended('2026-06-01', false)], 1],
+  [
+    'another shade that ended at the same moment',
+    [YES, ended('2026-12-01', true, { shade: 'Diva' })],
+    2,
+  ],
   ['a backup', [YES, lipstick()], 0],
   [
     'a backup spelt otherwise',

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { Shelf } from '@/components/product/Shelf';
 import { Banner } from '@/components/ui/Banner';
@@ -14,11 +14,16 @@ import { useStore } from '@/services/state/store';
 import { toBuy } from '@/utils/matching/rebuying';
 import { ToBuy } from './ToBuy';
 
+const FIRST_SHOWN = 6;
+const MORE = 20;
+
 /** @param {import('@/components/navigation/routes').TabProps<'Add'>} props */
 export function AddScreen({ navigation }) {
   const { words } = useLocale();
   const products = useStore((state) => state.products);
-  const wishes = useMemo(() => toBuy(products, words), [products, words]);
+  const [count, setCount] = useState(FIRST_SHOWN);
+  // One over, to know whether there are more.
+  const wishes = useMemo(() => toBuy(products, words, count + 1), [products, words, count]);
   const ways = /** @type {const} */ ([
     { screen: 'Scan', glyph: ScanBarcode, title: words.actions.scan, message: words.add.scan },
     {
@@ -46,7 +51,12 @@ export function AddScreen({ navigation }) {
           </Tappable>
         ))}
       </Stack>
-      {wishes.length > 0 && <ToBuy wishes={wishes} />}
+      {wishes.length > 0 && (
+        <ToBuy
+          wishes={wishes.slice(0, count)}
+          onMore={wishes.length > count ? () => setCount(count + MORE) : undefined}
+        />
+      )}
       <Banner glyph={Info} tone="neutral" title={words.add.paoTitle} message={words.add.pao} />
     </Page>
   );

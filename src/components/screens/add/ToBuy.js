@@ -4,16 +4,17 @@ import X from 'lucide-react-native/icons/x';
 import { styled } from 'styled-components/native';
 
 import { ProductPicture } from '@/components/product/ProductPicture';
-import { IconButton } from '@/components/ui/Button';
-import { Folded } from '@/components/ui/Folded';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Card, Fill, Row, Spread, Stack } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { takeOffList } from '@/services/products/rebuying';
+import { useStore } from '@/services/state/store';
 import { shareList } from '@/services/transfer/sharing';
 import { space } from '@/styles/tokens';
 import { dotted, fullName } from '@/utils/locale/display';
+import { toBuy } from '@/utils/matching/rebuying';
 
 const Entry = styled(Tappable)`
   flex: 1;
@@ -22,13 +23,18 @@ const Entry = styled(Tappable)`
   gap: ${space.md}px;
 `;
 
-/** @param {{ wishes: import('@/utils/matching/rebuying').Wish[] }} props */
-export function ToBuy({ wishes }) {
+/** @param {{ wishes: import('@/utils/matching/rebuying').Wish[], onMore?: () => void }} props */
+export function ToBuy({ wishes, onMore }) {
   const { words } = useLocale();
   const { navigate } = useNavigation();
   const share = () =>
     shareList(
-      [words.rebuy.toBuy, ...wishes.map(({ product }) => `• ${fullName(product)}`)].join('\n'),
+      [
+        words.rebuy.toBuy,
+        ...toBuy(useStore.getState().products, words).map(
+          ({ product }) => `• ${fullName(product)}`,
+        ),
+      ].join('\n'),
     );
   return (
     <Stack gap="xs">
@@ -39,33 +45,32 @@ export function ToBuy({ wishes }) {
         <IconButton glyph={Share} label={words.rebuy.share} onPress={share} />
       </Spread>
       <Card gap="md">
-        <Folded items={wishes} first={8}>
-          {({ product, ids }) => (
-            <Row key={product.id}>
-              <Entry
-                testID="to-buy"
-                accessibilityHint={words.actions.buyAgain}
-                onPress={() => navigate('Form', { againId: product.id })}
-              >
-                <ProductPicture product={product} size={44} />
-                <Fill>
-                  <Text preset="strong" numberOfLines={2}>
-                    {product.name}
-                  </Text>
-                  <Text preset="small" color="muted">
-                    {dotted(product.brand, product.shade, product.channel)}
-                  </Text>
-                </Fill>
-              </Entry>
-              <IconButton
-                glyph={X}
-                color="muted"
-                label={words.rebuy.takeOff(fullName(product))}
-                onPress={() => takeOffList(ids)}
-              />
-            </Row>
-          )}
-        </Folded>
+        {wishes.map(({ product, ids }) => (
+          <Row key={product.id}>
+            <Entry
+              testID="to-buy"
+              accessibilityHint={words.actions.buyAgain}
+              onPress={() => navigate('Form', { againId: product.id })}
+            >
+              <ProductPicture product={product} size={44} />
+              <Fill>
+                <Text preset="strong" numberOfLines={2}>
+                  {product.name}
+                </Text>
+                <Text preset="small" color="muted">
+                  {dotted(product.brand, product.shade, product.channel)}
+                </Text>
+              </Fill>
+            </Entry>
+            <IconButton
+              glyph={X}
+              color="muted"
+              label={words.rebuy.takeOff(fullName(product))}
+              onPress={() => takeOffList(ids)}
+            />
+          </Row>
+        ))}
+        {onMore && <Button preset="plain" label={words.rebuy.more} onPress={onMore} />}
       </Card>
     </Stack>
   );

@@ -351,6 +351,7 @@ export const words = {
     yes: 'Gerne wieder',
     no: 'Nicht nochmal',
     saidNo: 'Das wolltest du nicht nochmal kaufen',
+    more: 'Mehr anzeigen',
   },
   reminders: {
     offTitle: 'Erinnerungen aus',

@@ -405,6 +405,7 @@ export const words = {
     yes: 'Would buy again',
     no: 'Wouldn’t buy again',
     saidNo: 'You said you wouldn’t buy it again',
+    more: 'Show more',
   },
 
   reminders: {

@@ -361,6 +361,7 @@ export const words = {
     yes: 'Lo repetirías',
     no: 'No lo repetirías',
     saidNo: 'Dijiste que no lo comprarías otra vez',
+    more: 'Ver más',
   },
   reminders: {
     offTitle: 'Avisos desactivados',

@@ -333,6 +333,7 @@ export const words = {
     yes: 'また買いたい',
     no: 'もう買わない',
     saidNo: '「もう買わない」と答えた製品です',
+    more: 'もっと見る',
   },
   reminders: {
     offTitle: 'お知らせはオフです',

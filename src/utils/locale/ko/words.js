@@ -330,6 +330,7 @@ export const words = {
     yes: '다시 살래요',
     no: '다시 안 살래요',
     saidNo: '다시 사지 않겠다고 한 제품이에요',
+    more: '더 보기',
   },
   reminders: {
     offTitle: '알림 꺼짐',

@@ -325,6 +325,7 @@ export const words = {
     yes: '会回购',
     no: '不回购',
     saidNo: '你说过不会回购',
+    more: '显示更多',
   },
   reminders: {
     offTitle: '提醒已关闭',
