@@ -23,10 +23,10 @@ import { useIsGrid, useResults } from './useResults';
 /** @import { FlashListRef } from '@shopify/flash-list' */
 /** @import { Product } from '@/utils/records/schema' */
 
-// About two rows. Every row that is drawn ahead is drawn again for each key typed into Search.
-const DRAW_AHEAD = 120;
+// Only once the user scrolls: a row that is drawn ahead is drawn again for each key typed into Search.
+const DRAW_AHEAD = 250;
 const SCREENFUL = 8;
-const FIRST_PAGE = 40;
+const FIRST_PAGE = 24;
 // All at once. Two rows at a time would lay the screen out four times.
 const FIRST_PASS = { initialDrawBatchSize: SCREENFUL };
 const ABOVE = { marginHorizontal: space.lg, marginTop: space.xs };
@@ -48,8 +48,8 @@ export function ProductList() {
   const type = typeSought(query, shown, words);
 
   // The list works out a place for every row that it is given, so it gets the rest only once the user scrolls.
-  const [page, setPage] = useState({ query, length: FIRST_PAGE });
-  const length = page.query === query ? page.length : FIRST_PAGE;
+  const [scrolledFor, setScrolledFor] = useState(/** @type {typeof query | null} */ (null));
+  const hasScrolled = scrolledFor === query;
 
   const list = useRef(/** @type {FlashListRef<Product | Product[]> | null} */ (null));
   useEffect(() => {
@@ -65,7 +65,10 @@ export function ProductList() {
     () => (isGrid ? linesOf(shown, firstByType) : shown),
     [isGrid, shown, firstByType],
   );
-  const data = useMemo(() => lines.slice(0, length), [lines, length]);
+  const data = useMemo(
+    () => (hasScrolled ? lines : lines.slice(0, FIRST_PAGE)),
+    [lines, hasScrolled],
+  );
   const renderItem = useCallback(
     (/** @type {{ item: Product | Product[] }} */ { item }) => (
       <>
@@ -88,12 +91,11 @@ export function ProductList() {
         key={String(isGrid)}
         ref={list}
         data={data}
-        onEndReached={() => length < lines.length && setPage({ query, length: Infinity })}
-        onEndReachedThreshold={2}
+        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledFor(query)}
         renderItem={renderItem}
         renderScrollComponent={renderListScroll}
         overrideProps={FIRST_PASS}
-        drawDistance={DRAW_AHEAD}
+        drawDistance={hasScrolled ? DRAW_AHEAD : 0}
         ListHeaderComponent={
           <>
             {shown.length > 0 && hidden + uncoloured > 0 && (
