@@ -71,7 +71,9 @@ function LastEnded({ review: { steps } }) {
 function Dealt({ review, card }) {
   const { words } = useLocale();
   const [product] = card.products;
-  const [code, setCode] = useState(product.batchCode ?? '');
+  // Held by card, so that the next card needs no new screen.
+  const [entry, setEntry] = useState({ key: '', text: '' });
+  const code = entry.key === card.key ? entry.text : (product.batchCode ?? '');
   const { dates, typed } = readPackText(code, product, review.context.today);
   const guard = useLeaveGuard(Boolean(typed) || dates.length > 0);
   const answers =
@@ -85,6 +87,7 @@ function Dealt({ review, card }) {
       <Repeat review={review} />
       {card.question === 'colour' ? (
         <Swatches
+          key={card.key}
           product={product}
           onPick={(swatch) => review.answer(card, { kind: 'swatch', swatch })}
         />
@@ -125,7 +128,7 @@ function Dealt({ review, card }) {
           value={code}
           maxLength={LIMITS.shortText}
           autoCapitalize="characters"
-          onChangeText={setCode}
+          onChangeText={(text) => setEntry({ key: card.key, text })}
         />
       )}
       <LeaveDialog guard={guard} />
@@ -173,7 +176,7 @@ export function ReviewScreen({ navigation, route }) {
   return (
     <>
       {card ? (
-        <Dealt key={card.key} review={review} card={card} />
+        <Dealt review={review} card={card} />
       ) : (
         <Ending review={review} onDone={navigation.goBack} />
       )}
