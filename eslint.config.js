@@ -60,6 +60,7 @@ const ROW_PARTS = [
   '**/product/{ProductRow,ProductSummary}.js',
   '**/ui/{Badge,Tappable,Text}.js',
   '**/inventory/GridLine.js',
+  '**/home/Rotation.js',
 ];
 
 const NOT_IN_HERMES = [

@@ -6,11 +6,11 @@ import { play } from './motion';
 
 /**
  * Swells for a moment when `isOn` becomes true, to show what a tap has done.
- * @param {{ isOn: boolean, by: number, children: import('react').ReactNode }} props `by` is a share of its size.
+ * @param {{ isOn: boolean, isNew?: boolean, by: number, children: import('react').ReactNode }} props `by` is a share of its size. A new one swells as it appears.
  */
-export function Pop({ isOn, by, children }) {
+export function Pop({ isOn, isNew, by, children }) {
   const [progress] = useState(() => new Animated.Value(1));
-  const wasOn = useRef(isOn);
+  const wasOn = useRef(isOn && !isNew);
   useEffect(() => {
     if (isOn && !wasOn.current) play(progress, duration.pop);
     wasOn.current = isOn;

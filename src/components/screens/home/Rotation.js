@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import { memo } from 'react';
-import { View } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { useOpenProduct } from '@/components/product/hooks';
@@ -13,7 +13,6 @@ import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/components/ui/useLocale';
 import { setUsed } from '@/services/products/using';
 import { useStore } from '@/services/state/store';
-import { color } from '@/styles/themes';
 import { radius, space } from '@/styles/tokens';
 import { dotted, fullName } from '@/utils/locale/display';
 import { wasUsedOn } from '@/utils/pace/uses';
@@ -26,42 +25,29 @@ const Tiles = styled(Wrap)`
   row-gap: ${space.sm}px;
 `;
 
-const Target = styled(Tappable)`
-  width: ${100 / TILES_ACROSS}%;
-  align-items: center;
-  gap: 2px;
-  padding: 0 2px;
-`;
-
-const Ring = styled(View)`
-  padding: 2px;
-  border-width: 2px;
-  border-radius: ${radius.pill}px;
-`;
-
-const Tick = styled(View)`
-  position: absolute;
-  top: -2px;
-  right: -4px;
-  padding: 3px;
-  border-radius: ${radius.pill}px;
-  background-color: ${color('accent')};
-`;
+// Plain styles: twelve of these are drawn at every launch.
+const styles = StyleSheet.create({
+  tile: { width: `${100 / TILES_ACROSS}%`, alignItems: 'center', gap: 2, paddingHorizontal: 2 },
+  ring: { padding: 2, borderWidth: 2, borderRadius: radius.pill },
+  corner: { position: 'absolute', top: -2, right: -4 },
+  tick: { padding: 3, borderRadius: radius.pill },
+});
 
 const Tile = memo(
-  /** @param {{ product: import('@/utils/records/schema').Product, today: string }} props */
-  function Tile({ product, today }) {
+  /** @param {{ product: import('@/utils/records/schema').Product, today: string, onOpen: (id: string) => void }} props */
+  function Tile({ product, today, onOpen }) {
     const { words } = useLocale();
     const { colors } = useTheme();
-    const openProduct = useOpenProduct();
+    const [wasTapped, setTapped] = useState(false);
     const isUsed = wasUsedOn(product, today);
     const isExpired = tiersOn(today)(product) === 'expired';
     const remark = isExpired
       ? words.tiers.expired
       : product.state === 'unopened' && words.states.unopened;
-    const open = () => openProduct(product.id);
+    const open = () => onOpen(product.id);
     return (
-      <Target
+      <Tappable
+        style={styles.tile}
         testID="rotation-tile"
         role="checkbox"
         aria-checked={isUsed}
@@ -69,18 +55,23 @@ const Tile = memo(
         accessibilityActions={[{ name: 'longpress', label: words.pace.openPage }]}
         onAccessibilityAction={open}
         onLongPress={open}
-        onPress={() => setUsed(product.id, today, !isUsed)}
+        onPress={() => {
+          setTapped(true);
+          setUsed(product.id, today, !isUsed);
+        }}
       >
-        <Pop isOn={isUsed} by={0.16}>
-          <Ring style={{ borderColor: isUsed ? colors.accent : 'transparent' }}>
-            <ProductPicture product={product} size={52} isRound />
-            {isUsed && (
-              <Tick>
-                <Icon glyph={Check} color="onAccent" size={14} />
-              </Tick>
-            )}
-          </Ring>
-        </Pop>
+        <View style={[styles.ring, { borderColor: isUsed ? colors.accent : 'transparent' }]}>
+          <ProductPicture product={product} size={52} isRound />
+          {isUsed && (
+            <View style={styles.corner}>
+              <Pop isOn isNew={wasTapped} by={0.6}>
+                <View style={[styles.tick, { backgroundColor: colors.accent }]}>
+                  <Icon glyph={Check} color="onAccent" size={14} />
+                </View>
+              </Pop>
+            </View>
+          )}
+        </View>
         <Text preset="tag" color={isUsed ? 'accent' : 'text'} numberOfLines={1}>
           {product.shade ?? product.name}
         </Text>
@@ -89,7 +80,7 @@ const Tile = memo(
             {remark}
           </Text>
         )}
-      </Target>
+      </Tappable>
     );
   },
 );
@@ -101,6 +92,7 @@ const Tile = memo(
 export function Rotation({ rotation }) {
   const { words } = useLocale();
   const today = useStore((state) => state.today);
+  const openProduct = useOpenProduct();
   if (rotation.length === 0) return null;
   const used = rotation.filter((product) => wasUsedOn(product, today)).length;
   return (
@@ -115,7 +107,7 @@ export function Rotation({ rotation }) {
       </Spread>
       <Tiles>
         {rotation.map((product) => (
-          <Tile key={product.id} product={product} today={today} />
+          <Tile key={product.id} product={product} today={today} onOpen={openProduct} />
         ))}
       </Tiles>
     </Stack>
