@@ -160,9 +160,6 @@ export function HomeScreen({ navigation: { navigate } }) {
       stickySectionHeadersEnabled={false}
       initialNumToRender={firstScreenCells(sections, rotation.length)}
       windowSize={5}
-      // Few enough to fit into a frame.
-      maxToRenderPerBatch={2}
-      updateCellsBatchingPeriod={16}
     />
   );
 }
