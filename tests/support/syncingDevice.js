@@ -100,7 +100,7 @@ export async function syncInTurn(...devices) {
 }
 
 /** Moves the fake clock on until the promise has settled, and no further. */
-export async function finished(promise) {
+async function finished(promise) {
   let isDone = false;
   const result = Promise.resolve(promise).finally(() => (isDone = true));
   await jest.advanceTimersByTimeAsync(0);

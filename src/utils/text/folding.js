@@ -71,7 +71,7 @@ export const tellingWordsOf = (text) =>
  * Words without the spaces between them, except that "1 1" is not "11".
  * @param {string[]} words
  */
-export const joinWords = (words) => words.join(' ').replace(/ (?!\d)|(\D) /g, '$1');
+const joinWords = (words) => words.join(' ').replace(/ (?!\d)|(\D) /g, '$1');
 
 /**
  * The form in which names are compared. One that is all punctuation is compared with it.
