@@ -48,16 +48,21 @@ export function toBuy(products, vocabulary, most = Infinity) {
   for (const product of wanted) {
     if (wishes.length >= most) break;
     if (settled.has(product)) continue;
+    const endedAt = finishEventOf(product)?.at ?? product.createdAt;
+    const replaces = (/** @type {Product} */ other) => isActive(other) || other.createdAt > endedAt;
     const type = typeOf(product);
     const candidates = byType.flatMap(([other, those]) =>
       !type || !other || mayBeOneType(type, other) ? those : [],
     );
+    // What is bought again mostly keeps its spelling, which spares the search.
+    const namesakes = candidates.filter(
+      ({ brand, name }) => brand === product.brand && name === product.name,
+    );
+    if (sameAs(namesakes, product, vocabulary).some(replaces)) continue;
     const same = sameAs(candidates, product, vocabulary);
     same.forEach((other) => settled.add(other));
-    const endedAt = finishEventOf(product)?.at ?? product.createdAt;
     const isWanted =
-      answered.find((other) => same.includes(other)) === product &&
-      !same.some((other) => isActive(other) || other.createdAt > endedAt);
+      answered.find((other) => same.includes(other)) === product && !same.some(replaces);
     if (isWanted)
       wishes.push({ product, ids: same.filter(({ rebuy }) => rebuy).map(({ id }) => id) });
   }
