@@ -134,3 +134,16 @@ for (const [colorScheme, viewport] of [
     });
   });
 }
+
+test('Enter works what is not a button: a checkbox and a choice', async ({ app, page }) => {
+  await app.openWith({ products: [productRecord({ openedDate: '2026-12-01', inRotation: true })] });
+  const flip = async (role, name) => {
+    const control = page.getByRole(role, { name }).first();
+    const checked = !(await control.isChecked());
+    await control.press('Enter');
+    await expect(control).toBeChecked({ checked });
+  };
+  await flip('checkbox');
+  await app.openTab('Inventory');
+  await flip('radio', 'Grid');
+});
