@@ -14,6 +14,9 @@ import { isOfOneShade, matchesOf } from './likeness';
 
 /** @typedef {{ product: Product, ids: string[] }} Wish `ids` are all of it that have a Yes. */
 
+/** @param {Product} product */
+export const hasEndedWithYes = (product) => product.rebuy === true && !isActive(product);
+
 /** Those with an answer, the last to have ended first. */
 const answeredIn = oncePerRecord((/** @type {Product[]} */ products) =>
   sortedBy(
@@ -39,7 +42,7 @@ function sameAs(products, wanted, vocabulary) {
  */
 export function toBuy(products, vocabulary, most = Infinity) {
   const answered = answeredIn(products);
-  const wanted = answered.filter((product) => product.rebuy && !isActive(product));
+  const wanted = answered.filter(hasEndedWithYes);
   const typeOf = typesWith(vocabulary);
   const byType = wanted.length > 0 ? [...groupBy(products, typeOf)] : [];
   /** @type {Wish[]} */

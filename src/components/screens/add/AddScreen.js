@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { Shelf } from '@/components/product/Shelf';
 import { Banner } from '@/components/ui/Banner';
@@ -11,7 +11,7 @@ import { Page, PageTitle } from '@/components/ui/Page';
 import { Tappable } from '@/components/ui/Tappable';
 import { useLocale } from '@/components/ui/useLocale';
 import { useStore } from '@/services/state/store';
-import { toBuy } from '@/utils/matching/rebuying';
+import { hasEndedWithYes, toBuy } from '@/utils/matching/rebuying';
 import { ToBuy } from './ToBuy';
 
 const FIRST_SHOWN = 6;
@@ -22,8 +22,10 @@ export function AddScreen({ navigation }) {
   const { words } = useLocale();
   const products = useStore((state) => state.products);
   const [count, setCount] = useState(FIRST_SHOWN);
+  // The list searches the whole shelf, which the ways to add must not wait for.
+  const searched = useDeferredValue(products, []);
   // One over, to know whether there are more.
-  const wishes = useMemo(() => toBuy(products, words, count + 1), [products, words, count]);
+  const wishes = useMemo(() => toBuy(searched, words, count + 1), [searched, words, count]);
   const ways = /** @type {const} */ ([
     { screen: 'Scan', glyph: ScanBarcode, title: words.actions.scan, message: words.add.scan },
     {
@@ -36,7 +38,8 @@ export function AddScreen({ navigation }) {
   return (
     <Page>
       <PageTitle title={words.add.title} />
-      {wishes.length === 0 && <Shelf />}
+      {/* Not by the list, whose arrival would move the buttons under the finger. */}
+      {!products.some(hasEndedWithYes) && <Shelf />}
       <Stack gap="md">
         {ways.map(({ screen, ...way }) => (
           <Tappable
