@@ -2,6 +2,8 @@ import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { Spinner } from '@/components/ui/Spinner';
+import { useLocaleStore } from '@/services/state/locale';
+import { useStore } from '@/services/state/store';
 
 /**
  * Keeps a screen and its libraries out of start-up. Unlike React.lazy, it shows a preloaded screen
@@ -38,6 +40,8 @@ export function preloadScreens(routes) {
     for (const { screen } of routes) await screen.preload?.().catch(() => {});
     await import('@/components/ui/gestures').catch(() => {});
     await import('@/components/ui/charts').catch(() => {});
+    // The first date to be written loads the locale's data, which would hold up the first product's page.
+    useLocaleStore.getState().format.day(useStore.getState().today);
   }, AFTER_FIRST_SCREEN_MS);
   return () => clearTimeout(timer);
 }
